@@ -1,0 +1,33 @@
+import { TOP_LEVEL, type Rank } from '@/config/ranks';
+import type { Tally } from '@/types/tally';
+import { indices } from '@/utils/numbers';
+
+import { rankOf } from './levels';
+
+export interface Celebration {
+  rank: Rank;
+  previous: Rank;
+  /** Levels crossed on the way, which get no celebration of their own. */
+  passed: number[];
+  scale: 'level' | 'band' | 'top';
+  steps: number;
+  distanceCm: number;
+}
+
+export function celebrationOf(
+  fromLevel: number,
+  level: number,
+  { steps, distanceCm }: Pick<Tally, 'steps' | 'distanceCm'>,
+): Celebration {
+  const rank = rankOf(level);
+  const previous = rankOf(Math.max(1, fromLevel));
+  const bandScale = rank.band === previous.band ? 'level' : 'band';
+  return {
+    rank,
+    previous,
+    passed: indices(Math.max(0, level - previous.level - 1)).map((n) => previous.level + 1 + n),
+    scale: level === TOP_LEVEL ? 'top' : bandScale,
+    steps,
+    distanceCm,
+  };
+}

@@ -1,0 +1,54 @@
+import type { Span, StepPoint } from '@/types/ledger';
+import { apportion, sum } from '@/utils/numbers';
+
+import { overlap } from '../calendar';
+
+const holds = (span: Span, point: StepPoint) => span.from <= point.from && point.to <= span.to;
+
+/** The steps of the points that lie wholly in the span. */
+export const stepsInside = (span: Span, points: readonly StepPoint[]) =>
+  sum(points.map((point) => (holds(span, point) ? point.steps : 0)));
+
+interface Account {
+  span: Span;
+  known: number;
+  steps: number;
+}
+
+function splitPoint(point: StepPoint, accounts: Account[]) {
+  let left = point.steps;
+  const give = (account: Account, wanted: number) => {
+    const steps = Math.min(left, Math.max(0, wanted));
+    account.steps += steps;
+    left -= steps;
+    return steps;
+  };
+  const placed = accounts.map((account) => give(account, account.known - account.steps));
+  const byTime = apportion(
+    point.steps,
+    accounts.map(({ span }) => (span.fullyWatched ? 0 : overlap(span, point))),
+  );
+  accounts.forEach((account, index) => give(account, (byTime[index] ?? 0) - (placed[index] ?? 0)));
+}
+
+/**
+ * Shares recorded points, oldest first, among spans. A point across an edge first covers the steps
+ * that each side is already `known` to hold, and only the rest is split by time. Otherwise a step
+ * that the watch placed on one side would be counted again on the other.
+ */
+export function sharePoints(
+  points: readonly StepPoint[],
+  spans: readonly Span[],
+  known: (span: Span) => number,
+): (span: Span) => number {
+  const accounts = spans.map((span) => ({
+    span,
+    known: known(span),
+    steps: stepsInside(span, points),
+  }));
+  for (const point of points) {
+    const touched = accounts.filter(({ span }) => overlap(span, point) > 0);
+    if (touched.length > 1) splitPoint(point, touched);
+  }
+  return (span) => accounts.find((account) => account.span === span)?.steps ?? 0;
+}

@@ -1,0 +1,58 @@
+import { DEFAULT_REMINDER_TIME } from '@/config/settings';
+import type { Ledger } from '@/types/ledger';
+import type { LocalTime } from '@/types/time';
+import type { Profile, Progress, WalkSettings, Walker } from '@/types/walker';
+
+import { dateAt, startOfDate } from './calendar';
+import { newLedger } from './counting/ledger';
+import { openDay, withSettings } from './day';
+import { EMPTY_HISTORY } from './history';
+
+export const NEW_PROGRESS: Progress = {
+  celebratedLevel: 1,
+  celebratedStars: 0,
+  goalCheeredOn: null,
+  lastSaverUsedDate: null,
+  boosts: [],
+  lastReminderAt: null,
+  plannedReminders: [],
+  unread: [],
+};
+
+export function newWalker(id: string, settings: WalkSettings, { now, zone }: LocalTime): Walker {
+  const date = dateAt(now, zone);
+  return {
+    profile: {
+      id,
+      ...settings,
+      remindersOn: false,
+      reminderTime: DEFAULT_REMINDER_TIME,
+      createdAt: new Date(now).toISOString(),
+    },
+    history: EMPTY_HISTORY,
+    today: openDay(date, startOfDate(date, zone), settings),
+    ledger: newLedger(date, now),
+    progress: NEW_PROGRESS,
+  };
+}
+
+export const withProfile = (walker: Walker, changes: Partial<Profile>): Walker => ({
+  ...walker,
+  profile: { ...walker.profile, ...changes },
+});
+
+export const withProgress = (walker: Walker, changes: Partial<Progress>): Walker => ({
+  ...walker,
+  progress: { ...walker.progress, ...changes },
+});
+
+export const withLedger = (walker: Walker, changes: Partial<Ledger>): Walker => ({
+  ...walker,
+  ledger: { ...walker.ledger, ...changes },
+});
+
+/** Applies from the open day onward. Closed days keep their own. */
+export const changeSettings = (walker: Walker, settings: WalkSettings): Walker => ({
+  ...withProfile(walker, settings),
+  today: withSettings(walker.today, settings),
+});

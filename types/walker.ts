@@ -1,0 +1,52 @@
+import type { ClosedDay, DaySettings, OpenDay } from './day';
+import type { Ledger } from './ledger';
+import type { Tally } from './tally';
+import type { DateKey, DateRange, Instant, TimeRange } from './time';
+
+export type Units = 'metric' | 'imperial';
+
+export interface WalkSettings extends DaySettings {
+  units: Units;
+}
+
+export interface Profile extends WalkSettings {
+  id: string;
+  remindersOn: boolean;
+  /** "HH:MM" */
+  reminderTime: string;
+  /** ISO instant */
+  createdAt: string;
+}
+
+export interface Boost extends TimeRange {
+  /** The day whose allowance it used. */
+  date: DateKey;
+}
+
+export interface Progress {
+  celebratedLevel: number;
+  celebratedStars: number;
+  goalCheeredOn: DateKey | null;
+  lastSaverUsedDate: DateKey | null;
+  boosts: Boost[];
+  lastReminderAt: Instant | null;
+  plannedReminders: Instant[];
+  /** Days that the phone had forgotten before they could be read. */
+  unread: DateRange[];
+}
+
+/** Closed days. Old ones stay packed beside their tally, so that years of them cost no time. */
+export interface History {
+  archive: string;
+  archiveTally: Tally;
+  recent: ClosedDay[];
+}
+
+/** Every stored fact. */
+export interface Walker {
+  profile: Profile;
+  history: History;
+  today: OpenDay;
+  ledger: Ledger;
+  progress: Progress;
+}

@@ -1,0 +1,5 @@
+export type Result<Value, Problem = string> =
+  { ok: true; value: Value } | { ok: false; problem: Problem };
+
+export const succeed = <Value>(value: Value) => ({ ok: true, value }) as const;
+export const fail = <const Problem>(problem: Problem) => ({ ok: false, problem }) as const;
