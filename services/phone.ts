@@ -1,0 +1,24 @@
+import { deviceClock, type Clock } from './clock';
+import type { FileExchange } from './files/FileExchange';
+import { deviceFiles } from './files/deviceFiles';
+import type { StepSource } from './steps/StepSource';
+import { createPedometerSource } from './steps/pedometerSource';
+import { deviceStorage, type KeyValueStorage } from './storage';
+import { deviceSystem, type System } from './system';
+
+/** All that the stores know of the device. */
+export interface Phone {
+  steps: StepSource;
+  storage: KeyValueStorage;
+  clock: Clock;
+  system: System;
+  files: FileExchange;
+}
+
+export const createPhone = (): Phone => ({
+  steps: createPedometerSource(),
+  storage: deviceStorage,
+  clock: deviceClock,
+  system: deviceSystem,
+  files: deviceFiles,
+});

@@ -1,0 +1,46 @@
+import { Pedometer } from 'expo-sensors';
+import { Platform } from 'react-native';
+
+import { loadStepRecorder } from '@/modules/step-recorder';
+import type { MotionAccess } from '@/types/ledger';
+
+import type { StepSource } from './StepSource';
+import { countBetween } from './countBetween';
+import { recorderHistory } from './recorderHistory';
+import { totalsHistory } from './totalsHistory';
+
+const IOS_HISTORY_DAYS = 7;
+
+async function accessBy(ask: () => Promise<Pedometer.PermissionResponse>): Promise<MotionAccess> {
+  if (!(await Pedometer.isAvailableAsync())) return 'unavailable';
+  const { status, canAskAgain } = await ask();
+  if (status === 'granted') return 'granted';
+  return canAskAgain ? 'askable' : 'denied';
+}
+
+export function createPedometerSource(): StepSource {
+  const history =
+    Platform.OS === 'ios'
+      ? totalsHistory(IOS_HISTORY_DAYS, async ({ from, to }) => {
+          const { steps } = await Pedometer.getStepCountAsync(new Date(from), new Date(to));
+          return steps;
+        })
+      : recorderHistory(loadStepRecorder());
+
+  return {
+    ...history,
+    access: () => accessBy(Pedometer.getPermissionsAsync),
+    requestAccess: () => accessBy(Pedometer.requestPermissionsAsync),
+    getToday: (from, now) => countBetween(history, from, now),
+
+    subscribe(onTotal) {
+      // Android's first event reports a step that nobody took.
+      let baseline = Platform.OS === 'android' ? undefined : 0;
+      const subscription = Pedometer.watchStepCount(({ steps }) => {
+        baseline ??= steps;
+        onTotal(steps - baseline);
+      });
+      return () => subscription.remove();
+    },
+  };
+}
