@@ -1,0 +1,14 @@
+import { KEY_PREFIX, type Collection } from './collection';
+import { daysCollection } from './days';
+import { profileCollection } from './profile';
+import { progressCollection } from './progress';
+import { todayCollection } from './today';
+
+export const COLLECTIONS: readonly Collection[] = [
+  profileCollection,
+  progressCollection,
+  daysCollection,
+  todayCollection,
+];
+
+export const keyOf = (collection: Collection) => KEY_PREFIX + collection.name;

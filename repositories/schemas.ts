@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+
+import { TOP_LEVEL } from '@/config/ranks';
+import { LIMITS } from '@/config/settings';
+import { isRealDate } from '@/game/calendar';
+
+/** The last instant of the year 9999. */
+const LAST_INSTANT = 253_402_300_799_999;
+
+export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+export const instant = v.pipe(count, v.maxValue(LAST_INSTANT));
+export const dateKey = v.pipe(v.string(), v.check(isRealDate));
+
+export const isoInstant = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((text) => Date.parse(text) >= 0),
+);
+
+const within = ({ min, max }: { min: number; max: number }) =>
+  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+
+const daySettings = {
+  dailyGoal: v.pipe(within(LIMITS.dailyGoal), v.integer()),
+  strideCm: v.pipe(within(LIMITS.strideCm), v.integer()),
+  weightKg: within(LIMITS.weightKg),
+};
+
+export const dayFigures = {
+  date: dateKey,
+  steps: count,
+  xpEarned: count,
+  activeMinutes: count,
+  goalMet: v.boolean(),
+  ...daySettings,
+};
+
+export const profileSchema = v.object({
+  id: v.pipe(v.string(), v.maxLength(64)),
+  ...daySettings,
+  units: v.picklist(['metric', 'imperial']),
+  remindersOn: v.boolean(),
+  reminderTime: v.pipe(v.string(), v.isoTime()),
+  createdAt: isoInstant,
+});
+
+const shortList = <Item extends v.GenericSchema>(item: Item) =>
+  v.pipe(v.array(item), v.maxLength(100));
+
+export const progressSchema = v.object({
+  celebratedLevel: v.pipe(count, v.minValue(1), v.maxValue(TOP_LEVEL)),
+  celebratedStars: count,
+  goalCheeredOn: v.nullable(dateKey),
+  lastSaverUsedDate: v.nullable(dateKey),
+  boosts: shortList(v.object({ date: dateKey, from: instant, to: instant })),
+  lastReminderAt: v.nullable(instant),
+  plannedReminders: shortList(instant),
+  unread: shortList(v.object({ first: dateKey, last: dateKey })),
+});

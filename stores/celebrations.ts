@@ -1,0 +1,41 @@
+import { withProgress } from '@/game/walker';
+
+import type { Records } from './records';
+import type { AppState } from './state';
+
+/** The level whose celebration covers the screen, if any. */
+export function celebratingLevel(state: AppState): number | null {
+  const { phase, readProblem, holds, replayedLevel, standing, walker } = state;
+  if (replayedLevel !== null) return replayedLevel;
+  // Levels gained on defaults, with the real walker unread, were most likely reached long ago.
+  if (phase !== 'walking' || readProblem || holds > 0) return null;
+  return standing.level > walker.progress.celebratedLevel ? standing.level : null;
+}
+
+export function currentMoment(state: AppState) {
+  const isBusy = state.holds > 0 || state.readProblem || celebratingLevel(state);
+  return state.inForeground && !isBusy ? state.moments[0] : undefined;
+}
+
+export function createCelebrations({ store, update }: Records) {
+  const addHolds = (count: number) => store.setState(({ holds }) => ({ holds: holds + count }));
+
+  return {
+    /** Keeps celebrations and moments waiting until the returned function is called. */
+    hold() {
+      addHolds(1);
+      return () => addHolds(-1);
+    },
+    replay: (level: number) => store.setState({ replayedLevel: level }),
+    dismiss(level: number) {
+      if (store.getState().replayedLevel !== null) return store.setState({ replayedLevel: null });
+      void update((walker) =>
+        withProgress(walker, { celebratedLevel: Math.max(level, walker.progress.celebratedLevel) }),
+      );
+    },
+    finishMoment: () => store.setState(({ moments }) => ({ moments: moments.slice(1) })),
+    dismissAway: () => store.setState({ away: null }),
+  };
+}
+
+export type Celebrations = ReturnType<typeof createCelebrations>;

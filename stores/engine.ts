@@ -1,0 +1,90 @@
+import { carryOverSteps } from '@/game/counting/carryOver';
+import { changeSettings } from '@/game/walker';
+import type { Phone } from '@/services/phone';
+import type { WalkSettings } from '@/types/walker';
+
+import { createCelebrations } from './celebrations';
+import { createCounting } from './counting';
+import { createMotion } from './motion';
+import { createRecords } from './records';
+
+/** The whole app below its screens: one store, and the actions that change it. */
+export function createEngine(phone: Phone) {
+  const records = createRecords(phone);
+  const { store } = records;
+  const counting = createCounting(phone, records);
+  const celebrations = createCelebrations(records);
+  const motion = createMotion(phone, records, counting);
+  let firstLoad: Promise<void> | undefined;
+  let retry: Promise<void> | undefined;
+
+  /** Runs whenever there is no walker, which also finishes a "Delete all" that a kill cut short. */
+  const releasePhone = () =>
+    Promise.allSettled([phone.steps.stopRecording(), phone.files.removeTemporary()]);
+
+  const followPresence = () =>
+    store.getState().inForeground ? void counting.resume() : counting.pause();
+
+  async function load() {
+    await records.load();
+    if (!records.isWalking()) void releasePhone();
+  }
+
+  async function loadAgain() {
+    await records.load((stored) => {
+      counting.stop();
+      return carryOverSteps(stored, records.walker(), records.time());
+    });
+    retry = undefined;
+    followPresence();
+  }
+
+  return {
+    store,
+    celebrations,
+    motion,
+    shareFile: phone.files.share,
+
+    /** Loads the walker and counts until the returned function is called. */
+    launch() {
+      store.setState({ inForeground: true });
+      const stopListening = phone.system.onPresence((inForeground) => {
+        store.setState({ inForeground });
+        followPresence();
+      });
+      void (firstLoad ??= load()).then(followPresence);
+      return () => {
+        store.setState({ inForeground: false });
+        stopListening();
+        counting.stop();
+      };
+    },
+
+    async finishOnboarding(settings: WalkSettings) {
+      await motion.ask();
+      if (records.isWalking()) return;
+      void records.commit(records.blankWalker(settings), { phase: 'walking' });
+      void counting.refresh();
+    },
+
+    saveSettings: (settings: WalkSettings) =>
+      counting.changeNow((walker) => changeSettings(walker, settings)),
+
+    async retryStorage() {
+      await (store.getState().readProblem ? (retry ??= loadAgain()) : records.flush());
+    },
+
+    acknowledgeRepair: () => store.setState({ wasRepaired: false }),
+
+    /** Resolves to false, with nothing deleted, if storage refused. */
+    async deleteEverything() {
+      counting.stop();
+      const erased = await records.erase();
+      if (erased) void releasePhone();
+      followPresence();
+      return erased;
+    },
+  };
+}
+
+export type Engine = ReturnType<typeof createEngine>;

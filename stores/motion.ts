@@ -1,0 +1,50 @@
+import { keepsHistory } from '@/game/counting/ledger';
+import type { Phone } from '@/services/phone';
+
+import type { Counting } from './counting';
+import type { Records } from './records';
+import type { AppState } from './state';
+
+export type CountingProblem = 'askable' | 'denied' | 'unavailable' | 'failed' | 'openOnly';
+
+export function countingProblemOf({ access, reading, walker }: AppState): CountingProblem | null {
+  if (access && access !== 'granted') return access;
+  if (reading === 'failed') return 'failed';
+  return reading === 'good' && !keepsHistory(walker.ledger) ? 'openOnly' : null;
+}
+
+/** What a walker can do about the step sensor. */
+export function createMotion(
+  { steps, system, clock }: Phone,
+  records: Records,
+  counting: Counting,
+) {
+  // Whatever goes wrong here, the next reading finds it and Home's banner says so.
+  const ask = () => steps.requestAccess().catch(() => null);
+
+  return {
+    ask,
+    readAgain: () => counting.refresh(),
+
+    async allow() {
+      await ask();
+      await counting.refresh();
+    },
+
+    /** Resolves to false where the system has no settings page to open. */
+    openSettings: () =>
+      system.openSettings().then(
+        () => true,
+        () => false,
+      ),
+
+    /** The phone's own count for today, to hold beside ours. Null if it cannot say. */
+    async phoneTotal() {
+      const { today, ledger } = records.walker();
+      const from = Math.max(today.start, ledger.countingSince);
+      return steps.getToday(from, Math.max(from, clock.now())).catch(() => null);
+    },
+  };
+}
+
+export type Motion = ReturnType<typeof createMotion>;

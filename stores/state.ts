@@ -1,0 +1,64 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AwaySummary, Moment } from '@/game/moments';
+import { standingOf, type Standing } from '@/game/standing';
+import type { ReadProblem } from '@/repositories/reader';
+import type { MotionAccess } from '@/types/ledger';
+import type { LocalTime } from '@/types/time';
+import type { Walker } from '@/types/walker';
+
+export type StorageProblem = ReadProblem | 'unsaved' | 'repaired';
+
+export interface AppState {
+  phase: 'loading' | 'onboarding' | 'walking';
+  /** A blank one, never saved, until the phase is "walking". */
+  walker: Walker;
+  standing: Standing;
+  /** The clock as screens show it. It moves about once a minute. */
+  time: LocalTime;
+  /** While this is set the app runs on defaults, in memory only. */
+  readProblem: ReadProblem | null;
+  writeFailed: boolean;
+  wasRepaired: boolean;
+  /** Null until the phone has answered. */
+  access: MotionAccess | null;
+  reading: 'pending' | 'good' | 'failed';
+  away: AwaySummary | null;
+  /** Waiting their turn. The first is the one to show. */
+  moments: Moment[];
+  inForeground: boolean;
+  /** How many forms, sheets and ads are keeping celebrations waiting. */
+  holds: number;
+  replayedLevel: number | null;
+}
+
+export type AppStore = StoreApi<AppState>;
+
+export const freshState = (phase: AppState['phase'], walker: Walker, time: LocalTime) =>
+  ({
+    phase,
+    walker,
+    standing: standingOf(walker),
+    time,
+    readProblem: null,
+    writeFailed: false,
+    wasRepaired: false,
+    access: null,
+    reading: 'pending',
+    away: null,
+    moments: [],
+    replayedLevel: null,
+  }) satisfies Partial<AppState>;
+
+export const createAppStore = (blank: Walker, time: LocalTime): AppStore =>
+  createStore<AppState>(() => ({
+    ...freshState('loading', blank, time),
+    inForeground: true,
+    holds: 0,
+  }));
+
+export function storageProblemOf(state: AppState): StorageProblem | null {
+  if (state.readProblem) return state.readProblem;
+  if (state.writeFailed) return 'unsaved';
+  return state.wasRepaired ? 'repaired' : null;
+}
