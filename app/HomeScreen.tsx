@@ -1,0 +1,45 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AwayCard } from '@/components/home/AwayCard';
+import { GoalRing } from '@/components/home/GoalRing';
+import { HomeActions } from '@/components/home/HomeActions';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { HourChart } from '@/components/home/HourChart';
+import { RankSummary } from '@/components/home/RankSummary';
+import { Sky } from '@/components/home/Sky';
+import { StorageBanner } from '@/components/home/StorageBanner';
+import { TodayFigures } from '@/components/home/TodayFigures';
+import { CountingAdvice } from '@/components/settings/CountingAdvice';
+import { GUTTER } from '@/styles/theme';
+
+export function HomeScreen() {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="main"
+      style={[styles.home, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <Sky />
+      <ScrollView contentContainerStyle={styles.content}>
+        <HomeHeader />
+        <RankSummary />
+        <StorageBanner />
+        <CountingAdvice place="home" />
+        <AwayCard />
+        <View style={styles.today}>
+          <GoalRing />
+          <TodayFigures />
+          <HourChart />
+        </View>
+      </ScrollView>
+      <HomeActions />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  home: { flex: 1 },
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
+  today: { flexGrow: 1, justifyContent: 'space-evenly', gap: 8 },
+});

@@ -1,0 +1,28 @@
+import { Button } from '@/components/common/Button';
+import { Screen } from '@/components/common/Screen';
+import { MotionReason } from '@/components/onboarding/MotionReason';
+import { Welcome } from '@/components/onboarding/Welcome';
+import { SettingsFields } from '@/components/settings/SettingsFields';
+import { useOnboarding } from '@/hooks/useOnboarding';
+
+const STEPS = {
+  welcome: { title: undefined, action: 'Get started' },
+  settings: { title: 'Make it yours', action: 'Continue' },
+  motion: { title: 'Ready to walk', action: 'Start counting' },
+};
+
+export function OnboardingScreen() {
+  const { step, form, next, back } = useOnboarding();
+  const footer = (
+    <>
+      <Button label={STEPS[step].action} onPress={next} testID="onboarding-next" />
+    </>
+  );
+  return (
+    <Screen key={step} title={STEPS[step].title} onBack={back} footer={footer}>
+      {step === 'welcome' && <Welcome />}
+      {step === 'settings' && <SettingsFields form={form} />}
+      {step === 'motion' && <MotionReason />}
+    </Screen>
+  );
+}

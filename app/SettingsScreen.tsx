@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Feedback } from '@/components/common/Feedback';
+import { LeaveGuard } from '@/components/common/LeaveGuard';
+import { ListRow } from '@/components/common/ListRow';
+import { Screen } from '@/components/common/Screen';
+import { Section } from '@/components/common/Section';
+import { DeleteData } from '@/components/settings/DeleteData';
+import { SettingsFields } from '@/components/settings/SettingsFields';
+import { useSettings } from '@/hooks/useSettings';
+
+export function SettingsScreen() {
+  const { navigate } = useNavigation();
+  const { form, save, isSaved, hasFailed } = useSettings();
+  return (
+    <Screen title="Settings">
+      <SettingsFields form={form} />
+      <Button label="Save" onPress={save} testID="settings-save" />
+      <Feedback centred tone="success" text={isSaved && 'Saved.'} />
+      <Feedback
+        centred
+        text={hasFailed && 'This applies for now, but the phone’s storage didn’t take it.'}
+      />
+      <AppText variant="label" tone="quiet" centred>
+        Changes apply from today. Earlier days keep theirs.
+      </AppText>
+      <Section title="This phone">
+        <ListRow title="Counting status" icon="pulse" onPress={() => navigate('CountingStatus')} />
+        <DeleteData />
+      </Section>
+      <LeaveGuard hasChanges={form.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Reveal } from '@/components/common/Reveal';
+import { Cairn } from '@/components/stones/Cairn';
+import { Landscape } from '@/components/stones/Landscape';
+import type { Rank } from '@/config/ranks';
+import type { Staging } from '@/hooks/useCelebration';
+
+interface GrowingCairnProps {
+  rank: Rank;
+  staging: Staging;
+  height: number;
+}
+
+/** The walker's cairn, with the new stone dropping onto it. */
+export function GrowingCairn({ rank: { level, band }, staging, height }: GrowingCairnProps) {
+  // Up to thirty stones are drawn just after the first frame, so that they never delay it.
+  const isDrawn = useDeferredValue(true, false);
+  return (
+    <View style={[styles.scene, { height: height + 8 }]}>
+      <Landscape band={band} />
+      {isDrawn && (
+        <View>
+          <Cairn level={level} height={height} part="base" />
+          <Reveal
+            isShown={staging.hasArrived}
+            duration={staging.isInstant ? 0 : 1500}
+            wait={0.75}
+            offset={-height / 3}
+            style={StyleSheet.absoluteFill}
+          >
+            <Cairn level={level} height={height} part="newest" />
+          </Reveal>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { alignItems: 'center', justifyContent: 'flex-end' },
+});

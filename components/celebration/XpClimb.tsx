@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import type { Celebration } from '@/game/celebration';
+import { useCountUp } from '@/hooks/useCountUp';
+import { BAND_STYLES } from '@/styles/bands';
+import { formatXp } from '@/utils/format';
+
+interface XpClimbProps {
+  celebration: Celebration;
+  duration: number;
+}
+
+export function XpClimb({ celebration: { rank, previous }, duration }: XpClimbProps) {
+  const xp = useCountUp(rank.xpRequired, { from: previous.xpRequired, duration });
+  return (
+    <View style={styles.climb}>
+      <ProgressBar
+        label={`XP for level ${rank.level}`}
+        fraction={1}
+        fillMs={duration}
+        colors={BAND_STYLES[rank.band].bar}
+      />
+      <AppText variant="strong" centred style={styles.xp} testID="celebration-xp">
+        {formatXp(xp)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  climb: { alignSelf: 'center', width: 200, gap: 4 },
+  xp: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,21 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import { TYPE } from '@/styles/typography';
+
+export type Tone = 'ink' | 'quiet' | 'success' | 'danger' | 'onFill';
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPE;
+  tone?: Tone;
+  centred?: boolean;
+}
+
+export function AppText({ variant = 'body', tone = 'ink', centred, style, ...rest }: AppTextProps) {
+  const color = useTheme()[tone];
+  return <Text {...rest} style={[TYPE[variant], { color }, centred && styles.centred, style]} />;
+}
+
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+});

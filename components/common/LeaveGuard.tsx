@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useCelebrationHold } from '@/hooks/useCelebrationHold';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+interface LeaveGuardProps {
+  hasChanges: boolean;
+}
+
+/** Asks before what was typed is thrown away. */
+export function LeaveGuard({ hasChanges }: LeaveGuardProps) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => setLeaving(data.action));
+  useCelebrationHold(hasChanges);
+  if (!leaving) return null;
+
+  return (
+    <Sheet title="Discard changes?" onClose={() => setLeaving(null)}>
+      <AppText>What you changed here hasn’t been saved.</AppText>
+      <Button label="Keep editing" onPress={() => setLeaving(null)} />
+      <Button label="Discard" kind="danger" onPress={() => navigation.dispatch(leaving)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/hooks/useTheme';
+import { GUTTER } from '@/styles/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface ScreenProps {
+  /** A screen with a title also has a back button. */
+  title?: string;
+  onBack?: () => void;
+  /** Stays in place above the scrolling content. */
+  top?: ReactNode;
+  /** Stays in place below it, and above the keyboard. */
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({ title, onBack, top, footer, scrollRef, children }: ScreenProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const frame = { backgroundColor: useTheme().page, paddingBottom: insets.bottom };
+
+  return (
+    <View role="main" style={[styles.fill, frame]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+        {title && (
+          <View style={styles.header}>
+            <IconButton icon="arrow-back" label="Back" onPress={onBack ?? navigation.goBack} />
+            <AppText variant="title" role="heading" style={styles.fill}>
+              {title}
+            </AppText>
+          </View>
+        )}
+        {top}
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
+  content: {
+    flexGrow: 1,
+    gap: 16,
+    paddingHorizontal: GUTTER,
+    paddingTop: 6,
+    paddingBottom: GUTTER,
+  },
+  footer: { gap: 6, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
+});

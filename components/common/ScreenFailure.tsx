@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+
+interface ScreenFailureProps {
+  onRetry: () => void;
+}
+
+export function ScreenFailure({ onRetry }: ScreenFailureProps) {
+  const navigation = useNavigation();
+  const footer = (
+    <>
+      {navigation.canGoBack() && <Button label="Go back" onPress={navigation.goBack} />}
+      <Button label="Try again" kind="second" onPress={onRetry} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <EmptyState
+        icon="trail-sign"
+        title="This screen lost its way"
+        text="Your steps are safe, and counting goes on."
+      />
+    </Screen>
+  );
+}

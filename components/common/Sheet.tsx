@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCelebrationHold } from '@/hooks/useCelebrationHold';
+import { useTheme } from '@/hooks/useTheme';
+import { GUTTER, RADIUS } from '@/styles/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Reveal } from './Reveal';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  useCelebrationHold(true);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { backgroundColor: theme.scrim }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.fill, { minHeight: insets.top + 8 }]}
+        />
+        <Reveal
+          duration={180}
+          style={[styles.sheet, { backgroundColor: theme.page, borderColor: theme.hairline }]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+          >
+            <View style={styles.header}>
+              <AppText variant="title" role="heading" style={styles.fill}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            {children}
+          </ScrollView>
+        </Reveal>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  content: { gap: 14, padding: GUTTER },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+});

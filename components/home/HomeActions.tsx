@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useRoominess } from '@/hooks/useRoominess';
+
+import { RoundButton } from './RoundButton';
+
+export function HomeActions() {
+  const { navigate } = useNavigation();
+  const fit = useRoominess();
+  return (
+    <View style={[styles.actions, { paddingBottom: fit(8, 18) }]}>
+      <RoundButton
+        label="Levels"
+        icon="diamond"
+        fill="mint"
+        size={fit(84, 120)}
+        onPress={() => navigate('Levels')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: '4.5%',
+    paddingTop: 4,
+  },
+});

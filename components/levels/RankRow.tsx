@@ -1,0 +1,70 @@
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Touchable } from '@/components/common/Touchable';
+import { Stone } from '@/components/stones/Stone';
+import type { Rank } from '@/config/ranks';
+import { useEngine } from '@/hooks/useEngine';
+import { useRankRow } from '@/hooks/useRankRow';
+import { useTheme } from '@/hooks/useTheme';
+import { RADIUS } from '@/styles/theme';
+import { formatXp } from '@/utils/format';
+
+interface RankRowProps {
+  rank: Rank;
+  onLayout?: (event: LayoutChangeEvent) => void;
+}
+
+export function RankRow({ rank, onLayout }: RankRowProps) {
+  const { celebrations } = useEngine();
+  const { isCurrent, isReached, detail } = useRankRow(rank);
+  const theme = useTheme();
+
+  const row = {
+    testID: `rank-${rank.level}`,
+    onLayout,
+    style: isCurrent
+      ? [styles.row, styles.current, { backgroundColor: theme.mintWash, borderColor: theme.green }]
+      : [styles.row, { borderColor: theme.hairline }],
+    children: (
+      <>
+        <Stone level={rank.level} size={48} isLocked={!isReached} />
+        <View style={styles.words}>
+          <View style={styles.heading}>
+            <AppText variant="strong" style={styles.name}>
+              {rank.level} · {rank.rankName}
+            </AppText>
+            <AppText variant="label" tone="quiet">
+              {formatXp(rank.xpRequired)}
+            </AppText>
+          </View>
+          <AppText variant="label" tone="quiet">
+            {detail}
+          </AppText>
+        </View>
+      </>
+    ),
+  };
+  if (!isReached) return <View {...row} accessible />;
+  return (
+    <Touchable
+      {...row}
+      accessibilityHint="Replays the celebration"
+      onPress={() => celebrations.replay(rank.level)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 8, borderBottomWidth: 1 },
+  current: { padding: 6, borderWidth: 2, borderBottomWidth: 2, borderRadius: RADIUS.button },
+  words: { flex: 1, gap: 2, paddingRight: 4 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 4,
+  },
+  name: { flexShrink: 1 },
+});

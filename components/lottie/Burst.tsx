@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { useStillness } from '@/hooks/useStillness';
+
+import { LottiePlayer } from './LottiePlayer';
+
+const SOURCES = {
+  level: () => require('@/assets/lottie/burst.json'),
+  band: () => require('@/assets/lottie/confetti.json'),
+  top: () => require('@/assets/lottie/starfall.json'),
+};
+
+interface BurstProps {
+  kind: keyof typeof SOURCES;
+  size: number;
+}
+
+/** Plays once from the middle of a parent that centres its children, and then is gone. */
+export function Burst({ kind, size }: BurstProps) {
+  const isStill = useStillness();
+  const [isOver, setIsOver] = useState(false);
+  if (isStill && !isOver) setIsOver(true);
+  if (isOver) return null;
+
+  return (
+    <View aria-hidden testID="burst" style={[styles.burst, { width: size, height: size }]}>
+      <ErrorBoundary fallback={() => null}>
+        <LottiePlayer
+          source={SOURCES[kind]()}
+          autoPlay
+          loop={false}
+          onAnimationFinish={() => setIsOver(true)}
+          style={styles.player}
+        />
+      </ErrorBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  burst: { position: 'absolute', pointerEvents: 'none' },
+  player: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import type { IconName } from '@/components/common/Icon';
+import { IconDisc, type Fill } from '@/components/common/IconDisc';
+import { useRoominess } from '@/hooks/useRoominess';
+
+interface PointsProps {
+  points: readonly { icon: IconName; fill: Fill; title: string; text: string }[];
+}
+
+export function Points({ points }: PointsProps) {
+  const fit = useRoominess();
+  return (
+    <View style={{ gap: fit(10, 20) }}>
+      {points.map(({ icon, fill, title, text }) => (
+        <View key={title} style={styles.point} accessible>
+          <IconDisc name={icon} fill={fill} size={fit(38, 48)} />
+          <View style={styles.words}>
+            <AppText variant="strong">{title}</AppText>
+            <AppText tone="quiet" style={{ fontSize: fit(14, 16) }}>
+              {text}
+            </AppText>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  point: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  words: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { ShrinkToFit } from '@/components/common/ShrinkToFit';
+import { BandScene } from '@/components/stones/BandScene';
+import { Cairn } from '@/components/stones/Cairn';
+import { TOP_LEVEL } from '@/config/ranks';
+import { useRoominess } from '@/hooks/useRoominess';
+import { RADIUS } from '@/styles/theme';
+
+import { Points } from './Points';
+
+const POINTS = [
+  {
+    icon: 'footsteps',
+    fill: 'mint',
+    title: 'Every step, counted once',
+    text: 'Just keep your phone with you.',
+  },
+  {
+    icon: 'diamond',
+    fill: 'lemon',
+    title: 'Thirty ranks to climb',
+    text: 'Each adds a stone to your cairn.',
+  },
+  { icon: 'lock-closed', fill: 'pink', title: 'Yours alone', text: 'No account and no network.' },
+] as const;
+
+export function Welcome() {
+  const fit = useRoominess();
+  return (
+    <>
+      <BandScene band="River" style={[styles.scene, { paddingTop: fit(10, 32) }]}>
+        <View style={styles.words}>
+          <ShrinkToFit width={250} height={fit(56, 84)}>
+            <AppText variant="display" role="heading" style={{ fontSize: fit(54, 80) }}>
+              Cairnstep
+            </AppText>
+          </ShrinkToFit>
+          <AppText variant="strong" centred>
+            A step counter with a summit
+          </AppText>
+        </View>
+        <View>
+          <Cairn level={TOP_LEVEL} height={fit(140, 250)} />
+        </View>
+      </BandScene>
+      <Points points={POINTS} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    marginTop: 8,
+    paddingBottom: 4,
+    borderRadius: RADIUS.card,
+  },
+  words: { alignItems: 'center', alignSelf: 'stretch' },
+});

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Feedback } from '@/components/common/Feedback';
+import { ListRow } from '@/components/common/ListRow';
+import { Sheet } from '@/components/common/Sheet';
+import { useAction } from '@/hooks/useAction';
+import { useEngine } from '@/hooks/useEngine';
+
+export function DeleteData() {
+  const deletion = useAction(useEngine().deleteEverything);
+  const [isAsking, setIsAsking] = useState(false);
+  const close = () => setIsAsking(false);
+  return (
+    <>
+      <ListRow
+        title="Delete all my data"
+        icon="trash-outline"
+        tone="danger"
+        onPress={() => setIsAsking(true)}
+        testID="delete-data"
+      />
+      {isAsking && (
+        <Sheet title="Delete everything?" onClose={close}>
+          <AppText>
+            Your steps, levels, awards and settings are kept only on this phone. Without a backup,
+            they can’t be brought back.
+          </AppText>
+          <Feedback
+            text={
+              deletion.outcome === false &&
+              'The phone’s storage refused, so nothing was deleted. Try again.'
+            }
+          />
+          <Button
+            label="Delete everything"
+            kind="danger"
+            onPress={deletion.run}
+            testID="delete-confirm"
+          />
+          <Button label="Keep my data" onPress={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}

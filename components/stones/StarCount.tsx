@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { useTheme } from '@/hooks/useTheme';
+import { RADIUS } from '@/styles/theme';
+import { formatCount } from '@/utils/format';
+
+interface StarCountProps {
+  stars: number;
+  testID?: string;
+}
+
+export function StarCount({ stars, testID }: StarCountProps) {
+  return (
+    <View style={[styles.row, { backgroundColor: useTheme().raised }]}>
+      <Icon name="star" size={15} tone="gold" />
+      <AppText variant="label" style={styles.count} testID={testID}>
+        {formatCount(stars, 'star')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    borderRadius: RADIUS.round,
+  },
+  count: { fontWeight: '700' },
+});

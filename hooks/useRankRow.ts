@@ -1,0 +1,35 @@
+import type { Rank } from '@/config/ranks';
+import { climbAt } from '@/game/levels';
+import { daysToEarn, recentPace } from '@/game/pace';
+import type { AppState } from '@/stores/state';
+import { formatCount, formatDate, formatXp } from '@/utils/format';
+import { memoizeLast } from '@/utils/memoizeLast';
+
+import { useAppState } from './useEngine';
+
+const paceOf = memoizeLast(recentPace);
+
+function describeDistanceTo(xpToGo: number, { walker, standing }: AppState) {
+  const days = daysToEarn(xpToGo, paceOf(walker, standing.firstDate));
+  if (days === null) return `${formatXp(xpToGo)} to go`;
+  const wait = days > 365 ? 'over a year' : `about ${formatCount(days, 'day')}`;
+  return `${formatXp(xpToGo)} to go · ${wait}`;
+}
+
+/** Null below the top level. */
+export const useNextStar = () =>
+  useAppState((state) => {
+    const { nextRankName, xpToGo } = climbAt(state.standing.lifetime.totalXp);
+    return nextRankName ? null : describeDistanceTo(xpToGo, state);
+  });
+
+export const useRankRow = ({ level, xpRequired }: Rank) =>
+  useAppState((state) => {
+    const { lifetime } = state.standing;
+    const isCurrent = level === state.standing.level;
+    const reachedOn = lifetime.milestones[level - 1]?.date;
+    const detail = reachedOn
+      ? `${isCurrent ? 'You are here · since' : 'Reached'} ${formatDate(reachedOn, state.walker.today.date)}`
+      : describeDistanceTo(xpRequired - lifetime.totalXp, state);
+    return { isCurrent, isReached: reachedOn !== undefined, detail };
+  });

@@ -1,0 +1,48 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { CountingStatusScreen } from '@/app/CountingStatusScreen';
+import { HomeScreen } from '@/app/HomeScreen';
+import { LevelsScreen } from '@/app/LevelsScreen';
+import { OnboardingScreen } from '@/app/OnboardingScreen';
+import { SettingsScreen } from '@/app/SettingsScreen';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { ScreenFailure } from '@/components/common/ScreenFailure';
+import { useAppState } from '@/hooks/useEngine';
+import { useTheme } from '@/hooks/useTheme';
+
+import { LINKING, type Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const guardScreen = ({ children }: { children: ReactElement }) => (
+  <ErrorBoundary fallback={(retry) => <ScreenFailure onRetry={retry} />}>{children}</ErrorBoundary>
+);
+
+export function RootStack() {
+  const isOnboarding = useAppState(({ phase }) => phase === 'onboarding');
+  const { scheme, page } = useTheme();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={{ ...base, colors: { ...base.colors, background: page } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+        {isOnboarding ? (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        ) : (
+          <>
+            <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="Levels" component={LevelsScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="CountingStatus" component={CountingStatusScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+export type Routes = {
+  Onboarding: undefined;
+  Home: undefined;
+  Levels: undefined;
+  Settings: undefined;
+  CountingStatus: undefined;
+};
+
+declare global {
+  // React Navigation reads the routes from this interface, so screens need not import them.
+
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}
+
+export const LINKING: LinkingOptions<Routes> = {
+  prefixes: ['cairnstep://'],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Onboarding: 'welcome',
+      Home: '',
+      Levels: 'levels',
+      Settings: 'settings',
+      CountingStatus: 'settings/counting',
+    },
+  },
+};

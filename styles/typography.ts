@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+export const FONTS = {
+  Karantina: require('@/assets/fonts/Karantina-Bold.ttf'),
+  SpaceMono: require('@/assets/fonts/SpaceMono-Regular.ttf'),
+};
+
+export const TYPE = StyleSheet.create({
+  hero: { fontSize: 62, fontWeight: '900', fontVariant: ['tabular-nums'], letterSpacing: -1.5 },
+  bigFigure: { fontSize: 28, fontWeight: '900', fontVariant: ['tabular-nums'] },
+  figure: { fontSize: 22, fontWeight: '800', fontVariant: ['tabular-nums'] },
+  display: { fontSize: 56, fontFamily: 'Karantina', textTransform: 'uppercase' },
+  title: { fontSize: 24, fontWeight: '800' },
+  section: { fontSize: 18, fontWeight: '700' },
+  strong: { fontSize: 16, fontWeight: '700' },
+  body: { fontSize: 16 },
+  label: { fontSize: 14 },
+  caption: { fontSize: 12 },
+  code: { fontSize: 20, fontFamily: 'SpaceMono' },
+});
