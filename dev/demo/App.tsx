@@ -1,0 +1,24 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { AppProps } from '@/app/App';
+import { RootLayout } from '@/app/RootLayout';
+
+import { Panel } from './Panel';
+import { PhoneFrame } from './PhoneFrame';
+import { useRunningApp } from './demoActions';
+import { hasPanel } from './demoPhone';
+
+import './demo.css';
+
+/** The app on the simulated phone. Metro puts this in place of app/App for the demo. */
+export function App({ children }: AppProps) {
+  const { engine } = useRunningApp();
+  const app = engine && <RootLayout engine={engine}>{children}</RootLayout>;
+  if (!hasPanel) return <SafeAreaProvider>{app}</SafeAreaProvider>;
+  return (
+    <div className="desk">
+      <PhoneFrame>{app}</PhoneFrame>
+      <Panel />
+    </div>
+  );
+}

@@ -1,0 +1,66 @@
+import { useStore } from 'zustand';
+
+import { HOUR } from '@/game/calendar';
+
+import { Choice } from './Choice';
+import { WalkControls } from './WalkControls';
+import { closeApp, loadWalker, openApp, skip, skipToTomorrow, useRunningApp } from './demoActions';
+import { controls, phoneState } from './demoPhone';
+
+export function Panel() {
+  const isOpen = useRunningApp(({ engine }) => engine !== null);
+  const state = useStore(phoneState);
+  return (
+    <aside className="panel" aria-label="The simulated phone">
+      <header>
+        <h1>Cairnstep</h1>
+        <p>This is the real app. These controls play the phone that it runs on.</p>
+      </header>
+      <WalkControls />
+      <section>
+        <h2>Phone</h2>
+        <div className="row">
+          <span>App</span>
+          <button onClick={isOpen ? closeApp : openApp}>
+            {isOpen ? 'Close the app' : 'Reopen the app'}
+          </button>
+        </div>
+        <div className="row">
+          <span>Clock</span>
+          <button onClick={() => skip(HOUR)}>Skip an hour</button>
+          <button onClick={skipToTomorrow}>Skip to tomorrow</button>
+        </div>
+        <Choice
+          label="Motion"
+          options={[
+            ['Granted', 'granted'],
+            ['Denied', 'denied'],
+            ['No sensor', 'unavailable'],
+          ]}
+          value={state.motion}
+          onChange={controls.setMotion}
+        />
+        <Choice
+          label="Storage"
+          options={[
+            ['Works', null],
+            ['Reads fail', 'read'],
+            ['Writes fail', 'write'],
+          ]}
+          value={state.storageFault}
+          onChange={controls.failStorage}
+        />
+      </section>
+      <section>
+        <h2>Sample walkers</h2>
+        <div className="row">
+          <button onClick={() => loadWalker(null)}>New install</button>
+          <button onClick={() => loadWalker(0)}>First day</button>
+          <button onClick={() => loadWalker(21)}>Three weeks</button>
+          <button onClick={() => loadWalker(730)}>Two years</button>
+        </div>
+        <p>Each replaces what is on the phone now.</p>
+      </section>
+    </aside>
+  );
+}

@@ -1,0 +1,63 @@
+import { create } from 'zustand';
+
+import { dateAt, instantOf, shiftDate } from '@/game/calendar';
+import { KEY_PREFIX } from '@/repositories/collection';
+import { deviceStorage } from '@/services/storage';
+import { createEngine, type Engine } from '@/stores/engine';
+import { NEW_PHONE } from '@/test/standins/phoneState';
+
+import { controls, phone, phoneState, returnToForeground, startsClosed } from './demoPhone';
+import { sampleWalker, storedValuesOf } from '../samples/sampleWalker';
+
+const MS_PER_STEP = 550;
+
+/** The engine is null while the app is closed. */
+export const useRunningApp = create<{ engine: Engine | null }>(() => ({
+  engine: startsClosed ? null : createEngine(phone),
+}));
+
+export const closeApp = () => useRunningApp.setState({ engine: null });
+export const openApp = () => useRunningApp.setState({ engine: createEngine(phone) });
+
+const moveClock = (by: number) =>
+  phoneState.setState(({ clockOffset }) => ({ clockOffset: clockOffset + by }));
+
+function untilTime(time: string, daysAhead: number) {
+  const [now, zone] = [phone.clock.now(), phone.clock.zone()];
+  return instantOf(shiftDate(dateAt(now, zone), daysAhead), time, zone) - now;
+}
+
+export function skip(duration: number) {
+  moveClock(duration);
+  returnToForeground();
+}
+
+export const skipToTomorrow = () => skip(untilTime('08:00', 1));
+
+/** The clock moves on by as long as the walk would take. */
+export function addSteps(steps: number) {
+  const from = phone.clock.now();
+  const to = from + steps * MS_PER_STEP;
+  moveClock(to - from);
+  controls.walk(steps, new Date(from).toISOString(), new Date(to).toISOString());
+}
+
+/** Swaps in a new phone, with a walker of so many days on it, or with none. */
+export async function loadWalker(days: number | null) {
+  closeApp();
+  await new Promise(requestAnimationFrame);
+  await deviceStorage.remove(
+    (await deviceStorage.keys()).filter((key) => key.startsWith(KEY_PREFIX)),
+  );
+  phoneState.setState(NEW_PHONE);
+  if (days !== null) {
+    moveClock(untilTime('15:00', 0));
+    const { walker, walks } = sampleWalker(days, {
+      now: phone.clock.now(),
+      zone: phone.clock.zone(),
+    });
+    phoneState.setState({ walks });
+    for (const [key, value] of storedValuesOf(walker)) await deviceStorage.set(key, value);
+  }
+  openApp();
+}

@@ -1,0 +1,26 @@
+import { mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+
+import { expo } from './expo.mjs';
+
+/** Source maps are for reading stack traces, and are kept out of what ships. */
+function moveSourceMaps() {
+  rmSync('dist/maps', { recursive: true, force: true });
+  for (const file of readdirSync('dist/release', { recursive: true })) {
+    if (!file.endsWith('.map')) continue;
+    const folder = join('dist/maps', basename(dirname(file)));
+    mkdirSync(folder, { recursive: true });
+    renameSync(join('dist/release', file), join(folder, basename(file)));
+  }
+}
+
+const TARGETS = {
+  release() {
+    expo('real', 'export', '--platform', 'all', '--source-maps', '--output-dir', 'dist/release');
+    moveSourceMaps();
+  },
+  demo: () => expo('simulated', 'export', '--platform', 'web', '--output-dir', 'dist/demo'),
+  watch: () => expo('simulated', 'start', '--web'),
+};
+
+TARGETS[process.argv[2]]();

@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './dev/scripts/chromium.cjs';
+
+export const serve = (folder: string, port: number) => ({
+  command: `node dev/scripts/serve.mjs ${folder} ${port}`,
+  cwd: __dirname,
+  port,
+});
+
+export default defineConfig({
+  testDir: 'test',
+  testMatch: '*.spec.ts',
+  outputDir: `${__dirname}/test-results`,
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '75%',
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  webServer: serve('dist/demo', 4173),
+  use: {
+    baseURL: 'http://127.0.0.1:4173',
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 15_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+});

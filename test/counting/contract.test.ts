@@ -1,0 +1,120 @@
+import { DAY, HOUR, MINUTE } from '@/game/calendar';
+import { createPedometerSource } from '@/services/steps/pedometerSource';
+import { sum } from '@/utils/numbers';
+
+import { plugIn } from '../fakes/nativeModules';
+import { createPhoneState } from '../standins/phoneState';
+import { createStepStandIn } from '../standins/stepSource';
+import { TestPhone, settle } from '../support/TestPhone';
+
+const START = Date.parse('2026-06-01T06:00:00Z');
+
+function shipped(kind) {
+  const phone = new TestPhone(kind, START);
+  const { sensors } = phone;
+  plugIn(phone);
+  return {
+    source: createPedometerSource(),
+    record: (walk) => sensors.walks.push(walk),
+    deliver: () => sensors.deliver(),
+    deny: () => (sensors.permission = { status: 'denied', canAskAgain: false }),
+    removeSensor: () => (sensors.hasHardware = false),
+  };
+}
+
+function standIn() {
+  jest.setSystemTime(START);
+  const state = createPhoneState();
+  const { source, emit } = createStepStandIn(state, { now: () => Date.now(), zone: () => 'UTC' });
+  return {
+    source,
+    record: (walk) => state.setState({ walks: [...state.getState().walks, walk] }),
+    deliver: emit,
+    deny: () => state.setState({ motion: 'denied' }),
+    removeSensor: () => state.setState({ motion: 'unavailable' }),
+  };
+}
+
+describe.each([
+  ['iOS', () => shipped('ios'), 7],
+  ['Android with the recorder', () => shipped('android'), 10],
+  ['Android with the watch alone', () => shipped('android-watch-only'), 0],
+  ['the demo’s stand-in', standIn, 7],
+])('the step source on %s', (_, create, historyDays) => {
+  let phone;
+  let source;
+
+  beforeEach(async () => {
+    phone = create();
+    source = phone.source;
+    await source.startRecording();
+  });
+
+  function walk(steps, duration = MINUTE) {
+    phone.record({ from: Date.now(), to: Date.now() + duration, steps });
+    jest.advanceTimersByTime(duration);
+    phone.deliver(steps);
+  }
+
+  test('tells granted, denied and no sensor apart', async () => {
+    expect(await source.requestAccess()).toBe('granted');
+    phone.deny();
+    expect([await source.access(), await source.requestAccess()]).toEqual(['denied', 'denied']);
+    phone.removeSensor();
+    expect(await source.access()).toBe('unavailable');
+  });
+
+  test('says how far back it remembers', async () => {
+    expect(await source.historyDays()).toBe(historyDays);
+  });
+
+  test('watches exactly the steps since subscribing, until stopped', async () => {
+    for (let subscription = 0; subscription < 2; subscription++) {
+      walk(500);
+      const totals = [];
+      const stop = source.subscribe((total) => totals.push(total));
+      await settle();
+      walk(10);
+      walk(15);
+      stop();
+      walk(99);
+      expect(totals.filter((total) => total !== 0)).toEqual([10, 25]);
+    }
+  });
+
+  test('rejects a read that it cannot make, and never answers zero', async () => {
+    walk(100);
+    if (historyDays > 0) phone.deny();
+    await expect(source.readRange([START, Date.now()])).rejects.toThrow();
+    await expect(source.getToday(START, Date.now())).rejects.toThrow();
+  });
+
+  if (historyDays === 0) return;
+
+  test('gives each step of a range once, oldest first', async () => {
+    walk(777, HOUR);
+    walk(6000, 2 * HOUR);
+    walk(555, HOUR);
+    const points = await source.readRange([1, 1.5, 2, 3].map((hours) => START + hours * HOUR));
+    expect(sum(points.map((point) => point.steps))).toBe(6000);
+    expect(points.slice(1).every((point, index) => point.from >= points[index].to)).toBe(true);
+    expect(await source.getToday(START, Date.now())).toBe(7332);
+  });
+
+  test('gives steps by minute', async () => {
+    walk(0, 2 * MINUTE);
+    walk(270, 3 * MINUTE);
+    walk(0);
+    const query = { from: START, to: Date.now(), known: [] };
+    const minutes = await source.readMinutes(query, new AbortController().signal);
+    expect(minutes).toEqual([0, 0, 90, 90, 90, 0]);
+  });
+
+  test('forgets older steps without an error', async () => {
+    walk(1000);
+    walk(0, 2 * DAY);
+    walk(200);
+    walk(0, (historyDays - 1) * DAY);
+    expect(await source.getToday(START, Date.now())).toBe(200);
+  });
+});

@@ -1,0 +1,87 @@
+import type { Clock } from '@/services/clock';
+import type { Phone } from '@/services/phone';
+import type { KeyValueStorage } from '@/services/storage';
+
+import type { PhoneState, PhoneStore } from './phoneState';
+import { createStepStandIn } from './stepSource';
+
+type Host = Pick<Phone, 'storage' | 'clock' | 'system' | 'files'>;
+
+function failable(storage: KeyValueStorage, state: PhoneStore): KeyValueStorage {
+  const unless = <T>(fault: PhoneState['storageFault'], call: () => Promise<T>) =>
+    state.getState().storageFault === fault
+      ? Promise.reject(new Error(`Storage cannot ${fault}`))
+      : call();
+  return {
+    get: (key) => unless('read', () => storage.get(key)),
+    keys: () => unless('read', () => storage.keys()),
+    set: (key, value) => unless('write', () => storage.set(key, value)),
+    remove: (keys) => unless('write', () => storage.remove(keys)),
+  };
+}
+
+/** A phone made of stand-ins on top of a host's storage and clock, and the controls that play it. */
+export function createSimulatedPhone(host: Host, state: PhoneStore) {
+  const presenceListeners = new Set<(inForeground: boolean) => void>();
+  const returnToForeground = () => presenceListeners.forEach((listener) => listener(true));
+
+  const clock: Clock = {
+    now() {
+      // A step takes a millisecond even on a stopped clock, so that "before" and "after" hold.
+      const now = host.clock.now();
+      const { lastStepAt } = state.getState();
+      return lastStepAt > now && lastStepAt - now < 5000 ? lastStepAt : now;
+    },
+    zone: () => state.getState().zone ?? host.clock.zone(),
+  };
+  const steps = createStepStandIn(state, clock);
+
+  const phone: Phone = {
+    clock,
+    files: host.files,
+    steps: steps.source,
+    storage: failable(host.storage, state),
+    system: {
+      ...host.system,
+      onPresence(listener) {
+        presenceListeners.add(listener);
+        const stop = host.system.onPresence(listener);
+        return () => {
+          presenceListeners.delete(listener);
+          stop();
+        };
+      },
+    },
+  };
+
+  /** The walker changes these in the system's settings, and then comes back to the app. */
+  const systemSetting =
+    <Name extends keyof PhoneState>(name: Name) =>
+    (value: PhoneState[Name]) => {
+      state.setState({ [name]: value });
+      returnToForeground();
+    };
+
+  const controls = {
+    walk(count: number, from?: string, to?: string) {
+      const start = from === undefined ? clock.now() : Date.parse(from);
+      const end = Math.max(start + 1, to === undefined ? clock.now() : Date.parse(to));
+      if (!Number.isInteger(count) || count < 0 || Number.isNaN(end)) {
+        throw new RangeError('walk takes a whole number of steps, and two ISO instants or none');
+      }
+      const { walks, motion } = state.getState();
+      state.setState({ walks: [...walks, { from: start, to: end, steps: count }] });
+      if (from !== undefined) return returnToForeground();
+      state.setState({ lastStepAt: end });
+      if (motion === 'granted') steps.emit(count);
+    },
+    setMotion: systemSetting('motion'),
+    setZone: systemSetting('zone'),
+    failStorage: (storageFault: PhoneState['storageFault']) =>
+      void state.setState({ storageFault }),
+  };
+
+  return { phone, controls, returnToForeground };
+}
+
+export type PhoneControls = ReturnType<typeof createSimulatedPhone>['controls'];

@@ -1,0 +1,36 @@
+import { DAY } from '@/game/calendar';
+import type { Clock } from '@/services/clock';
+import type { StepSource } from '@/services/steps/StepSource';
+import { countBetween } from '@/services/steps/countBetween';
+import { totalsHistory } from '@/services/steps/totalsHistory';
+
+import type { PhoneStore } from './phoneState';
+import { stepsBetween } from './stepLog';
+
+const HISTORY_DAYS = 7;
+
+export function createStepStandIn(state: PhoneStore, clock: Clock) {
+  const watches = new Set<(steps: number) => void>();
+  const access = async () => state.getState().motion;
+
+  const history = totalsHistory(HISTORY_DAYS, async ({ from, to }) => {
+    const { motion, walks } = state.getState();
+    if (motion !== 'granted') throw new Error(`Motion is ${motion}`);
+    return stepsBetween(walks, Math.max(from, clock.now() - HISTORY_DAYS * DAY), to);
+  });
+
+  const source: StepSource = {
+    ...history,
+    access,
+    requestAccess: access,
+    getToday: (from, now) => countBetween(history, from, now),
+    subscribe(onTotal) {
+      let total = 0;
+      const watch = (steps: number) => onTotal((total += steps));
+      watches.add(watch);
+      return () => void watches.delete(watch);
+    },
+  };
+
+  return { source, emit: (steps: number) => [...watches].forEach((watch) => watch(steps)) };
+}

@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+
+import { DEFAULT_SETTINGS } from '@/config/settings';
+import { HOUR, MINUTE, SECOND, instantOf } from '@/game/calendar';
+import { allClosedDays, dayOn } from '@/game/history';
+import { createPhone } from '@/services/phone';
+import { celebratingLevel } from '@/stores/celebrations';
+import { createEngine, type Engine } from '@/stores/engine';
+
+import { FakeSensors, type PhoneKind } from '../fakes/FakeSensors';
+import { plugIn } from '../fakes/nativeModules';
+import { createMemoryStorage } from '../standins/memoryStorage';
+
+export const WITH_HISTORY: PhoneKind[] = ['ios', 'android'];
+export const EVERY_PHONE: PhoneKind[] = [...WITH_HISTORY, 'android-watch-only'];
+
+/** Lets every promise that does not wait on a timer finish. */
+export const settle = () => new Promise((resolve) => setImmediate(resolve));
+
+/** Moves the clock in short hops, so that the phone's answers arrive before their deadlines. */
+export async function runTimers(duration) {
+  for (let left = duration; left > 0; left -= 10 * SECOND) {
+    jest.advanceTimersByTime(Math.min(left, 10 * SECOND));
+    await settle();
+  }
+}
+
+/** The app below its screens, on the shipped adapters, with a walker's life scripted around it. */
+export class TestPhone {
+  sensors: FakeSensors;
+  storage = createMemoryStorage();
+  zone: string;
+  engine: Engine;
+  shared = [];
+  picked = null;
+  newId = () => randomUUID();
+  presence = null;
+  stop = null;
+
+  constructor(kind: PhoneKind = 'ios', start = '2026-06-01 08:00', zone = 'Europe/Berlin') {
+    this.sensors = new FakeSensors(kind);
+    this.zone = zone;
+    jest.setSystemTime(this.instant(start));
+  }
+
+  /** Takes "2026-06-01 08:00" on the phone's clock, or an instant. */
+  instant(when) {
+    return typeof when === 'number'
+      ? when
+      : instantOf(when.slice(0, 10), when.slice(11), this.zone);
+  }
+
+  createEngine() {
+    plugIn(this);
+    this.sensors.inForeground = true;
+    this.engine = createEngine({
+      ...createPhone(),
+      clock: { now: () => Date.now(), zone: () => this.zone },
+      system: {
+        onPresence: (listener) => {
+          this.presence = listener;
+          return () => (this.presence = null);
+        },
+        openSettings: async () => {},
+        preferredUnits: () => 'metric',
+        newId: () => this.newId(),
+      },
+      files: {
+        share: async (file) => void this.shared.push(file),
+        pick: async () => this.picked,
+        removeTemporary: async () => void (this.shared = []),
+      },
+    });
+    return this.engine;
+  }
+
+  /** Launches the app, or brings it back from the background. */
+  async open() {
+    if (this.stop) {
+      this.sensors.inForeground = true;
+      this.presence(true);
+      this.sensors.deliver();
+    } else {
+      this.stop = this.createEngine().launch();
+    }
+    await settle();
+  }
+
+  async onboard(settings = {}) {
+    await this.open();
+    await this.engine.finishOnboarding({ ...DEFAULT_SETTINGS, units: 'metric', ...settings });
+    await settle();
+    return this;
+  }
+
+  async changeSettings(changes) {
+    const { dailyGoal, strideCm, weightKg, units } = this.state.walker.profile;
+    await this.engine.saveSettings({ dailyGoal, strideCm, weightKg, units, ...changes });
+    await settle();
+  }
+
+  background() {
+    this.sensors.inForeground = false;
+    this.presence?.(false);
+  }
+
+  kill() {
+    this.stop?.();
+    this.stop = null;
+  }
+
+  async relaunch(when = Date.now()) {
+    this.kill();
+    jest.setSystemTime(this.instant(when));
+    await this.open();
+  }
+
+  get isOnScreen() {
+    return this.presence !== null && this.sensors.inForeground;
+  }
+
+  /** Lets time pass. An app on screen gets its timers, and the watch's events every `batch`. */
+  async waitUntil(when, batch = MINUTE) {
+    const end = this.instant(when);
+    while (this.isOnScreen && Date.now() < end) {
+      await runTimers(Math.min(batch, end - Date.now()));
+      this.sensors.deliver();
+    }
+    jest.setSystemTime(end);
+    await settle();
+  }
+
+  /** Walks from now on, at 100 steps a minute unless a duration is given. */
+  async walk(steps, duration = steps * 600) {
+    this.sensors.walks.push({ from: Date.now(), to: Date.now() + duration, steps });
+    await this.waitUntil(Date.now() + duration, 20 * SECOND);
+  }
+
+  /** With the app closed, walks from 10:00 to 11:00 on each date. */
+  walkDays(stepsByDate) {
+    this.kill();
+    for (const [date, steps] of Object.entries(stepsByDate)) {
+      const from = this.instant(`${date} 10:00`);
+      this.sensors.walks.push({ from, to: from + HOUR, steps });
+    }
+  }
+
+  get state() {
+    return this.engine.store.getState();
+  }
+
+  get today() {
+    return this.state.walker.today;
+  }
+
+  get standing() {
+    return this.state.standing;
+  }
+
+  get celebrating() {
+    return celebratingLevel(this.state);
+  }
+
+  get days() {
+    return [...allClosedDays(this.state.walker.history), this.today];
+  }
+
+  day(date) {
+    return dayOn(this.state.walker, date);
+  }
+}
