@@ -5,10 +5,13 @@ const config = getDefaultConfig(__dirname);
 // The web build serves Lottie's player itself, so that nothing is fetched from a CDN.
 config.resolver.assetExts.push('wasm');
 
-// The demo swaps this one module, which is how stand-ins stay out of every other build.
-if (process.env.CAIRNSTEP_PHONE === 'simulated') {
-  config.resolver.resolveRequest = (context, name, platform) =>
-    context.resolveRequest(context, name === '@/app/App' ? '@/dev/demo/App' : name, platform);
-}
+// Swapping a module is how the demo gets its stand-ins, and how they stay out of a release.
+const swaps = {
+  simulated: { '@/app/App': '@/dev/demo/App' },
+  bare: { '@/app/App': '@/dev/bench/BareApp', '@/navigation/RootStack': '@/dev/bench/BareApp' },
+}[process.env.CAIRNSTEP_PHONE];
+
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, swaps?.[name] ?? name, platform);
 
 module.exports = config;

@@ -20,6 +20,7 @@ const TARGETS = {
     moveSourceMaps();
   },
   demo: () => expo('simulated', 'export', '--platform', 'web', '--output-dir', 'dist/demo'),
+  bare: () => expo('bare', 'export', '--platform', 'web', '--output-dir', 'dist/bare'),
   watch: () => expo('simulated', 'start', '--web'),
 };
 

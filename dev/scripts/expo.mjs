@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 
 const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-/** Runs Expo's command line for the "real" phone or the "simulated" one. */
+/** Runs Expo's command line. metro.config.js says what each `phone` swaps in. */
 export function expo(phone, ...args) {
   execFileSync(process.execPath, [cli, ...args], {
     stdio: 'inherit',
