@@ -10,6 +10,8 @@ import { RankSummary } from '@/components/home/RankSummary';
 import { Sky } from '@/components/home/Sky';
 import { StorageBanner } from '@/components/home/StorageBanner';
 import { TodayFigures } from '@/components/home/TodayFigures';
+import { BoostTimer } from '@/components/rewards/BoostTimer';
+import { SaverCard } from '@/components/rewards/SaverCard';
 import { CountingAdvice } from '@/components/settings/CountingAdvice';
 import { GUTTER } from '@/styles/theme';
 
@@ -26,6 +28,8 @@ export function HomeScreen() {
         <RankSummary />
         <StorageBanner />
         <CountingAdvice place="home" />
+        <SaverCard />
+        <BoostTimer />
         <AwayCard />
         <View style={styles.today}>
           <GoalRing />

@@ -6,6 +6,7 @@ import { Section } from '@/components/common/Section';
 import { CairnHeader } from '@/components/levels/CairnHeader';
 import { NextStar } from '@/components/levels/NextStar';
 import { RankRow } from '@/components/levels/RankRow';
+import { BoostButton } from '@/components/rewards/BoostButton';
 import { LEVELS_PER_BAND, RANKS } from '@/config/ranks';
 import { useEngine } from '@/hooks/useEngine';
 import { useRoominess } from '@/hooks/useRoominess';
@@ -22,7 +23,7 @@ export function LevelsScreen() {
     });
 
   return (
-    <Screen title="Levels" top={<CairnHeader />} scrollRef={scrollRef}>
+    <Screen title="Levels" top={<CairnHeader />} footer={<BoostButton />} scrollRef={scrollRef}>
       <View>
         {RANKS.map((rank) => (
           <Fragment key={rank.level}>

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { DeleteData } from '@/components/settings/DeleteData';
+import { ReminderSettings } from '@/components/settings/ReminderSettings';
 import { SettingsFields } from '@/components/settings/SettingsFields';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -26,6 +27,7 @@ export function SettingsScreen() {
       <AppText variant="label" tone="quiet" centred>
         Changes apply from today. Earlier days keep theirs.
       </AppText>
+      <ReminderSettings />
       <Section title="This phone">
         <ListRow title="Counting status" icon="pulse" onPress={() => navigate('CountingStatus')} />
         <DeleteData />

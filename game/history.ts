@@ -1,12 +1,12 @@
-import type { ClosedDay, DayRecord } from '@/types/day';
+import type { ClosedDay, OpenDay } from '@/types/day';
 import type { DateKey } from '@/types/time';
 import type { History, Walker } from '@/types/walker';
 
 import { findPackedDay, packDays, unpackDays } from './packedDays';
 import { EMPTY_TALLY, tallyDays } from './tally';
 
-/** More than any phone remembers, and than the longest window or average. */
-const RECENT_DAYS = 32;
+/** Room for the longest challenge window, behind the most days that one catch-up can add. */
+const RECENT_DAYS = 46;
 
 export const EMPTY_HISTORY: History = { archive: '', archiveTally: EMPTY_TALLY, recent: [] };
 
@@ -34,7 +34,7 @@ export const allClosedDays = (history: History) =>
 export function dayOn(
   { history, today }: Pick<Walker, 'history' | 'today'>,
   date: DateKey,
-): DayRecord | undefined {
+): ClosedDay | OpenDay | undefined {
   if (date === today.date) return today;
   if (date <= (history.archiveTally.lastDate ?? '')) return findPackedDay(history.archive, date);
   return history.recent.find((day) => day.date === date);

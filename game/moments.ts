@@ -1,21 +1,29 @@
-import type { DateRange } from '@/types/time';
-import type { Walker } from '@/types/walker';
-import { sum } from '@/utils/numbers';
+import { BADGES } from '@/config/badges';
+import { CHALLENGES } from '@/config/challenges';
+import type { Awards, Walker } from '@/types/walker';
 
-import { HOUR } from './calendar';
-import { lastSeen } from './counting/ledger';
-import { dayOn } from './history';
+import { keepAwards } from './reckoning';
 import type { Standing } from './standing';
 import { withProgress } from './walker';
 
 /** Good news too small to cover the screen. */
-export type Moment = { kind: 'goal' } | { kind: 'star'; stars: number };
+export type Moment =
+  | { kind: 'goal' }
+  | { kind: 'star'; stars: number }
+  | { kind: 'challenge' | 'badge'; titles: string[] };
 
-/** The moments that are due, and the walker with them marked as given. */
+function newAwards(kind: 'challenge' | 'badge', before: Awards, after: Awards): Moment[] {
+  if (before === after) return [];
+  const table = kind === 'badge' ? BADGES : CHALLENGES;
+  const titles = table.filter(({ id }) => after[id] && !before[id]).map(({ title }) => title);
+  return titles.length > 0 ? [{ kind, titles }] : [];
+}
+
+/** The moments that are due, and the walker with its new awards kept and its moments given. */
 export function claimMoments(walker: Walker, standing: Standing): [Walker, Moment[]] {
   const { today, progress } = walker;
   const moments: Moment[] = [];
-  let next = walker;
+  let next = keepAwards(walker, standing.judged);
   if (today.goalMet && progress.goalCheeredOn !== today.date) {
     moments.push({ kind: 'goal' });
     next = withProgress(next, { goalCheeredOn: today.date });
@@ -24,36 +32,9 @@ export function claimMoments(walker: Walker, standing: Standing): [Walker, Momen
     moments.push({ kind: 'star', stars: standing.stars });
     next = withProgress(next, { celebratedStars: standing.stars });
   }
+  moments.push(
+    ...newAwards('challenge', walker.completions, next.completions),
+    ...newAwards('badge', walker.badges, next.badges),
+  );
   return [next, moments];
-}
-
-export interface AwaySummary {
-  steps: number;
-  xp: number;
-  goalsMet: number;
-  unread: DateRange | null;
-}
-
-const SHORTEST_ABSENCE = 3 * HOUR;
-
-/** What one reading added after time away, or null if it is not worth a card. */
-export function summariseAbsence(before: Walker, after: Walker): AwaySummary | null {
-  if (lastSeen(after.ledger) - before.ledger.readAt < SHORTEST_ABSENCE) return null;
-  const gains = [...after.history.recent, after.today].map((day) => {
-    const earlier = dayOn(before, day.date);
-    return {
-      steps: day.steps - (earlier?.steps ?? 0),
-      xp: day.xpEarned - (earlier?.xpEarned ?? 0),
-      metGoal: day.goalMet && !earlier?.goalMet,
-    };
-  });
-  const steps = sum(gains.map((gain) => gain.steps));
-  const hasUnread = after.progress.unread !== before.progress.unread;
-  if (steps === 0 && !hasUnread) return null;
-  return {
-    steps,
-    xp: sum(gains.map((gain) => gain.xp)),
-    goalsMet: gains.filter((gain) => gain.metGoal).length,
-    unread: (hasUnread && after.progress.unread.at(-1)) || null,
-  };
 }

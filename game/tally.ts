@@ -20,6 +20,8 @@ export const EMPTY_TALLY: Tally = {
 
 const dayBefore = memoizeLast((date: string) => shiftDate(date, -1));
 
+export const followsOn = (tally: Tally, day: DayRecord) => tally.lastDate === dayBefore(day.date);
+
 function streakAfter(streak: number, day: ClosedDay | OpenDay) {
   if (!isClosed(day)) return streak;
   return breaksStreak(day) ? 0 : streak + Number(day.goalMet);
@@ -43,8 +45,7 @@ function milestonesAfter(tally: Tally, day: DayRecord): Milestone[] {
 
 /** Adds the next day. Dates skipped since the last one count as missed. */
 export function tallyDay(tally: Tally, day: ClosedDay | OpenDay): Tally {
-  const followsOn = tally.lastDate === dayBefore(day.date);
-  const currentStreak = streakAfter(followsOn ? tally.currentStreak : 0, day);
+  const currentStreak = streakAfter(followsOn(tally, day) ? tally.currentStreak : 0, day);
   const isBest = day.steps > (tally.bestDay?.steps ?? 0);
   return {
     lastDate: day.date,

@@ -33,6 +33,8 @@ export function newWalker(id: string, settings: WalkSettings, { now, zone }: Loc
     today: openDay(date, startOfDate(date, zone), settings),
     ledger: newLedger(date, now),
     progress: NEW_PROGRESS,
+    completions: {},
+    badges: {},
   };
 }
 

@@ -35,11 +35,11 @@ const ADVICE: Record<CountingProblem, { title: string; text: string; action?: st
 
 /** What is wrong with counting, if anything, and the one thing to do about it. */
 export function useCountingAdvice() {
-  const { motion } = useEngine();
+  const { motion, openSettings } = useEngine();
   const problem = useAppState(countingProblemOf);
   const fix = useAction(async () => {
     if (problem === 'askable') return motion.allow();
-    return problem === 'failed' ? motion.readAgain() : motion.openSettings();
+    return problem === 'failed' ? motion.readAgain() : openSettings();
   });
   return (
     problem && { problem, ...ADVICE[problem], fix: fix.run, settingsFailed: fix.outcome === false }

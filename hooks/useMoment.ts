@@ -14,6 +14,14 @@ function describe(moment: Moment) {
   switch (moment.kind) {
     case 'goal':
       return { icon: 'checkmark', title: 'That’s today’s goal', detail: 'Well walked.' } as const;
+    case 'challenge': {
+      const title = `${formatCount(moment.titles.length, 'challenge')} completed`;
+      return { icon: 'flag', title, detail: moment.titles.join(', ') } as const;
+    }
+    case 'badge': {
+      const title = formatCount(moment.titles.length, 'new badge');
+      return { icon: 'ribbon', title, detail: moment.titles.join(', ') } as const;
+    }
     case 'star': {
       const detail = `${formatCount(moment.stars, 'star')} over your cairn.`;
       return { icon: 'star', title: 'A new star', detail } as const;

@@ -2,11 +2,15 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { BadgesScreen } from '@/app/BadgesScreen';
+import { ChallengeScreen } from '@/app/ChallengeScreen';
+import { CircuitScreen } from '@/app/CircuitScreen';
 import { CountingStatusScreen } from '@/app/CountingStatusScreen';
 import { HomeScreen } from '@/app/HomeScreen';
 import { LevelsScreen } from '@/app/LevelsScreen';
 import { OnboardingScreen } from '@/app/OnboardingScreen';
 import { SettingsScreen } from '@/app/SettingsScreen';
+import { StatsScreen } from '@/app/StatsScreen';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { ScreenFailure } from '@/components/common/ScreenFailure';
 import { useAppState } from '@/hooks/useEngine';
@@ -38,6 +42,10 @@ export function RootStack() {
           <>
             <Stack.Screen name="Home" component={HomeScreen} />
             <Stack.Screen name="Levels" component={LevelsScreen} />
+            <Stack.Screen name="Circuit" component={CircuitScreen} />
+            <Stack.Screen name="Challenge" component={ChallengeScreen} />
+            <Stack.Screen name="Stats" component={StatsScreen} />
+            <Stack.Screen name="Badges" component={BadgesScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="CountingStatus" component={CountingStatusScreen} />
           </>

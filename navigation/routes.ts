@@ -4,6 +4,10 @@ export type Routes = {
   Onboarding: undefined;
   Home: undefined;
   Levels: undefined;
+  Circuit: undefined;
+  Challenge: { id: string };
+  Stats: undefined;
+  Badges: undefined;
   Settings: undefined;
   CountingStatus: undefined;
 };
@@ -25,6 +29,10 @@ export const LINKING: LinkingOptions<Routes> = {
       Onboarding: 'welcome',
       Home: '',
       Levels: 'levels',
+      Circuit: 'circuit',
+      Challenge: 'circuit/:id',
+      Stats: 'stats',
+      Badges: 'badges',
       Settings: 'settings',
       CountingStatus: 'settings/counting',
     },

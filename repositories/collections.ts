@@ -1,3 +1,4 @@
+import { badgesCollection, challengesCollection } from './awards';
 import { KEY_PREFIX, type Collection } from './collection';
 import { daysCollection } from './days';
 import { profileCollection } from './profile';
@@ -9,6 +10,8 @@ export const COLLECTIONS: readonly Collection[] = [
   progressCollection,
   daysCollection,
   todayCollection,
+  challengesCollection,
+  badgesCollection,
 ];
 
 export const keyOf = (collection: Collection) => KEY_PREFIX + collection.name;

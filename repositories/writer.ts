@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '@/services/storage';
 import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
+import { succeeds } from '@/utils/result';
 
 import { KEY_PREFIX, seal } from './collection';
 import { COLLECTIONS, keyOf } from './collections';
@@ -30,10 +31,7 @@ export function createWriter(
   let waitingFlush: Promise<boolean> | undefined;
 
   function enqueue(work: () => Promise<void>) {
-    queue = queue.then(work).then(
-      () => true,
-      () => false,
-    );
+    queue = succeeds(queue.then(work));
     return queue;
   }
 

@@ -1,6 +1,9 @@
+import { adGate, type AdGate } from './adGate';
 import { deviceClock, type Clock } from './clock';
 import type { FileExchange } from './files/FileExchange';
 import { deviceFiles } from './files/deviceFiles';
+import type { Notifier } from './reminders/Notifier';
+import { localNotifier } from './reminders/localNotifier';
 import type { StepSource } from './steps/StepSource';
 import { createPedometerSource } from './steps/pedometerSource';
 import { deviceStorage, type KeyValueStorage } from './storage';
@@ -13,6 +16,8 @@ export interface Phone {
   clock: Clock;
   system: System;
   files: FileExchange;
+  notifier: Notifier;
+  ads: AdGate;
 }
 
 export const createPhone = (): Phone => ({
@@ -21,4 +26,6 @@ export const createPhone = (): Phone => ({
   clock: deviceClock,
   system: deviceSystem,
   files: deviceFiles,
+  notifier: localNotifier,
+  ads: adGate,
 });

@@ -1,3 +1,4 @@
+import { summariseAbsence } from '@/game/absence';
 import { SECOND } from '@/game/calendar';
 import { lastSeen } from '@/game/counting/ledger';
 import { applyMinutes, minuteQueries } from '@/game/counting/minutes';
@@ -7,10 +8,10 @@ import {
   planReading,
   shouldStartRecording,
 } from '@/game/counting/reading';
-import { summariseAbsence } from '@/game/moments';
 import { withLedger } from '@/game/walker';
 import type { StepSource } from '@/services/steps/StepSource';
 import { withDeadline } from '@/utils/deadline';
+import { succeeds } from '@/utils/result';
 
 import type { Records } from './records';
 
@@ -44,8 +45,7 @@ export function createCatchUp(source: StepSource, records: Records) {
   async function startRecording(signal: AbortSignal) {
     // Starting may cost what the recorder holds, so what was read must be safe in storage first.
     if (!(await records.flush()) || signal.aborted) return;
-    const started = source.startRecording().then(() => true);
-    if (!(await answerOf(started, signal))) return;
+    if (!(await answerOf(succeeds(source.startRecording()), signal))) return;
     void records.update((walker) =>
       withLedger(walker, { recordingSince: lastSeen(walker.ledger) }),
     );

@@ -1,9 +1,9 @@
+import { summariseAbsence } from '@/game/absence';
 import { MINUTE } from '@/game/calendar';
 import { advance, nextEdge } from '@/game/counting/advance';
 import { followClock, wasClockAhead } from '@/game/counting/clockCorrection';
 import { keepsHistory } from '@/game/counting/ledger';
 import { anchor, applyWatch, newWatch, type Watch } from '@/game/counting/watch';
-import { summariseAbsence } from '@/game/moments';
 import { withLedger } from '@/game/walker';
 import type { Phone } from '@/services/phone';
 import type { LocalTime } from '@/types/time';

@@ -2,11 +2,14 @@ import { carryOverSteps } from '@/game/counting/carryOver';
 import { changeSettings } from '@/game/walker';
 import type { Phone } from '@/services/phone';
 import type { WalkSettings } from '@/types/walker';
+import { succeeds } from '@/utils/result';
 
 import { createCelebrations } from './celebrations';
 import { createCounting } from './counting';
 import { createMotion } from './motion';
 import { createRecords } from './records';
+import { createReminders } from './reminders';
+import { createRewards } from './rewards';
 
 /** The whole app below its screens: one store, and the actions that change it. */
 export function createEngine(phone: Phone) {
@@ -15,6 +18,8 @@ export function createEngine(phone: Phone) {
   const counting = createCounting(phone, records);
   const celebrations = createCelebrations(records);
   const motion = createMotion(phone, records, counting);
+  const rewards = createRewards(phone, records, counting, celebrations);
+  const reminders = createReminders(phone, records);
   let firstLoad: Promise<void> | undefined;
   let retry: Promise<void> | undefined;
 
@@ -22,8 +27,12 @@ export function createEngine(phone: Phone) {
   const releasePhone = () =>
     Promise.allSettled([phone.steps.stopRecording(), phone.files.removeTemporary()]);
 
-  const followPresence = () =>
-    store.getState().inForeground ? void counting.resume() : counting.pause();
+  function followPresence() {
+    if (!store.getState().inForeground) return counting.pause();
+    void counting.resume();
+    void rewards.checkConnection();
+    reminders.replan();
+  }
 
   async function load() {
     await records.load();
@@ -43,7 +52,12 @@ export function createEngine(phone: Phone) {
     store,
     celebrations,
     motion,
+    rewards,
+    reminders,
     shareFile: phone.files.share,
+
+    /** Resolves to false where the system has no settings page to open. */
+    openSettings: () => succeeds(phone.system.openSettings()),
 
     /** Loads the walker and counts until the returned function is called. */
     launch() {

@@ -14,11 +14,7 @@ export function countingProblemOf({ access, reading, walker }: AppState): Counti
 }
 
 /** What a walker can do about the step sensor. */
-export function createMotion(
-  { steps, system, clock }: Phone,
-  records: Records,
-  counting: Counting,
-) {
+export function createMotion({ steps, clock }: Phone, records: Records, counting: Counting) {
   // Whatever goes wrong here, the next reading finds it and Home's banner says so.
   const ask = () => steps.requestAccess().catch(() => null);
 
@@ -31,13 +27,6 @@ export function createMotion(
       await counting.refresh();
     },
 
-    /** Resolves to false where the system has no settings page to open. */
-    openSettings: () =>
-      system.openSettings().then(
-        () => true,
-        () => false,
-      ),
-
     /** The phone's own count for today, to hold beside ours. Null if it cannot say. */
     async phoneTotal() {
       const { today, ledger } = records.walker();
@@ -46,5 +35,3 @@ export function createMotion(
     },
   };
 }
-
-export type Motion = ReturnType<typeof createMotion>;

@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
 import { claimMoments } from '@/game/moments';
+import { rebuildAwards } from '@/game/reckoning';
 import { completeWalker } from '@/game/repair';
 import { standingOf } from '@/game/standing';
 import { newWalker } from '@/game/walker';
@@ -80,10 +81,12 @@ export function createRecords({ storage, clock, system }: Phone) {
         store.setState(freshState('onboarding', blank, time()));
         return void flush();
       }
-      const walker = adopt(completeWalker(parts, blank, clock.zone()));
+      const wasRepaired = damaged.size > 0;
+      const whole = completeWalker(parts, blank, clock.zone());
+      const walker = adopt(wasRepaired ? rebuildAwards(whole) : whole);
       void commit(walker, {
         ...freshState('walking', walker, time()),
-        wasRepaired: damaged.size > 0,
+        wasRepaired,
       });
     },
 

@@ -1,8 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AwaySummary, Moment } from '@/game/moments';
+import type { AwaySummary } from '@/game/absence';
+import type { Moment } from '@/game/moments';
 import { standingOf, type Standing } from '@/game/standing';
 import type { ReadProblem } from '@/repositories/reader';
+import type { NotificationAccess } from '@/services/reminders/Notifier';
 import type { MotionAccess } from '@/types/ledger';
 import type { LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
@@ -26,6 +28,9 @@ export interface AppState {
   away: AwaySummary | null;
   /** Waiting their turn. The first is the one to show. */
   moments: Moment[];
+  adsOnline: boolean;
+  notifications: NotificationAccess | null;
+  remindersFailed: boolean;
   inForeground: boolean;
   /** How many forms, sheets and ads are keeping celebrations waiting. */
   holds: number;
@@ -53,6 +58,9 @@ export const freshState = (phase: AppState['phase'], walker: Walker, time: Local
 export const createAppStore = (blank: Walker, time: LocalTime): AppStore =>
   createStore<AppState>(() => ({
     ...freshState('loading', blank, time),
+    adsOnline: false,
+    notifications: null,
+    remindersFailed: false,
     inForeground: true,
     holds: 0,
   }));

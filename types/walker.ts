@@ -42,6 +42,9 @@ export interface History {
   recent: ClosedDay[];
 }
 
+/** The day that earned each one, by id. */
+export type Awards = Record<string, DateKey>;
+
 /** Every stored fact. */
 export interface Walker {
   profile: Profile;
@@ -49,4 +52,6 @@ export interface Walker {
   today: OpenDay;
   ledger: Ledger;
   progress: Progress;
+  completions: Awards;
+  badges: Awards;
 }

@@ -42,10 +42,15 @@ export const FORMAT_TENTHS_OF: Record<Units, (tenths: number) => string> = {
 export const formatDistance = (cm: number, units: Units) =>
   FORMAT_TENTHS_OF[units](distanceInTenths(cm, units));
 
+/** A distance to reach: exact in kilometres, so that a marathon reads 42.195. */
+export const formatTargetDistance = (cm: number, units: Units) =>
+  units === 'metric' ? `${formatNumber(cm / CM_PER_KM)} km` : formatDistance(cm, units);
+
 const dayAndMonth = wallClock({ day: 'numeric', month: 'short' });
 const fullDate = wallClock({ day: 'numeric', month: 'short', year: 'numeric' });
 const timeOfDay = wallClock({ hour: 'numeric', minute: '2-digit' });
 
+export const formatDay = wallClock({ weekday: 'short', day: 'numeric', month: 'short' });
 export const formatWeekday = wallClock({ weekday: 'short' });
 
 /** The year is left out when it is that of `today`. */

@@ -1,6 +1,6 @@
 import { Banner } from '@/components/common/Banner';
 import { IconButton } from '@/components/common/IconButton';
-import type { AwaySummary } from '@/game/moments';
+import type { AwaySummary } from '@/game/absence';
 import { useAppState, useEngine } from '@/hooks/useEngine';
 import { formatCount, formatDateRange, formatXp } from '@/utils/format';
 

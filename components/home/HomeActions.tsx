@@ -11,6 +11,13 @@ export function HomeActions() {
   return (
     <View style={[styles.actions, { paddingBottom: fit(8, 18) }]}>
       <RoundButton
+        label="Circuit"
+        icon="flag"
+        fill="lemon"
+        size={fit(68, 90)}
+        onPress={() => navigate('Circuit')}
+      />
+      <RoundButton
         label="Levels"
         icon="diamond"
         fill="mint"

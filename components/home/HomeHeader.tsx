@@ -7,7 +7,11 @@ import { Touchable } from '@/components/common/Touchable';
 
 import { SunOrMoon } from './SunOrMoon';
 
-const LINKS = [{ screen: 'Settings', icon: 'settings' }] as const;
+const LINKS = [
+  { screen: 'Stats', icon: 'stats-chart' },
+  { screen: 'Badges', icon: 'ribbon' },
+  { screen: 'Settings', icon: 'settings' },
+] as const;
 
 export function HomeHeader() {
   const navigation = useNavigation();

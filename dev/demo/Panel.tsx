@@ -1,11 +1,12 @@
 import { useStore } from 'zustand';
 
 import { HOUR } from '@/game/calendar';
+import { formatInstant } from '@/utils/format';
 
 import { Choice } from './Choice';
 import { WalkControls } from './WalkControls';
 import { closeApp, loadWalker, openApp, skip, skipToTomorrow, useRunningApp } from './demoActions';
-import { controls, phoneState } from './demoPhone';
+import { controls, phone, phoneState } from './demoPhone';
 
 export function Panel() {
   const isOpen = useRunningApp(({ engine }) => engine !== null);
@@ -41,6 +42,25 @@ export function Panel() {
           onChange={controls.setMotion}
         />
         <Choice
+          label="Notifications"
+          options={[
+            ['Granted', 'granted'],
+            ['Denied', 'denied'],
+          ]}
+          value={state.notifications}
+          onChange={controls.setNotifications}
+        />
+        <Choice
+          label="Ads"
+          options={[
+            ['Play', 'completed'],
+            ['Fail', 'failed'],
+            ['Offline', 'offline'],
+          ]}
+          value={state.ads}
+          onChange={controls.setAds}
+        />
+        <Choice
           label="Storage"
           options={[
             ['Works', null],
@@ -50,6 +70,12 @@ export function Panel() {
           value={state.storageFault}
           onChange={controls.failStorage}
         />
+        {state.reminders.length > 0 && (
+          <p>
+            Reminders:{' '}
+            {state.reminders.map((time) => formatInstant(time, phone.clock.zone())).join(' · ')}
+          </p>
+        )}
       </section>
       <section>
         <h2>Sample walkers</h2>

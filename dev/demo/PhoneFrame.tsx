@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { PhoneClock } from './PhoneClock';
+import { SampleAd } from './SampleAd';
 import { openApp } from './demoActions';
 
 const INSETS = { top: 34, bottom: 14, left: 0, right: 0 };
@@ -32,6 +33,7 @@ export function PhoneFrame({ children }: PhoneFrameProps) {
           )}
         </SafeAreaInsetsContext>
       </SafeAreaFrameContext>
+      <SampleAd />
       <PhoneClock />
     </div>
   );

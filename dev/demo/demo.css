@@ -150,3 +150,10 @@ body:has(.desk) > div:has([aria-modal]) {
     margin: calc(var(--phone-height) + 36px) auto 0;
   }
 }
+
+.ad {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  background: var(--card);
+}

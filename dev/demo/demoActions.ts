@@ -6,6 +6,7 @@ import { deviceStorage } from '@/services/storage';
 import { createEngine, type Engine } from '@/stores/engine';
 import { NEW_PHONE } from '@/test/standins/phoneState';
 
+import { stopSampleAd } from './SampleAd';
 import { controls, phone, phoneState, returnToForeground, startsClosed } from './demoPhone';
 import { sampleWalker, storedValuesOf } from '../samples/sampleWalker';
 
@@ -16,7 +17,11 @@ export const useRunningApp = create<{ engine: Engine | null }>(() => ({
   engine: startsClosed ? null : createEngine(phone),
 }));
 
-export const closeApp = () => useRunningApp.setState({ engine: null });
+export function closeApp() {
+  stopSampleAd();
+  useRunningApp.setState({ engine: null });
+}
+
 export const openApp = () => useRunningApp.setState({ engine: createEngine(phone) });
 
 const moveClock = (by: number) =>

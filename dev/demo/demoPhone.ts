@@ -5,6 +5,8 @@ import { deviceSystem } from '@/services/system';
 import { createPhoneState } from '@/test/standins/phoneState';
 import { createSimulatedPhone } from '@/test/standins/simulatedPhone';
 
+import { playSampleAd } from './SampleAd';
+
 const query = new URLSearchParams(location.search);
 export const hasPanel = query.get('panel') !== 'off';
 export const startsClosed = query.get('app') === 'closed';
@@ -16,6 +18,7 @@ export const { phone, controls, returnToForeground } = createSimulatedPhone(
     storage: deviceStorage,
     system: deviceSystem,
     files: deviceFiles,
+    playAd: hasPanel ? playSampleAd : undefined,
     clock: {
       zone: deviceClock.zone,
       now: () => deviceClock.now() + (hasPanel ? phoneState.getState().clockOffset : 0),

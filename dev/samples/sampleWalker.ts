@@ -5,6 +5,7 @@ import { applyWatch, newWatch } from '@/game/counting/watch';
 import { addSteps, closeDay, openDay } from '@/game/day';
 import { historyOf } from '@/game/history';
 import { claimMoments } from '@/game/moments';
+import { rebuildAwards } from '@/game/reckoning';
 import { standingOf } from '@/game/standing';
 import { newWalker, withLedger, withProfile, withProgress } from '@/game/walker';
 import { seal } from '@/repositories/collection';
@@ -75,7 +76,7 @@ export function sampleWalker(days: number, time: LocalTime, outings = USUAL_OUTI
       applyWatch(advance(walker, { now: to, zone }), newWatch(from), steps, to),
     { ...withProfile(fresh, { createdAt }), history: historyOf(pastDays(days, today, zone)) },
   );
-  const read = withLedger(advance(walked, time), { readAt: now, historyDays: 7 });
+  const read = withLedger(advance(rebuildAwards(walked), time), { readAt: now, historyDays: 7 });
   const standing = standingOf(read);
   const [walker] = claimMoments(withProgress(read, { celebratedLevel: standing.level }), standing);
   return { walker, walks };

@@ -1,7 +1,7 @@
 import type { ClosedDay, DayRecord } from '@/types/day';
 import type { Span, StepPoint } from '@/types/ledger';
 import type { DateKey, Instant, LocalTime } from '@/types/time';
-import type { Walker } from '@/types/walker';
+import type { Awards, Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
 import { MINUTE, dateAt, daysBetween, laterDate, shiftDate, startOfDate } from '../calendar';
@@ -109,7 +109,14 @@ function carryDays(walker: Walker, moved: readonly ClosedDay[], zone: string): W
 
 function redateFacts(walker: Walker, date: DateKey, redate: (date: DateKey) => DateKey): Walker {
   const { goalCheeredOn, lastSaverUsedDate, unread } = walker.progress;
-  return withProgress(walker, {
+  const redateAll = (awards: Awards) =>
+    Object.fromEntries(Object.entries(awards).map(([id, earned]) => [id, redate(earned)]));
+  const redated = {
+    ...walker,
+    completions: redateAll(walker.completions),
+    badges: redateAll(walker.badges),
+  };
+  return withProgress(redated, {
     goalCheeredOn: goalCheeredOn && redate(goalCheeredOn),
     lastSaverUsedDate: lastSaverUsedDate && lastSaverUsedDate <= date ? lastSaverUsedDate : null,
     unread: unread.filter((range) => range.last < date),

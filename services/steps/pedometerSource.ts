@@ -5,6 +5,7 @@ import { loadStepRecorder } from '@/modules/step-recorder';
 import type { MotionAccess } from '@/types/ledger';
 
 import type { StepSource } from './StepSource';
+import { accessOf } from '../permission';
 import { countBetween } from './countBetween';
 import { recorderHistory } from './recorderHistory';
 import { totalsHistory } from './totalsHistory';
@@ -12,10 +13,7 @@ import { totalsHistory } from './totalsHistory';
 const IOS_HISTORY_DAYS = 7;
 
 async function accessBy(ask: () => Promise<Pedometer.PermissionResponse>): Promise<MotionAccess> {
-  if (!(await Pedometer.isAvailableAsync())) return 'unavailable';
-  const { status, canAskAgain } = await ask();
-  if (status === 'granted') return 'granted';
-  return canAskAgain ? 'askable' : 'denied';
+  return (await Pedometer.isAvailableAsync()) ? accessOf(await ask()) : 'unavailable';
 }
 
 export function createPedometerSource(): StepSource {

@@ -6,6 +6,8 @@ test('Check 1: Onboarding', async ({ app }) => {
   await app.onboard({ goal: '6,000' });
   await expect(app.id('today-steps')).toHaveText('0');
   await expect(app.id('today-goal')).toHaveText('6,000 steps');
+  await app.tap('Badges');
+  await expect(app.id('badges-earned')).toHaveText('0');
 });
 
 test('Check 2: Ring', async ({ app }) => {
@@ -60,7 +62,9 @@ test('Check 12: Delete data', async ({ app }) => {
   await expect(app.id('onboarding-next')).toBeVisible();
   expect(await app.stored()).toEqual({});
   await app.onboard({}, '2026-06-01 09:00');
-  await expect(app.id('today-steps')).toHaveText('0');
+  await app.tap('Stats');
+  await expect(app.text('No steps yet')).toBeVisible();
+  await expect(app.id('lifetime-steps')).toHaveText('0');
 });
 
 test('Install, on a clock that stands still', async ({ app, page }) => {

@@ -1,10 +1,15 @@
 import { NativeModules, Platform } from 'react-native';
 
+import { FakeNotifications } from './FakeNotifications';
 import { FakeSensors } from './FakeSensors';
 import { createMemoryStorage } from '../standins/memoryStorage';
 
 /** The hardware that the native modules answer from. */
-const native = { sensors: new FakeSensors('ios'), storage: createMemoryStorage() };
+const native = {
+  sensors: new FakeSensors('ios'),
+  storage: createMemoryStorage(),
+  notifications: new FakeNotifications(),
+};
 
 export function plugIn(hardware: typeof native) {
   Object.assign(native, hardware);
@@ -28,6 +33,14 @@ export function installNativeModules() {
     if (name !== 'StepRecorder') return requireOptionalOthers(name);
     return native.sensors.kind === 'android' ? native.sensors.recorder : null;
   };
+  jest.doMock(
+    'expo-notifications',
+    () =>
+      new Proxy(
+        {},
+        { get: (_, name) => name === '__esModule' || native.notifications.module[name] },
+      ),
+  );
   NativeModules.RNCAsyncStorage = {
     multiGet: (keys, done) =>
       answer(Promise.all(keys.map(async (key) => [key, await native.storage.get(key)])), done),

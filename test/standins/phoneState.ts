@@ -1,6 +1,7 @@
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
+import type { AdResult } from '@/services/adGate';
 import type { StepPoint } from '@/types/ledger';
 
 /** The simulated phone's own state. It outlives the app and the app's data. */
@@ -9,6 +10,9 @@ export interface PhoneState {
   /** The end of the latest undated walk. */
   lastStepAt: number;
   motion: 'granted' | 'denied' | 'unavailable';
+  notifications: 'granted' | 'denied';
+  reminders: number[];
+  ads: AdResult | 'offline';
   zone: string | null;
   storageFault: 'read' | 'write' | null;
   /** How far the panel has moved the clock ahead. */
@@ -19,6 +23,9 @@ export const NEW_PHONE: PhoneState = {
   walks: [],
   lastStepAt: 0,
   motion: 'granted',
+  notifications: 'granted',
+  reminders: [],
+  ads: 'completed',
   zone: null,
   storageFault: null,
   clockOffset: 0,

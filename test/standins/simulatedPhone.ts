@@ -2,10 +2,14 @@ import type { Clock } from '@/services/clock';
 import type { Phone } from '@/services/phone';
 import type { KeyValueStorage } from '@/services/storage';
 
+import { createAdStandIn } from './adGate';
+import { createNotifierStandIn } from './notifier';
 import type { PhoneState, PhoneStore } from './phoneState';
 import { createStepStandIn } from './stepSource';
 
-type Host = Pick<Phone, 'storage' | 'clock' | 'system' | 'files'>;
+interface Host extends Pick<Phone, 'storage' | 'clock' | 'system' | 'files'> {
+  playAd?: Phone['ads']['showRewarded'];
+}
 
 function failable(storage: KeyValueStorage, state: PhoneStore): KeyValueStorage {
   const unless = <T>(fault: PhoneState['storageFault'], call: () => Promise<T>) =>
@@ -40,6 +44,8 @@ export function createSimulatedPhone(host: Host, state: PhoneStore) {
     clock,
     files: host.files,
     steps: steps.source,
+    notifier: createNotifierStandIn(state),
+    ads: createAdStandIn(state, host.playAd),
     storage: failable(host.storage, state),
     system: {
       ...host.system,
@@ -76,6 +82,13 @@ export function createSimulatedPhone(host: Host, state: PhoneStore) {
       if (motion === 'granted') steps.emit(count);
     },
     setMotion: systemSetting('motion'),
+    setNotifications: systemSetting('notifications'),
+    setAds: systemSetting('ads'),
+    reminders: () =>
+      state
+        .getState()
+        .reminders.filter((time) => time > clock.now())
+        .map((time) => new Date(time).toISOString()),
     setZone: systemSetting('zone'),
     failStorage: (storageFault: PhoneState['storageFault']) =>
       void state.setState({ storageFault }),

@@ -7,6 +7,7 @@ import { createPhone } from '@/services/phone';
 import { celebratingLevel } from '@/stores/celebrations';
 import { createEngine, type Engine } from '@/stores/engine';
 
+import { FakeNotifications } from '../fakes/FakeNotifications';
 import { FakeSensors, type PhoneKind } from '../fakes/FakeSensors';
 import { plugIn } from '../fakes/nativeModules';
 import { createMemoryStorage } from '../standins/memoryStorage';
@@ -29,6 +30,8 @@ export async function runTimers(duration) {
 export class TestPhone {
   sensors: FakeSensors;
   storage = createMemoryStorage();
+  notifications = new FakeNotifications();
+  ads = { isOnline: async () => true, showRewarded: async () => 'completed' };
   zone: string;
   engine: Engine;
   shared = [];
@@ -55,6 +58,7 @@ export class TestPhone {
     this.sensors.inForeground = true;
     this.engine = createEngine({
       ...createPhone(),
+      ads: this.ads,
       clock: { now: () => Date.now(), zone: () => this.zone },
       system: {
         onPresence: (listener) => {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { DAY, HOUR, MINUTE, SECOND } from '@/game/calendar';
 
-import { TestPhone } from './TestPhone';
+import { TestPhone, settle } from './TestPhone';
 
 /** Berlin's midnight, four days before its clocks go back. */
 const EPOCH = Date.parse('2026-10-20T22:00:00Z');
@@ -68,12 +68,20 @@ export const settingsChanges = some(
   3,
 );
 
+export const boosts = some(
+  fc
+    .tuple(moment, between(0, 70 * MINUTE))
+    .map(([at, earlier]) => ({ at: at - earlier, boost: true })),
+  8,
+);
+
 /** Plays a life on a new phone and returns it, open and caught up, at the end. */
 export async function live({ kind, ...quirks }, walked, events) {
   jest.clearAllTimers();
 
   const phone = await new TestPhone(kind, START).onboard({ dailyGoal: 4000 });
   Object.assign(phone.sensors, quirks, { walks: walked });
+  const boostStarts = [];
   let readAt = START;
   let visit = { until: START, exit: 'kill', batch: MINUTE };
 
@@ -104,9 +112,11 @@ export async function live({ kind, ...quirks }, walked, events) {
     await phone.open();
     if (!phone.sensors.fault) readAt = event.at;
     if (event.settings) await phone.changeSettings(event.settings);
+    if (event.boost && (await phone.engine.rewards.boost())) boostStarts.push(event.at);
+    await settle();
   }
   await reach(END);
   await phone.relaunch(Math.max(END, (walked.at(-1)?.to ?? 0) + 4 * HOUR));
   phone.kill();
-  return phone;
+  return Object.assign(phone, { boostStarts });
 }

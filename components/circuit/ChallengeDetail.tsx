@@ -1,0 +1,37 @@
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { DayList } from '@/components/common/DayList';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Section } from '@/components/common/Section';
+import { TIER_NAMES, type Challenge } from '@/config/challenges';
+import { STATUS_NAMES, describeUnlock, useChallenge, useChallengeDays } from '@/hooks/useChallenge';
+
+interface ChallengeDetailProps {
+  challenge: Challenge;
+}
+
+export function ChallengeDetail({ challenge }: ChallengeDetailProps) {
+  const { status, target, rule, soFar, fraction, dates } = useChallenge(challenge);
+  const days = useChallengeDays(challenge);
+  return (
+    <>
+      <Card tint={status === 'completed' ? 'mintWash' : 'card'}>
+        <AppText variant="label" tone="quiet">
+          {TIER_NAMES[challenge.tier]} · {STATUS_NAMES[status]}
+        </AppText>
+        <AppText variant="figure">{target}</AppText>
+        <ProgressBar label="Progress" fraction={fraction} />
+        {status === 'active' && <AppText variant="strong">{soFar} so far</AppText>}
+      </Card>
+      <AppText>
+        {status === 'locked' ? describeUnlock(challenge.tier) : dates}{' '}
+        {status !== 'completed' && rule}
+      </AppText>
+      {days.length > 0 && (
+        <Section title="Day by day">
+          <DayList days={days} />
+        </Section>
+      )}
+    </>
+  );
+}

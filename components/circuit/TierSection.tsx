@@ -1,0 +1,27 @@
+import { AppText } from '@/components/common/AppText';
+import { Section } from '@/components/common/Section';
+import { TIER_NAMES, type Tier } from '@/config/challenges';
+import { challengesIn } from '@/game/challengeState';
+import { STATUS_NAMES, describeUnlock, useTierStatus } from '@/hooks/useChallenge';
+
+import { ChallengeRow } from './ChallengeRow';
+
+interface TierSectionProps {
+  tier: Tier;
+}
+
+export function TierSection({ tier }: TierSectionProps) {
+  const status = useTierStatus(tier);
+  return (
+    <Section title={TIER_NAMES[tier]} note={STATUS_NAMES[status]} noteTestID={`tier-${tier}-state`}>
+      {status === 'locked' && (
+        <AppText variant="label" tone="quiet">
+          {describeUnlock(tier)}
+        </AppText>
+      )}
+      {challengesIn(tier).map((challenge) => (
+        <ChallengeRow key={challenge.id} challenge={challenge} />
+      ))}
+    </Section>
+  );
+}

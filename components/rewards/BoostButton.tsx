@@ -1,0 +1,21 @@
+import { BOOST_MINUTES } from '@/game/boost';
+import { useEngine } from '@/hooks/useEngine';
+import { useBoost } from '@/hooks/useRewards';
+
+import { AdButton } from './AdButton';
+
+export function BoostButton() {
+  const { rewards } = useEngine();
+  const { minutesLeft, leftToday } = useBoost();
+  const usedUp = leftToday === 0 ? 'Both of today’s boosts are used' : undefined;
+  return (
+    <AdButton
+      label="2× XP Boost"
+      icon="flash"
+      note={`One ad for ${BOOST_MINUTES} minutes · ${leftToday} left today`}
+      obstacle={minutesLeft > 0 ? `Boost on for ${minutesLeft} min more` : usedUp}
+      earn={rewards.boost}
+      testID="boost-button"
+    />
+  );
+}

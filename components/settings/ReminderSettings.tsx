@@ -1,0 +1,100 @@
+import { Picker } from '@react-native-picker/picker';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { Feedback } from '@/components/common/Feedback';
+import { ListRow } from '@/components/common/ListRow';
+import { Section } from '@/components/common/Section';
+import { DAYS_BETWEEN_REMINDERS } from '@/game/reminders';
+import { useAppState, useEngine } from '@/hooks/useEngine';
+import { useTheme } from '@/hooks/useTheme';
+import { RADIUS } from '@/styles/theme';
+import { TYPE } from '@/styles/typography';
+import { clockTime } from '@/utils/clockTime';
+import { formatTime } from '@/utils/format';
+import { indices } from '@/utils/numbers';
+
+const TIMES = indices(24).flatMap((hour) =>
+  [0, 15, 30, 45].map((minute) => clockTime(hour, minute)),
+);
+
+export function ReminderSettings() {
+  const theme = useTheme();
+  const { reminders, openSettings } = useEngine();
+  const { isOn, time, isBlocked, hasFailed } = useAppState(
+    ({ walker: { profile }, notifications, remindersFailed }) => ({
+      isOn: profile.remindersOn,
+      time: profile.reminderTime,
+      isBlocked: notifications === 'denied' || (profile.remindersOn && notifications === 'askable'),
+      hasFailed: remindersFailed,
+    }),
+  );
+
+  return (
+    <Section title="Reminders">
+      <View style={styles.rows}>
+        <ListRow
+          title="Remind me to walk"
+          detail={`At most one every ${DAYS_BETWEEN_REMINDERS} days.`}
+          trailing={
+            <Switch
+              aria-label="Remind me to walk"
+              value={isOn}
+              onValueChange={(value) => void reminders.setOn(value)}
+              trackColor={{ true: theme.green, false: theme.outline }}
+              style={styles.switch}
+              testID="reminders-switch"
+            />
+          }
+        />
+        {isBlocked && (
+          <Banner
+            icon="notifications-off"
+            title="Notifications are denied"
+            text="No reminder can be sent until you allow them for Cairnstep."
+          >
+            <Button label="Open settings" compact onPress={openSettings} />
+          </Banner>
+        )}
+        {isOn && (
+          <>
+            <AppText variant="strong">Reminder time</AppText>
+            <Picker
+              aria-label="Reminder time"
+              accessibilityLabel="Reminder time"
+              selectedValue={time}
+              onValueChange={(value) => void reminders.setTime(value)}
+              dropdownIconColor={theme.ink}
+              itemStyle={{ color: theme.ink }}
+              style={[styles.picker, { color: theme.ink, backgroundColor: theme.card }]}
+            >
+              {[...new Set([...TIMES, time])].sort().map((value) => (
+                <Picker.Item key={value} value={value} label={formatTime(value)} />
+              ))}
+            </Picker>
+          </>
+        )}
+        <Feedback
+          text={
+            hasFailed &&
+            'The phone didn’t take the change. Cairnstep tries again when it next opens.'
+          }
+        />
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: 10 },
+  switch: { height: 30 },
+  picker: {
+    ...TYPE.section,
+    minHeight: 52,
+    paddingHorizontal: 10,
+    borderWidth: 0,
+    borderRadius: RADIUS.button,
+  },
+});

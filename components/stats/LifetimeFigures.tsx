@@ -1,0 +1,35 @@
+import { Banner } from '@/components/common/Banner';
+import { Card } from '@/components/common/Card';
+import { Figure } from '@/components/common/Figure';
+import { FigureRow } from '@/components/common/FigureRow';
+import { useLifetimeFigures } from '@/hooks/useStats';
+
+export function LifetimeFigures() {
+  const figures = useLifetimeFigures();
+  return (
+    <>
+      {figures.isEmpty && (
+        <Banner
+          tint="mintWash"
+          icon="footsteps"
+          title="No steps yet"
+          text="Take a walk with your phone, and this page fills in."
+        />
+      )}
+      <Card>
+        <FigureRow minWidth="50%">
+          <Figure label="7-day average" value={figures.average7} testID="average-7" />
+          <Figure label="30-day average" value={figures.average30} testID="average-30" />
+          <Figure
+            label={figures.bestDate ? `Best day, ${figures.bestDate}` : 'Best day'}
+            value={figures.bestDay}
+            testID="best-day"
+          />
+          <Figure label="Longest streak" value={figures.longestStreak} testID="longest-streak" />
+          <Figure label="Lifetime steps" value={figures.steps} testID="lifetime-steps" />
+          <Figure label="Lifetime distance" value={figures.distance} testID="lifetime-distance" />
+        </FigureRow>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import * as Notifications from 'expo-notifications';
+
+import { accessOf } from '../permission';
+import type { Notifier } from './Notifier';
+
+const CHANNEL_ID = 'reminders';
+
+// The goal may have been met with the app closed, so the words never say that it wasn't.
+const CONTENT = {
+  title: 'Fancy a walk?',
+  body: 'See how today is going, and how near your next stone is.',
+};
+
+// Android shows its permission dialog only once a channel exists.
+const openChannel = () =>
+  Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+
+export const localNotifier: Notifier = {
+  async schedule(time) {
+    await openChannel();
+    await Notifications.scheduleNotificationAsync({
+      content: CONTENT,
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: time,
+        channelId: CHANNEL_ID,
+      },
+    });
+  },
+  cancel: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  permission: async () => accessOf(await Notifications.getPermissionsAsync()),
+  async requestPermission() {
+    await openChannel();
+    return accessOf(await Notifications.requestPermissionsAsync());
+  },
+};

@@ -1,0 +1,46 @@
+import { canBoost, startBoost } from '@/game/boost';
+import { savableStreak, saveStreak } from '@/game/saver';
+import type { AdResult } from '@/services/adGate';
+import type { Phone } from '@/services/phone';
+import type { Walker } from '@/types/walker';
+
+import type { Celebrations } from './celebrations';
+import type { Counting } from './counting';
+import type { Records } from './records';
+
+/** The two things that an ad can earn. Each resolves to null when it is not on offer. */
+export function createRewards(
+  { ads }: Phone,
+  { store }: Records,
+  counting: Counting,
+  celebrations: Celebrations,
+) {
+  let isPlaying = false;
+
+  async function earn(reward: (walker: Walker) => Walker): Promise<AdResult | null> {
+    if (isPlaying) return null;
+    isPlaying = true;
+    const release = celebrations.hold();
+    const { id } = store.getState().walker.profile;
+    const result = await ads.showRewarded().catch(() => 'failed' as const);
+    const isSameWalker = store.getState().walker.profile.id === id;
+    if (result === 'completed' && isSameWalker) void counting.changeNow(reward);
+    isPlaying = false;
+    release();
+    return result;
+  }
+
+  return {
+    async checkConnection() {
+      store.setState({ adsOnline: await ads.isOnline().catch(() => false) });
+    },
+
+    boost: async () => (canBoost(store.getState().walker) ? earn(startBoost) : null),
+
+    async saveStreak() {
+      const { walker, standing } = store.getState();
+      if (savableStreak(walker, standing) === 0) return null;
+      return earn((later) => saveStreak(later, walker.today.date));
+    },
+  };
+}

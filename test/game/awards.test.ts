@@ -1,0 +1,142 @@
+import { BADGES } from '@/config/badges';
+import { CHALLENGES } from '@/config/challenges';
+import { DEFAULT_SETTINGS } from '@/config/settings';
+import { DAY, shiftDate } from '@/game/calendar';
+import { challengeStateOf, tierStatusOf } from '@/game/challengeState';
+import { addSteps, closeDay, openDay } from '@/game/day';
+import { reckonDay, startReckoning } from '@/game/reckoning';
+import { EMPTY_TALLY } from '@/game/tally';
+
+import { TestPhone } from '../support/TestPhone';
+
+const dayNumber = (number) => shiftDate('2026-06-01', number - 1);
+const times = (count, steps) => new Array(count).fill(steps);
+const challenge = (id) => CHALLENGES.find((each) => each.id === id);
+
+/** Reckons closed days from 1 June. A null is a date with no record. */
+function reckon(stepsByDay, { completions = {}, strideCm = 70 } = {}) {
+  return stepsByDay.reduce(
+    (reckoning, steps, index) => {
+      const day = openDay(dayNumber(index + 1), index * DAY, { ...DEFAULT_SETTINGS, strideCm });
+      return steps === null
+        ? reckoning
+        : reckonDay(reckoning, closeDay(addSteps(day, steps, steps), day.start + DAY));
+    },
+    startReckoning(EMPTY_TALLY, completions, {}),
+  );
+}
+
+const oneStepShort = (days) => [...days.slice(0, -1), days.at(-1) - 1];
+
+const AT_CHALLENGE_TARGET = {
+  'bronze-day': [5000],
+  'bronze-total': [7000, 7000, 6000],
+  'bronze-goals': times(3, 8000),
+  'silver-day': [10_000],
+  'silver-total': [...times(6, 7000), 8000],
+  'silver-goals': [8000, 0, 8000, 8000, 0, 8000, 8000],
+  'gold-day': [15_000],
+  'gold-total': [...times(13, 7000), 9000],
+  'gold-goals': times(10, 8000),
+  'platinum-day': [20_000],
+  'platinum-distance': [...times(6, 6000), 6195],
+  'platinum-goals': [...times(5, 0), ...times(25, 8000)],
+};
+
+test.each(CHALLENGES.map(({ id }) => id))(
+  '%s is completed at its target, and not a step under',
+  (id) => {
+    const days = AT_CHALLENGE_TARGET[id];
+    const others = CHALLENGES.filter((each) => each.id !== id).map((each) => [
+      each.id,
+      dayNumber(1),
+    ]);
+    const options = { completions: Object.fromEntries(others), strideCm: 100 };
+    expect(reckon(oneStepShort(days), options).circuit.completions[id]).toBeUndefined();
+    expect(reckon(days, options).circuit.completions[id]).toBe(dayNumber(days.length));
+  },
+);
+
+const AT_BADGE_TARGET = {
+  'steps-10k': [4000, 6000],
+  'steps-100k': times(2, 50_000),
+  'steps-500k': times(10, 50_000),
+  'steps-1m': times(20, 50_000),
+  'steps-5m': times(100, 50_000),
+  ...Object.fromEntries([3, 7, 14, 30, 100].map((days) => [`streak-${days}`, times(days, 8000)])),
+  'distance-10': [10_000],
+  'distance-marathon': [42_000, 195],
+  'distance-100': times(2, 50_000),
+  'distance-500': times(10, 50_000),
+  'distance-1000': times(20, 50_000),
+};
+
+test.each(BADGES.filter(({ category }) => category !== 'duel').map(({ id }) => id))(
+  '%s is earned at its target, and not a step under',
+  (id) => {
+    const days = AT_BADGE_TARGET[id];
+    expect(reckon(oneStepShort(days), { strideCm: 100 }).badges[id]).toBeUndefined();
+    expect(reckon([...days, 9000], { strideCm: 100 }).badges[id]).toBe(dayNumber(days.length));
+  },
+);
+
+test('windows are fixed and back to back, with or without records', () => {
+  const { circuit } = reckon([0, 0, 12_000, 12_000, null, null, null, 4000]);
+  expect(circuit.completions['bronze-total']).toBeUndefined();
+  expect(circuit.attempts['bronze-total']).toEqual({
+    first: dayNumber(7),
+    last: dayNumber(9),
+    progress: 4000,
+  });
+});
+
+test.each([0, null])('a day of %s steps ends a run, and the next day starts one', (missed) => {
+  expect(reckon([8000, missed, 8000, 8000, 8000]).circuit.completions['bronze-goals']).toBe(
+    dayNumber(5),
+  );
+});
+
+test('a tier starts on the day that unlocked it, and that whole day counts', () => {
+  const { circuit } = reckon([9000, 11_000]);
+  expect(circuit.completions).toEqual({
+    'bronze-day': dayNumber(1),
+    'bronze-total': dayNumber(2),
+    'silver-day': dayNumber(2),
+  });
+  expect(circuit.attempts['silver-total']).toEqual({
+    first: dayNumber(2),
+    last: dayNumber(8),
+    progress: 11_000,
+  });
+});
+
+test('today counts once its goal is met, and raising the goal takes nothing back', async () => {
+  const phone = await new TestPhone().onboard({ dailyGoal: 100 });
+  phone.walkDays({ '2026-06-01': 5000, '2026-06-02': 100 });
+  await phone.relaunch('2026-06-03 09:00');
+  expect(tierStatusOf('silver', phone.standing)).toBe('locked');
+  await phone.walk(100);
+  expect(phone.state.moments.at(-1)).toEqual({ kind: 'challenge', titles: ['Hat-Trick'] });
+
+  await phone.changeSettings({ dailyGoal: 9000 });
+  await phone.relaunch('2026-09-10 09:00');
+  expect(challengeStateOf(challenge('bronze-goals'), phone.standing)).toMatchObject({
+    startDate: '2026-06-01',
+    completedAt: '2026-06-03',
+  });
+  expect(challengeStateOf(challenge('silver-total'), phone.standing)).toMatchObject({
+    status: 'active',
+    startDate: '2026-09-09',
+  });
+});
+
+test('what was earned under a clock set ahead moves to the true date', async () => {
+  const phone = await new TestPhone().onboard();
+  await phone.relaunch('2031-01-01 09:00');
+  await phone.walk(10_000);
+  await phone.relaunch('2026-06-01 12:00');
+  expect(phone.state.walker).toMatchObject({
+    badges: { 'steps-10k': '2026-06-01' },
+    completions: { 'bronze-day': '2026-06-01' },
+  });
+});

@@ -1,0 +1,131 @@
+import { boostMinutesLeft, boostsLeft } from '@/game/boost';
+import { MINUTE } from '@/game/calendar';
+import { savableStreak } from '@/game/saver';
+import { adGate } from '@/services/adGate';
+
+import { EVERY_PHONE, TestPhone, settle } from '../support/TestPhone';
+
+const offer = (phone) => savableStreak(phone.state.walker, phone.standing);
+
+describe('a boost', () => {
+  test.each(EVERY_PHONE)(
+    'doubles exactly the steps inside it on %s, across midnight',
+    async (kind) => {
+      const phone = await new TestPhone(kind, '2026-06-01 23:20').onboard();
+      phone.sensors.pointGrid = { length: 5 * MINUTE, offset: 0 };
+      await phone.walk(1000);
+      await phone.engine.rewards.boost();
+      await settle();
+      await phone.walk(7000);
+      await phone.relaunch('2026-06-02 09:00');
+      expect(phone.days.map((day) => [day.steps, day.xpEarned])).toEqual([
+        [4000, 7000],
+        [4000, 7000],
+      ]);
+      expect(boostsLeft(phone.state.walker)).toBe(2);
+    },
+  );
+
+  test('pays for steps that are read days later', async () => {
+    const phone = await new TestPhone().onboard();
+    await phone.engine.rewards.boost();
+    await settle();
+    phone.kill();
+    await phone.walk(9000);
+    await phone.relaunch('2026-06-05 09:00');
+    expect(phone.standing.lifetime.totalXp).toBe(15_000);
+  });
+
+  test('does not stack, comes twice a day, and once for a double tap', async () => {
+    const phone = await new TestPhone().onboard();
+    const boost = () => phone.engine.rewards.boost();
+    expect([...(await Promise.all([boost(), boost()])), await boost()]).toEqual([
+      'completed',
+      null,
+      null,
+    ]);
+    await phone.waitUntil('2026-06-01 09:00');
+    expect(await boost()).toBe('completed');
+    await phone.waitUntil('2026-06-01 10:00');
+    expect(await boost()).toBeNull();
+  });
+
+  test('taken under a clock set ahead is not stuck there', async () => {
+    const phone = await new TestPhone().onboard();
+    await phone.relaunch('2030-01-01 09:00');
+    await phone.engine.rewards.boost();
+    await settle();
+    await phone.relaunch('2026-06-01 09:00');
+    expect([
+      boostMinutesLeft(phone.state.walker, Date.now()),
+      boostsLeft(phone.state.walker),
+    ]).toEqual([0, 2]);
+  });
+});
+
+describe('the Streak Saver', () => {
+  async function missedTheThird() {
+    const phone = await new TestPhone().onboard();
+    phone.walkDays({ '2026-06-01': 8000, '2026-06-02': 8000 });
+    await phone.relaunch('2026-06-04 08:00');
+    return phone;
+  }
+
+  test.each([
+    [10, 0],
+    [11, 8],
+  ])('used on the 4th, offers on the %ith a streak of %i', async (day, streak) => {
+    const phone = await missedTheThird();
+    expect([phone.standing.streak, offer(phone)]).toEqual([0, 2]);
+    await phone.engine.rewards.saveStreak();
+    await settle();
+    expect(phone.standing.streak).toBe(2);
+    expect(phone.day('2026-06-03')).toMatchObject({ savedByStreakSaver: true, goalMet: false });
+    for (let met = 4; met < day - 1; met++) phone.walkDays({ [`2026-06-0${met}`]: 8000 });
+    await phone.relaunch(`2026-06-${day} 08:00`);
+    expect(offer(phone)).toBe(streak);
+  });
+
+  test('is not offered after two missed days, or before yesterday is read', async () => {
+    const phone = await missedTheThird();
+    await phone.relaunch('2026-06-05 08:00');
+    expect(offer(phone)).toBe(0);
+
+    phone.walkDays({ '2026-06-05': 8000, '2026-06-06': 8000 });
+    await phone.relaunch('2026-06-06 08:00');
+    phone.sensors.fault = 'fail';
+    await phone.relaunch('2026-06-07 08:00');
+    expect([offer(phone), await phone.engine.rewards.saveStreak()]).toEqual([0, null]);
+  });
+
+  test.each(['skipped', 'failed'])('changes nothing when the ad is %s', async (result) => {
+    const phone = await missedTheThird();
+    const { walker } = phone.state;
+    phone.ads.showRewarded = async () => result;
+    expect([await phone.engine.rewards.saveStreak(), await phone.engine.rewards.boost()]).toEqual([
+      result,
+      result,
+    ]);
+    expect(phone.state.walker).toBe(walker);
+  });
+
+  test('saves the day fixed at the tap, and celebrations wait for the ad', async () => {
+    const phone = await missedTheThird();
+    phone.walkDays({ '2026-06-04': 8000 });
+    await phone.relaunch('2026-06-04 23:59');
+    phone.ads.showRewarded = async () => {
+      await phone.waitUntil('2026-06-05 00:01');
+      return phone.celebrating === null ? 'completed' : 'failed';
+    };
+    await phone.engine.rewards.saveStreak();
+    expect([
+      phone.day('2026-06-03').savedByStreakSaver,
+      phone.standing.streak,
+      phone.celebrating,
+    ]).toEqual([true, 3, 10]);
+  });
+});
+
+test('the shipped AdGate is offline', async () => {
+  expect([await adGate.isOnline(), await adGate.showRewarded()]).toEqual([false, 'failed']);
+});
