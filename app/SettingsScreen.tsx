@@ -7,6 +7,7 @@ import { LeaveGuard } from '@/components/common/LeaveGuard';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
+import { UnsavedWarning } from '@/components/common/UnsavedWarning';
 import { DeleteData } from '@/components/settings/DeleteData';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
 import { SettingsFields } from '@/components/settings/SettingsFields';
@@ -14,16 +15,13 @@ import { useSettings } from '@/hooks/useSettings';
 
 export function SettingsScreen() {
   const { navigate } = useNavigation();
-  const { form, save, isSaved, hasFailed } = useSettings();
+  const { form, save, isSaved } = useSettings();
   return (
     <Screen title="Settings">
       <SettingsFields form={form} />
       <Button label="Save" onPress={save} testID="settings-save" />
       <Feedback centred tone="success" text={isSaved && 'Saved.'} />
-      <Feedback
-        centred
-        text={hasFailed && 'This applies for now, but the phone’s storage didn’t take it.'}
-      />
+      <UnsavedWarning />
       <AppText variant="label" tone="quiet" centred>
         Changes apply from today. Earlier days keep theirs.
       </AppText>

@@ -20,7 +20,11 @@ function newAwards(kind: 'challenge' | 'badge', before: Awards, after: Awards): 
 }
 
 /** The moments that are due, and the walker with its new awards kept and its moments given. */
-export function claimMoments(walker: Walker, standing: Standing): [Walker, Moment[]] {
+export function claimMoments(
+  walker: Walker,
+  standing: Standing,
+  before = walker,
+): [Walker, Moment[]] {
   const { today, progress } = walker;
   const moments: Moment[] = [];
   let next = keepAwards(walker, standing.judged);
@@ -33,8 +37,8 @@ export function claimMoments(walker: Walker, standing: Standing): [Walker, Momen
     next = withProgress(next, { celebratedStars: standing.stars });
   }
   moments.push(
-    ...newAwards('challenge', walker.completions, next.completions),
-    ...newAwards('badge', walker.badges, next.badges),
+    ...newAwards('challenge', before.completions, next.completions),
+    ...newAwards('badge', before.badges, next.badges),
   );
   return [next, moments];
 }

@@ -1,4 +1,4 @@
-import { DEFAULT_REMINDER_TIME } from '@/config/settings';
+import { DEFAULT_PREFERENCES } from '@/config/settings';
 import type { Ledger } from '@/types/ledger';
 import type { LocalTime } from '@/types/time';
 import type { Profile, Progress, WalkSettings, Walker } from '@/types/walker';
@@ -25,8 +25,7 @@ export function newWalker(id: string, settings: WalkSettings, { now, zone }: Loc
     profile: {
       id,
       ...settings,
-      remindersOn: false,
-      reminderTime: DEFAULT_REMINDER_TIME,
+      ...DEFAULT_PREFERENCES,
       createdAt: new Date(now).toISOString(),
     },
     history: EMPTY_HISTORY,
@@ -35,6 +34,7 @@ export function newWalker(id: string, settings: WalkSettings, { now, zone }: Loc
     progress: NEW_PROGRESS,
     completions: {},
     badges: {},
+    duels: [],
   };
 }
 

@@ -13,6 +13,5 @@ export function useSettings() {
     form,
     save: run,
     isSaved: outcome === true && !form.isDirty,
-    hasFailed: outcome === false,
   };
 }

@@ -6,8 +6,12 @@ import { BadgesScreen } from '@/app/BadgesScreen';
 import { ChallengeScreen } from '@/app/ChallengeScreen';
 import { CircuitScreen } from '@/app/CircuitScreen';
 import { CountingStatusScreen } from '@/app/CountingStatusScreen';
+import { DuelScreen } from '@/app/DuelScreen';
+import { DuelsScreen } from '@/app/DuelsScreen';
+import { EnterCodeScreen } from '@/app/EnterCodeScreen';
 import { HomeScreen } from '@/app/HomeScreen';
 import { LevelsScreen } from '@/app/LevelsScreen';
+import { NewDuelScreen } from '@/app/NewDuelScreen';
 import { OnboardingScreen } from '@/app/OnboardingScreen';
 import { SettingsScreen } from '@/app/SettingsScreen';
 import { StatsScreen } from '@/app/StatsScreen';
@@ -44,6 +48,10 @@ export function RootStack() {
             <Stack.Screen name="Levels" component={LevelsScreen} />
             <Stack.Screen name="Circuit" component={CircuitScreen} />
             <Stack.Screen name="Challenge" component={ChallengeScreen} />
+            <Stack.Screen name="Duels" component={DuelsScreen} />
+            <Stack.Screen name="NewDuel" component={NewDuelScreen} />
+            <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+            <Stack.Screen name="Duel" component={DuelScreen} />
             <Stack.Screen name="Stats" component={StatsScreen} />
             <Stack.Screen name="Badges" component={BadgesScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

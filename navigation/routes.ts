@@ -6,6 +6,10 @@ export type Routes = {
   Levels: undefined;
   Circuit: undefined;
   Challenge: { id: string };
+  Duels: undefined;
+  NewDuel: undefined;
+  EnterCode: undefined;
+  Duel: { id: string };
   Stats: undefined;
   Badges: undefined;
   Settings: undefined;
@@ -31,6 +35,10 @@ export const LINKING: LinkingOptions<Routes> = {
       Levels: 'levels',
       Circuit: 'circuit',
       Challenge: 'circuit/:id',
+      Duels: 'duels',
+      NewDuel: 'duels/new',
+      EnterCode: 'duels/enter',
+      Duel: 'duels/:id',
       Stats: 'stats',
       Badges: 'badges',
       Settings: 'settings',

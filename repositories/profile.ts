@@ -1,4 +1,4 @@
-import { DEFAULT_REMINDER_TIME, DEFAULT_SETTINGS } from '@/config/settings';
+import { DEFAULT_PREFERENCES, DEFAULT_SETTINGS } from '@/config/settings';
 
 import { soundFields, type Collection } from './collection';
 import { profileSchema } from './schemas';
@@ -13,8 +13,7 @@ export const profileCollection: Collection = {
     if (id === undefined || createdAt === undefined) return { parts: {}, damaged };
     const defaults = {
       ...DEFAULT_SETTINGS,
-      remindersOn: false,
-      reminderTime: DEFAULT_REMINDER_TIME,
+      ...DEFAULT_PREFERENCES,
     };
     return { parts: { profile: { id, createdAt, units, ...defaults, ...rest } }, damaged };
   },

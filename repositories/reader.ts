@@ -43,7 +43,7 @@ function decode(values: Map<string, string>): Result<Stored, ReadProblem> {
   return succeed(stored);
 }
 
-/** Reads every collection. It writes nothing. */
+/** Reads every collection, and rejects if any cannot be read. It writes nothing. */
 export function createReader(storage: KeyValueStorage) {
   // After a failed read iOS can answer null for a value that exists.
   const doubted = new Set<string>();
@@ -64,6 +64,7 @@ export function createReader(storage: KeyValueStorage) {
         }
       }),
     );
-    return failed ? fail('unreadable') : decode(values);
+    if (failed) throw new Error('Storage could not be read');
+    return decode(values);
   };
 }

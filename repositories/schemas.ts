@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { TOP_LEVEL } from '@/config/ranks';
 import { LIMITS } from '@/config/settings';
 import { isRealDate } from '@/game/calendar';
+import { readNickname } from '@/game/duels/nickname';
 
 /** The last instant of the year 9999. */
 const LAST_INSTANT = 253_402_300_799_999;
@@ -10,6 +11,17 @@ const LAST_INSTANT = 253_402_300_799_999;
 export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 export const instant = v.pipe(count, v.maxValue(LAST_INSTANT));
 export const dateKey = v.pipe(v.string(), v.check(isRealDate));
+
+export const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
+
+export const nickname = v.pipe(
+  v.string(),
+  v.transform((text) => {
+    const name = readNickname(text);
+    return name.ok ? name.value : '';
+  }),
+  v.nonEmpty(),
+);
 
 export const isoInstant = v.pipe(
   v.string(),
@@ -36,7 +48,8 @@ export const dayFigures = {
 };
 
 export const profileSchema = v.object({
-  id: v.pipe(v.string(), v.maxLength(64)),
+  id,
+  nickname: v.nullable(nickname),
   ...daySettings,
   units: v.picklist(['metric', 'imperial']),
   remindersOn: v.boolean(),

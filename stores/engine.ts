@@ -6,6 +6,7 @@ import { succeeds } from '@/utils/result';
 
 import { createCelebrations } from './celebrations';
 import { createCounting } from './counting';
+import { createDuels } from './duels';
 import { createMotion } from './motion';
 import { createRecords } from './records';
 import { createReminders } from './reminders';
@@ -54,6 +55,7 @@ export function createEngine(phone: Phone) {
     motion,
     rewards,
     reminders,
+    duels: createDuels(phone, records, counting),
     shareFile: phone.files.share,
 
     /** Resolves to false where the system has no settings page to open. */

@@ -9,6 +9,7 @@ import { createWriter, type Writer } from '@/repositories/writer';
 import type { Phone } from '@/services/phone';
 import type { LocalTime } from '@/types/time';
 import type { WalkSettings, Walker } from '@/types/walker';
+import { fail } from '@/utils/result';
 
 import { createAppStore, freshState, type AppState } from './state';
 
@@ -38,15 +39,16 @@ export function createRecords({ storage, clock, system }: Phone) {
 
   /** Judges, saves and shows a changed walker. Resolves to whether the change reached storage. */
   function commit(changed: Walker, alongWith?: Partial<AppState>): Promise<boolean> {
-    const { moments } = store.getState();
+    // An award is news if the walker that this one replaces lacked it.
+    const { moments, walker: before } = { ...store.getState(), ...alongWith };
     const standing = standingOf(changed);
-    const [walker, due] = claimMoments(changed, standing);
+    const [walker, due] = claimMoments(changed, standing, before);
     const saved = report(writer?.save(walker));
     store.setState({
+      ...alongWith,
       walker,
       standing,
       moments: due.length > 0 ? [...moments, ...due] : moments,
-      ...alongWith,
     });
     return saved;
   }
@@ -68,7 +70,7 @@ export function createRecords({ storage, clock, system }: Phone) {
 
     /** `adopt` may add to a stored walker before it replaces the one in memory. */
     async load(adopt = (stored: Walker) => stored) {
-      const result = await read();
+      const result = await read().catch(() => fail('unreadable'));
       const blank = blankWalker();
       if (!result.ok) {
         const isFirstTry = store.getState().phase === 'loading';

@@ -1,4 +1,5 @@
 import type { ClosedDay, DaySettings, OpenDay } from './day';
+import type { Duel } from './duel';
 import type { Ledger } from './ledger';
 import type { Tally } from './tally';
 import type { DateKey, DateRange, Instant, TimeRange } from './time';
@@ -11,6 +12,8 @@ export interface WalkSettings extends DaySettings {
 
 export interface Profile extends WalkSettings {
   id: string;
+  /** The last one used in a duel. */
+  nickname: string | null;
   remindersOn: boolean;
   /** "HH:MM" */
   reminderTime: string;
@@ -54,4 +57,5 @@ export interface Walker {
   progress: Progress;
   completions: Awards;
   badges: Awards;
+  duels: Duel[];
 }

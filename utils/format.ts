@@ -75,3 +75,6 @@ export const formatInstant = (instant: Instant, timeZone: string) =>
     minute: '2-digit',
     timeZone,
   }).format(instant);
+
+/** Sets a name inside a sentence so that its script's direction cannot reorder the rest. */
+export const isolate = (name: string) => `\u2068${name}\u2069`;

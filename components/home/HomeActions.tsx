@@ -24,6 +24,13 @@ export function HomeActions() {
         size={fit(84, 120)}
         onPress={() => navigate('Levels')}
       />
+      <RoundButton
+        label="Duels"
+        icon="people"
+        fill="pink"
+        size={fit(68, 90)}
+        onPress={() => navigate('Duels')}
+      />
     </View>
   );
 }

@@ -4,12 +4,14 @@ import { HOUR } from '@/game/calendar';
 import { formatInstant } from '@/utils/format';
 
 import { Choice } from './Choice';
+import { FriendControls } from './FriendControls';
 import { WalkControls } from './WalkControls';
 import { closeApp, loadWalker, openApp, skip, skipToTomorrow, useRunningApp } from './demoActions';
 import { controls, phone, phoneState } from './demoPhone';
 
 export function Panel() {
-  const isOpen = useRunningApp(({ engine }) => engine !== null);
+  const { engine } = useRunningApp();
+  const isOpen = engine !== null;
   const state = useStore(phoneState);
   return (
     <aside className="panel" aria-label="The simulated phone">
@@ -87,6 +89,7 @@ export function Panel() {
         </div>
         <p>Each replaces what is on the phone now.</p>
       </section>
+      {engine && <FriendControls engine={engine} />}
     </aside>
   );
 }

@@ -157,3 +157,8 @@ body:has(.desk) > div:has([aria-modal]) {
   display: flex;
   background: var(--card);
 }
+
+.panel output {
+  font-family: SpaceMono, monospace;
+  user-select: all;
+}

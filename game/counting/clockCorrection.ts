@@ -115,6 +115,7 @@ function redateFacts(walker: Walker, date: DateKey, redate: (date: DateKey) => D
     ...walker,
     completions: redateAll(walker.completions),
     badges: redateAll(walker.badges),
+    duels: walker.duels.map((duel) => (duel.endDate >= date ? { ...duel, mySteps: null } : duel)),
   };
   return withProgress(redated, {
     goalCheeredOn: goalCheeredOn && redate(goalCheeredOn),

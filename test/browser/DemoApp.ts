@@ -67,6 +67,21 @@ export class DemoApp {
     }
   }
 
+  /** Gives the invite code. */
+  async createDuel(nickname, days) {
+    await this.open('/duels/new');
+    await this.fill({ nickname });
+    await this.id(`duel-days-${days}`).click();
+    await this.id('duel-create').click();
+    return this.id('invite-code').innerText();
+  }
+
+  async enterCode(code) {
+    await this.open('/duels/enter');
+    await this.fill({ code });
+    await this.id('code-submit').click();
+  }
+
   async store(values) {
     await this.close();
     await this.page.evaluate((entries) => {

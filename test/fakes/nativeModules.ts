@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { NativeModules, Platform } from 'react-native';
 
 import { FakeNotifications } from './FakeNotifications';
@@ -26,8 +28,8 @@ export function installNativeModules() {
   const core = jest.requireMock('expo-modules-core');
   const requireOthers = core.requireNativeModule;
   const pedometer = new Proxy({}, { get: (_, call) => native.sensors.pedometer[call] });
-  core.requireNativeModule = (name) =>
-    name === 'ExponentPedometer' ? pedometer : requireOthers(name);
+  const fakes = { ExponentPedometer: pedometer, ExpoCrypto: { randomUUID } };
+  core.requireNativeModule = (name) => fakes[name] ?? requireOthers(name);
   const requireOptionalOthers = core.requireOptionalNativeModule;
   core.requireOptionalNativeModule = (name) => {
     if (name !== 'StepRecorder') return requireOptionalOthers(name);

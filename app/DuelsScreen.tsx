@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Screen } from '@/components/common/Screen';
+import { Section } from '@/components/common/Section';
+import { DuelRow } from '@/components/duels/DuelRow';
+import { useDuelList } from '@/hooks/useDuelList';
+import type { Duel } from '@/types/duel';
+
+const rowFor = (duel: Duel) => <DuelRow key={duel.id} duel={duel} />;
+
+export function DuelsScreen() {
+  const { navigate } = useNavigation();
+  const { isEmpty, active, finished, showOlder } = useDuelList();
+  const footer = (
+    <ButtonRow>
+      <Button label="Enter code" kind="second" grows onPress={() => navigate('EnterCode')} />
+      <Button label="New duel" grows onPress={() => navigate('NewDuel')} />
+    </ButtonRow>
+  );
+  return (
+    <Screen title="Duels" footer={footer}>
+      {isEmpty && (
+        <EmptyState
+          icon="people"
+          fill="pink"
+          title="No duels yet"
+          text="Send a friend a short code through any messenger. You both walk, swap results, and see who won."
+        />
+      )}
+      {active.length > 0 && <Section title="Active">{active.map(rowFor)}</Section>}
+      {finished.length > 0 && <Section title="Finished">{finished.map(rowFor)}</Section>}
+      {showOlder && <Button label="Show older duels" kind="plain" compact onPress={showOlder} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { Card } from '@/components/common/Card';
+import { Feedback } from '@/components/common/Feedback';
+import { useAction } from '@/hooks/useAction';
+import { useTheme } from '@/hooks/useTheme';
+import { copyText, shareText } from '@/services/messages';
+import { RADIUS } from '@/styles/theme';
+
+const INSTRUCTIONS = 'In Cairnstep, open Duels, tap Enter code and paste this whole message.';
+
+interface CodeCardProps {
+  title: string;
+  code: string;
+  /** The first sentence of the message that is shared. */
+  greeting: string;
+  testID: string;
+}
+
+export function CodeCard({ title, code, greeting, testID }: CodeCardProps) {
+  const theme = useTheme();
+  const { run, outcome } = useAction((way: 'copy' | 'share') =>
+    way === 'copy' ? copyText(code) : shareText(`${greeting} ${INSTRUCTIONS}\n\n${code}`),
+  );
+  return (
+    <Card tint="pinkWash">
+      <AppText variant="section" role="heading" aria-level={2} centred>
+        {title}
+      </AppText>
+      <View
+        accessible
+        role="img"
+        aria-label="The same code as a QR code"
+        style={styles.qr}
+        testID="qr-code"
+      >
+        <QRCode
+          value={code}
+          size={168}
+          quietZone={20}
+          color={theme.onFill}
+          backgroundColor={theme.paper}
+        />
+      </View>
+      <View style={[styles.box, { backgroundColor: theme.page }]}>
+        <AppText variant="code" centred selectable testID={testID}>
+          {code}
+        </AppText>
+      </View>
+      <ButtonRow>
+        <Button
+          label="Copy"
+          icon="copy-outline"
+          kind="second"
+          compact
+          grows
+          onPress={() => run('copy')}
+        />
+        <Button label="Share" icon="share-outline" compact grows onPress={() => run('share')} />
+      </ButtonRow>
+      <Feedback
+        centred
+        tone="success"
+        text={outcome === 'copied' && 'Copied. Paste it into any messenger.'}
+      />
+      <Feedback
+        centred
+        text={outcome === 'failed' && 'That didn’t work. Hold the code to select it.'}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  qr: { alignSelf: 'center', borderRadius: RADIUS.button, overflow: 'hidden' },
+  box: { padding: 10, borderRadius: RADIUS.button },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { useDuelSummary, useMyDuelSteps } from '@/hooks/useDuel';
+import type { Duel } from '@/types/duel';
+import { formatCount } from '@/utils/format';
+
+interface ScoreboardProps {
+  duel: Duel;
+}
+
+export function Scoreboard({ duel }: ScoreboardProps) {
+  const { friend, dates, outcome } = useDuelSummary(duel);
+  const players = [
+    { name: duel.myNick, steps: useMyDuelSteps(duel) },
+    { name: friend, steps: outcome ? duel.opponentSteps : null },
+  ];
+  return (
+    <Card>
+      {outcome && (
+        <AppText variant="bigFigure" role="heading" aria-level={2} testID="duel-outcome">
+          {outcome}
+        </AppText>
+      )}
+      <AppText variant="label" tone="quiet">
+        {dates}
+      </AppText>
+      {players.map(({ name, steps }, index) => (
+        <View key={index} accessible style={styles.player}>
+          <AppText variant="section" style={styles.text}>
+            {name}
+          </AppText>
+          {steps === null ? (
+            <AppText tone="quiet">
+              {duel.opponentSteps === null ? 'No result yet' : 'Sealed'}
+            </AppText>
+          ) : (
+            <AppText variant="figure" style={styles.text}>
+              {formatCount(steps, 'step')}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  text: { flexShrink: 1, maxWidth: '100%' },
+});

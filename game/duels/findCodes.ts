@@ -1,0 +1,56 @@
+import { readInvite, readResult, type DuelResult, type Invite } from './codes';
+import { readNickname, withoutUnseen } from './nickname';
+
+const LONGEST_NAME_TEXT = 300;
+
+// The look-ahead lets matches overlap, so a ten-letter word and a dash cannot hide a code.
+const NAMED_INVITE =
+  /(^|[^\dA-Za-z])(?=((?:[\dA-Za-z] *-? *){9}[\dA-Za-z]) *[\p{Pd}\u2212] *(.+))/gu;
+const RESULT_WORD = /(?:^|[^\dA-Za-z])(?=((?:[\dA-Za-z] ?){11}[\dA-Za-z])(?![\dA-Za-z]))/g;
+const BARE_CODE = /^[\s\p{P}`<>~\u2212\dA-Za-z]+$/u;
+const PUNCTUATION = /[\p{P}`<>~]/u;
+
+const symbolsIn = (text: string) => text.replace(/[^\dA-Za-z]/g, '');
+
+const fromFullWidth = (text: string) =>
+  text.replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'));
+
+/** Where the name might end in the rest of its line, likeliest first. The name tag decides. */
+function possibleNames(rest: string, startsLine: boolean): string[] {
+  const line = rest.trim().slice(0, LONGEST_NAME_TEXT);
+  const [word = ''] = line.split(' ');
+  const endings = (text: string) => {
+    const isBoundary = (index: number) => PUNCTUATION.test(text[index] ?? '.');
+    const names = [];
+    for (let end = text.length; end > 0; end--) {
+      if (isBoundary(end) && !isBoundary(end - 1)) names.push(text.slice(0, end));
+    }
+    return names;
+  };
+  // Alone on its line, a code has no sentence to lend it punctuation other than a last stop.
+  const asSent = startsLine && word === line ? [word.replace(/[.,。]$/, '')] : [];
+  return [...asSent, ...endings(word), word, ...(startsLine ? endings(line).slice(0, 1) : [])];
+}
+
+function namedInvites(text: string) {
+  return [...text.matchAll(NAMED_INVITE)].map(([, before, code = '', rest = '']) => {
+    if (!readInvite(symbolsIn(code), null)) return null;
+    const invites = possibleNames(rest, before === '' || before === '\n')
+      .map(readNickname)
+      .map((name) => (name.ok ? readInvite(symbolsIn(code), name.value) : null));
+    return invites.find((invite) => invite) ?? null;
+  });
+}
+
+/** Every well-formed code in whatever was typed or pasted. */
+export function findCodes(pasted: string): (Invite | DuelResult)[] {
+  const text = fromFullWidth(withoutUnseen(pasted)).replace(/ +/g, ' ').trim();
+  // Ordinary words pass a 5-bit check, so an invite with no name counts only when it stands alone.
+  const bare = BARE_CODE.test(text) ? symbolsIn(text) : '';
+  return [
+    ...namedInvites(text),
+    readInvite(bare, null),
+    readResult(bare),
+    ...[...text.matchAll(RESULT_WORD)].map(([, code = '']) => readResult(symbolsIn(code))),
+  ].filter((code) => code !== null);
+}

@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+
+import { KEY_COUNT } from '@/game/duels/codes';
+import { DUEL_LENGTHS, DUEL_ROLES } from '@/types/duel';
+
+import type { Collection } from './collection';
+import { soundRows } from './rows';
+import { count, dateKey, id, nickname } from './schemas';
+
+export const duelSchema = v.object({
+  id,
+  key: v.pipe(count, v.ltValue(KEY_COUNT)),
+  role: v.picklist(DUEL_ROLES),
+  myNick: nickname,
+  opponentNick: v.nullable(nickname),
+  startDate: dateKey,
+  days: v.picklist(DUEL_LENGTHS),
+  endDate: dateKey,
+  mySteps: v.nullable(count),
+  opponentSteps: v.nullable(count),
+});
+
+export const duelsCollection: Collection = {
+  name: 'duels',
+  holds: ['duels'],
+  encode: (walker) => walker.duels,
+  decode(data, text) {
+    const { rows, damaged } = soundRows(duelSchema, data, text);
+    return { parts: { duels: rows }, damaged };
+  },
+};

@@ -1,0 +1,128 @@
+import * as fc from 'fast-check';
+
+import { shiftDate } from '@/game/calendar';
+import { ALPHABET, startMarkOf, writeInvite, writeResult } from '@/game/duels/codes';
+import { findCodes } from '@/game/duels/findCodes';
+import { readNickname } from '@/game/duels/nickname';
+
+import vectors from '../fixtures/duel-codes.json';
+
+test.each(vectors.invites)('the invite $code, both ways', ({ code, ...invite }) => {
+  expect(writeInvite(invite)).toBe(code);
+  expect(findCodes(code)).toEqual([{ kind: 'invite', ...invite }]);
+});
+
+test.each(vectors.results)('the result $code, both ways', ({ code, startDate, ...result }) => {
+  expect(writeResult({ startDate, ...result })).toBe(code);
+  expect(findCodes(code)[0]).toEqual({
+    kind: 'result',
+    startMark: startMarkOf(startDate),
+    ...result,
+  });
+});
+
+test.each([
+  '8bg49nf6yc-Mira',
+  '  8BG49 NF6YC - Mira \r\n',
+  '8BG4-9NF6-YC-Mira',
+  '8BG49NF6YC—Mira',
+  '8BG49NF6YC\u2011Mira',
+  '"8BG49NF6YC-Mira"',
+  '“8BG49NF6YC–Mira”.',
+  '*8BG49NF6YC-Mira*',
+  '`8BG49NF6YC-Mira`',
+  '8BG49NF6YC-Mira.',
+  '\ufeff\u200e8BG\u200b49NF\u200d6YC\u00ad-Mira\u202c',
+  '８ＢＧ４９ＮＦ６ＹＣ－Mira',
+  'My invitation - 8BG49NF6YC-Mira! See you (everything-else can wait).',
+  'use 8BG49NF6YC-Mira,ok?',
+  '邀请码8BG49NF6YC-Mira。来吧',
+])('an invite is found in %j', (text) => {
+  expect(findCodes(text)).toMatchObject([{ key: 703710, nickname: 'Mira' }]);
+});
+
+test.each([
+  ['8OO3IOOOO4-A', { key: 0, nickname: 'A' }],
+  ['8oo3l oooo4.', { key: 0, nickname: null }],
+  ['FZZSDZZZZS-Zoe\u0308-Ann B🚶', { nickname: 'Zoë-Ann B🚶' }],
+  ['Join with (FZZSDZZZZS-Zoë-Ann_B🚶).', { nickname: 'Zoë-Ann B🚶' }],
+  ['anwv vgoo r388', { steps: 24680 }],
+  ['ANWV–VG00–R388', { steps: 24680 }],
+  ['I got "ANWVVG00R388". Beat that!', { steps: 24680 }],
+])('%j is read', (text, code) => {
+  expect(findCodes(text)[0]).toMatchObject(code);
+});
+
+test.each(['8BG49NF6YC-Mina', 'here is 8BG49NF6YC for you', '8BG49NF6Y', 'XANWVVG00R388', ''])(
+  '%j holds no code',
+  (text) => {
+    expect(findCodes(text)).toEqual([]);
+  },
+);
+
+const terms = fc.record({
+  key: fc.nat(2 ** 20 - 1),
+  startDate: fc.nat(2 ** 14 - 1).map((days) => shiftDate('2025-01-01', days)),
+  days: fc.constantFrom(1, 3, 7),
+  role: fc.constantFrom('challenger', 'opponent'),
+  steps: fc.nat(2 ** 24 - 1),
+  nickname: fc.constant('Mira'),
+});
+
+function* slipsOf(code, length) {
+  for (let at = 0; at < length; at++) {
+    for (const symbol of ALPHABET) yield [...code].with(at, symbol).join('');
+    for (let other = 0; other < at; other++)
+      yield [...code].with(at, code[other]).with(other, code[at]).join('');
+  }
+}
+
+test('no changed symbol, and no swap of two, is ever accepted', () => {
+  const property = fc.property(terms, (duel) => {
+    const invite = writeInvite(duel);
+    for (const [code, length] of [
+      [invite, 10],
+      [invite.slice(0, 10), 10],
+      [writeResult(duel), 12],
+    ]) {
+      expect(findCodes(code)[0].key).toBe(duel.key);
+      expect([...slipsOf(code, length)].filter((slip) => slip !== code).flatMap(findCodes)).toEqual(
+        [],
+      );
+    }
+  });
+  fc.assert(property, { numRuns: 100, seed: 9 });
+});
+
+test('any nickname arrives as it was sent, and no text throws', () => {
+  const anyText = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string({ unit: 'grapheme' }),
+    fc.string(),
+  );
+  const property = fc.property(terms, anyText, (duel, typed) => {
+    expect(findCodes(typed.repeat(200))).toBeInstanceOf(Array);
+    const { ok, value: nickname } = readNickname(typed);
+    // A last full stop or comma cannot be told from a sentence's.
+    fc.pre(ok && !/[.,。]$|[\uff01-\uff5e]/.test(nickname));
+    expect(findCodes(`Join me.\n\n${writeInvite({ ...duel, nickname })}`)[0].nickname).toBe(
+      nickname,
+    );
+  });
+  fc.assert(property, { numRuns: 2000, seed: 16 });
+});
+
+test.each([
+  ['  Ann \n B ', 'Ann B'],
+  ['\u202eevil\u2069', 'evil'],
+  ['<b>Bo</b>', '<b>Bo</b>'],
+  ['می\u200cروم', 'می\u200cروم'],
+  ['👨‍👩‍👧‍👦'.repeat(16), '👨‍👩‍👧‍👦'.repeat(16)],
+  ['🇳🇿👍🏽'.repeat(8), '🇳🇿👍🏽'.repeat(8)],
+  [`x${'\u0316'.repeat(50)}`, `x${'\u0316'.repeat(4)}`],
+  ['🇳🇿'.repeat(17), undefined],
+  ['a'.repeat(17), undefined],
+  ['\u200b \u3164', undefined],
+])('the nickname %j is kept as %j', (typed, nickname) => {
+  expect(readNickname(typed).value).toBe(nickname);
+});
