@@ -1,10 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
+import privacy from './config/privacy.json';
 import { version } from './package.json';
 
 const APP_ID = 'app.cairnstep';
 
-export default (): ExpoConfig => ({
+// A debug build loads its code from Metro, and is the only one that may use the network.
+const network = process.env.CAIRNSTEP_BUILD === 'debug' ? [] : ['android.permission.INTERNET'];
+
+const app: ExpoConfig = {
   name: 'Cairnstep',
   slug: 'cairnstep',
   scheme: 'cairnstep',
@@ -12,11 +17,16 @@ export default (): ExpoConfig => ({
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: privacy.iosManifest,
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
     permissions: ['android.permission.ACTIVITY_RECOGNITION'],
+    blockedPermissions: [...network, ...Object.values(privacy.unusedPermissionsBySource).flat()],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
@@ -27,6 +37,7 @@ export default (): ExpoConfig => ({
   plugins: [
     'expo-font',
     'expo-localization',
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#19C587' }],
     [
       'expo-sensors',
       {
@@ -43,4 +54,11 @@ export default (): ExpoConfig => ({
       },
     ],
   ],
-});
+};
+
+// Reminders are local, so the push entitlement that expo-notifications adds is taken out again.
+export default (): ExpoConfig =>
+  withEntitlementsPlist(app, (config) => {
+    delete config.modResults['aps-environment'];
+    return config;
+  });

@@ -8,6 +8,8 @@ export const serve = (folder: string, port: number) => ({
   port,
 });
 
+export const DEMO_SERVER = serve('dist/demo', 4173);
+
 export default defineConfig({
   testDir: 'test',
   testMatch: '*.spec.ts',
@@ -18,7 +20,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
-  webServer: serve('dist/demo', 4173),
+  webServer: [DEMO_SERVER, serve('dist/release', 4175)],
   use: {
     baseURL: 'http://127.0.0.1:4173',
     viewport: { width: 390, height: 844 },

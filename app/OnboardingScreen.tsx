@@ -1,3 +1,4 @@
+import { Restore } from '@/components/backup/Restore';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { MotionReason } from '@/components/onboarding/MotionReason';
@@ -16,6 +17,11 @@ export function OnboardingScreen() {
   const footer = (
     <>
       <Button label={STEPS[step].action} onPress={next} testID="onboarding-next" />
+      {step === 'welcome' && (
+        <Restore>
+          {(pick) => <Button label="Restore a backup" kind="plain" compact onPress={pick} />}
+        </Restore>
+      )}
     </>
   );
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { BackupSettings } from '@/components/backup/BackupSettings';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
@@ -26,8 +27,14 @@ export function SettingsScreen() {
         Changes apply from today. Earlier days keep theirs.
       </AppText>
       <ReminderSettings />
+      <BackupSettings />
       <Section title="This phone">
         <ListRow title="Counting status" icon="pulse" onPress={() => navigate('CountingStatus')} />
+        <ListRow
+          title="About"
+          icon="information-circle-outline"
+          onPress={() => navigate('About')}
+        />
         <DeleteData />
       </Section>
       <LeaveGuard hasChanges={form.isDirty} />

@@ -14,6 +14,9 @@ export const HOUR = 60 * MINUTE;
 /** A length of time. Calendar days vary, so never use it to find one. */
 export const DAY = 24 * HOUR;
 
+/** Time zones put two phones at most this many dates apart. */
+export const MOST_DATES_APART = 2;
+
 /** Clocks change by multiples of this. */
 const CLOCK_STEP = 30 * MINUTE;
 

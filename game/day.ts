@@ -13,6 +13,9 @@ export const settingsOf = ({ dailyGoal, strideCm, weightKg }: DaySettings): DayS
   weightKg,
 });
 
+export const sameSettings = (a: DaySettings, b: DaySettings) =>
+  a.dailyGoal === b.dailyGoal && a.strideCm === b.strideCm && a.weightKg === b.weightKg;
+
 export const openDay = (date: DateKey, start: Instant, settings: DaySettings): OpenDay => ({
   date,
   start,

@@ -4,6 +4,7 @@ import type { Awards, Walker } from '@/types/walker';
 
 import { awardBadges } from './awards';
 import { circuitAfter, type Circuit } from './circuit';
+import { withDuels } from './duels/duel';
 import { allClosedDays } from './history';
 import { EMPTY_TALLY, followsOn, tallyDay } from './tally';
 
@@ -47,8 +48,9 @@ export function keepAwards(
   return isUnchanged ? walker : { ...walker, completions, badges };
 }
 
-/** Goes over every closed day again, for when days have come from somewhere other than the sensor. */
+/** Goes over every closed day and duel again, as a restore or a repair needs. */
 export function rebuildAwards(walker: Walker): Walker {
   const start = startReckoning(EMPTY_TALLY, walker.completions, walker.badges);
-  return keepAwards(walker, allClosedDays(walker.history).reduce(reckonDay, start));
+  const reckoning = allClosedDays(walker.history).reduce(reckonDay, start);
+  return withDuels(keepAwards(walker, reckoning), walker.duels);
 }

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AboutScreen } from '@/app/AboutScreen';
 import { BadgesScreen } from '@/app/BadgesScreen';
 import { ChallengeScreen } from '@/app/ChallengeScreen';
 import { CircuitScreen } from '@/app/CircuitScreen';
@@ -56,6 +57,7 @@ export function RootStack() {
             <Stack.Screen name="Badges" component={BadgesScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="CountingStatus" component={CountingStatusScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
           </>
         )}
       </Stack.Navigator>

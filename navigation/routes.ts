@@ -14,6 +14,7 @@ export type Routes = {
   Badges: undefined;
   Settings: undefined;
   CountingStatus: undefined;
+  About: undefined;
 };
 
 declare global {
@@ -43,6 +44,7 @@ export const LINKING: LinkingOptions<Routes> = {
       Badges: 'badges',
       Settings: 'settings',
       CountingStatus: 'settings/counting',
+      About: 'settings/about',
     },
   },
 };

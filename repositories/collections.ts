@@ -1,5 +1,8 @@
+import type { Walker } from '@/types/walker';
+import { sum } from '@/utils/numbers';
+
 import { badgesCollection, challengesCollection } from './awards';
-import { KEY_PREFIX, type Collection } from './collection';
+import { KEY_PREFIX, seal, type Collection } from './collection';
 import { daysCollection } from './days';
 import { duelsCollection } from './duels';
 import { profileCollection } from './profile';
@@ -17,3 +20,15 @@ export const COLLECTIONS: readonly Collection[] = [
 ];
 
 export const keyOf = (collection: Collection) => KEY_PREFIX + collection.name;
+
+export const storedValuesOf = (walker: Walker) =>
+  COLLECTIONS.map((collection): [string, string] => [
+    keyOf(collection),
+    seal(collection.encode(walker)),
+  ]);
+
+/** The journal can hold every value at once, and Android cannot read one of over 2 MB. */
+const MOST_CHARACTERS = 1_600_000;
+
+export const fitsInStorage = (walker: Walker) =>
+  sum(storedValuesOf(walker).map(([, text]) => text.length)) <= MOST_CHARACTERS;

@@ -4,6 +4,7 @@ import type { Phone } from '@/services/phone';
 import type { WalkSettings } from '@/types/walker';
 import { succeeds } from '@/utils/result';
 
+import { createBackups } from './backups';
 import { createCelebrations } from './celebrations';
 import { createCounting } from './counting';
 import { createDuels } from './duels';
@@ -56,6 +57,7 @@ export function createEngine(phone: Phone) {
     rewards,
     reminders,
     duels: createDuels(phone, records, counting),
+    backups: createBackups(phone, records, counting),
     shareFile: phone.files.share,
 
     /** Resolves to false where the system has no settings page to open. */

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
+import { ShrinkToFit } from '@/components/common/ShrinkToFit';
 import { BandPill } from '@/components/stones/BandPill';
 import { BandScene } from '@/components/stones/BandScene';
 import { Cairn } from '@/components/stones/Cairn';
 import { StarCount } from '@/components/stones/StarCount';
+import { cairnWidth } from '@/components/stones/cairnLayout';
 import { TOP_LEVEL } from '@/config/ranks';
 import { useAppState } from '@/hooks/useEngine';
 import { useRank } from '@/hooks/useHome';
@@ -12,32 +15,33 @@ import { useRoominess } from '@/hooks/useRoominess';
 import { GUTTER, RADIUS } from '@/styles/theme';
 import { formatCount, formatXp } from '@/utils/format';
 
+const PADDING = 8;
+
 export function CairnHeader() {
   const { rank, stars } = useRank();
   const totalXp = useAppState(({ standing }) => standing.lifetime.totalXp);
   const fit = useRoominess();
+  const cairnHeight = fit(80, 122);
+  const roomBeside = useSafeAreaFrame().width - 2 * (GUTTER + PADDING) - cairnWidth(cairnHeight);
   return (
-    <BandScene band={rank.band} style={styles.scene}>
+    <BandScene band={rank.band} style={[styles.scene, { height: fit(96, 160) }]}>
       <View
         accessible
         role="img"
         aria-label={`Your cairn of ${formatCount(rank.level, 'stone')}`}
         style={styles.cairn}
       >
-        <Cairn level={rank.level} height={fit(76, 118)} />
+        <Cairn level={rank.level} height={cairnHeight} />
       </View>
-      <View style={[styles.figures, { paddingBottom: fit(16, 40), minHeight: fit(96, 160) }]}>
-        <AppText
-          variant="bigFigure"
-          maxFontSizeMultiplier={1.3}
-          style={[styles.xp, { fontSize: fit(20, 26) }]}
-          testID="total-xp"
-        >
-          {formatXp(totalXp)}
-        </AppText>
-        <BandPill rank={rank} names="rankName" />
-        {rank.level === TOP_LEVEL && <StarCount stars={stars} testID="stars" />}
-      </View>
+      <ShrinkToFit width={roomBeside} height={fit(94, 112)}>
+        <View style={styles.figures}>
+          <AppText variant="bigFigure" style={{ fontSize: fit(21, 26) }} testID="total-xp">
+            {formatXp(totalXp)}
+          </AppText>
+          <BandPill rank={rank} names="rankName" />
+          {rank.level === TOP_LEVEL && <StarCount stars={stars} testID="stars" />}
+        </View>
+      </ShrinkToFit>
     </BandScene>
   );
 }
@@ -46,10 +50,10 @@ const styles = StyleSheet.create({
   scene: {
     flexDirection: 'row',
     marginHorizontal: GUTTER,
-    marginBottom: 4,
+    marginBottom: 6,
+    paddingHorizontal: PADDING,
     borderRadius: RADIUS.card,
   },
-  cairn: { alignSelf: 'flex-end', marginLeft: 6, marginBottom: 6 },
-  figures: { flex: 1, alignItems: 'flex-end', gap: 6, paddingTop: 14, paddingRight: 14 },
-  xp: { textAlign: 'right', maxWidth: '100%' },
+  cairn: { alignSelf: 'flex-end', marginBottom: 4 },
+  figures: { alignItems: 'center', gap: 5, padding: 6 },
 });

@@ -2,13 +2,14 @@ import { create } from 'zustand';
 
 import { dateAt, instantOf, shiftDate } from '@/game/calendar';
 import { KEY_PREFIX } from '@/repositories/collection';
+import { storedValuesOf } from '@/repositories/collections';
 import { deviceStorage } from '@/services/storage';
 import { createEngine, type Engine } from '@/stores/engine';
 import { NEW_PHONE } from '@/test/standins/phoneState';
 
 import { stopSampleAd } from './SampleAd';
 import { controls, phone, phoneState, returnToForeground, startsClosed } from './demoPhone';
-import { sampleWalker, storedValuesOf } from '../samples/sampleWalker';
+import { sampleWalker } from '../samples/sampleWalker';
 
 const MS_PER_STEP = 550;
 

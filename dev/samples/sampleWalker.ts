@@ -8,8 +8,6 @@ import { claimMoments } from '@/game/moments';
 import { rebuildAwards } from '@/game/reckoning';
 import { standingOf } from '@/game/standing';
 import { newWalker, withLedger, withProfile, withProgress } from '@/game/walker';
-import { seal } from '@/repositories/collection';
-import { COLLECTIONS, keyOf } from '@/repositories/collections';
 import type { StepPoint } from '@/types/ledger';
 import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
@@ -81,9 +79,3 @@ export function sampleWalker(days: number, time: LocalTime, outings = USUAL_OUTI
   const [walker] = claimMoments(withProgress(read, { celebratedLevel: standing.level }), standing);
   return { walker, walks };
 }
-
-export const storedValuesOf = (walker: Walker) =>
-  COLLECTIONS.map((collection): [string, string] => [
-    keyOf(collection),
-    seal(collection.encode(walker)),
-  ]);

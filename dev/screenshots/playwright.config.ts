@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import base from '../../playwright.config';
+import base, { DEMO_SERVER } from '../../playwright.config';
 
 const SIZES = [
   { width: 320, height: 568 },
@@ -13,6 +13,7 @@ export default defineConfig({
   testDir: '.',
   testMatch: '*.shots.ts',
   reporter: 'dot',
+  webServer: DEMO_SERVER,
   projects: SIZES.flatMap((viewport) =>
     ['light', 'dark'].map((colorScheme) => ({
       name: `${viewport.width}x${viewport.height}-${colorScheme}`,

@@ -10,7 +10,7 @@ import { appendSpan, boostAt, lastSeen, newSpan } from './ledger';
 /** Longer than any phone remembers. An absence leaves no records before this. */
 export const REVISABLE_DAYS = 14;
 
-const endOfOpenDay = ({ today, ledger }: Walker, zone: string) =>
+export const endOfOpenDay = ({ today, ledger }: Walker, zone: string) =>
   Math.max(endOfDate(today.date, zone), lastSeen(ledger));
 
 /** When the date or the XP rate next changes. */

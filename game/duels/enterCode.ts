@@ -1,14 +1,12 @@
 import type { Walker } from '@/types/walker';
 import { fail, succeed, type Result } from '@/utils/result';
 
-import { daysBetween } from '../calendar';
+import { MOST_DATES_APART, daysBetween } from '../calendar';
 import { startMarkOf, type DuelResult, type Invite } from './codes';
 import { UNNAMED_SELF, addDuel, changeDuel } from './duel';
 import { findCodes } from './findCodes';
 
 export const LONGEST_MESSAGE = 2000;
-/** Time zones put two phones at most this many dates apart. */
-const DAYS_EARLY = 2;
 
 export type CodeProblem = 'unrecognised' | 'ended' | 'secondResult' | 'twoCodes' | 'tooLong';
 
@@ -25,7 +23,7 @@ function acceptInvite(
 
   const daysIn = daysBetween(startDate, walker.today.date);
   if (daysIn >= days) return fail('ended');
-  if (daysIn < -DAYS_EARLY) return fail('unrecognised');
+  if (daysIn < -MOST_DATES_APART) return fail('unrecognised');
   const myNick = walker.profile.nickname ?? UNNAMED_SELF;
   return succeed({
     walker: addDuel(walker, {

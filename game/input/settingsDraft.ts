@@ -1,7 +1,7 @@
 import type { DaySettings } from '@/types/day';
 import type { Units, WalkSettings } from '@/types/walker';
 
-import { settingsOf } from '../day';
+import { sameSettings, settingsOf } from '../day';
 import { readQuantity, showQuantity } from './quantity';
 
 export type SettingName = keyof DaySettings;
@@ -41,9 +41,6 @@ export const switchUnits = (draft: SettingsDraft, units: Units): SettingsDraft =
   );
 
 export const isValid = (draft: SettingsDraft) => NAMES.every((name) => !draft.problems[name]);
-
-export const sameSettings = (a: DaySettings, b: DaySettings) =>
-  NAMES.every((name) => a[name] === b[name]);
 
 export const differsFrom = (draft: SettingsDraft, saved: WalkSettings) =>
   !isValid(draft) || draft.values.units !== saved.units || !sameSettings(draft.values, saved);

@@ -1,7 +1,8 @@
 import { expect, test as base, type Page } from '@playwright/test';
 
-import { sampleWalker, storedValuesOf } from '@/dev/samples/sampleWalker';
+import { sampleWalker } from '@/dev/samples/sampleWalker';
 import { instantOf } from '@/game/calendar';
+import { storedValuesOf } from '@/repositories/collections';
 
 /** Drives the demo as a walker and their phone would. Times are on the phone's own clock. */
 export class DemoApp {
@@ -80,6 +81,12 @@ export class DemoApp {
     await this.open('/duels/enter');
     await this.fill({ code });
     await this.id('code-submit').click();
+  }
+
+  async pickBackup(file) {
+    const choosing = this.page.waitForEvent('filechooser');
+    await this.tap('Restore a backup');
+    await (await choosing).setFiles(file);
   }
 
   async store(values) {

@@ -103,6 +103,20 @@ export class TestPhone {
     await settle();
   }
 
+  /** Gives the backup file's text. */
+  async backUp() {
+    await this.engine.backups.share('backup');
+    return this.shared.at(-1).content;
+  }
+
+  async restore(text) {
+    this.picked = { size: text.length, text: async () => text };
+    const picked = await this.engine.backups.pick();
+    const outcome = picked.ok ? await this.engine.backups.restore(picked.value) : picked;
+    await settle();
+    return outcome;
+  }
+
   background() {
     this.sensors.inForeground = false;
     this.presence?.(false);

@@ -1,43 +1,13 @@
 import { RANKS } from '@/config/ranks';
 import { test } from '@/test/browser/DemoApp';
+import { SCENES } from '@/test/browser/scenes';
 
 import { pathFor, shoot } from './shoot';
 
-test('onboarding and the first day', async ({ app }) => {
-  await app.openAt('2027-01-07 07:10');
-  await shoot(app, 'onboarding-1');
-  await app.id('onboarding-next').click();
-  await shoot(app, 'onboarding-2');
-  await app.tap('Help me find it');
-  await app.page.getByLabel('Height, in cm').fill('172');
-  await shoot(app, 'stride-help');
-  await app.tap('Use 71 cm');
-  await app.id('onboarding-next').click();
-  await shoot(app, 'onboarding-3');
-  await app.id('onboarding-next').click();
-  await shoot(app, 'home-new');
-  await app.tap('Levels');
-  await shoot(app, 'levels-new');
-  await app.tap('Back');
-  await app.phone('walk', 600);
-  await shoot(app, 'celebration-level', 2600);
-  await app.id('celebration-dismiss').click();
-  await app.phone('setMotion', 'denied');
-  await shoot(app, 'home-denied');
-  await app.tap('Counting status');
-  await shoot(app, 'counting-status');
-});
-
-for (const [name, days, time] of [
-  ['first-day', 0, '15:00'],
-  ['third-day', 3, '18:40'],
-  ['two-years', 730, '21:30'],
-]) {
-  test(`Home and Levels, ${name}`, async ({ app }) => {
-    await app.openSample(days, { when: `2027-01-07 ${time}` });
-    await shoot(app, `home-${name}`);
-    await app.tap('Levels');
-    await shoot(app, `levels-${name}`);
+for (const [name, show] of Object.entries(SCENES)) {
+  test(name, async ({ app }) => {
+    await show(app);
+    await shoot(app, name);
   });
 }
 

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import LICENCES from '@/assets/licences.json';
+import { AppText } from '@/components/common/AppText';
+import { ListRow } from '@/components/common/ListRow';
+import { Section } from '@/components/common/Section';
+import { Sheet } from '@/components/common/Sheet';
+import { formatCount } from '@/utils/format';
+
+export function Licences() {
+  const [shown, setShown] = useState<(typeof LICENCES)[number] | null>(null);
+  return (
+    <Section title="Licences" note="For the app, its libraries and its fonts">
+      {LICENCES.map((licence) => (
+        <ListRow
+          key={licence.name}
+          title={licence.name}
+          detail={formatCount(licence.works.length, 'work')}
+          onPress={() => setShown(licence)}
+        />
+      ))}
+      {shown && (
+        <Sheet title={shown.name} onClose={() => setShown(null)}>
+          <AppText variant="label">{shown.works.join('\n\n')}</AppText>
+          <AppText variant="label" tone="quiet">
+            {shown.text}
+          </AppText>
+        </Sheet>
+      )}
+    </Section>
+  );
+}

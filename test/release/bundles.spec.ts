@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+
+import licences from '@/assets/licences.json';
+import { bundledPackages, bundledSources } from '@/dev/scripts/bundled.cjs';
+
+import { test } from '../browser/DemoApp';
+
+test.use({ baseURL: 'http://127.0.0.1:4175' });
+
+for (const platform of ['android', 'ios', 'web']) {
+  test(`the ${platform} release holds the real adapters and nothing from test/ or dev/`, () => {
+    const ours = bundledSources(platform)
+      .filter((source) => !source.includes('node_modules'))
+      .map((source) => source.replace(process.cwd(), ''));
+    expect(ours).toEqual(
+      expect.arrayContaining(['/services/steps/pedometerSource.ts', '/services/adGate.ts']),
+    );
+    expect(ours.filter((source) => /^\/(test|dev)\//.test(source))).toEqual([]);
+  });
+}
+
+test('About lists every package that ships (`npm run licences` updates it)', () => {
+  const listed = licences.flatMap(({ works }) => works.map((work) => work.split('\n')[0]));
+  const shipped = bundledPackages().map((folder) => folder.split('node_modules/').at(-1));
+  expect(shipped).toContain('zustand');
+  expect(shipped.filter((name) => !listed.includes(name))).toEqual([]);
+});
+
+test('the web release runs with no simulator, no sensor and no ads', async ({ app, page }) => {
+  await app.onboard();
+  expect(await page.evaluate(() => window.phone)).toBeUndefined();
+  await expect(app.id('motion-banner')).toContainText('No step sensor found');
+  await app.tap('Levels');
+  await expect(app.id('boost-button')).toBeDisabled();
+  await expect(app.text('Needs a connection')).toBeVisible();
+  await app.open('/settings/about');
+  await expect(app.text(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
+});

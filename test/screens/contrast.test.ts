@@ -1,0 +1,49 @@
+import { BANDS } from '@/config/ranks';
+import { BAND_STYLES, landColours } from '@/styles/bands';
+import { DARK, LIGHT } from '@/styles/theme';
+import { channelsOf } from '@/utils/colours';
+
+function luminance(colour) {
+  const [red, green, blue] = channelsOf(colour)
+    .map((value) => value / 255)
+    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05;
+}
+
+const contrast = (a, b) =>
+  Math.max(luminance(a), luminance(b)) / Math.min(luminance(a), luminance(b));
+
+// axe cannot judge text on a gradient, so these pairs are checked from the tokens.
+test.each([LIGHT, DARK])('text keeps 4.5:1 in the $scheme theme', (theme) => {
+  const surfaces = [
+    theme.page,
+    theme.card,
+    theme.raised,
+    theme.mintWash,
+    theme.lemonWash,
+    theme.pinkWash,
+  ];
+  const scenery = BANDS.flatMap((band) => [
+    ...BAND_STYLES[band].sky[theme.scheme],
+    landColours(band, theme.scheme).ground,
+  ]);
+  const grounds = {
+    ink: [...surfaces, ...Object.values(theme.sky), ...scenery],
+    quiet: surfaces,
+    success: surfaces,
+    danger: surfaces,
+    onFill: [
+      theme.mint,
+      theme.lemon,
+      theme.pink,
+      theme.gold,
+      ...BANDS.flatMap((band) => BAND_STYLES[band].pill),
+    ],
+  };
+  const tooFaint = Object.entries(grounds).flatMap(([tone, colours]) =>
+    colours
+      .filter((ground) => contrast(theme[tone], ground) < 4.5)
+      .map((ground) => `${tone} on ${ground}`),
+  );
+  expect(tooFaint).toEqual([]);
+});

@@ -1,0 +1,147 @@
+import { EVERY_PHONE, TestPhone, settle } from '../support/TestPhone';
+
+/** Two full days, and 3,000 steps by noon on the third, of which 1,000 were boosted. */
+async function oldPhone(zone = 'Europe/Berlin') {
+  const phone = await new TestPhone('ios', '2026-06-01 08:00', zone).onboard({
+    dailyGoal: 3500,
+    strideCm: 80,
+  });
+  phone.walkDays({ '2026-06-01': 9000, '2026-06-02': 9000, '2026-06-03': 3000 });
+  await phone.relaunch('2026-06-03 09:20');
+  await phone.engine.rewards.boost();
+  phone.engine.duels.create('Bo', 7);
+  await settle();
+  await phone.relaunch('2026-06-03 12:00');
+  const backup = await phone.backUp();
+  phone.kill();
+  return { phone, backup };
+}
+
+const stepsOf = (phone) => phone.days.map((day) => day.steps);
+
+test('Restore twice', async () => {
+  const { phone: old, backup } = await oldPhone();
+  const phone = new TestPhone('android', '2026-06-03 13:00');
+  await phone.open();
+  for (let time = 0; time < 2; time++) {
+    await phone.restore(backup);
+    expect([phone.today.steps, phone.celebrating, phone.state.moments]).toEqual([3000, null, []]);
+    await phone.relaunch();
+  }
+  const { profile, completions, badges, duels, today } = old.state.walker;
+  expect(phone.state.walker).toMatchObject({ profile, completions, badges, duels });
+  expect(phone.standing.lifetime).toEqual(old.standing.lifetime);
+  expect(phone.today.minutes.slice(600, 660)).toEqual(today.minutes.slice(600, 660));
+});
+
+test('a phone’s own backup changes nothing on it', async () => {
+  const { phone, backup } = await oldPhone();
+  await phone.open();
+  await phone.walk(500);
+  await phone.changeSettings({ dailyGoal: 12_000 });
+  const { days } = phone;
+  await phone.restore(backup);
+  expect(phone.days).toEqual(days);
+});
+
+describe.each(EVERY_PHONE)('moving to %s', (kind) => {
+  test.each(['2026-06-03 15:00', '2026-06-06 09:00'])(
+    'adds the new phone’s steps once, restored at %s',
+    async (when) => {
+      const { backup } = await oldPhone();
+      const phone = await new TestPhone(kind, '2026-06-03 13:00').onboard();
+      await phone.walk(500);
+      await phone.relaunch(when);
+      await phone.restore(backup);
+      await phone.restore(backup);
+      expect(phone.day('2026-06-03')).toMatchObject({ steps: 3500, xpEarned: 4500, goalMet: true });
+
+      await phone.walk(200);
+      await phone.restore(backup);
+      await phone.relaunch();
+      expect(phone.standing.lifetime).toMatchObject({ steps: 21_700, totalXp: 22_700 });
+    },
+  );
+
+  test('does not double what both phones counted before the backup', async () => {
+    const { backup } = await oldPhone();
+    const phone = await new TestPhone(kind, '2026-06-03 10:50').onboard();
+    await phone.walk(400);
+    await phone.relaunch('2026-06-03 14:00');
+    await phone.walk(250);
+    await phone.restore(backup);
+    await phone.restore(backup);
+    expect(stepsOf(phone)).toEqual([9000, 9000, 3250]);
+  });
+});
+
+test('a morning backup restored days later leaves that day missed', async () => {
+  const { phone: old } = await oldPhone();
+  await old.relaunch('2026-06-03 13:00');
+  await old.walk(500);
+  await old.relaunch('2026-06-04 07:00');
+  const backup = await old.backUp();
+  old.kill();
+  const phone = await new TestPhone('ios', '2026-06-05 13:00').onboard();
+  await phone.restore(backup);
+  expect(phone.standing).toMatchObject({ streak: 0, streakLostYesterday: 3 });
+});
+
+test('a backup from further east keeps its later day open', async () => {
+  const { backup } = await oldPhone('Pacific/Auckland');
+  const phone = await new TestPhone('ios', '2026-06-02 18:00', 'America/Los_Angeles').onboard();
+  await phone.restore(backup);
+  await phone.walk(100);
+  await phone.relaunch('2026-06-03 09:00');
+  expect(stepsOf(phone)).toEqual([9000, 9000, 3100]);
+});
+
+test('a backup saved again by an editor restores the same', async () => {
+  const { backup } = await oldPhone();
+  const phone = await new TestPhone('ios', '2026-06-03 13:00').onboard();
+  await phone.restore(
+    `\ufeff${JSON.stringify(JSON.parse(backup), null, '\t').replaceAll('\n', '\r\n')}\r\n`,
+  );
+  expect(stepsOf(phone)).toEqual([9000, 9000, 3000]);
+});
+
+test.each([
+  ['damaged', (text) => text.slice(0, 700)],
+  ['damaged', () => ''],
+  ['damaged', (text) => text.replace('"steps":9000', '"steps":-1')],
+  ['damaged', (text) => text.replace('"xpEarned":9000', '"xpEarned":90000')],
+  [
+    'damaged',
+    (text) => text.replace('{"date":"2026-06-02","start"', '{"date":"2026-06-01","start"'),
+  ],
+  [
+    'damaged',
+    (text) => text.replace('{"date":"2026-06-01","start"', '{"date":"2026-02-30","start"'),
+  ],
+  ['foreign', () => '{"steps":[1,2,3]}'],
+  ['foreign', () => 'date,steps\r\n2026-06-01,9000'],
+  ['foreign', () => 'null'],
+  ['newer', (text) => text.replace('"format":1', '"format":2')],
+  ['tooLarge', (text) => text.padEnd(10_000_001)],
+  ['fromTheFuture', (text) => text.replaceAll('2026-06-03', '2026-06-06')],
+])('a file that is %s is named as that, and changes nothing (%#)', async (problem, spoil) => {
+  const { backup } = await oldPhone();
+  const phone = await new TestPhone('ios', '2026-06-03 13:00').onboard();
+  const { walker } = phone.state;
+  expect((await phone.restore(spoil(backup))).problem).toBe(problem);
+  expect(phone.state.walker).toBe(walker);
+});
+
+test('the CSV has a row for each day', async () => {
+  const { phone } = await oldPhone();
+  await phone.open();
+  await phone.engine.backups.share('days');
+  expect(phone.shared.at(-1).name).toBe('cairnstep-days-2026-06-03.csv');
+  expect(phone.shared.at(-1).content.split('\r\n')).toEqual([
+    'date,steps,goal,goal_met,streak_saved,xp,distance_km,calories_kcal,active_minutes,stride_cm,weight_kg',
+    '2026-06-01,9000,3500,true,false,9000,7.2,252,60,80,70',
+    '2026-06-02,9000,3500,true,false,9000,7.2,252,60,80,70',
+    '2026-06-03,3000,3500,false,false,4000,2.4,84,0,80,70',
+    '',
+  ]);
+});

@@ -1,0 +1,69 @@
+import { outcomeOf } from '@/game/duels/duel';
+import { storageProblemOf } from '@/stores/state';
+
+import backup from '../fixtures/format-1/backup.json';
+import stored from '../fixtures/format-1/storage.json';
+import { createMemoryStorage } from '../standins/memoryStorage';
+import { TestPhone } from '../support/TestPhone';
+
+// Release 1.0.0 wrote these two samples. Every later release must open them, so never edit them.
+
+const FIRST_DUEL = { myNick: 'Zoë 🚶', startDate: '2026-06-03', days: 3, mySteps: 28_200 };
+
+function expectWholeWalker(phone) {
+  const { walker, standing } = phone.state;
+  expect([storageProblemOf(phone.state), phone.celebrating, phone.days.length]).toEqual([
+    null,
+    null,
+    55,
+  ]);
+  expect(standing).toMatchObject({
+    level: 30,
+    stars: 2,
+    streak: 28,
+    lifetime: {
+      steps: 336_000,
+      totalXp: 345_500,
+      distanceCm: 26_111_000,
+      bestDay: { date: '2026-03-10' },
+    },
+  });
+  expect(walker).toMatchObject({
+    profile: {
+      dailyGoal: 9000,
+      strideCm: 80,
+      weightKg: 81.5,
+      remindersOn: true,
+      nickname: 'Zoë 🚶',
+    },
+    progress: {
+      lastSaverUsedDate: '2026-06-07',
+      boosts: [{ date: '2026-06-30' }],
+      unread: [{}, {}],
+    },
+    today: { date: '2026-06-30', steps: 12_200, xpEarned: 12_400, activeMinutes: 6 },
+    completions: { 'bronze-day': '2026-03-01', 'platinum-distance': '2026-06-20' },
+    badges: { 'wins-1': '2026-06-05', 'streak-14': '2026-06-15' },
+    duels: [FIRST_DUEL, { opponentNick: 'Mira' }],
+  });
+  expect([walker.completions, walker.badges].map((awards) => Object.keys(awards).length)).toEqual([
+    9, 9,
+  ]);
+  expect(walker.duels.map(outcomeOf)).toEqual(['won', 'lost']);
+  expect(phone.day('2026-03-01')).toMatchObject({ steps: 7000, strideCm: 70, activeMinutes: 60 });
+  expect(phone.day('2026-06-06').savedByStreakSaver).toBe(true);
+}
+
+test('storage in format 1 opens whole', async () => {
+  const phone = new TestPhone('ios', '2026-06-30 22:30');
+  phone.storage = createMemoryStorage(Object.entries(stored));
+  await phone.open();
+  expectWholeWalker(phone);
+});
+
+test('a backup in format 1 restores whole', async () => {
+  const phone = new TestPhone('android', '2026-06-30 22:30');
+  await phone.open();
+  await phone.restore(JSON.stringify(backup));
+  expectWholeWalker(phone);
+});

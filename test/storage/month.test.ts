@@ -1,0 +1,45 @@
+import { outcomeOf } from '@/game/duels/duel';
+
+import { WITH_HISTORY } from '../support/TestPhone';
+import { liveAMonth, oldPhonesBackup } from '../support/month';
+
+function endingOf(phone) {
+  const { walker, standing } = phone.state;
+  return {
+    days: phone.days.map(({ date, steps, xpEarned, goalMet }) => [date, steps, xpEarned, goalMet]),
+    lifetime: standing.lifetime,
+    streak: standing.streak,
+    completions: walker.completions,
+    badges: walker.badges,
+    duels: walker.duels,
+    keys: [...phone.storage.values.keys()].sort(),
+  };
+}
+
+describe.each(WITH_HISTORY)('a month of every feature on %s', (kind) => {
+  test.each([
+    ['kill', 'write'],
+    ['failure', 'write'],
+    ['failure', 'read'],
+  ])(
+    'ends the same with a %s at any %s',
+    async (fault, call) => {
+      const backup = await oldPhonesBackup();
+      const clean = await liveAMonth(kind, backup);
+      const expected = endingOf(clean);
+      expect(expected).toMatchObject({
+        streak: 28,
+        lifetime: { steps: 335_800, totalXp: 345_100 },
+      });
+      expect(expected.duels.map(outcomeOf)).toEqual(['won', 'lost']);
+
+      const places = clean.calls.flatMap((each, index) => (each === call ? [index] : []));
+      expect(places.length).toBeGreaterThan(70);
+      for (const faultAt of places) {
+        const phone = await liveAMonth(kind, backup, { faultAt, fault });
+        expect({ faultAt, ...endingOf(phone) }).toEqual({ faultAt, ...expected });
+      }
+    },
+    600_000,
+  );
+});
