@@ -5,6 +5,11 @@ const config = getDefaultConfig(__dirname);
 // The web build serves Lottie's player itself, so that nothing is fetched from a CDN.
 config.resolver.assetExts.push('wasm');
 
+// A module is evaluated when first used, so launch pays only for what Home needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Swapping a module is how the demo gets its stand-ins, and how they stay out of a release.
 const swaps = {
   simulated: { '@/app/App': '@/dev/demo/App' },

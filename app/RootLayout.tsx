@@ -22,8 +22,8 @@ interface RootLayoutProps {
 export function RootLayout({ engine, children }: RootLayoutProps) {
   const { page } = useTheme();
   const [hasFonts, fontError] = useFonts({ ...FONTS, ...Ionicons.font });
-  const hasData = useStore(engine.store, ({ phase }) => phase !== 'loading');
-  const isReady = hasData && (hasFonts || fontError !== null);
+  const phase = useStore(engine.store, (state) => state.phase);
+  const isReady = phase !== 'loading' && (hasFonts || fontError !== null);
 
   useEffect(() => engine.launch(), [engine]);
   useEffect(() => void setBackgroundColorAsync(page), [page]);
@@ -34,11 +34,12 @@ export function RootLayout({ engine, children }: RootLayoutProps) {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
       <StatusBar style="auto" />
-      {isReady && (
+      {/* Home sets no text in the bundled fonts, so it is drawn under the splash while they load. */}
+      {(isReady || phase === 'walking') && (
         <EngineContext value={engine}>
           {children}
           <MomentNotice />
-          <CelebrationHost />
+          {isReady && <CelebrationHost />}
         </EngineContext>
       )}
     </GestureHandlerRootView>

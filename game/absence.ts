@@ -14,6 +14,7 @@ export interface AwaySummary {
 }
 
 const SHORTEST_ABSENCE = 3 * HOUR;
+const FEWEST_STEPS = 100;
 
 /** What one reading added after time away, or null if it is not worth a card. */
 export function summariseAbsence(before: Walker, after: Walker): AwaySummary | null {
@@ -28,7 +29,7 @@ export function summariseAbsence(before: Walker, after: Walker): AwaySummary | n
   });
   const steps = sum(gains.map((gain) => gain.steps));
   const hasUnread = after.progress.unread !== before.progress.unread;
-  if (steps === 0 && !hasUnread) return null;
+  if (steps < FEWEST_STEPS && !hasUnread) return null;
   return {
     steps,
     xp: sum(gains.map((gain) => gain.xp)),

@@ -9,15 +9,17 @@ const MOST_MINUTES = 3 * 24 * 60;
 export function packMinutes(minutes: readonly number[]): number[] {
   const packed: number[] = [];
   let still = 0;
-  minutes.forEach((steps) => {
-    if (steps === 0) {
+  // Every live step comes through here, and an interpreter runs a plain loop fastest.
+  for (let read = 0, written = 0; read < minutes.length; read++) {
+    const steps = minutes[read];
+    if (!steps) {
       still++;
-      return;
+      continue;
     }
-    if (still > 0) packed.push(-still);
-    packed.push(steps);
+    if (still > 0) packed[written++] = -still;
+    packed[written++] = steps;
     still = 0;
-  });
+  }
   return packed;
 }
 

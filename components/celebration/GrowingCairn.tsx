@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Reveal } from '@/components/common/Reveal';
@@ -15,25 +14,22 @@ interface GrowingCairnProps {
 
 /** The walker's cairn, with the new stone dropping onto it. */
 export function GrowingCairn({ rank: { level, band }, staging, height }: GrowingCairnProps) {
-  // Up to thirty stones are drawn just after the first frame, so that they never delay it.
-  const isDrawn = useDeferredValue(true, false);
   return (
     <View style={[styles.scene, { height: height + 8 }]}>
       <Landscape band={band} />
-      {isDrawn && (
-        <View>
-          <Cairn level={level} height={height} part="base" />
-          <Reveal
-            isShown={staging.hasArrived}
-            duration={staging.isInstant ? 0 : 1500}
-            wait={0.75}
-            offset={-height / 3}
-            style={StyleSheet.absoluteFill}
-          >
-            <Cairn level={level} height={height} part="newest" />
-          </Reveal>
-        </View>
-      )}
+
+      <View>
+        <Cairn level={level} height={height} part="base" />
+        <Reveal
+          isShown={staging.hasArrived}
+          duration={staging.isInstant ? 0 : 1500}
+          wait={0.75}
+          offset={-height / 3}
+          style={StyleSheet.absoluteFill}
+        >
+          <Cairn level={level} height={height} part="newest" />
+        </Reveal>
+      </View>
     </View>
   );
 }

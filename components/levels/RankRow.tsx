@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -10,6 +11,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { RADIUS } from '@/styles/theme';
 import { formatXp } from '@/utils/format';
 
+const STONE_SIZE = 48;
+
 interface RankRowProps {
   rank: Rank;
   onLayout?: (event: LayoutChangeEvent) => void;
@@ -19,6 +22,8 @@ export function RankRow({ rank, onLayout }: RankRowProps) {
   const { celebrations } = useEngine();
   const { isCurrent, isReached, detail } = useRankRow(rank);
   const theme = useTheme();
+  // The other stones follow the first frame, while the screen is still sliding in.
+  const hasStone = useDeferredValue(true, isCurrent);
 
   const row = {
     testID: `rank-${rank.level}`,
@@ -28,7 +33,9 @@ export function RankRow({ rank, onLayout }: RankRowProps) {
       : [styles.row, { borderColor: theme.hairline }],
     children: (
       <>
-        <Stone level={rank.level} size={48} isLocked={!isReached} />
+        <View style={styles.stone}>
+          {hasStone && <Stone level={rank.level} size={STONE_SIZE} isLocked={!isReached} />}
+        </View>
         <View style={styles.words}>
           <View style={styles.heading}>
             <AppText variant="strong" style={styles.name}>
@@ -58,6 +65,7 @@ export function RankRow({ rank, onLayout }: RankRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 8, borderBottomWidth: 1 },
   current: { padding: 6, borderWidth: 2, borderBottomWidth: 2, borderRadius: RADIUS.button },
+  stone: { width: STONE_SIZE, height: STONE_SIZE },
   words: { flex: 1, gap: 2, paddingRight: 4 },
   heading: {
     flexDirection: 'row',

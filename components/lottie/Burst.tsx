@@ -27,13 +27,7 @@ export function Burst({ kind, size }: BurstProps) {
   return (
     <View aria-hidden testID="burst" style={[styles.burst, { width: size, height: size }]}>
       <ErrorBoundary fallback={() => null}>
-        <LottiePlayer
-          source={SOURCES[kind]()}
-          autoPlay
-          loop={false}
-          onAnimationFinish={() => setIsOver(true)}
-          style={styles.player}
-        />
+        <LottiePlayer animation={SOURCES[kind]()} onFinish={() => setIsOver(true)} />
       </ErrorBoundary>
     </View>
   );
@@ -41,5 +35,4 @@ export function Burst({ kind, size }: BurstProps) {
 
 const styles = StyleSheet.create({
   burst: { position: 'absolute', pointerEvents: 'none' },
-  player: { flex: 1 },
 });

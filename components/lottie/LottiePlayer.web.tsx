@@ -1,13 +1,14 @@
-import type { LottieViewProps } from 'lottie-react-native';
 import { Suspense, lazy } from 'react';
 
-// The browser's player is a large WebAssembly file, so it loads with the first burst.
-const LottieView = lazy(() => import('./bundledWebPlayer'));
+import type { LottiePlayerProps } from './LottiePlayer';
 
-export function LottiePlayer(props: LottieViewProps) {
+// The browser's player is a large WebAssembly file, so it loads with the first burst.
+const WorkerPlayer = lazy(() => import('./WorkerPlayer'));
+
+export function LottiePlayer(props: LottiePlayerProps) {
   return (
     <Suspense>
-      <LottieView {...props} webStyle={{ width: '100%', height: '100%' }} />
+      <WorkerPlayer {...props} />
     </Suspense>
   );
 }

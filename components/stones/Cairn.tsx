@@ -1,10 +1,10 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import Svg, { Ellipse, G } from 'react-native-svg';
 
 import { SHADE } from '@/styles/bands';
 
 import { StoneShape } from './StoneShape';
-import { CAIRN_BOX, cairnLayout } from './cairnLayout';
+import { CAIRN_BOX, cairnLayout, cairnWidth } from './cairnLayout';
 
 interface CairnProps {
   level: number;
@@ -15,10 +15,13 @@ interface CairnProps {
 
 export const Cairn = memo(function Cairn({ level, height, part = 'whole' }: CairnProps) {
   const { transforms, footprint } = cairnLayout(level);
-  const isDrawn = (stone: number) => part === 'whole' || (stone === level) === (part === 'newest');
+  // Up to thirty stones are drawn just after a screen's first frame, so that they never delay it.
+  const isDue = useDeferredValue(true, false);
+  const isDrawn = (stone: number) =>
+    isDue && (part === 'whole' || (stone === level) === (part === 'newest'));
   return (
     <Svg
-      width={(height * CAIRN_BOX.width) / CAIRN_BOX.height}
+      width={cairnWidth(height)}
       height={height}
       viewBox={`0 0 ${CAIRN_BOX.width} ${CAIRN_BOX.height}`}
       style={{ flexShrink: 0 }}

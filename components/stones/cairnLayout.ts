@@ -5,6 +5,8 @@ import { STONE_BOX } from './stoneLayers';
 /** The cairn stands on the bottom edge of a box of this size. */
 export const CAIRN_BOX = { width: 130, height: 100 };
 
+export const cairnWidth = (height: number) => (height * CAIRN_BOX.width) / CAIRN_BOX.height;
+
 const FLATTENED = 0.76;
 const COLUMN_STEP = 0.76;
 const ROW_STEP = 0.46;

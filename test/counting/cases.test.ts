@@ -215,4 +215,11 @@ describe('with the watch alone', () => {
     await phone.walk(40);
     expect(phone.today.steps).toBe(140);
   });
+
+  test('the first live steps after hours closed are not shown as counted while away', async () => {
+    const phone = await new TestPhone('android-watch-only').onboard();
+    await phone.relaunch('2026-06-01 18:00');
+    await phone.walk(40);
+    expect([phone.today.steps, phone.state.away]).toEqual([40, null]);
+  });
 });
