@@ -22,7 +22,6 @@ export function createEngine(phone: Phone) {
   const motion = createMotion(phone, records, counting);
   const rewards = createRewards(phone, records, counting, celebrations);
   const reminders = createReminders(phone, records);
-  let firstLoad: Promise<void> | undefined;
   let retry: Promise<void> | undefined;
 
   /** Runs whenever there is no walker, which also finishes a "Delete all" that a kill cut short. */
@@ -50,6 +49,9 @@ export function createEngine(phone: Phone) {
     followPresence();
   }
 
+  // Storage is read while React draws for the first time.
+  const firstLoad = load();
+
   return {
     store,
     celebrations,
@@ -63,14 +65,14 @@ export function createEngine(phone: Phone) {
     /** Resolves to false where the system has no settings page to open. */
     openSettings: () => succeeds(phone.system.openSettings()),
 
-    /** Loads the walker and counts until the returned function is called. */
+    /** Counts until the returned function is called. */
     launch() {
       store.setState({ inForeground: true });
       const stopListening = phone.system.onPresence((inForeground) => {
         store.setState({ inForeground });
         followPresence();
       });
-      void (firstLoad ??= load()).then(followPresence);
+      void firstLoad.then(followPresence);
       return () => {
         store.setState({ inForeground: false });
         stopListening();

@@ -5,15 +5,10 @@ import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { useStillness } from '@/hooks/useStillness';
 
 import { LottiePlayer } from './LottiePlayer';
-
-const SOURCES = {
-  level: () => require('@/assets/lottie/burst.json'),
-  band: () => require('@/assets/lottie/confetti.json'),
-  top: () => require('@/assets/lottie/starfall.json'),
-};
+import type { BurstKind } from './animations';
 
 interface BurstProps {
-  kind: keyof typeof SOURCES;
+  kind: BurstKind;
   size: number;
 }
 
@@ -27,7 +22,7 @@ export function Burst({ kind, size }: BurstProps) {
   return (
     <View aria-hidden testID="burst" style={[styles.burst, { width: size, height: size }]}>
       <ErrorBoundary fallback={() => null}>
-        <LottiePlayer animation={SOURCES[kind]()} onFinish={() => setIsOver(true)} />
+        <LottiePlayer kind={kind} onFinish={() => setIsOver(true)} />
       </ErrorBoundary>
     </View>
   );

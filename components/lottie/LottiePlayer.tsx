@@ -1,15 +1,17 @@
-import LottieView, { type AnimationObject } from 'lottie-react-native';
+import LottieView from 'lottie-react-native';
 import { StyleSheet } from 'react-native';
 
+import { ANIMATIONS, type BurstKind } from './animations';
+
 export interface LottiePlayerProps {
-  animation: AnimationObject;
+  kind: BurstKind;
   onFinish: () => void;
 }
 
-export function LottiePlayer({ animation, onFinish }: LottiePlayerProps) {
+export function LottiePlayer({ kind, onFinish }: LottiePlayerProps) {
   return (
     <LottieView
-      source={animation}
+      source={ANIMATIONS[kind]}
       autoPlay
       loop={false}
       onAnimationFinish={onFinish}
