@@ -15,11 +15,11 @@ function describe(moment: Moment) {
     case 'goal':
       return { icon: 'checkmark', title: 'That’s today’s goal', detail: 'Well walked.' } as const;
     case 'challenge': {
-      const title = `${formatCount(moment.titles.length, 'challenge')} completed`;
+      const title = moment.titles.length > 1 ? 'Challenges completed' : 'Challenge completed';
       return { icon: 'flag', title, detail: moment.titles.join(', ') } as const;
     }
     case 'badge': {
-      const title = formatCount(moment.titles.length, 'new badge');
+      const title = moment.titles.length > 1 ? 'New badges' : 'A new badge';
       return { icon: 'ribbon', title, detail: moment.titles.join(', ') } as const;
     }
     case 'star': {

@@ -70,6 +70,7 @@ export function createEngine(phone: Phone) {
       store.setState({ inForeground: true });
       const stopListening = phone.system.onPresence((inForeground) => {
         store.setState({ inForeground });
+        if (!inForeground) celebrations.dismissAway();
         followPresence();
       });
       void firstLoad.then(followPresence);

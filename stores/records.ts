@@ -11,7 +11,7 @@ import type { LocalTime } from '@/types/time';
 import type { WalkSettings, Walker } from '@/types/walker';
 import { fail } from '@/utils/result';
 
-import { createAppStore, freshState, type AppState } from './state';
+import { createAppStore, freshState, newsAfterMidnight, type AppState } from './state';
 
 /** The walker's facts in memory and in storage. Every change goes through `commit`. */
 export function createRecords({ storage, clock, system }: Phone) {
@@ -39,13 +39,16 @@ export function createRecords({ storage, clock, system }: Phone) {
 
   /** Judges, saves and shows a changed walker. Resolves to whether the change reached storage. */
   function commit(changed: Walker, alongWith?: Partial<AppState>): Promise<boolean> {
+    const state = store.getState();
+    const isNewDay = changed.today.date !== state.walker.today.date;
+    const changes = isNewDay ? { ...newsAfterMidnight(state), ...alongWith } : alongWith;
     // An award is news if the walker that this one replaces lacked it.
-    const { moments, walker: before } = { ...store.getState(), ...alongWith };
+    const { moments, walker: before } = { ...state, ...changes };
     const standing = standingOf(changed);
     const [walker, due] = claimMoments(changed, standing, before);
     const saved = report(writer?.save(walker));
     store.setState({
-      ...alongWith,
+      ...changes,
       walker,
       standing,
       moments: due.length > 0 ? [...moments, ...due] : moments,

@@ -65,6 +65,12 @@ export const createAppStore = (blank: Walker, time: LocalTime): AppStore =>
     holds: 0,
   }));
 
+/** News of the goal and of an absence would mislead on any day but its own. */
+export const newsAfterMidnight = ({ moments }: AppState) => ({
+  away: null,
+  moments: moments.filter(({ kind }) => kind !== 'goal'),
+});
+
 export function storageProblemOf(state: AppState): StorageProblem | null {
   if (state.readProblem) return state.readProblem;
   if (state.writeFailed) return 'unsaved';
