@@ -13,10 +13,12 @@ import { TodayFigures } from '@/components/home/TodayFigures';
 import { BoostTimer } from '@/components/rewards/BoostTimer';
 import { SaverCard } from '@/components/rewards/SaverCard';
 import { CountingAdvice } from '@/components/settings/CountingAdvice';
+import { useRoominess } from '@/hooks/useRoominess';
 import { GUTTER } from '@/styles/theme';
 
 export function HomeScreen() {
   const insets = useSafeAreaInsets();
+  const fit = useRoominess();
   return (
     <View
       role="main"
@@ -28,12 +30,12 @@ export function HomeScreen() {
         <RankSummary />
         <StorageBanner />
         <CountingAdvice place="home" />
-        <SaverCard />
-        <BoostTimer />
-        <AwayCard />
-        <View style={styles.today}>
+        <View style={[styles.today, { gap: fit(8, 14) }]}>
           <GoalRing />
           <TodayFigures />
+          <SaverCard />
+          <BoostTimer />
+          <AwayCard />
           <HourChart />
         </View>
       </ScrollView>
@@ -45,5 +47,5 @@ export function HomeScreen() {
 const styles = StyleSheet.create({
   home: { flex: 1 },
   content: { flexGrow: 1, gap: 10, paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
-  today: { flexGrow: 1, justifyContent: 'space-evenly', gap: 8 },
+  today: { flexGrow: 1, justifyContent: 'space-evenly' },
 });

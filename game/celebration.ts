@@ -10,6 +10,7 @@ export interface Celebration {
   /** Levels crossed on the way, which get no celebration of their own. */
   passed: number[];
   scale: 'level' | 'band' | 'top';
+  totalXp: number;
   steps: number;
   distanceCm: number;
 }
@@ -17,7 +18,7 @@ export interface Celebration {
 export function celebrationOf(
   fromLevel: number,
   level: number,
-  { steps, distanceCm }: Pick<Tally, 'steps' | 'distanceCm'>,
+  { totalXp, steps, distanceCm }: Pick<Tally, 'totalXp' | 'steps' | 'distanceCm'>,
 ): Celebration {
   const rank = rankOf(level);
   const previous = rankOf(Math.max(1, fromLevel));
@@ -27,7 +28,16 @@ export function celebrationOf(
     previous,
     passed: indices(Math.max(0, level - previous.level - 1)).map((n) => previous.level + 1 + n),
     scale: level === TOP_LEVEL ? 'top' : bandScale,
+    totalXp,
     steps,
     distanceCm,
   };
 }
+
+/** A level's celebration again, with the figures of the moment that it was reached. */
+export const replayOf = (level: number, lifetime: Tally) =>
+  celebrationOf(level - 1, level, {
+    ...lifetime,
+    ...lifetime.milestones[level - 1],
+    totalXp: rankOf(level).xpRequired,
+  });

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { celebrationOf, type Celebration } from '@/game/celebration';
+import { celebrationOf, replayOf, type Celebration } from '@/game/celebration';
 import { tapForSuccess } from '@/services/haptics';
 import type { AppState } from '@/stores/state';
 import { formatCount, formatDistance } from '@/utils/format';
@@ -15,7 +15,7 @@ function describe({ standing: { lifetime }, walker, replayedLevel }: AppState, l
   const celebration =
     replayedLevel === null
       ? celebrationOf(walker.progress.celebratedLevel, level, lifetime)
-      : celebrationOf(level - 1, level, lifetime.milestones[level - 1] ?? lifetime);
+      : replayOf(level, lifetime);
   const steps = formatCount(celebration.steps, 'step');
   const distance = formatDistance(celebration.distanceCm, walker.profile.units);
   return { celebration, walked: `${steps} and ${distance}` };

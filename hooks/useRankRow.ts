@@ -9,11 +9,15 @@ import { useAppState } from './useEngine';
 
 const paceOf = memoizeLast(recentPace);
 
+function describeWait(days: number) {
+  if (days === 1) return 'within a day';
+  return days > 365 ? 'over a year' : `about ${formatCount(days, 'day')}`;
+}
+
 function describeDistanceTo(xpToGo: number, { walker, standing }: AppState) {
   const days = daysToEarn(xpToGo, paceOf(walker, standing.firstDate));
-  if (days === null) return `${formatXp(xpToGo)} to go`;
-  const wait = days > 365 ? 'over a year' : `about ${formatCount(days, 'day')}`;
-  return `${formatXp(xpToGo)} to go · ${wait}`;
+  const toGo = `${formatXp(xpToGo)} to go`;
+  return days === null ? toGo : `${toGo} · ${describeWait(days)}`;
 }
 
 /** Null below the top level. */

@@ -55,7 +55,7 @@ export function LevelCelebration({ level }: LevelCelebrationProps) {
               role="heading"
               centred
               maxFontSizeMultiplier={1.3}
-              style={{ fontSize: fit(38, 58) }}
+              style={{ fontSize: fit(38, 58), zIndex: 1 }}
               testID="celebration-level"
             >
               Level {level}

@@ -12,8 +12,8 @@ interface XpClimbProps {
   duration: number;
 }
 
-export function XpClimb({ celebration: { rank, previous }, duration }: XpClimbProps) {
-  const xp = useCountUp(rank.xpRequired, { from: previous.xpRequired, duration });
+export function XpClimb({ celebration: { rank, previous, totalXp }, duration }: XpClimbProps) {
+  const xp = useCountUp(totalXp, { from: previous.xpRequired, duration });
   return (
     <View style={styles.climb}>
       <ProgressBar
@@ -30,6 +30,6 @@ export function XpClimb({ celebration: { rank, previous }, duration }: XpClimbPr
 }
 
 const styles = StyleSheet.create({
-  climb: { alignSelf: 'center', width: 200, gap: 4 },
+  climb: { alignSelf: 'center', width: 200, gap: 4, zIndex: 1 },
   xp: { fontVariant: ['tabular-nums'] },
 });

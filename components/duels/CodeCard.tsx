@@ -7,6 +7,7 @@ import { ButtonRow } from '@/components/common/ButtonRow';
 import { Card } from '@/components/common/Card';
 import { Feedback } from '@/components/common/Feedback';
 import { useAction } from '@/hooks/useAction';
+import { useRoominess } from '@/hooks/useRoominess';
 import { useTheme } from '@/hooks/useTheme';
 import { copyText, shareText } from '@/services/messages';
 import { RADIUS } from '@/styles/theme';
@@ -23,6 +24,7 @@ interface CodeCardProps {
 
 export function CodeCard({ title, code, greeting, testID }: CodeCardProps) {
   const theme = useTheme();
+  const fit = useRoominess();
   const { run, outcome } = useAction((way: 'copy' | 'share') =>
     way === 'copy' ? copyText(code) : shareText(`${greeting} ${INSTRUCTIONS}\n\n${code}`),
   );
@@ -40,7 +42,7 @@ export function CodeCard({ title, code, greeting, testID }: CodeCardProps) {
       >
         <QRCode
           value={code}
-          size={168}
+          size={fit(124, 168)}
           quietZone={20}
           color={theme.onFill}
           backgroundColor={theme.paper}

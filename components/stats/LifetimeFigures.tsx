@@ -21,7 +21,7 @@ export function LifetimeFigures() {
           <Figure label="7-day average" value={figures.average7} testID="average-7" />
           <Figure label="30-day average" value={figures.average30} testID="average-30" />
           <Figure
-            label={figures.bestDate ? `Best day, ${figures.bestDate}` : 'Best day'}
+            label={figures.bestDate ? `Best day\n${figures.bestDate}` : 'Best day'}
             value={figures.bestDay}
             testID="best-day"
           />

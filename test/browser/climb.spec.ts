@@ -4,6 +4,7 @@ import { expect } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import { test } from './DemoApp';
+import { SCENES } from './scenes';
 
 test('a celebration survives a kill until it is dismissed', async ({ app, page }) => {
   await app.onboard();
@@ -25,7 +26,7 @@ test('a tap skips ahead', async ({ app, page }) => {
   await app.phone('walk', 600);
   await expect(app.id('celebration-xp')).toHaveText('0 XP');
   await app.id('celebration-stage').click();
-  await expect(app.id('celebration-xp')).toHaveText('500 XP');
+  await expect(app.id('celebration-xp')).toHaveText('600 XP');
   await page.clock.runFor(100);
   await expect(app.id('celebration-stone')).toHaveCSS('opacity', '1');
 });
@@ -42,7 +43,7 @@ test('with reduced motion it is a still card', async ({ app, page }) => {
   await app.onboard();
   await page.clock.pauseAt(app.instant('2026-06-01 08:30'));
   await app.phone('walk', 600);
-  await expect(app.id('celebration-xp')).toHaveText('500 XP');
+  await expect(app.id('celebration-xp')).toHaveText('600 XP');
   await expect(app.id('celebration-stone')).toHaveCSS('opacity', '1');
   await expect(app.id('burst')).toBeHidden();
 });
@@ -54,6 +55,7 @@ test('Levels opens on the current rank, and a reached one replays', async ({ app
   await expect(app.id('rank-22')).toContainText(/XP to go · about 4 days/);
   await app.id('rank-11').click();
   await expect(app.id('celebration-level')).toHaveText('Level 11');
+  await expect(app.id('celebration-xp')).toHaveText('27,500 XP');
   await expect(app.text('27,500 steps and 19.3 km behind you.')).toBeVisible();
   await app.id('celebration-dismiss').click();
   await expect(app.id('rank-11')).toContainText('Reached 1 Jan');
@@ -86,6 +88,13 @@ test('moments wait for the celebration, and the goal’s comes once a day', asyn
   await app.phone('walk', 10);
   await expect(app.id('today-steps')).toHaveText('710');
   await expect(app.id('moment')).toBeHidden();
+});
+
+test('cards never push today’s steps off the smallest phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await SCENES['home-cards'](app);
+  await expect(app.id('away-card')).toBeVisible();
+  await expect(app.id('today-distance')).toBeInViewport({ ratio: 1 });
 });
 
 test('past the top, XP earns stars', async ({ app }) => {
