@@ -47,6 +47,8 @@ export function sharePoints(
     steps: stepsInside(span, points),
   }));
   for (const point of points) {
+    // One that begins before the first span was shared out while the earlier span was still kept.
+    if (point.from < (spans[0]?.from ?? 0)) continue;
     const touched = accounts.filter(({ span }) => overlap(span, point) > 0);
     if (touched.length > 1) splitPoint(point, touched);
   }

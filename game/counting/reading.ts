@@ -11,6 +11,8 @@ import { sharePoints, stepsInside } from './points';
 
 const LONGEST_HISTORY_LAG = 3 * HOUR;
 const LONGEST_WATCH_LAG = MINUTE;
+/** After this, the day of the last recorded step is over and whole, even one of 25 hours. */
+const LONGEST_SILENCE = DAY + HOUR + LONGEST_HISTORY_LAG;
 const UNREAD_RANGES_KEPT = 10;
 
 /** What to ask the phone's history for. */
@@ -41,8 +43,10 @@ const crosses = (point: StepPoint, edge: Instant) => point.from < edge && edge <
 
 function usablePoints(ledger: Ledger, plan: ReadingPlan, points: readonly StepPoint[]) {
   const { countingSince, current } = ledger;
+  // A point across the anchor is split by the watch's count, so history must not run ahead of it.
+  const needsWatch = points.some((point) => crosses(point, current.from));
   const awaitsWatch = (point: StepPoint) =>
-    crosses(point, current.from) && point.to > plan.readAt - LONGEST_WATCH_LAG;
+    needsWatch && point.to > Math.max(current.from, plan.readAt - LONGEST_WATCH_LAG);
   return points
     .filter((point) => point.to <= plan.readAt && !awaitsWatch(point))
     .map((point) => {
@@ -126,6 +130,6 @@ export function shouldStartRecording(ledger: Ledger, points: readonly StepPoint[
   const now = lastSeen(ledger);
   if (ledger.recordingSince === null) return true;
   if (now - ledger.recordingSince < DAY) return false;
-  if (points) return !points.some((point) => point.steps > 0 && point.to > now - DAY);
+  if (points) return !points.some((point) => point.steps > 0 && point.to > now - LONGEST_SILENCE);
   return now - (ledger.failingSince ?? now) > 7 * DAY;
 }

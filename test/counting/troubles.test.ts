@@ -114,6 +114,43 @@ describe('the Android recorder', () => {
     expect(phone.today.steps).toBe(1000);
   });
 
+  test('is not started again while a day that it holds is still arriving', async () => {
+    const phone = await new TestPhone('android').onboard();
+    phone.sensors.lag = 20 * MINUTE;
+    await phone.relaunch('2026-06-02 00:00');
+    await phone.walk(200);
+    await phone.relaunch('2026-06-02 23:50');
+    phone.kill();
+    await phone.walk(600);
+    await phone.relaunch('2026-06-03 00:05');
+    await phone.relaunch('2026-06-03 08:00');
+    expect(phone.day('2026-06-02')).toMatchObject({ steps: 800, activeMinutes: 8 });
+  });
+
+  test('has a point across both midnight and a boost’s end counted once', async () => {
+    const phone = await new TestPhone('android', '2026-06-01 23:02').onboard();
+    phone.sensors.pointGrid = { length: 10 * MINUTE, offset: 5 * MINUTE };
+    await phone.engine.rewards.boost();
+    await phone.relaunch('2026-06-01 23:55');
+    phone.kill();
+    await phone.walk(1000);
+    phone.walkDays({ '2026-06-02': 2000 });
+    await phone.relaunch('2026-06-03 01:00');
+    await phone.relaunch('2026-06-03 02:00');
+    expect(phone.days.map((day) => day.steps)).toEqual([500, 2500, 0]);
+  });
+
+  test('adds no step when it is ahead of the watch’s batches', async () => {
+    const phone = await new TestPhone('android').onboard();
+    phone.sensors.pointGrid = { length: 5 * MINUTE, offset: 0 };
+    const from = phone.instant('2026-06-01 10:30') + 48_655;
+    phone.sensors.walks.push({ from, to: from + 27 * MINUTE, steps: 3726 });
+    await phone.relaunch(phone.instant('2026-06-01 10:49') + 23_434);
+    await phone.waitUntil('2026-06-01 11:00', 43_307);
+    await phone.relaunch('2026-06-01 12:00');
+    expect(phone.today.steps).toBe(3726);
+  });
+
   test('when missing, is reported as counting only while open', async () => {
     const phone = await new TestPhone('android-watch-only').onboard();
     expect(countingProblemOf(phone.state)).toBe('openOnly');
