@@ -32,7 +32,6 @@ export const datesFrom = (first: DateKey, count: number) =>
   indices(count).map((offset) => shiftDate(first, offset));
 
 export const laterDate = (a: DateKey, b: DateKey) => (a > b ? a : b);
-export const earlierDate = (a: DateKey, b: DateKey) => (a < b ? a : b);
 
 export function isRealDate(date: string) {
   const midnight = new Date(`${date}T00:00:00Z`);

@@ -23,10 +23,12 @@ export const nickname = v.pipe(
   v.nonEmpty(),
 );
 
-export const isoInstant = v.pipe(
+const isoInstant = v.pipe(
   v.string(),
   v.isoTimestamp(),
-  v.check((text) => Date.parse(text) >= 0),
+  v.transform(Date.parse),
+  instant,
+  v.transform((time) => new Date(time).toISOString()),
 );
 
 const within = ({ min, max }: { min: number; max: number }) =>

@@ -23,8 +23,7 @@ function mergeProfile(held: Profile, saved: Profile): Profile {
     ...(!sameSettings(held, DEFAULT_SETTINGS) && { ...settingsOf(held), units }),
     ...(remindersOn && { remindersOn, reminderTime }),
     nickname: held.nickname ?? saved.nickname,
-    createdAt:
-      Date.parse(held.createdAt) < Date.parse(saved.createdAt) ? held.createdAt : saved.createdAt,
+    createdAt: held.createdAt < saved.createdAt ? held.createdAt : saved.createdAt,
   };
 }
 

@@ -22,7 +22,7 @@ export const unitSymbol = (name: QuantityName, units: Units) =>
 export const showQuantity = (name: QuantityName, value: number, units: Units) =>
   formatEditable(inShownUnit(name, value, units));
 
-export function describeRange(name: QuantityName, units: Units) {
+function describeRange(name: QuantityName, units: Units) {
   const limit = (value: number) => formatNumber(inShownUnit(name, value, units));
   const { min, max } = QUANTITIES[name];
   return `from ${limit(min)} to ${limit(max)} ${unitSymbol(name, units)}`;

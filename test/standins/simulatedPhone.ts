@@ -96,5 +96,3 @@ export function createSimulatedPhone(host: Host, state: PhoneStore) {
 
   return { phone, controls, returnToForeground };
 }
-
-export type PhoneControls = ReturnType<typeof createSimulatedPhone>['controls'];

@@ -105,6 +105,13 @@ test('a backup saved again by an editor restores the same', async () => {
   expect(stepsOf(phone)).toEqual([9000, 9000, 3000]);
 });
 
+test('a time that a tool rewrote with an offset is the same time', async () => {
+  const { backup } = await oldPhone();
+  const phone = await new TestPhone('ios', '2026-06-03 13:00').onboard();
+  await phone.restore(backup.replace('T06:00:00.000Z', 'T11:30:00+05:30'));
+  expect(phone.state.walker.profile.createdAt).toBe('2026-06-01T06:00:00.000Z');
+});
+
 test.each([
   ['damaged', (text) => text.slice(0, 700)],
   ['damaged', () => ''],
