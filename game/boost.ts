@@ -7,7 +7,7 @@ import { boostAt, lastSeen } from './counting/ledger';
 import { withProgress } from './walker';
 
 export const BOOST_MINUTES = 60;
-const BOOSTS_PER_DAY = 2;
+export const BOOSTS_PER_DAY = 2;
 
 const boostsToday = ({ progress, today }: Walker) =>
   progress.boosts.filter((boost) => boost.date === today.date);

@@ -1,8 +1,8 @@
-import { CHALLENGES, type Challenge, type Tier } from '@/config/challenges';
+import type { Challenge, Tier } from '@/config/challenges';
 import type { DateKey } from '@/types/time';
 
 import { shiftDate } from './calendar';
-import { isInARow, tierStarts, windowAround } from './circuit';
+import { challengesIn, isInARow, tierStarts, windowAround } from './circuit';
 import type { Standing } from './standing';
 
 export type ChallengeStatus = 'locked' | 'active' | 'completed';
@@ -47,9 +47,6 @@ export function challengeStateOf(
     completedAt: null,
   };
 }
-
-export const challengesIn = (tier: Tier) =>
-  CHALLENGES.filter((challenge) => challenge.tier === tier);
 
 export function tierStatusOf(
   tier: Tier,

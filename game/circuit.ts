@@ -24,13 +24,16 @@ export interface Circuit {
   attempts: Record<string, Attempt>;
 }
 
+export const challengesIn = (tier: Tier) =>
+  CHALLENGES.filter((challenge) => challenge.tier === tier);
+
 /** The date on which each unlocked tier started. */
 export const tierStarts = memoizeLast((completions: Awards, firstDate: DateKey) => {
   const starts: Partial<Record<Tier, DateKey>> = {};
   let start: DateKey | undefined = firstDate;
   for (const tier of TIERS) {
     starts[tier] = start;
-    const dates = CHALLENGES.flatMap((each) => (each.tier === tier && completions[each.id]) || []);
+    const dates = challengesIn(tier).flatMap(({ id }) => completions[id] ?? []);
     start = dates.sort()[COMPLETIONS_TO_UNLOCK - 1];
   }
   return starts;

@@ -6,7 +6,7 @@ import {
   type Tier,
 } from '@/config/challenges';
 import { datesFrom, daysBetween } from '@/game/calendar';
-import { challengeStateOf, tierStatusOf } from '@/game/challengeState';
+import { challengeStateOf, tierStatusOf, type ChallengeState } from '@/game/challengeState';
 import { contributionOf, isInARow } from '@/game/circuit';
 import { dayOn } from '@/game/history';
 import type { Units } from '@/types/walker';
@@ -63,8 +63,7 @@ export const useChallenge = (challenge: Challenge) =>
     };
   });
 
-export function useChallengeDays(challenge: Challenge) {
-  const { startDate, endDate } = useChallenge(challenge);
+export function useChallengeDays(challenge: Challenge, { startDate, endDate }: ChallengeState) {
   const walker = useAppState((state) => state.walker);
   if (!startDate || !endDate) return [];
 

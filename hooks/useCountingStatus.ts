@@ -41,9 +41,7 @@ export function useCountingAdvice() {
     if (problem === 'askable') return motion.allow();
     return problem === 'failed' ? motion.readAgain() : openSettings();
   });
-  return (
-    problem && { problem, ...ADVICE[problem], fix: fix.run, settingsFailed: fix.outcome === false }
-  );
+  return problem && { ...ADVICE[problem], fix: fix.run, settingsFailed: fix.outcome === false };
 }
 
 export function useCountingFacts(): { question: string; answer: string }[] {

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { KeyValueStorage } from '@/services/storage';
 
-import { KEY_PREFIX, seal, unseal } from './collection';
+import { KEY_PREFIX, seal } from './collection';
 
 /**
  * A change to several values is first noted whole under this one key. The next launch finishes
@@ -16,8 +16,8 @@ const entrySchema = v.union([v.literal('erase'), v.record(v.string(), v.string()
 export type JournalEntry = v.InferOutput<typeof entrySchema>;
 
 /** Undefined if the entry is damaged. */
-export function readJournal(text: string): JournalEntry | undefined {
-  const entry = v.safeParse(entrySchema, unseal(text).data);
+export function readJournal(data: unknown): JournalEntry | undefined {
+  const entry = v.safeParse(entrySchema, data);
   return entry.success ? entry.output : undefined;
 }
 

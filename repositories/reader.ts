@@ -23,8 +23,9 @@ function decode(values: Map<string, string>): Result<Stored, ReadProblem> {
 
   const journal = values.get(JOURNAL_KEY);
   if (journal !== undefined) {
-    if (unseal(journal).isNewer) return fail('newer');
-    const entry = readJournal(journal);
+    const { isNewer, data } = unseal(journal);
+    if (isNewer) return fail('newer');
+    const entry = readJournal(data);
     if (!entry) stored.damaged.set(JOURNAL_KEY, journal);
     stored.unfinished = entry ?? {};
   }

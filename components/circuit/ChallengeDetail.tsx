@@ -11,8 +11,9 @@ interface ChallengeDetailProps {
 }
 
 export function ChallengeDetail({ challenge }: ChallengeDetailProps) {
-  const { status, target, rule, soFar, fraction, dates } = useChallenge(challenge);
-  const days = useChallengeDays(challenge);
+  const state = useChallenge(challenge);
+  const { status, target, rule, soFar, fraction, dates } = state;
+  const days = useChallengeDays(challenge, state);
   return (
     <>
       <Card tint={status === 'completed' ? 'mintWash' : 'card'}>

@@ -1,7 +1,7 @@
 import { AppText } from '@/components/common/AppText';
 import { Section } from '@/components/common/Section';
 import { TIER_NAMES, type Tier } from '@/config/challenges';
-import { challengesIn } from '@/game/challengeState';
+import { challengesIn } from '@/game/circuit';
 import { STATUS_NAMES, describeUnlock, useTierStatus } from '@/hooks/useChallenge';
 
 import { ChallengeRow } from './ChallengeRow';

@@ -2,13 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { BandPill } from '@/components/stones/BandPill';
-import { BandScene } from '@/components/stones/BandScene';
-import { Cairn } from '@/components/stones/Cairn';
 import { rankOf } from '@/game/levels';
 import { useRoominess } from '@/hooks/useRoominess';
-import { RADIUS } from '@/styles/theme';
 import { formatCount } from '@/utils/format';
 
+import { CairnScene } from './CairnScene';
 import { Points } from './Points';
 
 const POINTS = [
@@ -30,7 +28,12 @@ export function MotionReason() {
   const fit = useRoominess();
   return (
     <>
-      <BandScene band="Meadow" style={[styles.scene, { paddingTop: fit(14, 48) }]}>
+      <CairnScene
+        band="Meadow"
+        level={1}
+        cairnHeight={fit(130, 260)}
+        style={[styles.scene, { paddingTop: fit(14, 48) }]}
+      >
         <View style={styles.words}>
           <BandPill rank={rankOf(1)} names="rankName" />
           <AppText variant="section" centred>
@@ -38,23 +41,13 @@ export function MotionReason() {
             away.
           </AppText>
         </View>
-        <View>
-          <Cairn level={1} height={fit(130, 260)} />
-        </View>
-      </BandScene>
+      </CairnScene>
       <Points points={POINTS} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: {
-    flexGrow: 1,
-    maxHeight: 460,
-    paddingBottom: 4,
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    borderRadius: RADIUS.card,
-  },
+  scene: { maxHeight: 460 },
   words: { alignItems: 'center', alignSelf: 'stretch', gap: 12, paddingHorizontal: 12 },
 });

@@ -2,12 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { ShrinkToFit } from '@/components/common/ShrinkToFit';
-import { BandScene } from '@/components/stones/BandScene';
-import { Cairn } from '@/components/stones/Cairn';
 import { TOP_LEVEL } from '@/config/ranks';
 import { useRoominess } from '@/hooks/useRoominess';
-import { RADIUS } from '@/styles/theme';
 
+import { CairnScene } from './CairnScene';
 import { Points } from './Points';
 
 const POINTS = [
@@ -30,7 +28,12 @@ export function Welcome() {
   const fit = useRoominess();
   return (
     <>
-      <BandScene band="River" style={[styles.scene, { paddingTop: fit(10, 32) }]}>
+      <CairnScene
+        band="River"
+        level={TOP_LEVEL}
+        cairnHeight={fit(140, 250)}
+        style={[styles.scene, { paddingTop: fit(10, 32) }]}
+      >
         <View style={styles.words}>
           <ShrinkToFit width={250} height={fit(56, 84)}>
             <AppText variant="display" role="heading" style={{ fontSize: fit(54, 80) }}>
@@ -41,24 +44,13 @@ export function Welcome() {
             A step counter with a summit
           </AppText>
         </View>
-        <View>
-          <Cairn level={TOP_LEVEL} height={fit(140, 250)} />
-        </View>
-      </BandScene>
+      </CairnScene>
       <Points points={POINTS} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-    marginTop: 8,
-    paddingBottom: 4,
-    borderRadius: RADIUS.card,
-  },
+  scene: { gap: 8, marginTop: 8 },
   words: { alignItems: 'center', alignSelf: 'stretch' },
 });

@@ -4,6 +4,7 @@ import type { Duel } from '@/types/duel';
 import type { Boost, Profile, Progress, Walker } from '@/types/walker';
 
 import { joinAwards } from '../awards';
+import { BOOSTS_PER_DAY } from '../boost';
 import { cutSpan } from '../counting/advance';
 import { lastSeen } from '../counting/ledger';
 import { sameSettings, settingsOf, withSettings } from '../day';
@@ -39,7 +40,10 @@ function mergeProgress({ progress: held, ledger }: Walker, backup: Backup): Prog
     goalCheeredOn: later(held.goalCheeredOn, saved.goalCheeredOn),
     lastSaverUsedDate: later(held.lastSaverUsedDate, saved.lastSaverUsedDate),
     lastReminderAt: later(held.lastReminderAt, saved.lastReminderAt),
-    boosts: [...saved.boosts.filter(isNewBoost).slice(-2), ...held.boosts.slice(-2)],
+    boosts: [
+      ...saved.boosts.filter(isNewBoost).slice(-BOOSTS_PER_DAY),
+      ...held.boosts.slice(-BOOSTS_PER_DAY),
+    ],
     unread: held.unread.length > 0 ? held.unread : saved.unread,
   };
 }

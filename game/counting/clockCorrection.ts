@@ -4,7 +4,15 @@ import type { DateKey, Instant, LocalTime } from '@/types/time';
 import type { Awards, Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
-import { MINUTE, dateAt, daysBetween, laterDate, shiftDate, startOfDate } from '../calendar';
+import {
+  MINUTE,
+  dateAt,
+  daysBetween,
+  endOfDate,
+  laterDate,
+  shiftDate,
+  startOfDate,
+} from '../calendar';
 import { addSteps, closeDay, openDay, ownSteps, reopenDay, withSettings } from '../day';
 import { allClosedDays, historyOf } from '../history';
 import { withLedger, withProgress } from '../walker';
@@ -101,7 +109,7 @@ function carryDays(walker: Walker, moved: readonly ClosedDay[], zone: string): W
       continue;
     }
     const blank = openDay(day.date, startOfDate(day.date, zone), day);
-    const held = days.get(day.date) ?? closeDay(blank, startOfDate(shiftDate(day.date, 1), zone));
+    const held = days.get(day.date) ?? closeDay(blank, endOfDate(day.date, zone));
     days.set(day.date, carryInto(held, day));
   }
   return { ...walker, today, history: historyOf([...days.values()]) };

@@ -1,13 +1,15 @@
 import type { Span, StepPoint } from '@/types/ledger';
+import type { TimeRange } from '@/types/time';
 import { apportion, sum } from '@/utils/numbers';
 
 import { overlap } from '../calendar';
 
-const holds = (span: Span, point: StepPoint) => span.from <= point.from && point.to <= span.to;
+const holds = (range: TimeRange, point: StepPoint) =>
+  range.from <= point.from && point.to <= range.to;
 
-/** The steps of the points that lie wholly in the span. */
-export const stepsInside = (span: Span, points: readonly StepPoint[]) =>
-  sum(points.map((point) => (holds(span, point) ? point.steps : 0)));
+/** The steps of the points that lie wholly in the range. */
+export const stepsInside = (range: TimeRange, points: readonly StepPoint[]) =>
+  sum(points.map((point) => (holds(range, point) ? point.steps : 0)));
 
 interface Account {
   span: Span;

@@ -48,6 +48,6 @@ export function readQuantity(name: QuantityName, typed: string, units: Units): R
   const fits = (value: number) =>
     value >= limit(min) && value <= limit(max) && (unit.decimals > 0 || Number.isInteger(value));
   const number = readNumber(digits, fits);
-  if (!number.ok) return refuse();
-  return succeed(clamp(roundTo(number.value * unit.size, storedDecimals), min, max));
+  if (number === undefined) return refuse();
+  return succeed(clamp(roundTo(number * unit.size, storedDecimals), min, max));
 }

@@ -1,5 +1,3 @@
-import { fail, succeed, type Result } from '@/utils/result';
-
 /** The zeros of the scripts whose keypads type their own digits. */
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
 
@@ -26,13 +24,12 @@ const PLAIN = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
  * Reads "93,5", "8.000" or "8 000" as people mean them. A lone mark before three digits could be
  * a decimal mark or a thousands mark, so the reading that `fits` the field wins.
  */
-export function readNumber(text: string, fits: (value: number) => boolean): Result<number, null> {
+export function readNumber(text: string, fits: (value: number) => boolean): number | undefined {
   const grouped = GROUPED.exec(text);
   const plain = PLAIN.exec(text);
   const readings = [
     grouped && `${grouped[1]?.replace(/\D/g, '')}.${grouped[3] ?? ''}`,
     plain && `${plain[1]}.${plain[2] ?? ''}`,
   ];
-  const value = readings.flatMap((reading) => (reading ? [Number(reading)] : [])).find(fits);
-  return value === undefined ? fail(null) : succeed(value);
+  return readings.flatMap((reading) => (reading ? [Number(reading)] : [])).find(fits);
 }
