@@ -21,6 +21,10 @@ const app: ExpoConfig = {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
     privacyManifests: privacy.iosManifest,
+    infoPlist: {
+      // The share sheet offers "Save Image", and iOS ends an app that has no text for it.
+      NSPhotoLibraryAddUsageDescription: 'Cairnstep saves the picture of your cairn when you ask.',
+    },
   },
   android: {
     package: APP_ID,
@@ -35,6 +39,8 @@ const app: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
+    // From iOS 27, an app that does not use scenes is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-localization',
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#19C587' }],

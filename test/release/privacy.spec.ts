@@ -63,10 +63,11 @@ test('an iOS release asks for motion alone, has no push entitlement, and declare
   const { entitlements, infoPlist } = _internal.modResults.ios;
   expect(entitlements).toEqual({});
   expect(
-    Object.keys(infoPlist).filter((key) =>
-      /UsageDescription|UIBackgroundModes|RCTAsyncStorage/.test(key),
-    ),
-  ).toEqual(['NSMotionUsageDescription']);
+    Object.keys(infoPlist)
+      .filter((key) => /UsageDescription|UIBackgroundModes|RCTAsyncStorage/.test(key))
+      .sort(),
+  ).toEqual(['NSMotionUsageDescription', 'NSPhotoLibraryAddUsageDescription']);
+  expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toBeDefined();
   expect(infoPlist.NSMotionUsageDescription).toContain('count your steps');
 
   expect(ios.privacyManifests).toMatchObject({
