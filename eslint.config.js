@@ -14,24 +14,27 @@ const LAYERS = [
   'config',
 ];
 
-const TOOLING = {
-  group: ['@/test/*', '@/dev/*'],
-  message: 'The app ships without test/ and dev/.',
-};
+const SHARED = ['styles', 'types', 'utils', 'modules'];
+
+// These go by the file that an import resolves to, however its path is spelt.
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: layer,
+    from: LAYERS.slice(0, index + 1),
+    message: `${layer}/ imports only from the layers below it.`,
+  })),
+  { target: SHARED, from: LAYERS.slice(0, -1), message: 'Shared code is below every layer.' },
+  {
+    target: [...LAYERS, ...SHARED],
+    from: ['test', 'dev'],
+    message: 'The app ships without test/ and dev/.',
+  },
+];
+
 const PLATFORM = {
   group: ['react', 'react-*', 'expo', 'expo-*', '@expo/*'],
   message: 'Rules are pure functions.',
 };
-
-const layerRules = LAYERS.map((layer, index) => {
-  const above = LAYERS.slice(0, index).map((name) => ({
-    group: [`@/${name}/*`],
-    message: `${layer}/ is below ${name}/.`,
-  }));
-  const isPure = index >= LAYERS.indexOf('game');
-  const patterns = [TOOLING, ...above, ...(isPure ? [PLATFORM] : [])];
-  return { files: [`${layer}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
-});
 
 module.exports = defineConfig([
   { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/'] },
@@ -58,7 +61,14 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  ...layerRules,
+  {
+    files: [...LAYERS, ...SHARED].map((folder) => `${folder}/**`),
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+  },
+  {
+    files: ['game/**', 'config/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [PLATFORM] }] },
+  },
   {
     files: ['game/**'],
     rules: {

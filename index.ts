@@ -3,8 +3,8 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
-import { RootStack } from '@/navigation/RootStack';
+import { Screens } from '@/navigation/Screens';
 
 void preventAutoHideAsync();
 
-registerRootComponent(() => createElement(App, null, createElement(RootStack)));
+registerRootComponent(() => createElement(App, null, createElement(Screens)));

@@ -13,7 +13,7 @@ config.transformer.getTransformOptions = async () => ({
 // Swapping a module is how the demo gets its stand-ins, and how they stay out of a release.
 const swaps = {
   simulated: { '@/app/App': '@/dev/demo/App' },
-  bare: { '@/app/App': '@/dev/bench/BareApp', '@/navigation/RootStack': '@/dev/bench/BareApp' },
+  bare: { '@/app/App': '@/dev/bench/BareApp', '@/navigation/Screens': '@/dev/bench/BareApp' },
 }[process.env.CAIRNSTEP_PHONE];
 
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -8,7 +8,10 @@ export const serve = (folder: string, port: number) => ({
   port,
 });
 
-export const DEMO_SERVER = serve('dist/demo', 4173);
+/** The tests use this port and the two after it. */
+export const PORT = Number(process.env.TEST_PORT ?? 4173);
+
+export const DEMO_SERVER = serve('dist/demo', PORT);
 
 export default defineConfig({
   testDir: 'test',
@@ -20,9 +23,9 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
-  webServer: [DEMO_SERVER, serve('dist/release', 4175)],
+  webServer: [DEMO_SERVER, serve('dist/release', PORT + 2)],
   use: {
-    baseURL: 'http://127.0.0.1:4173',
+    baseURL: `http://127.0.0.1:${PORT}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',

@@ -4,7 +4,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { createPhone } from '@/services/phone';
 import { createEngine } from '@/stores/engine';
 
-import { RootLayout } from './RootLayout';
+import { AppShell } from './AppShell';
 
 const engine = createEngine(createPhone());
 
@@ -16,7 +16,7 @@ export interface AppProps {
 export function App({ children }: AppProps) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <RootLayout engine={engine}>{children}</RootLayout>
+      <AppShell engine={engine}>{children}</AppShell>
     </SafeAreaProvider>
   );
 }

@@ -5,7 +5,7 @@ import { Figure } from '@/components/common/Figure';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { BADGE_CATEGORIES } from '@/config/badges';
-import { useBadges } from '@/hooks/useBadges';
+import { useBadges } from '@/hooks/badges/useBadges';
 import { formatNumber } from '@/utils/format';
 
 const TITLES = { milestone: 'Steps', streak: 'Streaks', distance: 'Distance', duel: 'Duels' };

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
-import { CountingAdvice } from '@/components/settings/CountingAdvice';
-import { useCountingFacts } from '@/hooks/useCountingStatus';
+import { CountingAdvice } from '@/components/counting/CountingAdvice';
+import { useCountingFacts } from '@/hooks/counting/useCountingStatus';
 
 export function CountingStatusScreen() {
   const facts = useCountingFacts();

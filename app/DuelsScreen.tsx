@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { DuelRow } from '@/components/duels/DuelRow';
-import { useDuelList } from '@/hooks/useDuelList';
+import { useDuelList } from '@/hooks/duels/useDuelList';
 import type { Duel } from '@/types/duel';
 
 const rowFor = (duel: Duel) => <DuelRow key={duel.id} duel={duel} />;

@@ -1,24 +1,24 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AwayCard } from '@/components/home/AwayCard';
+import { AwayCard } from '@/components/counting/AwayCard';
+import { CountingAdvice } from '@/components/counting/CountingAdvice';
+import { StorageBanner } from '@/components/counting/StorageBanner';
 import { GoalRing } from '@/components/home/GoalRing';
 import { HomeActions } from '@/components/home/HomeActions';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HourChart } from '@/components/home/HourChart';
 import { RankSummary } from '@/components/home/RankSummary';
 import { Sky } from '@/components/home/Sky';
-import { StorageBanner } from '@/components/home/StorageBanner';
 import { TodayFigures } from '@/components/home/TodayFigures';
 import { BoostTimer } from '@/components/rewards/BoostTimer';
 import { SaverCard } from '@/components/rewards/SaverCard';
-import { CountingAdvice } from '@/components/settings/CountingAdvice';
-import { useRoominess } from '@/hooks/useRoominess';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { GUTTER } from '@/styles/theme';
 
 export function HomeScreen() {
   const insets = useSafeAreaInsets();
-  const fit = useRoominess();
+  const fit = useSizeForHeight();
   return (
     <View
       role="main"

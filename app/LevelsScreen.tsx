@@ -8,14 +8,14 @@ import { NextStar } from '@/components/levels/NextStar';
 import { RankRow } from '@/components/levels/RankRow';
 import { BoostButton } from '@/components/rewards/BoostButton';
 import { LEVELS_PER_BAND, RANKS } from '@/config/ranks';
-import { useEngine } from '@/hooks/useEngine';
-import { useRoominess } from '@/hooks/useRoominess';
+import { useEngine } from '@/hooks/common/useEngine';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 
 export function LevelsScreen() {
   const scrollRef = useRef<ScrollView>(null);
-  const rowsAbove = useRoominess()(0, 2);
+  const rowsAbove = useSizeForHeight()(0, 2);
   const { store } = useEngine();
-  const [topLevel] = useState(() => store.getState().standing.level - rowsAbove);
+  const [topLevel] = useState(() => store.getState().game.level - rowsAbove);
   const scrollToRow = ({ nativeEvent }: LayoutChangeEvent) =>
     scrollRef.current?.scrollTo({
       y: nativeEvent.layout.y,

@@ -6,9 +6,9 @@ import { Field } from '@/components/common/Field';
 import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
 import { LONGEST_NICKNAME } from '@/game/duels/nickname';
-import { useCelebrationHold } from '@/hooks/useCelebrationHold';
-import { useAppState, useEngine } from '@/hooks/useEngine';
-import { useOpenDuel } from '@/hooks/useOpenDuel';
+import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
+import { useAppState, useEngine } from '@/hooks/common/useEngine';
+import { useOpenDuel } from '@/hooks/duels/useOpenDuel';
 import { DUEL_LENGTHS, type DuelLength } from '@/types/duel';
 import { formatCount } from '@/utils/format';
 

@@ -4,7 +4,7 @@ import { Screen } from '@/components/common/Screen';
 import { MotionReason } from '@/components/onboarding/MotionReason';
 import { Welcome } from '@/components/onboarding/Welcome';
 import { SettingsFields } from '@/components/settings/SettingsFields';
-import { useOnboarding } from '@/hooks/useOnboarding';
+import { useOnboarding } from '@/hooks/onboarding/useOnboarding';
 
 const STEPS = {
   welcome: { title: undefined, action: 'Get started' },

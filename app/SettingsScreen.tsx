@@ -12,7 +12,7 @@ import { UnsavedWarning } from '@/components/common/UnsavedWarning';
 import { DeleteData } from '@/components/settings/DeleteData';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
 import { SettingsFields } from '@/components/settings/SettingsFields';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettings } from '@/hooks/settings/useSettings';
 
 export function SettingsScreen() {
   const { navigate } = useNavigation();

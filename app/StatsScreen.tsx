@@ -7,7 +7,7 @@ import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { LifetimeFigures } from '@/components/stats/LifetimeFigures';
 import { WeekChart } from '@/components/stats/WeekChart';
-import { useWeek } from '@/hooks/useStats';
+import { useWeek } from '@/hooks/stats/useStats';
 import { formatNumber } from '@/utils/format';
 
 const RESULTS = { met: 'Goal met', saved: 'Streak saved' };

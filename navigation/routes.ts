@@ -8,7 +8,7 @@ export type Routes = {
   Challenge: { id: string };
   Duels: undefined;
   NewDuel: undefined;
-  EnterCode: undefined;
+  EnterCode: { code?: string } | undefined;
   Duel: { id: string };
   Stats: undefined;
   Badges: undefined;

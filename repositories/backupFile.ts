@@ -9,7 +9,8 @@ import { AWARD_SCHEMAS, awardRows, awardsFrom } from './awards';
 import { FORMAT, parseJson } from './collection';
 import { duelSchema } from './duels';
 import { minutesSchema, packMinutes } from './minuteRuns';
-import { dayFigures, instant, profileSchema, progressSchema } from './schemas';
+import { progressSchema } from './progress';
+import { dayFigures, instant, profileSchema } from './schemas';
 
 const APP = 'cairnstep';
 const MOST_STEPS_IN_A_DAY = 100_000_000;

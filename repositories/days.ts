@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
 import { TOP_LEVEL } from '@/config/ranks';
-import { historyOf } from '@/game/history';
-import { packDays, unpackDays } from '@/game/packedDays';
+import { packDays, unpackDays } from '@/game/days/packedDays';
+import { pastDaysOf } from '@/game/days/pastDays';
 
 import type { Collection } from './collection';
 import { count, dateKey } from './schemas';
 
-const tallySchema = v.object({
+const totalsSchema = v.object({
   lastDate: v.nullable(dateKey),
   steps: count,
   totalXp: count,
@@ -25,29 +25,29 @@ const daysSchema = v.object({
   archive: v.string(),
   recent: v.string(),
   archiveLength: count,
-  archiveTally: tallySchema,
+  archiveTally: totalsSchema,
 });
 
 export const daysCollection: Collection = {
   name: 'days',
-  holds: ['history'],
+  holds: ['pastDays'],
 
-  encode: ({ history }): v.InferInput<typeof daysSchema> => ({
-    archive: history.archive,
-    recent: packDays(history.recent),
-    archiveLength: history.archive.length,
-    archiveTally: history.archiveTally,
+  encode: ({ pastDays }): v.InferInput<typeof daysSchema> => ({
+    archive: pastDays.archive,
+    recent: packDays(pastDays.recent),
+    archiveLength: pastDays.archive.length,
+    archiveTally: pastDays.archiveTotals,
   }),
 
   decode(data, text) {
     const stored = v.safeParse(daysSchema, data);
     if (stored.success) {
-      const { archive, archiveLength, archiveTally } = stored.output;
+      const { archive, archiveLength, archiveTally: archiveTotals } = stored.output;
       const recent = unpackDays(stored.output.recent);
       if (archive.length === archiveLength && packDays(recent) === stored.output.recent) {
-        return { parts: { history: { archive, archiveTally, recent } }, damaged: false };
+        return { parts: { pastDays: { archive, archiveTotals, recent } }, damaged: false };
       }
     }
-    return { parts: { history: historyOf(unpackDays(text)) }, damaged: true };
+    return { parts: { pastDays: pastDaysOf(unpackDays(text)) }, damaged: true };
   },
 };

@@ -1,5 +1,5 @@
 import { CM_PER_KM } from '@/config/quantities';
-import { caloriesOf, distanceCmOf } from '@/game/day';
+import { caloriesOf, distanceCmOf } from '@/game/days/day';
 import type { ClosedDay } from '@/types/day';
 import { roundTo } from '@/utils/numbers';
 

@@ -1,7 +1,20 @@
-import { NEW_PROGRESS } from '@/game/walker';
+import * as v from 'valibot';
+
+import { NEW_PROGRESS } from '@/game/walker/walker';
 
 import { soundFields, type Collection } from './collection';
-import { progressSchema } from './schemas';
+import { newsEntries } from './news';
+import { dateKey, instant, shortList } from './schemas';
+
+export const progressSchema = v.object({
+  ...newsEntries,
+  saverDismissedOn: v.optional(v.nullable(dateKey), null),
+  lastSaverUsedDate: v.nullable(dateKey),
+  boosts: shortList(v.object({ date: dateKey, from: instant, to: instant })),
+  lastReminderAt: v.nullable(instant),
+  plannedReminders: shortList(instant),
+  unread: shortList(v.object({ first: dateKey, last: dateKey })),
+});
 
 export const progressCollection: Collection = {
   name: 'progress',

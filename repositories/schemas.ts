@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 
-import { TOP_LEVEL } from '@/config/ranks';
 import { LIMITS } from '@/config/settings';
-import { isRealDate } from '@/game/calendar';
 import { readNickname } from '@/game/duels/nickname';
+import { isRealDate } from '@/game/time/calendar';
 
 /** The last instant of the year 9999. */
 const LAST_INSTANT = 253_402_300_799_999;
@@ -54,21 +53,12 @@ export const profileSchema = v.object({
   nickname: v.nullable(nickname),
   ...daySettings,
   units: v.picklist(['metric', 'imperial']),
+  skin: v.optional(count, 0),
+  jacket: v.optional(count, 0),
   remindersOn: v.boolean(),
   reminderTime: v.pipe(v.string(), v.isoTime()),
   createdAt: isoInstant,
 });
 
-const shortList = <Item extends v.GenericSchema>(item: Item) =>
+export const shortList = <Item extends v.GenericSchema>(item: Item) =>
   v.pipe(v.array(item), v.maxLength(100));
-
-export const progressSchema = v.object({
-  celebratedLevel: v.pipe(count, v.minValue(1), v.maxValue(TOP_LEVEL)),
-  celebratedStars: count,
-  goalCheeredOn: v.nullable(dateKey),
-  lastSaverUsedDate: v.nullable(dateKey),
-  boosts: shortList(v.object({ date: dateKey, from: instant, to: instant })),
-  lastReminderAt: v.nullable(instant),
-  plannedReminders: shortList(instant),
-  unread: shortList(v.object({ first: dateKey, last: dateKey })),
-});

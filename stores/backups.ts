@@ -1,7 +1,7 @@
 import { daysOf, makeBackup } from '@/game/backup/makeBackup';
 import { mergeBackup } from '@/game/backup/mergeBackup';
 import { timeAfterBackup } from '@/game/backup/mergeDays';
-import { MOST_DATES_APART, dateAt, daysBetween } from '@/game/calendar';
+import { MOST_DATES_APART, dateAt, daysBetween } from '@/game/time/calendar';
 import { readBackupFile, writeBackupFile, type FileProblem } from '@/repositories/backupFile';
 import { fitsInStorage } from '@/repositories/collections';
 import { writeDaysCsv } from '@/repositories/daysCsv';

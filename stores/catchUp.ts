@@ -1,5 +1,3 @@
-import { summariseAbsence } from '@/game/absence';
-import { SECOND } from '@/game/calendar';
 import { lastSeen } from '@/game/counting/ledger';
 import { applyMinutes, minuteQueries } from '@/game/counting/minutes';
 import {
@@ -8,7 +6,9 @@ import {
   planReading,
   shouldStartRecording,
 } from '@/game/counting/reading';
-import { withLedger } from '@/game/walker';
+import { summariseAbsence } from '@/game/news/absence';
+import { SECOND } from '@/game/time/calendar';
+import { withLedger } from '@/game/walker/walker';
 import type { StepSource } from '@/services/steps/StepSource';
 import { withDeadline } from '@/utils/deadline';
 import { succeeds } from '@/utils/result';

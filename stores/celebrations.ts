@@ -1,27 +1,27 @@
-import { withProgress } from '@/game/walker';
+import { withProgress } from '@/game/walker/walker';
 
 import type { Records } from './records';
 import type { AppState } from './state';
 
 /** The level whose celebration covers the screen, if any. */
 export function celebratingLevel(state: AppState): number | null {
-  const { phase, readProblem, holds, replayedLevel, standing, walker } = state;
+  const { phase, readProblem, holds, replayedLevel, game, walker } = state;
   if (replayedLevel !== null) return replayedLevel;
   // Levels gained on defaults, with the real walker unread, were most likely reached long ago.
   if (phase !== 'walking' || readProblem || holds > 0) return null;
-  return standing.level > walker.progress.celebratedLevel ? standing.level : null;
+  return game.level > walker.progress.celebratedLevel ? game.level : null;
 }
 
-export function currentMoment(state: AppState) {
+export function currentNotice(state: AppState) {
   const isBusy = state.holds > 0 || state.readProblem || celebratingLevel(state);
-  return state.inForeground && !isBusy ? state.moments[0] : undefined;
+  return state.inForeground && !isBusy ? state.notices[0] : undefined;
 }
 
 export function createCelebrations({ store, update }: Records) {
   const addHolds = (count: number) => store.setState(({ holds }) => ({ holds: holds + count }));
 
   return {
-    /** Keeps celebrations and moments waiting until the returned function is called. */
+    /** Keeps celebrations and notices waiting until the returned function is called. */
     hold() {
       addHolds(1);
       return () => addHolds(-1);
@@ -33,7 +33,7 @@ export function createCelebrations({ store, update }: Records) {
         withProgress(walker, { celebratedLevel: Math.max(level, walker.progress.celebratedLevel) }),
       );
     },
-    finishMoment: () => store.setState(({ moments }) => ({ moments: moments.slice(1) })),
+    finishNotice: () => store.setState(({ notices }) => ({ notices: notices.slice(1) })),
     dismissAway: () => store.setState({ away: null }),
   };
 }

@@ -1,10 +1,10 @@
-import { summariseAbsence } from '@/game/absence';
-import { MINUTE } from '@/game/calendar';
 import { advance, nextEdge } from '@/game/counting/advance';
 import { followClock, wasClockAhead } from '@/game/counting/clockCorrection';
 import { keepsHistory } from '@/game/counting/ledger';
 import { anchor, applyWatch, newWatch, type Watch } from '@/game/counting/watch';
-import { withLedger } from '@/game/walker';
+import { summariseAbsence } from '@/game/news/absence';
+import { MINUTE } from '@/game/time/calendar';
+import { withLedger } from '@/game/walker/walker';
 import type { Phone } from '@/services/phone';
 import type { LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';

@@ -39,7 +39,7 @@ export function createDuels({ system }: Phone, records: Records, counting: Count
     async freeze(id: string) {
       if (isFrozen(id)) return true;
       await counting.refresh();
-      const { lastDate } = records.store.getState().standing.judged.tally;
+      const { lastDate } = records.store.getState().game.judged.totals;
       await records.update((walker) => freezeDuel(walker, id, lastDate));
       return isFrozen(id);
     },

@@ -1,7 +1,7 @@
 import { carryOverSteps } from '@/game/counting/carryOver';
-import { changeSettings } from '@/game/walker';
+import { changeSettings, withProfile } from '@/game/walker/walker';
 import type { Phone } from '@/services/phone';
-import type { WalkSettings } from '@/types/walker';
+import type { Profile, WalkSettings } from '@/types/walker';
 import { succeeds } from '@/utils/result';
 
 import { createBackups } from './backups';
@@ -12,6 +12,7 @@ import { createMotion } from './motion';
 import { createRecords } from './records';
 import { createReminders } from './reminders';
 import { createRewards } from './rewards';
+import { visitOf } from './state';
 
 /** The whole app below its screens: one store, and the actions that change it. */
 export function createEngine(phone: Phone) {
@@ -69,7 +70,7 @@ export function createEngine(phone: Phone) {
     launch() {
       store.setState({ inForeground: true });
       const stopListening = phone.system.onPresence((inForeground) => {
-        store.setState({ inForeground });
+        store.setState({ inForeground, lastVisit: visitOf(records.walker(), records.time()) });
         if (!inForeground) celebrations.dismissAway();
         followPresence();
       });
@@ -90,6 +91,9 @@ export function createEngine(phone: Phone) {
 
     saveSettings: (settings: WalkSettings) =>
       counting.changeNow((walker) => changeSettings(walker, settings)),
+
+    dressWalker: (look: Pick<Profile, 'skin' | 'jacket'>) =>
+      records.update((walker) => withProfile(walker, look)),
 
     async retryStorage() {
       await (store.getState().readProblem ? (retry ??= loadAgain()) : records.flush());

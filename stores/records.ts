@@ -1,10 +1,10 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { claimMoments } from '@/game/moments';
-import { rebuildAwards } from '@/game/reckoning';
-import { completeWalker } from '@/game/repair';
-import { standingOf } from '@/game/standing';
-import { newWalker } from '@/game/walker';
+import { claimNotices } from '@/game/news/notices';
+import { gameStateOf } from '@/game/walker/gameState';
+import { rebuildAwards } from '@/game/walker/judgeDays';
+import { newWalker } from '@/game/walker/walker';
 import { createReader } from '@/repositories/reader';
+import { completeWalker } from '@/repositories/repair';
 import { createWriter, type Writer } from '@/repositories/writer';
 import type { Phone } from '@/services/phone';
 import type { LocalTime } from '@/types/time';
@@ -43,15 +43,15 @@ export function createRecords({ storage, clock, system }: Phone) {
     const isNewDay = changed.today.date !== state.walker.today.date;
     const changes = isNewDay ? { ...newsAfterMidnight(state), ...alongWith } : alongWith;
     // An award is news if the walker that this one replaces lacked it.
-    const { moments, walker: before } = { ...state, ...changes };
-    const standing = standingOf(changed);
-    const [walker, due] = claimMoments(changed, standing, before);
+    const { notices, walker: before } = { ...state, ...changes };
+    const game = gameStateOf(changed);
+    const [walker, due] = claimNotices(changed, game, before);
     const saved = report(writer?.save(walker));
     store.setState({
       ...changes,
       walker,
-      standing,
-      moments: due.length > 0 ? [...moments, ...due] : moments,
+      game,
+      notices: due.length > 0 ? [...notices, ...due] : notices,
     });
     return saved;
   }

@@ -1,5 +1,5 @@
-import { planReminders } from '@/game/reminders';
-import { withProfile } from '@/game/walker';
+import { planReminders } from '@/game/reminders/plan';
+import { withProfile } from '@/game/walker/walker';
 import type { Phone } from '@/services/phone';
 
 import type { Records } from './records';

@@ -1,5 +1,5 @@
-import { canBoost, startBoost } from '@/game/boost';
-import { savableStreak, saveStreak } from '@/game/saver';
+import { canBoost, startBoost } from '@/game/rewards/boost';
+import { savableStreak, saveStreak } from '@/game/rewards/saver';
 import type { AdResult } from '@/services/adGate';
 import type { Phone } from '@/services/phone';
 import type { Walker } from '@/types/walker';
@@ -38,8 +38,8 @@ export function createRewards(
     boost: async () => (canBoost(store.getState().walker) ? earn(startBoost) : null),
 
     async saveStreak() {
-      const { walker, standing } = store.getState();
-      if (savableStreak(walker, standing) === 0) return null;
+      const { walker, game } = store.getState();
+      if (savableStreak(walker, game) === 0) return null;
       return earn((later) => saveStreak(later, walker.today.date));
     },
   };

@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AwaySummary } from '@/game/absence';
-import type { Moment } from '@/game/moments';
-import { standingOf, type Standing } from '@/game/standing';
+import type { AwaySummary } from '@/game/news/absence';
+import type { Notice } from '@/game/news/notices';
+import { gameStateOf, type GameState } from '@/game/walker/gameState';
 import type { ReadProblem } from '@/repositories/reader';
 import type { NotificationAccess } from '@/services/reminders/Notifier';
 import type { MotionAccess } from '@/types/ledger';
 import type { LocalTime } from '@/types/time';
-import type { Walker } from '@/types/walker';
+import type { Visit, Walker } from '@/types/walker';
 
 export type StorageProblem = ReadProblem | 'unsaved' | 'repaired';
 
@@ -15,7 +15,7 @@ export interface AppState {
   phase: 'loading' | 'onboarding' | 'walking';
   /** A blank one, never saved, until the phase is "walking". */
   walker: Walker;
-  standing: Standing;
+  game: GameState;
   /** The clock as screens show it. It moves about once a minute. */
   time: LocalTime;
   /** While this is set the app runs on defaults, in memory only. */
@@ -25,9 +25,11 @@ export interface AppState {
   /** Null until the phone has answered. */
   access: MotionAccess | null;
   reading: 'pending' | 'good' | 'failed';
+  /** Taken as the app comes on screen, before it catches up. */
+  lastVisit: Visit;
   away: AwaySummary | null;
   /** Waiting their turn. The first is the one to show. */
-  moments: Moment[];
+  notices: Notice[];
   adsOnline: boolean;
   notifications: NotificationAccess | null;
   remindersFailed: boolean;
@@ -39,19 +41,27 @@ export interface AppState {
 
 export type AppStore = StoreApi<AppState>;
 
+export const visitOf = (walker: Walker, { now }: LocalTime): Visit => ({
+  at: now,
+  date: walker.today.date,
+  steps: walker.today.steps,
+  totalXp: gameStateOf(walker).lifetime.totalXp,
+});
+
 export const freshState = (phase: AppState['phase'], walker: Walker, time: LocalTime) =>
   ({
     phase,
     walker,
-    standing: standingOf(walker),
+    game: gameStateOf(walker),
     time,
     readProblem: null,
     writeFailed: false,
     wasRepaired: false,
     access: null,
     reading: 'pending',
+    lastVisit: visitOf(walker, time),
     away: null,
-    moments: [],
+    notices: [],
     replayedLevel: null,
   }) satisfies Partial<AppState>;
 
@@ -66,9 +76,9 @@ export const createAppStore = (blank: Walker, time: LocalTime): AppStore =>
   }));
 
 /** News of the goal and of an absence would mislead on any day but its own. */
-export const newsAfterMidnight = ({ moments }: AppState) => ({
+export const newsAfterMidnight = ({ notices }: AppState) => ({
   away: null,
-  moments: moments.filter(({ kind }) => kind !== 'goal'),
+  notices: notices.filter(({ kind }) => kind !== 'goal'),
 });
 
 export function storageProblemOf(state: AppState): StorageProblem | null {

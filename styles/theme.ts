@@ -1,4 +1,4 @@
-import type { SkyPhase } from '@/game/sky';
+import type { SkyPhase } from '@/types/time';
 
 const SHARED = {
   mint: '#5EFFAE',

@@ -21,3 +21,5 @@ export interface DateRange {
   first: DateKey;
   last: DateKey;
 }
+
+export type SkyPhase = 'dawn' | 'day' | 'dusk' | 'night';

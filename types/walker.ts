@@ -1,8 +1,9 @@
 import type { ClosedDay, DaySettings, OpenDay } from './day';
 import type { Duel } from './duel';
 import type { Ledger } from './ledger';
-import type { Tally } from './tally';
+import type { News } from './news';
 import type { DateKey, DateRange, Instant, TimeRange } from './time';
+import type { Totals } from './totals';
 
 export type Units = 'metric' | 'imperial';
 
@@ -14,6 +15,9 @@ export interface Profile extends WalkSettings {
   id: string;
   /** The last one used in a duel. */
   nickname: string | null;
+  /** The figure on Home, as places in the lists of colours. */
+  skin: number;
+  jacket: number;
   remindersOn: boolean;
   /** "HH:MM" */
   reminderTime: string;
@@ -26,11 +30,9 @@ export interface Boost extends TimeRange {
   date: DateKey;
 }
 
-export interface Progress {
-  celebratedLevel: number;
-  celebratedStars: number;
-  goalCheeredOn: DateKey | null;
+export interface Progress extends News {
   lastSaverUsedDate: DateKey | null;
+  saverDismissedOn: DateKey | null;
   boosts: Boost[];
   lastReminderAt: Instant | null;
   plannedReminders: Instant[];
@@ -38,10 +40,10 @@ export interface Progress {
   unread: DateRange[];
 }
 
-/** Closed days. Old ones stay packed beside their tally, so that years of them cost no time. */
-export interface History {
+/** Closed days. Old ones stay packed beside their totals, so that years of them cost no time. */
+export interface PastDays {
   archive: string;
-  archiveTally: Tally;
+  archiveTotals: Totals;
   recent: ClosedDay[];
 }
 
@@ -51,11 +53,20 @@ export type Awards = Record<string, DateKey>;
 /** Every stored fact. */
 export interface Walker {
   profile: Profile;
-  history: History;
+  pastDays: PastDays;
   today: OpenDay;
   ledger: Ledger;
   progress: Progress;
   completions: Awards;
   badges: Awards;
   duels: Duel[];
+}
+
+/** How things stood when the walker last looked. */
+export interface Visit {
+  at: Instant;
+  date: DateKey;
+  /** Of that date. */
+  steps: number;
+  totalXp: number;
 }

@@ -1,9 +1,9 @@
 import { Feedback } from '@/components/common/Feedback';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { useAction } from '@/hooks/useAction';
-import { useCelebrationHold } from '@/hooks/useCelebrationHold';
-import { useEngine } from '@/hooks/useEngine';
+import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
+import { useAction } from '@/hooks/common/useAction';
+import { useEngine } from '@/hooks/common/useEngine';
 
 import { Restore } from './Restore';
 import { describeProblem } from './backupProblems';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { summariseBackup } from '@/game/backup/makeBackup';
-import { rankOf } from '@/game/levels';
+import { rankOf } from '@/game/climb/levels';
 import type { Backup } from '@/types/backup';
 import { formatCount, formatDateRange } from '@/utils/format';
 

@@ -4,9 +4,9 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
 import { Sheet } from '@/components/common/Sheet';
-import { useAction } from '@/hooks/useAction';
-import { useCelebrationHold } from '@/hooks/useCelebrationHold';
-import { useAppState, useEngine } from '@/hooks/useEngine';
+import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
+import { useAction } from '@/hooks/common/useAction';
+import { useAppState, useEngine } from '@/hooks/common/useEngine';
 
 import { BackupSummary } from './BackupSummary';
 import { describeProblem } from './backupProblems';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconDisc } from '@/components/common/IconDisc';
-import type { ShownBadge } from '@/hooks/useBadges';
+import type { ShownBadge } from '@/hooks/badges/useBadges';
 
 const LOOKS = {
   milestone: { icon: 'footsteps', fill: 'mint' },

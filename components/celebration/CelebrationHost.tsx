@@ -2,7 +2,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
-import { useAppState, useEngine } from '@/hooks/useEngine';
+import { useAppState, useEngine } from '@/hooks/common/useEngine';
 import { celebratingLevel } from '@/stores/celebrations';
 import { GUTTER } from '@/styles/theme';
 

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
-import { useCelebration } from '@/hooks/useCelebration';
-import { useRoominess } from '@/hooks/useRoominess';
-import { useShareCard } from '@/hooks/useShareCard';
-import { useTheme } from '@/hooks/useTheme';
+import { useCelebration } from '@/hooks/celebration/useCelebration';
+import { useShareCard } from '@/hooks/celebration/useShareCard';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
+import { useTheme } from '@/hooks/common/useTheme';
 import { BAND_STYLES, landColours } from '@/styles/bands';
 import { GUTTER } from '@/styles/theme';
 
@@ -27,7 +27,7 @@ export function LevelCelebration({ level }: LevelCelebrationProps) {
   const { cardRef, status, capture, share } = useShareCard(level);
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const fit = useRoominess();
+  const fit = useSizeForHeight();
   const { rank } = celebration;
   const ground = { backgroundColor: landColours(rank.band, scheme).ground };
 

@@ -6,9 +6,9 @@ import { Reveal } from '@/components/common/Reveal';
 import { BandPill } from '@/components/stones/BandPill';
 import { Stone } from '@/components/stones/Stone';
 import { XP_PER_STAR } from '@/config/ranks';
-import type { Celebration } from '@/game/celebration';
-import type { Staging } from '@/hooks/useCelebration';
-import { useRoominess } from '@/hooks/useRoominess';
+import type { Celebration } from '@/game/climb/celebration';
+import type { Staging } from '@/hooks/celebration/useCelebration';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { formatCount, formatXp } from '@/utils/format';
 
 const MOST_PASSED_SHOWN = 6;
@@ -21,7 +21,7 @@ interface RankStoryProps {
 
 export function RankStory({ celebration, walked, staging }: RankStoryProps) {
   const { rank, previous, passed, scale, steps } = celebration;
-  const fit = useRoominess();
+  const fit = useSizeForHeight();
   const reveal = { isShown: staging.hasArrived, duration: staging.isInstant ? 0 : 1100 };
   const body = { fontSize: fit(14, 16) };
 

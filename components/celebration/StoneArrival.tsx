@@ -3,10 +3,10 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 
 import { Burst } from '@/components/lottie/Burst';
 import { Stone } from '@/components/stones/Stone';
-import type { Celebration } from '@/game/celebration';
-import type { Staging } from '@/hooks/useCelebration';
-import { useGlide } from '@/hooks/useGlide';
-import { useTheme } from '@/hooks/useTheme';
+import type { Celebration } from '@/game/climb/celebration';
+import type { Staging } from '@/hooks/celebration/useCelebration';
+import { useGlide } from '@/hooks/common/useGlide';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { Rays } from './Rays';
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import type { Celebration } from '@/game/celebration';
-import { useCountUp } from '@/hooks/useCountUp';
+import type { Celebration } from '@/game/climb/celebration';
+import { useCountUp } from '@/hooks/common/useCountUp';
 import { BAND_STYLES } from '@/styles/bands';
 import { formatXp } from '@/utils/format';
 

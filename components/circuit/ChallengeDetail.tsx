@@ -4,7 +4,12 @@ import { DayList } from '@/components/common/DayList';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Section } from '@/components/common/Section';
 import { TIER_NAMES, type Challenge } from '@/config/challenges';
-import { STATUS_NAMES, describeUnlock, useChallenge, useChallengeDays } from '@/hooks/useChallenge';
+import {
+  STATUS_NAMES,
+  describeUnlock,
+  useChallenge,
+  useChallengeDays,
+} from '@/hooks/circuit/useChallenge';
 
 interface ChallengeDetailProps {
   challenge: Challenge;

@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import type { Challenge } from '@/config/challenges';
-import { STATUS_NAMES, useChallenge } from '@/hooks/useChallenge';
+import { STATUS_NAMES, useChallenge } from '@/hooks/circuit/useChallenge';
 
 const ICONS = {
   locked: 'lock-closed-outline',

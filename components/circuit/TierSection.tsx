@@ -1,8 +1,8 @@
 import { AppText } from '@/components/common/AppText';
 import { Section } from '@/components/common/Section';
 import { TIER_NAMES, type Tier } from '@/config/challenges';
-import { challengesIn } from '@/game/circuit';
-import { STATUS_NAMES, describeUnlock, useTierStatus } from '@/hooks/useChallenge';
+import { challengesIn } from '@/game/awards/circuit';
+import { STATUS_NAMES, describeUnlock, useTierStatus } from '@/hooks/circuit/useChallenge';
 
 import { ChallengeRow } from './ChallengeRow';
 

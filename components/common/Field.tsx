@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { useCelebrationHold } from '@/hooks/useCelebrationHold';
-import { useTheme } from '@/hooks/useTheme';
+import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
+import { useTheme } from '@/hooks/common/useTheme';
 import { RADIUS } from '@/styles/theme';
 import { TYPE } from '@/styles/typography';
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { TOUCH } from '@/styles/theme';
 
 import { Icon, type IconName } from './Icon';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { RADIUS } from '@/styles/theme';
 
 import { Icon, type IconName } from './Icon';

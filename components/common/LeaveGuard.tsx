@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useCelebrationHold } from '@/hooks/useCelebrationHold';
+import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

@@ -2,8 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useGlide } from '@/hooks/useGlide';
-import { useTheme } from '@/hooks/useTheme';
+import { useGlide } from '@/hooks/common/useGlide';
+import { useTheme } from '@/hooks/common/useTheme';
 import { RADIUS } from '@/styles/theme';
 import { clamp } from '@/utils/numbers';
 

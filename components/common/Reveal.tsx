@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
-import { useGlide } from '@/hooks/useGlide';
+import { useGlide } from '@/hooks/common/useGlide';
 
 interface RevealProps {
   isShown?: boolean;

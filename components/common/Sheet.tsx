@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useCelebrationHold } from '@/hooks/useCelebrationHold';
-import { useTheme } from '@/hooks/useTheme';
+import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
+import { useTheme } from '@/hooks/common/useTheme';
 import { GUTTER, RADIUS } from '@/styles/theme';
 
 import { AppText } from './AppText';

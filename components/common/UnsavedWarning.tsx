@@ -1,4 +1,4 @@
-import { useAppState } from '@/hooks/useEngine';
+import { useAppState } from '@/hooks/common/useEngine';
 
 import { Feedback } from './Feedback';
 

@@ -6,9 +6,9 @@ import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Card } from '@/components/common/Card';
 import { Feedback } from '@/components/common/Feedback';
-import { useAction } from '@/hooks/useAction';
-import { useRoominess } from '@/hooks/useRoominess';
-import { useTheme } from '@/hooks/useTheme';
+import { useAction } from '@/hooks/common/useAction';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
+import { useTheme } from '@/hooks/common/useTheme';
 import { copyText, shareText } from '@/services/messages';
 import { RADIUS } from '@/styles/theme';
 
@@ -24,7 +24,7 @@ interface CodeCardProps {
 
 export function CodeCard({ title, code, greeting, testID }: CodeCardProps) {
   const theme = useTheme();
-  const fit = useRoominess();
+  const fit = useSizeForHeight();
   const { run, outcome } = useAction((way: 'copy' | 'share') =>
     way === 'copy' ? copyText(code) : shareText(`${greeting} ${INSTRUCTIONS}\n\n${code}`),
   );

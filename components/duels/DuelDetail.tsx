@@ -5,15 +5,15 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
 import { UnsavedWarning } from '@/components/common/UnsavedWarning';
-import { CountingStatusLink } from '@/components/settings/CountingStatusLink';
 import { writeInvite, writeResult } from '@/game/duels/codes';
-import { useDuelResult, useDuelSummary } from '@/hooks/useDuel';
+import { useDuelResult, useDuelSummary } from '@/hooks/duels/useDuel';
 import type { Duel } from '@/types/duel';
 import { formatCount } from '@/utils/format';
 
 import { CodeCard } from './CodeCard';
 import { NamesSheet } from './NamesSheet';
 import { Scoreboard } from './Scoreboard';
+import { CountingStatusLink } from '../counting/CountingStatusLink';
 
 interface DuelDetailProps {
   duel: Duel;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
-import { useDuelSummary } from '@/hooks/useDuel';
+import { useDuelSummary } from '@/hooks/duels/useDuel';
 import type { Duel } from '@/types/duel';
 import { isolate } from '@/utils/format';
 

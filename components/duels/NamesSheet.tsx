@@ -5,7 +5,7 @@ import { Field } from '@/components/common/Field';
 import { Sheet } from '@/components/common/Sheet';
 import { UNNAMED_FRIEND } from '@/game/duels/duel';
 import { readNickname } from '@/game/duels/nickname';
-import { useEngine } from '@/hooks/useEngine';
+import { useEngine } from '@/hooks/common/useEngine';
 import type { Duel } from '@/types/duel';
 
 interface NamesSheetProps {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { useDuelSummary, useMyDuelSteps } from '@/hooks/useDuel';
+import { useDuelSummary, useMyDuelSteps } from '@/hooks/duels/useDuel';
 import type { Duel } from '@/types/duel';
 import { formatCount } from '@/utils/format';
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { Figure } from '@/components/common/Figure';
-import { useCountUp } from '@/hooks/useCountUp';
+import { useCountUp } from '@/hooks/common/useCountUp';
 
 interface CountingFigureProps {
   value: number;

@@ -1,5 +1,5 @@
 import { AppText, type AppTextProps } from '@/components/common/AppText';
-import { useCountUp } from '@/hooks/useCountUp';
+import { useCountUp } from '@/hooks/common/useCountUp';
 
 interface CountingTextProps extends AppTextProps {
   value: number;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ShrinkToFit } from '@/components/common/ShrinkToFit';
 import { Burst } from '@/components/lottie/Burst';
-import { useGoalProgress } from '@/hooks/useHome';
-import { useRoominess } from '@/hooks/useRoominess';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
+import { useGoalProgress } from '@/hooks/home/useHome';
 import { formatCount, formatNumber, formatPercent } from '@/utils/format';
 
 import { CountingText } from './CountingText';
@@ -12,7 +12,7 @@ import { RingArc } from './RingArc';
 
 export function GoalRing() {
   const { steps, goal, percent, laps, goalMet, isCheering } = useGoalProgress();
-  const fit = useRoominess();
+  const fit = useSizeForHeight();
   const size = fit(176, 256);
   const goalText = formatCount(goal, 'step');
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { useRoominess } from '@/hooks/useRoominess';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 
 import { RoundButton } from './RoundButton';
 
 export function HomeActions() {
   const { navigate } = useNavigation();
-  const fit = useRoominess();
+  const fit = useSizeForHeight();
   return (
     <View style={[styles.actions, { paddingBottom: fit(8, 18) }]}>
       <RoundButton

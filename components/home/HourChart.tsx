@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { useStepsByHour } from '@/hooks/useHome';
-import { useRoominess } from '@/hooks/useRoominess';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
+import { useStepsByHour } from '@/hooks/home/useHome';
 
 import { HourBar } from './HourBar';
 
@@ -11,7 +11,7 @@ const LEAST_FULL_BAR = 1000;
 
 export function HourChart() {
   const hours = useStepsByHour();
-  const height = useRoominess()(30, 52);
+  const height = useSizeForHeight()(30, 52);
   const most = Math.max(LEAST_FULL_BAR, ...hours);
   return (
     <View role="group" aria-label="Today by hour" style={styles.chart}>

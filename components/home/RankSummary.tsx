@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { StarCount } from '@/components/stones/StarCount';
 import { Stone } from '@/components/stones/Stone';
-import { useRank } from '@/hooks/useHome';
-import { useRoominess } from '@/hooks/useRoominess';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
+import { useRank } from '@/hooks/home/useHome';
 
 import { StreakPill } from './StreakPill';
 import { XpProgress } from './XpProgress';
 
 export function RankSummary() {
   const { rank, stars } = useRank();
-  const fit = useRoominess();
+  const fit = useSizeForHeight();
   return (
     <View style={styles.summary}>
       <View style={styles.top}>

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Defs, G, LinearGradient, Stop } from 'react-native-svg';
 
-import { useGlide } from '@/hooks/useGlide';
-import { useTheme } from '@/hooks/useTheme';
+import { useGlide } from '@/hooks/common/useGlide';
+import { useTheme } from '@/hooks/common/useTheme';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

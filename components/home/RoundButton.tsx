@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import type { Fill } from '@/components/common/IconDisc';
 import { ShrinkToFit } from '@/components/common/ShrinkToFit';
 import { Touchable } from '@/components/common/Touchable';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { RADIUS, SHADOW } from '@/styles/theme';
 
 interface RoundButtonProps {

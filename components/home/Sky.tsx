@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
-import { useSkyPhase } from '@/hooks/useHome';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
+import { useSkyPhase } from '@/hooks/home/useHome';
 
 export function Sky() {
   const { sky, page } = useTheme();

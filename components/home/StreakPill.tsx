@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { useStreak } from '@/hooks/useHome';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
+import { useStreak } from '@/hooks/home/useHome';
 import { RADIUS } from '@/styles/theme';
 import { formatCount } from '@/utils/format';
 

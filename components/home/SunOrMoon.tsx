@@ -1,7 +1,7 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useSkyPhase } from '@/hooks/useHome';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
+import { useSkyPhase } from '@/hooks/home/useHome';
 import { around } from '@/styles/stoneCuts';
 
 const MOON = 'M-3 -18A18 18 0 1 0 18 4A14.5 14.5 0 0 1 -3 -18Z';

@@ -1,5 +1,5 @@
 import { FigureRow } from '@/components/common/FigureRow';
-import { useTodayFigures } from '@/hooks/useHome';
+import { useTodayFigures } from '@/hooks/home/useHome';
 import { FORMAT_TENTHS_OF, formatNumber } from '@/utils/format';
 
 import { CountingFigure } from './CountingFigure';

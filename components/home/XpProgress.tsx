@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import type { Band } from '@/config/ranks';
-import { useClimb } from '@/hooks/useHome';
+import { useClimb } from '@/hooks/home/useHome';
 import { BAND_STYLES } from '@/styles/bands';
 import { formatXp } from '@/utils/format';
 

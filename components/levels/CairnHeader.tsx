@@ -9,9 +9,9 @@ import { Cairn } from '@/components/stones/Cairn';
 import { StarCount } from '@/components/stones/StarCount';
 import { cairnWidth } from '@/components/stones/cairnLayout';
 import { TOP_LEVEL } from '@/config/ranks';
-import { useAppState } from '@/hooks/useEngine';
-import { useRank } from '@/hooks/useHome';
-import { useRoominess } from '@/hooks/useRoominess';
+import { useAppState } from '@/hooks/common/useEngine';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
+import { useRank } from '@/hooks/home/useHome';
 import { GUTTER, RADIUS } from '@/styles/theme';
 import { formatCount, formatXp } from '@/utils/format';
 
@@ -19,8 +19,8 @@ const PADDING = 8;
 
 export function CairnHeader() {
   const { rank, stars } = useRank();
-  const totalXp = useAppState(({ standing }) => standing.lifetime.totalXp);
-  const fit = useRoominess();
+  const totalXp = useAppState(({ game }) => game.lifetime.totalXp);
+  const fit = useSizeForHeight();
   const cairnHeight = fit(80, 122);
   const roomBeside = useSafeAreaFrame().width - 2 * (GUTTER + PADDING) - cairnWidth(cairnHeight);
   return (

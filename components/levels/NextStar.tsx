@@ -1,7 +1,7 @@
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { XP_PER_STAR } from '@/config/ranks';
-import { useNextStar } from '@/hooks/useRankRow';
+import { useNextStar } from '@/hooks/levels/useRankRow';
 import { formatXp } from '@/utils/format';
 
 export function NextStar() {

@@ -5,9 +5,9 @@ import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { Stone } from '@/components/stones/Stone';
 import type { Rank } from '@/config/ranks';
-import { useEngine } from '@/hooks/useEngine';
-import { useRankRow } from '@/hooks/useRankRow';
-import { useTheme } from '@/hooks/useTheme';
+import { useEngine } from '@/hooks/common/useEngine';
+import { useTheme } from '@/hooks/common/useTheme';
+import { useRankRow } from '@/hooks/levels/useRankRow';
 import { RADIUS } from '@/styles/theme';
 import { formatXp } from '@/utils/format';
 

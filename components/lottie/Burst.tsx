@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
-import { useStillness } from '@/hooks/useStillness';
+import { useStillness } from '@/hooks/common/useStillness';
 
 import { LottiePlayer } from './LottiePlayer';
 import type { BurstKind } from './animations';

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { BandPill } from '@/components/stones/BandPill';
-import { rankOf } from '@/game/levels';
-import { useRoominess } from '@/hooks/useRoominess';
+import { rankOf } from '@/game/climb/levels';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { formatCount } from '@/utils/format';
 
 import { CairnScene } from './CairnScene';
@@ -25,7 +25,7 @@ const POINTS = [
 ] as const;
 
 export function MotionReason() {
-  const fit = useRoominess();
+  const fit = useSizeForHeight();
   return (
     <>
       <CairnScene

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import type { IconName } from '@/components/common/Icon';
 import { IconDisc, type Fill } from '@/components/common/IconDisc';
-import { useRoominess } from '@/hooks/useRoominess';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 
 interface PointsProps {
   points: readonly { icon: IconName; fill: Fill; title: string; text: string }[];
 }
 
 export function Points({ points }: PointsProps) {
-  const fit = useRoominess();
+  const fit = useSizeForHeight();
   return (
     <View style={{ gap: fit(10, 20) }}>
       {points.map(({ icon, fill, title, text }) => (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ShrinkToFit } from '@/components/common/ShrinkToFit';
 import { TOP_LEVEL } from '@/config/ranks';
-import { useRoominess } from '@/hooks/useRoominess';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 
 import { CairnScene } from './CairnScene';
 import { Points } from './Points';
@@ -25,7 +25,7 @@ const POINTS = [
 ] as const;
 
 export function Welcome() {
-  const fit = useRoominess();
+  const fit = useSizeForHeight();
   return (
     <>
       <CairnScene

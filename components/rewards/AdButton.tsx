@@ -2,8 +2,8 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
 import type { IconName } from '@/components/common/Icon';
-import { useAction } from '@/hooks/useAction';
-import { useAppState } from '@/hooks/useEngine';
+import { useAction } from '@/hooks/common/useAction';
+import { useAppState } from '@/hooks/common/useEngine';
 import type { AdResult } from '@/services/adGate';
 
 const UNEARNED = {

@@ -1,6 +1,6 @@
-import { BOOST_MINUTES } from '@/game/boost';
-import { useEngine } from '@/hooks/useEngine';
-import { useBoost } from '@/hooks/useRewards';
+import { BOOST_MINUTES } from '@/game/rewards/boost';
+import { useEngine } from '@/hooks/common/useEngine';
+import { useBoost } from '@/hooks/rewards/useRewards';
 
 import { AdButton } from './AdButton';
 

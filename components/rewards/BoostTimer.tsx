@@ -1,5 +1,5 @@
 import { Banner } from '@/components/common/Banner';
-import { useBoost } from '@/hooks/useRewards';
+import { useBoost } from '@/hooks/rewards/useRewards';
 
 export function BoostTimer() {
   const { minutesLeft } = useBoost();

@@ -1,6 +1,6 @@
 import { Banner } from '@/components/common/Banner';
-import { useEngine } from '@/hooks/useEngine';
-import { useSaver } from '@/hooks/useRewards';
+import { useEngine } from '@/hooks/common/useEngine';
+import { useSaver } from '@/hooks/rewards/useRewards';
 import { formatNumber } from '@/utils/format';
 
 import { AdButton } from './AdButton';

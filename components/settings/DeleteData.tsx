@@ -5,8 +5,8 @@ import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
-import { useAction } from '@/hooks/useAction';
-import { useEngine } from '@/hooks/useEngine';
+import { useAction } from '@/hooks/common/useAction';
+import { useEngine } from '@/hooks/common/useEngine';
 
 export function DeleteData() {
   const deletion = useAction(useEngine().deleteEverything);

@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Field } from '@/components/common/Field';
 import { Segments } from '@/components/common/Segments';
-import type { SettingsForm } from '@/hooks/useSettingsForm';
+import type { SettingsForm } from '@/hooks/settings/useSettingsForm';
 
 import { StrideHelper } from './StrideHelper';
 

@@ -4,9 +4,9 @@ import { Feedback } from '@/components/common/Feedback';
 import { Field } from '@/components/common/Field';
 import { Segments } from '@/components/common/Segments';
 import { Sheet } from '@/components/common/Sheet';
-import { showQuantity, unitSymbol } from '@/game/input/quantity';
-import { useStrideEstimate } from '@/hooks/useStrideEstimate';
+import { useStrideEstimate } from '@/hooks/settings/useStrideEstimate';
 import type { Units } from '@/types/walker';
+import { showQuantity, unitSymbol } from '@/utils/typing/quantity';
 
 const METHODS = [
   { value: 'height', label: 'My height' },

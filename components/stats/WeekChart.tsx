@@ -4,8 +4,8 @@ import Svg, { Line, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
 import { ShrinkToFit } from '@/components/common/ShrinkToFit';
-import type { ChartDay } from '@/game/stats';
-import { useTheme } from '@/hooks/useTheme';
+import type { ChartDay } from '@/game/stats/stats';
+import { useTheme } from '@/hooks/common/useTheme';
 import { formatCount, formatDay, formatNumber, formatWeekday } from '@/utils/format';
 
 const HEIGHT = 140;

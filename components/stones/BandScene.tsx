@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, type ViewProps } from 'react-native';
 
 import type { Band } from '@/config/ranks';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { BAND_STYLES } from '@/styles/bands';
 
 import { Landscape } from './Landscape';

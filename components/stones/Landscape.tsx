@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Band } from '@/config/ranks';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { landColours } from '@/styles/bands';
 import { GROUND, LANDSCAPE, SCENERY } from '@/styles/landscapes';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { CLOUDS, STARS } from '@/styles/landscapes';
 
 /** Clouds in the light theme, and stars in the dark. */

@@ -1,5 +1,5 @@
 import { LEVELS_PER_BAND, TOP_LEVEL } from '@/config/ranks';
-import { rankOf } from '@/game/levels';
+import { rankOf } from '@/game/climb/levels';
 import { BAND_STYLES, GLINT, LOCKED_STONE, SETTINGS, type BandStyle } from '@/styles/bands';
 import {
   CROWNING_FINISH,

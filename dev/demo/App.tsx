@@ -1,7 +1,7 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { AppProps } from '@/app/App';
-import { RootLayout } from '@/app/RootLayout';
+import { AppShell } from '@/app/AppShell';
 
 import { Panel } from './Panel';
 import { PhoneFrame } from './PhoneFrame';
@@ -13,7 +13,7 @@ import './demo.css';
 /** The app on the simulated phone. Metro puts this in place of app/App for the demo. */
 export function App({ children }: AppProps) {
   const { engine } = useRunningApp();
-  const app = engine && <RootLayout engine={engine}>{children}</RootLayout>;
+  const app = engine && <AppShell engine={engine}>{children}</AppShell>;
   if (!hasPanel) return <SafeAreaProvider>{app}</SafeAreaProvider>;
   return (
     <div className="desk">

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { HOUR } from '@/game/calendar';
+import { HOUR } from '@/game/time/calendar';
 import { formatInstant } from '@/utils/format';
 
 import { Choice } from './Choice';

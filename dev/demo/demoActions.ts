@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { dateAt, instantOf, shiftDate } from '@/game/calendar';
+import { dateAt, instantOf, shiftDate } from '@/game/time/calendar';
 import { KEY_PREFIX } from '@/repositories/collection';
 import { storedValuesOf } from '@/repositories/collections';
 import { deviceStorage } from '@/services/storage';

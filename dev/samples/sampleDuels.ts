@@ -1,5 +1,5 @@
-import { shiftDate } from '@/game/calendar';
 import { withDuels } from '@/game/duels/duel';
+import { shiftDate } from '@/game/time/calendar';
 import type { Duel } from '@/types/duel';
 import type { Walker } from '@/types/walker';
 import { indices } from '@/utils/numbers';

@@ -1,13 +1,13 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { MINUTE, dateAt, datesFrom, instantOf, shiftDate, startOfDate } from '@/game/calendar';
 import { advance } from '@/game/counting/advance';
 import { applyWatch, newWatch } from '@/game/counting/watch';
-import { addSteps, closeDay, openDay } from '@/game/day';
-import { historyOf } from '@/game/history';
-import { claimMoments } from '@/game/moments';
-import { rebuildAwards } from '@/game/reckoning';
-import { standingOf } from '@/game/standing';
-import { newWalker, withLedger, withProfile, withProgress } from '@/game/walker';
+import { addSteps, closeDay, openDay } from '@/game/days/day';
+import { pastDaysOf } from '@/game/days/pastDays';
+import { claimNotices } from '@/game/news/notices';
+import { MINUTE, dateAt, datesFrom, instantOf, shiftDate, startOfDate } from '@/game/time/calendar';
+import { gameStateOf } from '@/game/walker/gameState';
+import { rebuildAwards } from '@/game/walker/judgeDays';
+import { newWalker, withLedger, withProfile, withProgress } from '@/game/walker/walker';
 import type { StepPoint } from '@/types/ledger';
 import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
@@ -72,10 +72,10 @@ export function sampleWalker(days: number, time: LocalTime, outings = USUAL_OUTI
   const walked = walks.reduce<Walker>(
     (walker, { from, to, steps }) =>
       applyWatch(advance(walker, { now: to, zone }), newWatch(from), steps, to),
-    { ...withProfile(fresh, { createdAt }), history: historyOf(pastDays(days, today, zone)) },
+    { ...withProfile(fresh, { createdAt }), pastDays: pastDaysOf(pastDays(days, today, zone)) },
   );
   const read = withLedger(advance(rebuildAwards(walked), time), { readAt: now, historyDays: 7 });
-  const standing = standingOf(read);
-  const [walker] = claimMoments(withProgress(read, { celebratedLevel: standing.level }), standing);
+  const game = gameStateOf(read);
+  const [walker] = claimNotices(withProgress(read, { celebratedLevel: game.level }), game);
   return { walker, walks };
 }

@@ -2,19 +2,19 @@ import type { Backup } from '@/types/backup';
 import type { Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
+import { starsAt, levelAt } from '../climb/levels';
 import { endOfOpenDay } from '../counting/advance';
 import { lastSeen } from '../counting/ledger';
-import { closeDay } from '../day';
-import { allClosedDays } from '../history';
-import { starsAt, levelAt } from '../levels';
+import { closeDay } from '../days/day';
+import { allClosedDays } from '../days/pastDays';
 
 export function makeBackup(walker: Walker, zone: string): Backup {
-  const { history, today, ledger, ...facts } = walker;
+  const { pastDays, today, ledger, ...facts } = walker;
   return {
     ...facts,
     savedAt: lastSeen(ledger),
     countingSince: ledger.countingSince,
-    days: allClosedDays(history),
+    days: allClosedDays(pastDays),
     lastDay: closeDay(today, endOfOpenDay(walker, zone)),
     lastDayMinutes: today.minutes,
   };

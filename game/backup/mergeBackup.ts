@@ -1,16 +1,16 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
 import type { Backup } from '@/types/backup';
-import type { Duel } from '@/types/duel';
 import type { Boost, Profile, Progress, Walker } from '@/types/walker';
 
-import { joinAwards } from '../awards';
-import { BOOSTS_PER_DAY } from '../boost';
-import { cutSpan } from '../counting/advance';
-import { lastSeen } from '../counting/ledger';
-import { sameSettings, settingsOf, withSettings } from '../day';
-import { rebuildAwards } from '../reckoning';
 import { summariseBackup } from './makeBackup';
 import { mergeDays } from './mergeDays';
+import { joinAwards } from '../awards/awards';
+import { cutSpan } from '../counting/advance';
+import { lastSeen } from '../counting/ledger';
+import { sameSettings, settingsOf, withSettings } from '../days/day';
+import { mergeDuels } from '../duels/mergeDuels';
+import { BOOSTS_PER_DAY } from '../rewards/boost';
+import { rebuildAwards } from '../walker/judgeDays';
 
 const later = <T extends string | number>(a: T | null, b: T | null) =>
   a === null || (b !== null && b > a) ? b : a;
@@ -46,20 +46,6 @@ function mergeProgress({ progress: held, ledger }: Walker, backup: Backup): Prog
     ],
     unread: held.unread.length > 0 ? held.unread : saved.unread,
   };
-}
-
-function mergeDuels(held: readonly Duel[], saved: readonly Duel[]): Duel[] {
-  const duels = new Map<string, Duel>();
-  for (const duel of [...saved, ...held]) {
-    const identity = `${duel.key} ${duel.startDate} ${duel.role}`;
-    const other = duels.get(identity);
-    duels.set(identity, {
-      ...duel,
-      mySteps: other?.mySteps ?? duel.mySteps,
-      opponentSteps: duel.opponentSteps ?? other?.opponentSteps ?? null,
-    });
-  }
-  return [...duels.values()];
 }
 
 /** Adds a backup to what the phone holds. Doing it again changes nothing. */

@@ -4,13 +4,13 @@ import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { indices, sum } from '@/utils/numbers';
 
-import { shiftDate } from '../calendar';
+import { daysOf } from './makeBackup';
 import { turnDay } from '../counting/advance';
 import { lastSeen } from '../counting/ledger';
 import { minuteOf } from '../counting/minutes';
-import { isClosed, ownSteps, settingsOf } from '../day';
-import { allClosedDays, dayOn, historyOf } from '../history';
-import { daysOf } from './makeBackup';
+import { isClosed, ownSteps, settingsOf } from '../days/day';
+import { allClosedDays, dayOn, pastDaysOf } from '../days/pastDays';
+import { shiftDate } from '../time/calendar';
 
 const isOwnBackup = ({ ledger }: Walker, backup: Backup) =>
   ledger.countingSince === backup.countingSince;
@@ -86,7 +86,7 @@ export function mergeDays(before: Walker, backup: Backup, recorded: number | nul
     walker = turnDay(walker, shiftDate(walker.today.date, 1));
 
   let { today } = walker;
-  const days = new Map(allClosedDays(walker.history).map((day) => [day.date, day]));
+  const days = new Map(allClosedDays(walker.pastDays).map((day) => [day.date, day]));
   for (const saved of daysOf(backup)) {
     const held = days.get(saved.date);
     if (saved.date === today.date) {
@@ -102,5 +102,5 @@ export function mergeDays(before: Walker, backup: Backup, recorded: number | nul
       );
     }
   }
-  return { ...walker, today, history: historyOf([...days.values()]) };
+  return { ...walker, today, pastDays: pastDaysOf([...days.values()]) };
 }

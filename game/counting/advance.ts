@@ -1,11 +1,11 @@
 import type { DateKey, Instant, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { dateAt, endOfDate, shiftDate, startOfDate } from '../calendar';
-import { closeDay, openDay } from '../day';
-import { appendDays } from '../history';
-import { withLedger } from '../walker';
 import { appendSpan, boostAt, lastSeen, newSpan } from './ledger';
+import { closeDay, openDay } from '../days/day';
+import { appendDays } from '../days/pastDays';
+import { dateAt, endOfDate, shiftDate, startOfDate } from '../time/calendar';
+import { withLedger } from '../walker/walker';
 
 /** Longer than any phone remembers. An absence leaves no records before this. */
 export const REVISABLE_DAYS = 14;
@@ -38,8 +38,8 @@ export function cutSpan(walker: Walker, from = lastSeen(walker.ledger)): Walker 
 /** Closes the open day at the last time seen, and opens `date`. */
 export function turnDay(walker: Walker, date: DateKey, start = lastSeen(walker.ledger)): Walker {
   const closed = closeDay(walker.today, lastSeen(walker.ledger));
-  const history = appendDays(walker.history, [closed]);
-  return cutSpan({ ...walker, history, today: openDay(date, start, walker.profile) }, start);
+  const pastDays = appendDays(walker.pastDays, [closed]);
+  return cutSpan({ ...walker, pastDays, today: openDay(date, start, walker.profile) }, start);
 }
 
 function openNextDay(walker: Walker, { now, zone }: LocalTime): Walker {

@@ -4,6 +4,11 @@ import type { DateKey, Instant, LocalTime } from '@/types/time';
 import type { Awards, Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
+import { REVISABLE_DAYS, advance, cutSpan } from './advance';
+import { keepsHistory, lastSeen, newSpan, spansOf } from './ledger';
+import { minuteOf } from './minutes';
+import { addSteps, closeDay, openDay, ownSteps, reopenDay, withSettings } from '../days/day';
+import { allClosedDays, pastDaysOf } from '../days/pastDays';
 import {
   MINUTE,
   dateAt,
@@ -12,13 +17,8 @@ import {
   laterDate,
   shiftDate,
   startOfDate,
-} from '../calendar';
-import { addSteps, closeDay, openDay, ownSteps, reopenDay, withSettings } from '../day';
-import { allClosedDays, historyOf } from '../history';
-import { withLedger, withProgress } from '../walker';
-import { REVISABLE_DAYS, advance, cutSpan } from './advance';
-import { keepsHistory, lastSeen, newSpan, spansOf } from './ledger';
-import { minuteOf } from './minutes';
+} from '../time/calendar';
+import { withLedger, withProgress } from '../walker/walker';
 
 /** A phone's own time sync moves the clock back by less than this. */
 const CLOCK_JITTER = MINUTE;
@@ -30,14 +30,14 @@ const EARLIEST_TRUE_DATE = '2025-01-01';
  * over days in which nobody walked. If the days it now points at were lived, they are left alone.
  */
 export function wasClockAhead(walker: Walker, { now, zone }: LocalTime): boolean {
-  const { today, ledger, history } = walker;
+  const { today, ledger, pastDays } = walker;
   if (now >= lastSeen(ledger) - CLOCK_JITTER) return false;
   if (now >= today.start) return true;
   const date = dateAt(now, zone);
   if (date < EARLIEST_TRUE_DATE) return false;
 
-  const isArchived = date < (history.archiveTally.lastDate ?? '');
-  const days = isArchived ? allClosedDays(history) : history.recent;
+  const isArchived = date < (pastDays.archiveTotals.lastDate ?? '');
+  const days = isArchived ? allClosedDays(pastDays) : pastDays.recent;
   const firstLived = days.find((day) => day.date > date && day.steps > 0)?.date ?? today.date;
   const emptyDays = daysBetween(date, firstLived) - 1;
   const livedDays = daysBetween(firstLived, today.date);
@@ -65,7 +65,7 @@ function rewindLedger(walker: Walker, until: Instant, ahead: readonly StepPoint[
   const { recordingSince, misdated } = walker.ledger;
   const rewound = withLedger(walker, {
     countingSince,
-    past: walker.history.recent
+    past: walker.pastDays.recent
       .slice(-REVISABLE_DAYS)
       .filter((day) => day.end > countingSince)
       .map((day) => spanOf(day, day.end)),
@@ -101,7 +101,7 @@ function carryInto<Day extends DayRecord>(day: Day, misdated: DayRecord): Day {
 
 /** Adds days, already moved to their true dates, to whatever those dates hold. */
 function carryDays(walker: Walker, moved: readonly ClosedDay[], zone: string): Walker {
-  const days = new Map(allClosedDays(walker.history).map((day) => [day.date, day]));
+  const days = new Map(allClosedDays(walker.pastDays).map((day) => [day.date, day]));
   let { today } = walker;
   for (const day of moved) {
     if (day.date === today.date) {
@@ -112,7 +112,7 @@ function carryDays(walker: Walker, moved: readonly ClosedDay[], zone: string): W
     const held = days.get(day.date) ?? closeDay(blank, endOfDate(day.date, zone));
     days.set(day.date, carryInto(held, day));
   }
-  return { ...walker, today, history: historyOf([...days.values()]) };
+  return { ...walker, today, pastDays: pastDaysOf([...days.values()]) };
 }
 
 function redateFacts(walker: Walker, date: DateKey, redate: (date: DateKey) => DateKey): Walker {
@@ -135,7 +135,7 @@ function redateFacts(walker: Walker, date: DateKey, redate: (date: DateKey) => D
 function rewindDays(walker: Walker, time: LocalTime): Walker {
   const { now, zone } = time;
   const date = dateAt(now, zone);
-  const days = [...allClosedDays(walker.history), closeDay(walker.today, lastSeen(walker.ledger))];
+  const days = [...allClosedDays(walker.pastDays), closeDay(walker.today, lastSeen(walker.ledger))];
   const isTrue = (day: ClosedDay) => day.date <= date && day.start <= now;
   const trueDays = days.filter(isTrue);
   const lastTrue =
@@ -152,7 +152,7 @@ function rewindDays(walker: Walker, time: LocalTime): Walker {
   // The phone's history will fill the reopened day's minutes in again.
   const today = keepsHistory(walker.ledger) ? { ...reopened, activeMinutes: 0 } : reopened;
   const rewound = rewindLedger(
-    { ...redateFacts(walker, date, redate), today, history: historyOf(trueDays) },
+    { ...redateFacts(walker, date, redate), today, pastDays: pastDaysOf(trueDays) },
     Math.min(lastTrue.end, now),
     spansOf(walker.ledger).filter((span) => span.date > lastTrue.date),
   );

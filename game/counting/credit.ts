@@ -1,9 +1,9 @@
 import type { Span } from '@/types/ledger';
 import type { Walker } from '@/types/walker';
 
-import { addSteps } from '../day';
-import { changeClosedDay } from '../history';
-import { withLedger } from '../walker';
+import { addSteps } from '../days/day';
+import { changeClosedDay } from '../days/pastDays';
+import { withLedger } from '../walker/walker';
 
 const BOOSTED_XP_PER_STEP = 2;
 

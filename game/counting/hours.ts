@@ -4,8 +4,8 @@ import { clockTime } from '@/utils/clockTime';
 import { memoizeLast } from '@/utils/memoizeLast';
 import { indices, sum } from '@/utils/numbers';
 
-import { DAY, HOUR, endOfDate, instantOf } from '../calendar';
 import { minuteOf } from './minutes';
+import { DAY, HOUR, endOfDate, instantOf } from '../time/calendar';
 
 const HOURS = indices(24);
 

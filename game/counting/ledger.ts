@@ -2,7 +2,7 @@ import type { Ledger, Span } from '@/types/ledger';
 import type { DateKey, Instant } from '@/types/time';
 import type { Boost } from '@/types/walker';
 
-import { DAY } from '../calendar';
+import { DAY } from '../time/calendar';
 
 export const newSpan = (date: DateKey, from: Instant, boosted = false): Span => ({
   date,

@@ -4,10 +4,10 @@ import type { DateKey, Instant, TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { apportion, indices, sum } from '@/utils/numbers';
 
-import { MINUTE, overlap } from '../calendar';
-import { ownSteps } from '../day';
-import { changeClosedDay } from '../history';
 import { horizonOf, lastSeen } from './ledger';
+import { ownSteps } from '../days/day';
+import { changeClosedDay } from '../days/pastDays';
+import { MINUTE, overlap } from '../time/calendar';
 
 export const ACTIVE_MINUTE_STEPS = 60;
 
@@ -78,8 +78,8 @@ export interface MinuteQuery extends TimeRange {
 }
 
 /** The days whose minutes the phone's history should be asked for, today first. */
-export function minuteQueries({ today, history, ledger }: Walker): MinuteQuery[] {
-  const closed = history.recent.filter((day) => day.minutesPending && day.end > horizonOf(ledger));
+export function minuteQueries({ today, pastDays, ledger }: Walker): MinuteQuery[] {
+  const closed = pastDays.recent.filter((day) => day.minutesPending && day.end > horizonOf(ledger));
   const open = today.steps > 0 ? [{ ...today, end: lastSeen(ledger) }] : [];
   return [...open, ...closed]
     .map(({ date, start, end }) => {

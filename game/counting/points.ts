@@ -2,7 +2,7 @@ import type { Span, StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 import { apportion, sum } from '@/utils/numbers';
 
-import { overlap } from '../calendar';
+import { overlap } from '../time/calendar';
 
 const holds = (range: TimeRange, point: StepPoint) =>
   range.from <= point.from && point.to <= range.to;

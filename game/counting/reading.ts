@@ -3,11 +3,11 @@ import type { DateRange, Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
-import { DAY, HOUR, MINUTE, dateAt, overlap, shiftDate } from '../calendar';
-import { withLedger, withProgress } from '../walker';
 import { raiseSpans } from './credit';
 import { horizonOf, lastSeen, spansOf } from './ledger';
 import { sharePoints, stepsInside } from './points';
+import { DAY, HOUR, MINUTE, dateAt, overlap, shiftDate } from '../time/calendar';
+import { withLedger, withProgress } from '../walker/walker';
 
 const LONGEST_HISTORY_LAG = 3 * HOUR;
 const LONGEST_WATCH_LAG = MINUTE;

@@ -3,13 +3,13 @@ import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { apportion } from '@/utils/numbers';
 
-import { SECOND, overlap } from '../calendar';
-import { addSteps } from '../day';
-import { withLedger } from '../walker';
 import { cutSpan } from './advance';
 import { raiseSpans } from './credit';
 import { keepsHistory, lastSeen, spansOf } from './ledger';
 import { addWatchedMinutes } from './minutes';
+import { addSteps } from '../days/day';
+import { SECOND, overlap } from '../time/calendar';
+import { withLedger } from '../walker/walker';
 
 const FASTEST_STEPS_PER_SECOND = 6;
 /** A sensor may hold back this many steps and then deliver them at once. */

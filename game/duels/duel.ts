@@ -3,11 +3,11 @@ import type { DateKey } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
-import { awardBadges } from '../awards';
-import { datesFrom, shiftDate } from '../calendar';
-import { dayOn } from '../history';
-import { withProfile } from '../walker';
 import { KEY_COUNT, MOST_STEPS } from './codes';
+import { awardBadges } from '../awards/awards';
+import { dayOn } from '../days/pastDays';
+import { datesFrom, shiftDate } from '../time/calendar';
+import { withProfile } from '../walker/walker';
 
 export const UNNAMED_SELF = 'You';
 export const UNNAMED_FRIEND = 'Friend';

@@ -1,10 +1,10 @@
 import type { Walker } from '@/types/walker';
 import { fail, succeed, type Result } from '@/utils/result';
 
-import { MOST_DATES_APART, daysBetween } from '../calendar';
 import { startMarkOf, type DuelResult, type Invite } from './codes';
 import { UNNAMED_SELF, addDuel, changeDuel } from './duel';
 import { findCodes } from './findCodes';
+import { MOST_DATES_APART, daysBetween } from '../time/calendar';
 
 export const LONGEST_MESSAGE = 2000;
 

@@ -1,5 +1,5 @@
-import { HOUR } from '@/game/calendar';
 import { minutesFromPoints } from '@/game/counting/minutes';
+import { HOUR } from '@/game/time/calendar';
 import type { StepRecorder } from '@/modules/step-recorder';
 import type { StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';

@@ -1,10 +1,10 @@
-import { MINUTE } from '@/game/calendar';
 import {
   ACTIVE_MINUTE_STEPS,
   minuteCount,
   minuteOf,
   spreadOverMinutes,
 } from '@/game/counting/minutes';
+import { MINUTE } from '@/game/time/calendar';
 import type { TimeRange } from '@/types/time';
 import { indices, sum } from '@/utils/numbers';
 

@@ -1,7 +1,7 @@
 import { expect, test as base, type Page } from '@playwright/test';
 
 import { sampleWalker } from '@/dev/samples/sampleWalker';
-import { instantOf } from '@/game/calendar';
+import { instantOf } from '@/game/time/calendar';
 import { storedValuesOf } from '@/repositories/collections';
 
 /** Drives the demo as a walker and their phone would. Times are on the phone's own clock. */

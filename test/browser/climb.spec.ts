@@ -76,7 +76,7 @@ test('the share card is saved as a picture', async ({ app, page }) => {
   expect(new Set(new Uint32Array(data.buffer)).size).toBeGreaterThan(500);
 });
 
-test('moments wait for the celebration, and the goal’s comes once a day', async ({ app, page }) => {
+test('notices wait for the celebration, and the goal’s comes once a day', async ({ app, page }) => {
   await app.onboard({ goal: '600' });
   await app.phone('walk', 700);
   await expect(app.id('celebration-level')).toBeVisible();

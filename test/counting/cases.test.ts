@@ -1,5 +1,5 @@
-import { HOUR, MINUTE, SECOND } from '@/game/calendar';
 import { stepsByHour } from '@/game/counting/hours';
+import { HOUR, MINUTE, SECOND } from '@/game/time/calendar';
 
 import { EVERY_PHONE, TestPhone, WITH_HISTORY, runTimers, settle } from '../support/TestPhone';
 
@@ -19,11 +19,11 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     await phone.relaunch('2026-06-06 07:00');
     phone.engine.celebrations.dismiss(phone.celebrating);
     await settle();
-    expect(phone.standing.streak).toBe(5);
+    expect(phone.game.streak).toBe(5);
 
     phone.walkDays({ '2026-06-06': 9000, '2026-06-07': 9000, '2026-06-08': 9000 });
     await phone.relaunch('2026-06-09 07:00');
-    expect(phone.standing).toMatchObject({ streak: 8, lifetime: { totalXp: 67_000 } });
+    expect(phone.game).toMatchObject({ streak: 8, lifetime: { totalXp: 67_000 } });
     expect(phone.state.away).toEqual({ steps: 27_000, xp: 27_000, goalsMet: 3, unread: null });
     expect(phone.celebrating).toBe(16);
     phone.engine.celebrations.dismiss(16);
@@ -137,7 +137,7 @@ describe.each(EVERY_PHONE)('on %s', (kind) => {
     await phone.onboard();
     await phone.walk(10);
     await phone.relaunch();
-    expect([phone.today.steps, phone.standing.level]).toEqual([10, 1]);
+    expect([phone.today.steps, phone.game.level]).toEqual([10, 1]);
   });
 
   test('Flying west', async () => {

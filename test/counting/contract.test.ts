@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@/game/calendar';
+import { DAY, HOUR, MINUTE } from '@/game/time/calendar';
 import { createPedometerSource } from '@/services/steps/pedometerSource';
 import { sum } from '@/utils/numbers';
 

@@ -1,5 +1,5 @@
-import { DAY, HOUR } from '@/game/calendar';
-import { distanceCmOf } from '@/game/day';
+import { distanceCmOf } from '@/game/days/day';
+import { DAY, HOUR } from '@/game/time/calendar';
 
 import { EVERY_PHONE, TestPhone, WITH_HISTORY } from '../support/TestPhone';
 
@@ -21,11 +21,11 @@ describe('the streak', () => {
   test('counts closed days, and a missed one ends it', async () => {
     const phone = await threeDayStreak('ios');
     await phone.walk(600);
-    expect([phone.standing.streak, phone.today.goalMet]).toEqual([3, true]);
+    expect([phone.game.streak, phone.today.goalMet]).toEqual([3, true]);
     await phone.relaunch('2026-06-05 08:00');
-    expect(phone.standing.streak).toBe(4);
+    expect(phone.game.streak).toBe(4);
     await phone.relaunch('2026-06-06 08:00');
-    expect(phone.standing).toMatchObject({ streak: 0, lifetime: { longestStreak: 4 } });
+    expect(phone.game).toMatchObject({ streak: 0, lifetime: { longestStreak: 4 } });
   });
 
   test.each([
@@ -38,7 +38,7 @@ describe('the streak', () => {
     phone.zone = abroad;
     await phone.relaunch('2026-06-06 09:00');
     expect(phone.day('2026-06-05')).toMatchObject({ steps: 0, goalMet: false });
-    expect([phone.today.date, phone.standing.streak]).toEqual(['2026-06-06', 4]);
+    expect([phone.today.date, phone.game.streak]).toEqual(['2026-06-06', 4]);
   });
 });
 
@@ -54,7 +54,7 @@ test('Settings', async () => {
   await phone.walk(1000);
   const monday = phone.day('2026-06-01');
   expect([monday.goalMet, distanceCmOf(monday)]).toEqual([true, 595_000]);
-  expect(phone.standing.lifetime.distanceCm).toBe(675_000);
+  expect(phone.game.lifetime.distanceCm).toBe(675_000);
 });
 
 describe.each(EVERY_PHONE)('a wrong clock on %s', (kind) => {
@@ -68,7 +68,7 @@ describe.each(EVERY_PHONE)('a wrong clock on %s', (kind) => {
     await phone.relaunch(Date.now() + error);
     await phone.walk(200);
     await phone.relaunch(Date.now() - error);
-    expect([phone.today.date, phone.today.steps, phone.standing.streak]).toEqual([
+    expect([phone.today.date, phone.today.steps, phone.game.streak]).toEqual([
       '2026-06-04',
       600,
       3,
@@ -80,7 +80,7 @@ describe.each(EVERY_PHONE)('a wrong clock on %s', (kind) => {
       await phone.walk(1000);
     }
     expect(phone.days.map((day) => day.steps)).toEqual(new Array(8).fill(1000));
-    expect(phone.standing).toMatchObject({ streak: 7, lifetime: { totalXp: 8000 } });
+    expect(phone.game).toMatchObject({ streak: 7, lifetime: { totalXp: 8000 } });
     expect(phone.state.walker.progress.unread).toEqual([]);
   });
 
@@ -92,7 +92,7 @@ describe.each(EVERY_PHONE)('a wrong clock on %s', (kind) => {
     }
     await phone.relaunch('2026-06-06 14:00');
     expect(stepsByDate(phone)).toMatchObject({ '06-04': 1400, '06-05': 1000, '06-06': 1000 });
-    expect(phone.standing.streak).toBe(5);
+    expect(phone.game.streak).toBe(5);
   });
 
   test('that was ahead during onboarding lets counting go on at the true date', async () => {
@@ -116,7 +116,7 @@ describe.each(EVERY_PHONE)('a wrong clock on %s', (kind) => {
     expect(phone.today).toMatchObject({ date: '2026-06-04', steps: 600 });
     await phone.relaunch('2026-06-04 13:00');
     expect(phone.days.map((day) => day.steps)).toEqual([1000, 1000, 1000, 600]);
-    expect(phone.standing.streak).toBe(3);
+    expect(phone.game.streak).toBe(3);
   });
 });
 

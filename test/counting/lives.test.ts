@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { HOUR, MINUTE } from '@/game/calendar';
+import { HOUR, MINUTE } from '@/game/time/calendar';
 import { sum } from '@/utils/numbers';
 
 import { stepsBetween } from '../standins/stepLog';
@@ -20,13 +20,13 @@ test(`in ${LIVES} lives, the steps stored are the steps walked`, async () => {
       const phone = await live(phoneModel, walked, events.flat());
       const total = sum(walked.map((walk) => walk.steps));
       expect(sum(phone.days.map((day) => day.steps))).toBe(total);
-      expect(phone.standing.lifetime.steps).toBe(total);
+      expect(phone.game.lifetime.steps).toBe(total);
 
       // A day or a boost may be off by no more than the recorded points across its two ends.
       const leeway =
         phoneModel.kind === 'ios' ? 0 : (2 * 150 * phoneModel.pointGrid.length) / MINUTE;
       const boosted = sum(phone.boostStarts.map((from) => stepsBetween(walked, from, from + HOUR)));
-      expect(Math.abs(phone.standing.lifetime.totalXp - total - boosted)).toBeLessThanOrEqual(
+      expect(Math.abs(phone.game.lifetime.totalXp - total - boosted)).toBeLessThanOrEqual(
         leeway * phone.boostStarts.length,
       );
       phone.days.forEach((day, index, days) => {
@@ -43,7 +43,7 @@ test(`in ${LIVES} lives, the steps stored are the steps walked`, async () => {
 
 const outcomeOf = (phone) => ({
   days: phone.days.map(({ minutes, minutesPending, ...day }) => day),
-  standing: phone.standing,
+  game: phone.game,
   completions: phone.state.walker.completions,
   badges: phone.state.walker.badges,
 });

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@/game/calendar';
+import { DAY, MINUTE } from '@/game/time/calendar';
 import { countingProblemOf } from '@/stores/motion';
 
 import { EVERY_PHONE, TestPhone, WITH_HISTORY, settle } from '../support/TestPhone';
@@ -11,7 +11,7 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
 
     phone.sensors.fault = fault;
     await phone.relaunch('2026-06-03 07:00');
-    expect(phone.standing).toMatchObject({ streak: 1, caughtUp: false, lifetime: { steps: 8000 } });
+    expect(phone.game).toMatchObject({ streak: 1, caughtUp: false, lifetime: { steps: 8000 } });
     await phone.waitUntil(Date.now() + 40_000, 5000);
     expect(countingProblemOf(phone.state)).toBe('failed');
     await phone.walk(30);
@@ -19,7 +19,7 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
 
     phone.sensors.fault = null;
     await phone.waitUntil(Date.now() + 2 * MINUTE);
-    expect(phone.standing).toMatchObject({
+    expect(phone.game).toMatchObject({
       streak: 2,
       caughtUp: true,
       lifetime: { steps: 17_030 },
@@ -32,11 +32,11 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     await phone.walk(700);
     phone.walkDays({ '2026-06-03': 9000, '2026-06-29': 9000 });
     await phone.relaunch('2026-06-30 12:00');
-    expect([phone.day('2026-06-01').steps, phone.standing.lifetime.steps]).toEqual([700, 9700]);
+    expect([phone.day('2026-06-01').steps, phone.game.lifetime.steps]).toEqual([700, 9700]);
     const unread = { first: '2026-06-01', last: kind === 'ios' ? '2026-06-23' : '2026-06-20' };
     expect(phone.state.walker.progress.unread).toEqual([unread]);
     expect(phone.state.away.unread).toEqual(unread);
-    expect(phone.standing.streak).toBe(1);
+    expect(phone.game.streak).toBe(1);
   });
 
   test('a day whose morning is forgotten still gains its evening', async () => {
@@ -56,8 +56,8 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     phone.sensors.queries = 0;
     const opening = phone.relaunch('2026-06-08 08:00');
     let queries;
-    phone.engine.store.subscribe(({ standing }) => {
-      if (standing.lifetime.steps === 63_000) queries ??= phone.sensors.queries;
+    phone.engine.store.subscribe(({ game }) => {
+      if (game.lifetime.steps === 63_000) queries ??= phone.sensors.queries;
     });
     await opening;
     expect(queries).toBeLessThanOrEqual(20);

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { shiftDate } from '@/game/calendar';
 import { ALPHABET, startMarkOf, writeInvite, writeResult } from '@/game/duels/codes';
 import { findCodes } from '@/game/duels/findCodes';
 import { readNickname } from '@/game/duels/nickname';
+import { shiftDate } from '@/game/time/calendar';
 
 import vectors from '../fixtures/duel-codes.json';
 

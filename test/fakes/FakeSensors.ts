@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@/game/calendar';
+import { DAY, MINUTE } from '@/game/time/calendar';
 
 import { stepsBetween } from '../standins/stepLog';
 

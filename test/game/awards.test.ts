@@ -1,11 +1,11 @@
 import { BADGES } from '@/config/badges';
 import { CHALLENGES } from '@/config/challenges';
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { DAY, shiftDate } from '@/game/calendar';
-import { challengeStateOf, tierStatusOf } from '@/game/challengeState';
-import { addSteps, closeDay, openDay } from '@/game/day';
-import { reckonDay, startReckoning } from '@/game/reckoning';
-import { EMPTY_TALLY } from '@/game/tally';
+import { challengeStateOf, tierStatusOf } from '@/game/awards/challengeState';
+import { addSteps, closeDay, openDay } from '@/game/days/day';
+import { NO_TOTALS } from '@/game/days/totals';
+import { DAY, shiftDate } from '@/game/time/calendar';
+import { judgeDay, startJudging } from '@/game/walker/judgeDays';
 
 import { TestPhone } from '../support/TestPhone';
 
@@ -16,13 +16,13 @@ const challenge = (id) => CHALLENGES.find((each) => each.id === id);
 /** Reckons closed days from 1 June. A null is a date with no record. */
 function reckon(stepsByDay, { completions = {}, strideCm = 70 } = {}) {
   return stepsByDay.reduce(
-    (reckoning, steps, index) => {
+    (judged, steps, index) => {
       const day = openDay(dayNumber(index + 1), index * DAY, { ...DEFAULT_SETTINGS, strideCm });
       return steps === null
-        ? reckoning
-        : reckonDay(reckoning, closeDay(addSteps(day, steps, steps), day.start + DAY));
+        ? judged
+        : judgeDay(judged, closeDay(addSteps(day, steps, steps), day.start + DAY));
     },
-    startReckoning(EMPTY_TALLY, completions, {}),
+    startJudging(NO_TOTALS, completions, {}),
   );
 }
 
@@ -114,17 +114,17 @@ test('today counts once its goal is met, and raising the goal takes nothing back
   const phone = await new TestPhone().onboard({ dailyGoal: 100 });
   phone.walkDays({ '2026-06-01': 5000, '2026-06-02': 100 });
   await phone.relaunch('2026-06-03 09:00');
-  expect(tierStatusOf('silver', phone.standing)).toBe('locked');
+  expect(tierStatusOf('silver', phone.game)).toBe('locked');
   await phone.walk(100);
-  expect(phone.state.moments.at(-1)).toEqual({ kind: 'challenge', titles: ['Hat-Trick'] });
+  expect(phone.state.notices.at(-1)).toEqual({ kind: 'challenge', titles: ['Hat-Trick'] });
 
   await phone.changeSettings({ dailyGoal: 9000 });
   await phone.relaunch('2026-09-10 09:00');
-  expect(challengeStateOf(challenge('bronze-goals'), phone.standing)).toMatchObject({
+  expect(challengeStateOf(challenge('bronze-goals'), phone.game)).toMatchObject({
     startDate: '2026-06-01',
     completedAt: '2026-06-03',
   });
-  expect(challengeStateOf(challenge('silver-total'), phone.standing)).toMatchObject({
+  expect(challengeStateOf(challenge('silver-total'), phone.game)).toMatchObject({
     status: 'active',
     startDate: '2026-09-09',
   });

@@ -1,6 +1,6 @@
-import { readQuantity } from '@/game/input/quantity';
-import { draftOf, switchUnits, typeInto } from '@/game/input/settingsDraft';
-import { strideFromCourse, strideFromHeight } from '@/game/input/stride';
+import { strideFromCourse, strideFromHeight } from '@/game/walker/stride';
+import { draftOf, switchUnits, typeInto } from '@/hooks/settings/settingsDraft';
+import { readQuantity } from '@/utils/typing/quantity';
 
 const GOALS = [
   '8000',

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { DAY, dateAt, daysBetween } from '@/game/calendar';
+import { DAY, dateAt, daysBetween } from '@/game/time/calendar';
 import { clockTime } from '@/utils/clockTime';
 
 import { TestPhone, settle } from '../support/TestPhone';

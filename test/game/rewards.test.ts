@@ -1,11 +1,11 @@
-import { boostMinutesLeft, boostsLeft } from '@/game/boost';
-import { MINUTE } from '@/game/calendar';
-import { savableStreak } from '@/game/saver';
+import { boostMinutesLeft, boostsLeft } from '@/game/rewards/boost';
+import { savableStreak } from '@/game/rewards/saver';
+import { MINUTE } from '@/game/time/calendar';
 import { adGate } from '@/services/adGate';
 
 import { EVERY_PHONE, TestPhone, settle } from '../support/TestPhone';
 
-const offer = (phone) => savableStreak(phone.state.walker, phone.standing);
+const offer = (phone) => savableStreak(phone.state.walker, phone.game);
 
 describe('a boost', () => {
   test.each(EVERY_PHONE)(
@@ -33,7 +33,7 @@ describe('a boost', () => {
     phone.kill();
     await phone.walk(9000);
     await phone.relaunch('2026-06-05 09:00');
-    expect(phone.standing.lifetime.totalXp).toBe(15_000);
+    expect(phone.game.lifetime.totalXp).toBe(15_000);
   });
 
   test('does not stack, comes twice a day, and once for a double tap', async () => {
@@ -76,10 +76,10 @@ describe('the Streak Saver', () => {
     [11, 8],
   ])('used on the 4th, offers on the %ith a streak of %i', async (day, streak) => {
     const phone = await missedTheThird();
-    expect([phone.standing.streak, offer(phone)]).toEqual([0, 2]);
+    expect([phone.game.streak, offer(phone)]).toEqual([0, 2]);
     await phone.engine.rewards.saveStreak();
     await settle();
-    expect(phone.standing.streak).toBe(2);
+    expect(phone.game.streak).toBe(2);
     expect(phone.day('2026-06-03')).toMatchObject({ savedByStreakSaver: true, goalMet: false });
     for (let met = 4; met < day - 1; met++) phone.walkDays({ [`2026-06-0${met}`]: 8000 });
     await phone.relaunch(`2026-06-${day} 08:00`);
@@ -120,7 +120,7 @@ describe('the Streak Saver', () => {
     await phone.engine.rewards.saveStreak();
     expect([
       phone.day('2026-06-03').savedByStreakSaver,
-      phone.standing.streak,
+      phone.game.streak,
       phone.celebrating,
     ]).toEqual([true, 3, 10]);
   });

@@ -2,10 +2,11 @@ import { expect } from '@playwright/test';
 
 import licences from '@/assets/licences.json';
 import { bundledPackages, bundledSources } from '@/dev/scripts/bundled.cjs';
+import { PORT } from '@/playwright.config';
 
 import { test } from '../browser/DemoApp';
 
-test.use({ baseURL: 'http://127.0.0.1:4175' });
+test.use({ baseURL: `http://127.0.0.1:${PORT + 2}` });
 
 for (const platform of ['android', 'ios', 'web']) {
   test(`the ${platform} release holds the real adapters and nothing from test/ or dev/`, () => {

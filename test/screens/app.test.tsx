@@ -3,9 +3,9 @@ import * as haptics from 'expo-haptics';
 import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { RootLayout } from '@/app/RootLayout';
-import * as pace from '@/game/pace';
-import { RootStack } from '@/navigation/RootStack';
+import { AppShell } from '@/app/AppShell';
+import * as pace from '@/game/climb/pace';
+import { Screens } from '@/navigation/Screens';
 import { createPhone } from '@/services/phone';
 import { createEngine } from '@/stores/engine';
 
@@ -28,9 +28,9 @@ async function press(element) {
 async function launch() {
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
-      <RootLayout engine={createEngine(createPhone())}>
-        <RootStack />
-      </RootLayout>
+      <AppShell engine={createEngine(createPhone())}>
+        <Screens />
+      </AppShell>
     </SafeAreaProvider>,
   );
   await wait();

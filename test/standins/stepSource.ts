@@ -1,4 +1,4 @@
-import { DAY } from '@/game/calendar';
+import { DAY } from '@/game/time/calendar';
 import type { Clock } from '@/services/clock';
 import type { StepSource } from '@/services/steps/StepSource';
 import { countBetween } from '@/services/steps/countBetween';

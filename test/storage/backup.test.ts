@@ -25,12 +25,12 @@ test('Restore twice', async () => {
   await phone.open();
   for (let time = 0; time < 2; time++) {
     await phone.restore(backup);
-    expect([phone.today.steps, phone.celebrating, phone.state.moments]).toEqual([3000, null, []]);
+    expect([phone.today.steps, phone.celebrating, phone.state.notices]).toEqual([3000, null, []]);
     await phone.relaunch();
   }
   const { profile, completions, badges, duels, today } = old.state.walker;
   expect(phone.state.walker).toMatchObject({ profile, completions, badges, duels });
-  expect(phone.standing.lifetime).toEqual(old.standing.lifetime);
+  expect(phone.game.lifetime).toEqual(old.game.lifetime);
   expect(phone.today.minutes.slice(600, 660)).toEqual(today.minutes.slice(600, 660));
 });
 
@@ -59,7 +59,7 @@ describe.each(EVERY_PHONE)('moving to %s', (kind) => {
       await phone.walk(200);
       await phone.restore(backup);
       await phone.relaunch();
-      expect(phone.standing.lifetime).toMatchObject({ steps: 21_700, totalXp: 22_700 });
+      expect(phone.game.lifetime).toMatchObject({ steps: 21_700, totalXp: 22_700 });
     },
   );
 
@@ -84,7 +84,7 @@ test('a morning backup restored days later leaves that day missed', async () => 
   old.kill();
   const phone = await new TestPhone('ios', '2026-06-05 13:00').onboard();
   await phone.restore(backup);
-  expect(phone.standing).toMatchObject({ streak: 0, streakLostYesterday: 3 });
+  expect(phone.game).toMatchObject({ streak: 0, streakLostYesterday: 3 });
 });
 
 test('a backup from further east keeps its later day open', async () => {

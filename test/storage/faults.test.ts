@@ -1,6 +1,6 @@
 import { withFinishedDuels } from '@/dev/samples/sampleDuels';
 import { sampleWalker } from '@/dev/samples/sampleWalker';
-import { MINUTE } from '@/game/calendar';
+import { MINUTE } from '@/game/time/calendar';
 import { storedValuesOf } from '@/repositories/collections';
 import { storageProblemOf } from '@/stores/state';
 
@@ -106,7 +106,7 @@ describe.each(COLLECTIONS)('the %s value', (name) => {
     ['of the wrong shape', () => '{"format":1,"data":7}'],
   ])('when %s is set aside, and the rest survives', async (how, change) => {
     const phone = await seasonedPhone();
-    const { walker, standing } = phone.state;
+    const { walker, game } = phone.state;
     const damaged = await damage(phone, name, change);
     expect([setAside(phone), storageProblemOf(phone.state), phone.celebrating]).toEqual([
       [damaged],
@@ -117,8 +117,8 @@ describe.each(COLLECTIONS)('the %s value', (name) => {
     await phone.relaunch();
     const isLost = (lost) => name === lost && how !== 'cut short';
     expect(storageProblemOf(phone.state)).toBeNull();
-    expect(phone.standing.lifetime.steps).toBe(
-      isLost('days') ? walker.today.steps : standing.lifetime.steps,
+    expect(phone.game.lifetime.steps).toBe(
+      isLost('days') ? walker.today.steps : game.lifetime.steps,
     );
     expect(phone.state.walker).toMatchObject({
       badges: walker.badges,
@@ -149,10 +149,10 @@ test('damaged data stays where it is while it cannot be set aside', async () => 
 
 test('an open day that iOS lost is read again', async () => {
   const phone = await seasonedPhone();
-  const { lifetime } = phone.standing;
+  const { lifetime } = phone.game;
   phone.storage.values.delete('cairnstep/today');
   await phone.relaunch();
-  expect(phone.standing.lifetime).toEqual(lifetime);
+  expect(phone.game.lifetime).toEqual(lifetime);
 });
 
 test('a live step rewrites the open day alone, and a closed day takes under 120 bytes', async () => {

@@ -11,13 +11,13 @@ import { TestPhone } from '../support/TestPhone';
 const FIRST_DUEL = { myNick: 'Zoë 🚶', startDate: '2026-06-03', days: 3, mySteps: 28_200 };
 
 function expectWholeWalker(phone) {
-  const { walker, standing } = phone.state;
+  const { walker, game } = phone.state;
   expect([storageProblemOf(phone.state), phone.celebrating, phone.days.length]).toEqual([
     null,
     null,
     55,
   ]);
-  expect(standing).toMatchObject({
+  expect(game).toMatchObject({
     level: 30,
     stars: 2,
     streak: 28,

@@ -4,11 +4,11 @@ import { WITH_HISTORY } from '../support/TestPhone';
 import { liveAMonth, oldPhonesBackup } from '../support/month';
 
 function endingOf(phone) {
-  const { walker, standing } = phone.state;
+  const { walker, game } = phone.state;
   return {
     days: phone.days.map(({ date, steps, xpEarned, goalMet }) => [date, steps, xpEarned, goalMet]),
-    lifetime: standing.lifetime,
-    streak: standing.streak,
+    lifetime: game.lifetime,
+    streak: game.streak,
     completions: walker.completions,
     badges: walker.badges,
     duels: walker.duels,

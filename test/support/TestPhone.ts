@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { HOUR, MINUTE, SECOND, instantOf } from '@/game/calendar';
-import { allClosedDays, dayOn } from '@/game/history';
+import { allClosedDays, dayOn } from '@/game/days/pastDays';
+import { HOUR, MINUTE, SECOND, instantOf } from '@/game/time/calendar';
 import { createPhone } from '@/services/phone';
 import { celebratingLevel } from '@/stores/celebrations';
 import { createEngine, type Engine } from '@/stores/engine';
@@ -171,8 +171,8 @@ export class TestPhone {
     return this.state.walker.today;
   }
 
-  get standing() {
-    return this.state.standing;
+  get game() {
+    return this.state.game;
   }
 
   get celebrating() {
@@ -180,7 +180,7 @@ export class TestPhone {
   }
 
   get days() {
-    return [...allClosedDays(this.state.walker.history), this.today];
+    return [...allClosedDays(this.state.walker.pastDays), this.today];
   }
 
   day(date) {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { DAY, HOUR, MINUTE, SECOND } from '@/game/calendar';
+import { DAY, HOUR, MINUTE, SECOND } from '@/game/time/calendar';
 
 import { TestPhone, settle } from './TestPhone';
 

@@ -1,5 +1,5 @@
-import { MINUTE } from '@/game/calendar';
 import { writeInvite, writeResult } from '@/game/duels/codes';
+import { MINUTE } from '@/game/time/calendar';
 
 import { TestPhone, settle } from './TestPhone';
 
@@ -42,7 +42,7 @@ const VISITS = [
   ],
   [
     on(7, '08:00'),
-    [(phone) => phone.engine.rewards.saveStreak(), (phone) => phone.standing.streak === 5],
+    [(phone) => phone.engine.rewards.saveStreak(), (phone) => phone.game.streak === 5],
     enterResult(0, 'opponent', 100),
     freeze(0),
     dismiss,

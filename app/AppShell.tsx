@@ -1,0 +1,47 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { CelebrationHost } from '@/components/celebration/CelebrationHost';
+import { NoticeHost } from '@/components/notices/NoticeHost';
+import { EngineContext } from '@/hooks/common/useEngine';
+import { useTheme } from '@/hooks/common/useTheme';
+import type { Engine } from '@/stores/engine';
+import { FONTS } from '@/styles/typography';
+
+interface AppShellProps {
+  engine: Engine;
+  children: ReactNode;
+}
+
+export function AppShell({ engine, children }: AppShellProps) {
+  const { page } = useTheme();
+  const [hasFonts, fontError] = useFonts({ ...FONTS, ...Ionicons.font });
+  const phase = useStore(engine.store, (state) => state.phase);
+  const isReady = phase !== 'loading' && (hasFonts || fontError !== null);
+
+  useEffect(() => engine.launch(), [engine]);
+  useEffect(() => void setBackgroundColorAsync(page), [page]);
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
+      <StatusBar style="auto" />
+      {/* Home sets no text in the bundled fonts, so it is drawn under the splash while they load. */}
+      {(isReady || phase === 'walking') && (
+        <EngineContext value={engine}>
+          {children}
+          <NoticeHost />
+          {isReady && <CelebrationHost />}
+        </EngineContext>
+      )}
+    </GestureHandlerRootView>
+  );
+}

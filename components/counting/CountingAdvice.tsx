@@ -1,0 +1,43 @@
+import { useCountingAdvice } from '@/hooks/counting/useCountingStatus';
+
+import { CountingStatusLink } from './CountingStatusLink';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { Feedback } from '../common/Feedback';
+
+interface CountingAdviceProps {
+  /** Home speaks only of problems. The status screen also says when there is none. */
+  place: 'home' | 'status';
+}
+
+export function CountingAdvice({ place }: CountingAdviceProps) {
+  const advice = useCountingAdvice();
+  const isHome = place === 'home';
+  if (!advice) {
+    if (isHome) return null;
+    return (
+      <Banner
+        tint="mintWash"
+        icon="checkmark-circle"
+        title="All is well"
+        text="There is nothing to do but walk."
+      />
+    );
+  }
+
+  const { title, text, action, fix, settingsFailed } = advice;
+  return (
+    <Banner icon="walk" title={title} text={text} testID={isHome ? 'motion-banner' : undefined}>
+      {(action || isHome) && (
+        <ButtonRow>
+          {action && <Button label={action} compact onPress={fix} />}
+          {isHome && <CountingStatusLink />}
+        </ButtonRow>
+      )}
+      <Feedback
+        text={settingsFailed && 'That didn’t open. Find Cairnstep in your phone’s own settings.'}
+      />
+    </Banner>
+  );
+}

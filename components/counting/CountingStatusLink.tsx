@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../common/Button';
+
+export function CountingStatusLink() {
+  const { navigate } = useNavigation();
+  return (
+    <Button
+      label="Counting status"
+      kind="plain"
+      compact
+      onPress={() => navigate('CountingStatus')}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useAppState, useEngine } from '@/hooks/common/useEngine';
+import { storageProblemOf, type StorageProblem } from '@/stores/state';
+
+import { CountingStatusLink } from './CountingStatusLink';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+
+const MESSAGES: Record<StorageProblem, { title: string; text: string }> = {
+  unreadable: {
+    title: 'Your history couldn’t be read',
+    text: 'It is untouched, and nothing is being saved for now. If trying again doesn’t help, close Cairnstep and reopen it.',
+  },
+  newer: {
+    title: 'Your history is from a newer Cairnstep',
+    text: 'It is untouched, and nothing is being saved for now. Update the app to open it.',
+  },
+  unsaved: {
+    title: 'Your latest changes aren’t saved',
+    text: 'The phone may be out of space. Cairnstep keeps counting and keeps trying.',
+  },
+  repaired: {
+    title: 'Part of your history was damaged',
+    text: 'All that could be read is here. Restoring a backup brings back the rest.',
+  },
+};
+
+export function StorageBanner() {
+  const { retryStorage, acknowledgeRepair } = useEngine();
+  const problem = useAppState(storageProblemOf);
+  if (!problem) return null;
+  return (
+    <Banner icon="warning" {...MESSAGES[problem]} testID="storage-banner">
+      <ButtonRow>
+        {problem === 'repaired' ? (
+          <Button label="Got it" compact onPress={acknowledgeRepair} />
+        ) : (
+          <Button label="Retry" compact onPress={retryStorage} />
+        )}
+        <CountingStatusLink />
+      </ButtonRow>
+    </Banner>
+  );
+}

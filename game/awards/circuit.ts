@@ -1,0 +1,95 @@
+import {
+  CHALLENGES,
+  COMPLETIONS_TO_UNLOCK,
+  TIERS,
+  type Challenge,
+  type Tier,
+} from '@/config/challenges';
+import type { ClosedDay, DayRecord, OpenDay } from '@/types/day';
+import type { DateKey, DateRange } from '@/types/time';
+import type { Awards } from '@/types/walker';
+import { memoizeLast } from '@/utils/memoizeLast';
+
+import { award } from './awards';
+import { distanceCmOf, isClosed, wasCutShort } from '../days/day';
+import { daysBetween, shiftDate } from '../time/calendar';
+
+/** One window of a challenge, and how far the walker has come in it. */
+export interface Attempt extends DateRange {
+  progress: number;
+}
+
+export interface Circuit {
+  completions: Awards;
+  attempts: Record<string, Attempt>;
+}
+
+export const challengesIn = (tier: Tier) =>
+  CHALLENGES.filter((challenge) => challenge.tier === tier);
+
+/** The date on which each unlocked tier started. */
+export const tierStarts = memoizeLast((completions: Awards, firstDate: DateKey) => {
+  const starts: Partial<Record<Tier, DateKey>> = {};
+  let start: DateKey | undefined = firstDate;
+  for (const tier of TIERS) {
+    starts[tier] = start;
+    const dates = challengesIn(tier).flatMap(({ id }) => completions[id] ?? []);
+    start = dates.sort()[COMPLETIONS_TO_UNLOCK - 1];
+  }
+  return starts;
+});
+
+export const isInARow = ({ type, target, windowDays }: Challenge) =>
+  type === 'consistency' && target === windowDays;
+
+export function contributionOf({ type }: Challenge, day: DayRecord) {
+  if (type === 'consistency') return Number(day.goalMet);
+  return type === 'distance' ? distanceCmOf(day) : day.steps;
+}
+
+/** Of the back-to-back windows that run from `start`, the one that holds `date`. */
+export function windowAround({ windowDays }: Challenge, start: DateKey, date: DateKey): Attempt {
+  if (windowDays === 1) return { first: date, last: date, progress: 0 };
+  const first = shiftDate(date, -(daysBetween(start, date) % windowDays));
+  return { first, last: shiftDate(first, windowDays - 1), progress: 0 };
+}
+
+function attemptAfter(
+  challenge: Challenge,
+  earlier: Attempt | undefined,
+  tierStart: DateKey,
+  day: ClosedDay | OpenDay,
+  followsOn: boolean,
+): Attempt {
+  const inARow = isInARow(challenge);
+  const goesOn = earlier && day.date <= earlier.last && (followsOn || !inARow);
+  const attempt = goesOn
+    ? earlier
+    : windowAround(challenge, inARow ? day.date : tierStart, day.date);
+  if (inARow && isClosed(day) && !day.goalMet) {
+    return { ...attempt, last: wasCutShort(day) ? shiftDate(attempt.last, 1) : day.date };
+  }
+  return { ...attempt, progress: attempt.progress + contributionOf(challenge, day) };
+}
+
+/** Adds the next day. `followsOn` says that no date was skipped before it. */
+export function circuitAfter(
+  circuit: Circuit,
+  firstDate: DateKey,
+  day: ClosedDay | OpenDay,
+  followsOn: boolean,
+): Circuit {
+  let { completions } = circuit;
+  const attempts: Circuit['attempts'] = {};
+  // Tiers come in order, so a day that unlocks a tier goes on to count for it.
+  for (const challenge of CHALLENGES) {
+    const { id, tier, target } = challenge;
+    if ((completions[id] ?? day.date) < day.date) continue;
+    const start = tierStarts(completions, firstDate)[tier];
+    if (start === undefined || start > day.date) break;
+    const attempt = attemptAfter(challenge, circuit.attempts[id], start, day, followsOn);
+    attempts[id] = attempt;
+    if (attempt.progress >= target) completions = award(completions, id, day.date);
+  }
+  return { completions, attempts };
+}

@@ -1,0 +1,60 @@
+import { DEFAULT_PREFERENCES } from '@/config/settings';
+import type { Ledger } from '@/types/ledger';
+import type { LocalTime } from '@/types/time';
+import type { Profile, Progress, WalkSettings, Walker } from '@/types/walker';
+
+import { newLedger } from '../counting/ledger';
+import { openDay, withSettings } from '../days/day';
+import { NO_PAST_DAYS } from '../days/pastDays';
+import { NO_NEWS } from '../news/news';
+import { dateAt, startOfDate } from '../time/calendar';
+
+export const NEW_PROGRESS: Progress = {
+  ...NO_NEWS,
+  lastSaverUsedDate: null,
+  saverDismissedOn: null,
+  boosts: [],
+  lastReminderAt: null,
+  plannedReminders: [],
+  unread: [],
+};
+
+export function newWalker(id: string, settings: WalkSettings, { now, zone }: LocalTime): Walker {
+  const date = dateAt(now, zone);
+  return {
+    profile: {
+      id,
+      ...settings,
+      ...DEFAULT_PREFERENCES,
+      createdAt: new Date(now).toISOString(),
+    },
+    pastDays: NO_PAST_DAYS,
+    today: openDay(date, startOfDate(date, zone), settings),
+    ledger: newLedger(date, now),
+    progress: NEW_PROGRESS,
+    completions: {},
+    badges: {},
+    duels: [],
+  };
+}
+
+export const withProfile = (walker: Walker, changes: Partial<Profile>): Walker => ({
+  ...walker,
+  profile: { ...walker.profile, ...changes },
+});
+
+export const withProgress = (walker: Walker, changes: Partial<Progress>): Walker => ({
+  ...walker,
+  progress: { ...walker.progress, ...changes },
+});
+
+export const withLedger = (walker: Walker, changes: Partial<Ledger>): Walker => ({
+  ...walker,
+  ledger: { ...walker.ledger, ...changes },
+});
+
+/** Applies from the open day onward. Closed days keep their own. */
+export const changeSettings = (walker: Walker, settings: WalkSettings): Walker => ({
+  ...withProfile(walker, settings),
+  today: withSettings(walker.today, settings),
+});

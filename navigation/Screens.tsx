@@ -1,0 +1,66 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { AboutScreen } from '@/app/AboutScreen';
+import { BadgesScreen } from '@/app/BadgesScreen';
+import { ChallengeScreen } from '@/app/ChallengeScreen';
+import { CircuitScreen } from '@/app/CircuitScreen';
+import { CountingStatusScreen } from '@/app/CountingStatusScreen';
+import { DuelScreen } from '@/app/DuelScreen';
+import { DuelsScreen } from '@/app/DuelsScreen';
+import { EnterCodeScreen } from '@/app/EnterCodeScreen';
+import { HomeScreen } from '@/app/HomeScreen';
+import { LevelsScreen } from '@/app/LevelsScreen';
+import { NewDuelScreen } from '@/app/NewDuelScreen';
+import { OnboardingScreen } from '@/app/OnboardingScreen';
+import { SettingsScreen } from '@/app/SettingsScreen';
+import { StatsScreen } from '@/app/StatsScreen';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { ScreenFailure } from '@/components/common/ScreenFailure';
+import { useAppState } from '@/hooks/common/useEngine';
+import { useTheme } from '@/hooks/common/useTheme';
+
+import { LINKING, type Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const guardScreen = ({ children }: { children: ReactElement }) => (
+  <ErrorBoundary fallback={(retry) => <ScreenFailure onRetry={retry} />}>{children}</ErrorBoundary>
+);
+
+export function Screens() {
+  const isOnboarding = useAppState(({ phase }) => phase === 'onboarding');
+  const { scheme, page } = useTheme();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={{ ...base, colors: { ...base.colors, background: page } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+        {isOnboarding ? (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        ) : (
+          <>
+            <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="Levels" component={LevelsScreen} />
+            <Stack.Screen name="Circuit" component={CircuitScreen} />
+            <Stack.Screen name="Challenge" component={ChallengeScreen} />
+            <Stack.Screen name="Duels" component={DuelsScreen} />
+            <Stack.Screen name="NewDuel" component={NewDuelScreen} />
+            <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+            <Stack.Screen name="Duel" component={DuelScreen} />
+            <Stack.Screen name="Stats" component={StatsScreen} />
+            <Stack.Screen name="Badges" component={BadgesScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="CountingStatus" component={CountingStatusScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

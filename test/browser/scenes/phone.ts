@@ -1,0 +1,12 @@
+import { onboardingStep, sample } from './ways';
+
+export const PHONE_SCENES = {
+  async restore(app) {
+    await onboardingStep(1)(app);
+    await app.pickBackup('test/fixtures/format-1/backup.json');
+    await app.id('backup-summary').waitFor();
+  },
+  'counting-status': sample(3, '/settings/counting'),
+  about: sample(3, '/settings/about'),
+  licence: sample(3, '/settings/about', /OFL/),
+};
