@@ -7,6 +7,7 @@ import { BadgesScreen } from '@/app/BadgesScreen';
 import { ChallengeScreen } from '@/app/ChallengeScreen';
 import { CircuitScreen } from '@/app/CircuitScreen';
 import { CountingStatusScreen } from '@/app/CountingStatusScreen';
+import { DayScreen } from '@/app/DayScreen';
 import { DuelScreen } from '@/app/DuelScreen';
 import { DuelsScreen } from '@/app/DuelsScreen';
 import { EnterCodeScreen } from '@/app/EnterCodeScreen';
@@ -54,6 +55,7 @@ export function Screens() {
             <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
             <Stack.Screen name="Duel" component={DuelScreen} />
             <Stack.Screen name="Stats" component={StatsScreen} />
+            <Stack.Screen name="Day" component={DayScreen} />
             <Stack.Screen name="Badges" component={BadgesScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="CountingStatus" component={CountingStatusScreen} />

@@ -1,5 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
+import type { DateKey } from '@/types/time';
+
 export type Routes = {
   Onboarding: undefined;
   Home: undefined;
@@ -11,6 +13,7 @@ export type Routes = {
   EnterCode: { code?: string } | undefined;
   Duel: { id: string };
   Stats: undefined;
+  Day: { date: DateKey };
   Badges: undefined;
   Settings: undefined;
   CountingStatus: undefined;
@@ -41,6 +44,7 @@ export const LINKING: LinkingOptions<Routes> = {
       EnterCode: 'duels/enter',
       Duel: 'duels/:id',
       Stats: 'stats',
+      Day: 'days/:date',
       Badges: 'badges',
       Settings: 'settings',
       CountingStatus: 'settings/counting',
