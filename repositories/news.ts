@@ -2,10 +2,25 @@ import * as v from 'valibot';
 
 import { TOP_LEVEL } from '@/config/ranks';
 
-import { count, dateKey } from './schemas';
+import { count, dateKey, id, shortList } from './schemas';
+
+const noticeSchema = v.variant('kind', [
+  v.object({ kind: v.literal('goal') }),
+  v.object({ kind: v.literal('star'), stars: count }),
+  v.object({ kind: v.literal('bestDay'), date: dateKey }),
+  v.object({ kind: v.literal('streak'), days: count }),
+  v.object({ kind: v.picklist(['challenge', 'badge']), ids: shortList(id) }),
+]);
+
+const dateIfAny = v.optional(v.nullable(dateKey), null);
 
 export const newsEntries = {
   celebratedLevel: v.pipe(count, v.minValue(1), v.maxValue(TOP_LEVEL)),
   celebratedStars: count,
+  celebratedConstellations: v.optional(v.nullable(count), null),
   goalCheeredOn: v.nullable(dateKey),
+  cheeredBestDay: dateIfAny,
+  beatenStreak: v.optional(count, 0),
+  goalSuggestedOn: dateIfAny,
+  notices: v.optional(shortList(noticeSchema), []),
 };

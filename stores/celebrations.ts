@@ -1,4 +1,6 @@
+import { withoutNotice } from '@/game/news/notices';
 import { withProgress } from '@/game/walker/walker';
+import type { Notice } from '@/types/news';
 
 import type { Records } from './records';
 import type { AppState } from './state';
@@ -14,7 +16,7 @@ export function celebratingLevel(state: AppState): number | null {
 
 export function currentNotice(state: AppState) {
   const isBusy = state.holds > 0 || state.readProblem || celebratingLevel(state);
-  return state.inForeground && !isBusy ? state.notices[0] : undefined;
+  return state.inForeground && !isBusy ? state.walker.progress.notices[0] : undefined;
 }
 
 export function createCelebrations({ store, update }: Records) {
@@ -33,7 +35,7 @@ export function createCelebrations({ store, update }: Records) {
         withProgress(walker, { celebratedLevel: Math.max(level, walker.progress.celebratedLevel) }),
       );
     },
-    finishNotice: () => store.setState(({ notices }) => ({ notices: notices.slice(1) })),
+    finishNotice: ({ kind }: Notice) => void update((walker) => withoutNotice(walker, kind)),
     dismissAway: () => store.setState({ away: null }),
   };
 }

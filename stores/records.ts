@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { claimNotices } from '@/game/news/notices';
+import { withNews } from '@/game/news/notices';
 import { gameStateOf } from '@/game/walker/gameState';
 import { rebuildAwards } from '@/game/walker/judgeDays';
 import { newWalker } from '@/game/walker/walker';
@@ -11,7 +11,7 @@ import type { LocalTime } from '@/types/time';
 import type { WalkSettings, Walker } from '@/types/walker';
 import { fail } from '@/utils/result';
 
-import { createAppStore, freshState, newsAfterMidnight, type AppState } from './state';
+import { createAppStore, freshState, type AppState } from './state';
 
 /** The walker's facts in memory and in storage. Every change goes through `commit`. */
 export function createRecords({ storage, clock, system }: Phone) {
@@ -41,18 +41,14 @@ export function createRecords({ storage, clock, system }: Phone) {
   function commit(changed: Walker, alongWith?: Partial<AppState>): Promise<boolean> {
     const state = store.getState();
     const isNewDay = changed.today.date !== state.walker.today.date;
-    const changes = isNewDay ? { ...newsAfterMidnight(state), ...alongWith } : alongWith;
+    // News of an absence would mislead on any day but its own.
+    const changes = isNewDay ? { away: null, ...alongWith } : alongWith;
     // An award is news if the walker that this one replaces lacked it.
-    const { notices, walker: before } = { ...state, ...changes };
+    const { walker: before } = { ...state, ...changes };
     const game = gameStateOf(changed);
-    const [walker, due] = claimNotices(changed, game, before);
+    const walker = withNews(changed, game, before);
     const saved = report(writer?.save(walker));
-    store.setState({
-      ...changes,
-      walker,
-      game,
-      notices: due.length > 0 ? [...notices, ...due] : notices,
-    });
+    store.setState({ ...changes, walker, game });
     return saved;
   }
 

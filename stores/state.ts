@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AwaySummary } from '@/game/news/absence';
-import type { Notice } from '@/game/news/notices';
 import { gameStateOf, type GameState } from '@/game/walker/gameState';
 import type { ReadProblem } from '@/repositories/reader';
 import type { NotificationAccess } from '@/services/reminders/Notifier';
@@ -28,8 +27,6 @@ export interface AppState {
   /** Taken as the app comes on screen, before it catches up. */
   lastVisit: Visit;
   away: AwaySummary | null;
-  /** Waiting their turn. The first is the one to show. */
-  notices: Notice[];
   adsOnline: boolean;
   notifications: NotificationAccess | null;
   remindersFailed: boolean;
@@ -61,7 +58,6 @@ export const freshState = (phase: AppState['phase'], walker: Walker, time: Local
     reading: 'pending',
     lastVisit: visitOf(walker, time),
     away: null,
-    notices: [],
     replayedLevel: null,
   }) satisfies Partial<AppState>;
 
@@ -74,12 +70,6 @@ export const createAppStore = (blank: Walker, time: LocalTime): AppStore =>
     inForeground: true,
     holds: 0,
   }));
-
-/** News of the goal and of an absence would mislead on any day but its own. */
-export const newsAfterMidnight = ({ notices }: AppState) => ({
-  away: null,
-  notices: notices.filter(({ kind }) => kind !== 'goal'),
-});
 
 export function storageProblemOf(state: AppState): StorageProblem | null {
   if (state.readProblem) return state.readProblem;

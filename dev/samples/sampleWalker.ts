@@ -3,7 +3,7 @@ import { advance } from '@/game/counting/advance';
 import { applyWatch, newWatch } from '@/game/counting/watch';
 import { addSteps, closeDay, openDay } from '@/game/days/day';
 import { pastDaysOf } from '@/game/days/pastDays';
-import { claimNotices } from '@/game/news/notices';
+import { withoutNews } from '@/game/news/notices';
 import { MINUTE, dateAt, datesFrom, instantOf, shiftDate, startOfDate } from '@/game/time/calendar';
 import { gameStateOf } from '@/game/walker/gameState';
 import { rebuildAwards } from '@/game/walker/judgeDays';
@@ -76,6 +76,6 @@ export function sampleWalker(days: number, time: LocalTime, outings = USUAL_OUTI
   );
   const read = withLedger(advance(rebuildAwards(walked), time), { readAt: now, historyDays: 7 });
   const game = gameStateOf(read);
-  const [walker] = claimNotices(withProgress(read, { celebratedLevel: game.level }), game);
+  const walker = withoutNews(withProgress(read, { celebratedLevel: game.level }), game);
   return { walker, walks };
 }

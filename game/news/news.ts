@@ -1,3 +1,12 @@
 import type { News } from '@/types/news';
 
-export const NO_NEWS: News = { celebratedLevel: 1, celebratedStars: 0, goalCheeredOn: null };
+export const NO_NEWS: News = {
+  celebratedLevel: 1,
+  celebratedStars: 0,
+  celebratedConstellations: 0,
+  goalCheeredOn: null,
+  cheeredBestDay: null,
+  beatenStreak: 0,
+  goalSuggestedOn: null,
+  notices: [],
+};

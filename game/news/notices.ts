@@ -1,40 +1,108 @@
-import { BADGES } from '@/config/badges';
-import { CHALLENGES } from '@/config/challenges';
+import type { News, Notice } from '@/types/news';
+import type { DateKey } from '@/types/time';
 import type { Awards, Walker } from '@/types/walker';
 
+import { dayOn } from '../days/pastDays';
+import { daysBetween } from '../time/calendar';
 import type { GameState } from '../walker/gameState';
 import { keepAwards } from '../walker/judgeDays';
 import { withProgress } from '../walker/walker';
 
-/** Good news too small to cover the screen. */
-export type Notice =
-  | { kind: 'goal' }
-  | { kind: 'star'; stars: number }
-  | { kind: 'challenge' | 'badge'; titles: string[] };
+/** In the first week nearly every day would set a record. */
+const DAYS_BEFORE_RECORDS = 7;
 
-function newAwards(kind: 'challenge' | 'badge', before: Awards, after: Awards): Notice[] {
-  if (before === after) return [];
-  const table = kind === 'badge' ? BADGES : CHALLENGES;
-  const titles = table.filter(({ id }) => after[id] && !before[id]).map(({ title }) => title);
-  return titles.length > 0 ? [{ kind, titles }] : [];
+/** Something new: the mark that keeps it from being told again, and its notice if it earns one. */
+interface Finding {
+  mark?: Partial<News>;
+  notice: Notice | false;
 }
 
-/** The notices that are due, and the walker with its new awards kept and its notices given. */
-export function claimNotices(walker: Walker, game: GameState, before = walker): [Walker, Notice[]] {
-  const { today, progress } = walker;
-  const notices: Notice[] = [];
+type Finder = (walker: Walker, game: GameState, before: Walker) => Finding | false;
+
+const countsForRecords = (date: DateKey, { firstDate }: GameState) =>
+  daysBetween(firstDate, date) >= DAYS_BEFORE_RECORDS;
+
+const goalMet: Finder = ({ today, progress }) =>
+  today.goalMet &&
+  progress.goalCheeredOn !== today.date && {
+    mark: { goalCheeredOn: today.date },
+    notice: { kind: 'goal' },
+  };
+
+const starLit: Finder = ({ progress }, { stars }) =>
+  stars > progress.celebratedStars && {
+    mark: { celebratedStars: stars },
+    notice: { kind: 'star', stars },
+  };
+
+const bestDayBeaten: Finder = ({ today, progress }, game, before) => {
+  if (!game.lifetime.bestDay) return false;
+  const { date, steps } = game.lifetime.bestDay;
+  const cheered = progress.cheeredBestDay ?? '';
+  // A mark from the future was left by a wrong clock.
+  if (date <= cheered && (cheered <= today.date || cheered === date)) return false;
+  // A day also becomes the best when a better one is corrected, and that is nothing to cheer.
+  const hasGrown = steps > (dayOn(before, date)?.steps ?? 0);
+  return {
+    mark: { cheeredBestDay: date },
+    notice: hasGrown && countsForRecords(date, game) && { kind: 'bestDay', date },
+  };
+};
+
+function awardsWon(kind: 'challenge' | 'badge', before: Awards, after: Awards): Finding | false {
+  if (before === after) return false;
+  const ids = Object.keys(after).filter((id) => !before[id]);
+  return ids.length > 0 && { notice: { kind, ids } };
+}
+
+const FINDERS: Finder[] = [
+  goalMet,
+  starLit,
+  bestDayBeaten,
+  (walker, _, before) => awardsWon('challenge', before.completions, walker.completions),
+  (walker, _, before) => awardsWon('badge', before.badges, walker.badges),
+];
+
+/** A notice joins the waiting one of its kind, so that weeks away leave only a few to show. */
+function enqueue(waiting: Notice[], notice: Notice): Notice[] {
+  const earlier = waiting.find(({ kind }) => kind === notice.kind);
+  if (!earlier) return [...waiting, notice];
+  const joined =
+    'ids' in earlier && 'ids' in notice
+      ? { ...notice, ids: [...new Set([...earlier.ids, ...notice.ids])] }
+      : notice;
+  return waiting.map((each) => (each === earlier ? joined : each));
+}
+
+export function withoutNotice(walker: Walker, kind: Notice['kind']): Walker {
+  const { notices } = walker.progress;
+  if (!notices.some((notice) => notice.kind === kind)) return walker;
+  return withProgress(walker, { notices: notices.filter((notice) => notice.kind !== kind) });
+}
+
+function takeNews(walker: Walker, game: GameState, before: Walker, queue: typeof enqueue): Walker {
   let next = keepAwards(walker, game.judged);
-  if (today.goalMet && progress.goalCheeredOn !== today.date) {
-    notices.push({ kind: 'goal' });
-    next = withProgress(next, { goalCheeredOn: today.date });
+  // News of the goal would mislead on any day but its own.
+  if (next.progress.goalCheeredOn !== next.today.date) next = withoutNotice(next, 'goal');
+  for (const find of FINDERS) {
+    const found = find(next, game, before);
+    if (!found) continue;
+    const { notices } = next.progress;
+    next = withProgress(next, {
+      ...found.mark,
+      notices: found.notice ? queue(notices, found.notice) : notices,
+    });
   }
-  if (game.stars > progress.celebratedStars) {
-    notices.push({ kind: 'star', stars: game.stars });
-    next = withProgress(next, { celebratedStars: game.stars });
-  }
-  notices.push(
-    ...newAwards('challenge', before.completions, next.completions),
-    ...newAwards('badge', before.badges, next.badges),
-  );
-  return [next, notices];
+  return next;
 }
+
+/**
+ * Keeps new awards, queues what is news since `before`, and drops what is out of date. With nothing
+ * new, `progress` is the same object.
+ */
+export const withNews = (walker: Walker, game: GameState, before: Walker) =>
+  takeNews(walker, game, before, enqueue);
+
+/** For a restored or repaired walker, whose goal, stars, records and awards are old news. */
+export const withoutNews = (walker: Walker, game: GameState) =>
+  takeNews(walker, game, walker, (waiting) => waiting);

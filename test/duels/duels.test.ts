@@ -85,5 +85,8 @@ test('each duel badge comes with exactly its win, counted once', async () => {
   }
   expect(earnedAtWin).toEqual({ 'wins-1': 1, 'wins-5': 5, 'wins-10': 10, 'wins-25': 25 });
   expect(phone.state.walker.badges['wins-1']).toBe('2026-06-03');
-  expect(phone.state.notices[0]).toEqual({ kind: 'badge', titles: ['First Win'] });
+  expect(phone.state.walker.progress.notices[0]).toEqual({
+    kind: 'badge',
+    ids: Object.keys(earnedAtWin),
+  });
 });

@@ -1,6 +1,6 @@
 import { EVERY_PHONE, TestPhone } from '../support/TestPhone';
 
-const kindsOf = (phone) => phone.state.notices.map((notice) => notice.kind);
+const kindsOf = (phone) => phone.state.walker.progress.notices.map((notice) => notice.kind);
 
 test.each(EVERY_PHONE)('on %s an unseen cheer for the goal ends with its day', async (kind) => {
   const phone = await new TestPhone(kind).onboard({ dailyGoal: 1000 });

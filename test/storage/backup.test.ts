@@ -25,7 +25,11 @@ test('Restore twice', async () => {
   await phone.open();
   for (let time = 0; time < 2; time++) {
     await phone.restore(backup);
-    expect([phone.today.steps, phone.celebrating, phone.state.notices]).toEqual([3000, null, []]);
+    expect([phone.today.steps, phone.celebrating, phone.state.walker.progress.notices]).toEqual([
+      3000,
+      null,
+      [],
+    ]);
     await phone.relaunch();
   }
   const { profile, completions, badges, duels, today } = old.state.walker;
