@@ -4,7 +4,7 @@ import { Reveal } from '@/components/common/Reveal';
 import { Cairn } from '@/components/stones/Cairn';
 import { Landscape } from '@/components/stones/Landscape';
 import type { Rank } from '@/config/ranks';
-import type { Staging } from '@/hooks/celebration/useCelebration';
+import type { Staging } from '@/hooks/celebration/useStaging';
 
 interface GrowingCairnProps {
   rank: Rank;

@@ -7,7 +7,7 @@ import { BandPill } from '@/components/stones/BandPill';
 import { Stone } from '@/components/stones/Stone';
 import { XP_PER_STAR } from '@/config/ranks';
 import type { Celebration } from '@/game/climb/celebration';
-import type { Staging } from '@/hooks/celebration/useCelebration';
+import type { Staging } from '@/hooks/celebration/useStaging';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { formatCount, formatXp } from '@/utils/format';
 

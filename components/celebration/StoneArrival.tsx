@@ -4,7 +4,7 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { Burst } from '@/components/lottie/Burst';
 import { Stone } from '@/components/stones/Stone';
 import type { Celebration } from '@/game/climb/celebration';
-import type { Staging } from '@/hooks/celebration/useCelebration';
+import type { Staging } from '@/hooks/celebration/useStaging';
 import { useGlide } from '@/hooks/common/useGlide';
 import { useTheme } from '@/hooks/common/useTheme';
 

@@ -8,18 +8,20 @@ import { Icon, type IconName } from './Icon';
 interface BannerProps extends CardProps {
   icon: IconName;
   title: string;
-  text: string;
+  text?: string;
   trailing?: ReactNode;
 }
 
-export function Banner({ icon, title, text, trailing, children, ...rest }: BannerProps) {
+export function Banner({ icon, title, text, trailing, children, style, ...rest }: BannerProps) {
   return (
-    <Card tint="lemonWash" {...rest}>
+    <Card tint="lemonWash" {...rest} style={[styles.card, style]}>
       <View style={styles.row}>
-        <Icon name={icon} size={24} />
+        <Icon name={icon} />
         <View style={styles.words} aria-live="polite">
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="label">{text}</AppText>
+          <AppText variant="strong" style={styles.title}>
+            {title}
+          </AppText>
+          {!!text && <AppText style={styles.text}>{text}</AppText>}
         </View>
         {trailing}
       </View>
@@ -29,6 +31,9 @@ export function Banner({ icon, title, text, trailing, children, ...rest }: Banne
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  words: { flex: 1, gap: 2 },
+  card: { paddingHorizontal: 12, paddingVertical: 8, gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  words: { flex: 1 },
+  title: { fontSize: 15 },
+  text: { fontSize: 13 },
 });

@@ -1,6 +1,7 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import Svg, { Ellipse, G } from 'react-native-svg';
 
+import { Deferred } from '@/components/common/Deferred';
 import { SHADE } from '@/styles/bands';
 
 import { StoneShape } from './StoneShape';
@@ -15,10 +16,7 @@ interface CairnProps {
 
 export const Cairn = memo(function Cairn({ level, height, part = 'whole' }: CairnProps) {
   const { transforms, footprint } = cairnLayout(level);
-  // Up to thirty stones are drawn just after a screen's first frame, so that they never delay it.
-  const isDue = useDeferredValue(true, false);
-  const isDrawn = (stone: number) =>
-    isDue && (part === 'whole' || (stone === level) === (part === 'newest'));
+  const isDrawn = (stone: number) => part === 'whole' || (stone === level) === (part === 'newest');
   return (
     <Svg
       width={cairnWidth(height)}
@@ -37,14 +35,16 @@ export const Cairn = memo(function Cairn({ level, height, part = 'whole' }: Cair
           opacity={0.18}
         />
       )}
-      {transforms.map(
-        (transform, index) =>
-          isDrawn(index + 1) && (
-            <G key={index} transform={transform}>
-              <StoneShape level={index + 1} />
-            </G>
-          ),
-      )}
+      <Deferred>
+        {transforms.map(
+          (transform, index) =>
+            isDrawn(index + 1) && (
+              <G key={index} transform={transform}>
+                <StoneShape level={index + 1} />
+              </G>
+            ),
+        )}
+      </Deferred>
     </Svg>
   );
 });

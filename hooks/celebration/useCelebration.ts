@@ -1,12 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { celebrationOf, replayOf, type Celebration } from '@/game/climb/celebration';
-import { tapForSuccess } from '@/services/haptics';
 import type { AppState } from '@/stores/state';
 import { formatCount, formatDistance } from '@/utils/format';
 
+import { useStaging } from './useStaging';
 import { useEngine } from '../common/useEngine';
-import { useStillness } from '../common/useStillness';
 
 /** How long the XP counts up before the stone arrives. */
 const CLIMB_MS: Record<Celebration['scale'], number> = { level: 800, band: 1100, top: 1600 };
@@ -25,24 +24,11 @@ export function useCelebration(level: number) {
   const { store, celebrations } = useEngine();
   // Taken once, so that steps walked while it plays do not restart it.
   const [description] = useState(() => describe(store.getState(), level));
-  const [stage, setStage] = useState<'climbing' | 'arrived' | 'skipped'>('climbing');
-  const isStill = useStillness();
-  const hasArrived = isStill || stage !== 'climbing';
   const climbMs = CLIMB_MS[description.celebration.scale];
-
-  useEffect(() => {
-    if (hasArrived) return tapForSuccess();
-    const timer = setTimeout(() => setStage('arrived'), climbMs);
-    return () => clearTimeout(timer);
-  }, [hasArrived, climbMs]);
-
   return {
     ...description,
+    ...useStaging(climbMs),
     climbMs,
-    staging: { hasArrived, isInstant: isStill || stage === 'skipped' },
-    skip: () => setStage('skipped'),
     dismiss: () => celebrations.dismiss(level),
   };
 }
-
-export type Staging = ReturnType<typeof useCelebration>['staging'];

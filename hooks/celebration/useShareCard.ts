@@ -5,7 +5,7 @@ import { captureRef } from 'react-native-view-shot';
 import { useEngine } from '../common/useEngine';
 
 /** The card is drawn only when asked for, and captured as soon as it is laid out. */
-export function useShareCard(level: number) {
+export function useShareCard(subject: string) {
   const { shareFile } = useEngine();
   const cardRef = useRef<View>(null);
   const [status, setStatus] = useState<'idle' | 'drawing' | 'failed'>('idle');
@@ -14,7 +14,7 @@ export function useShareCard(level: number) {
     try {
       await new Promise(requestAnimationFrame);
       const content = await captureRef(cardRef, { format: 'png', result: 'base64' });
-      const name = `cairnstep-level-${level}.png`;
+      const name = `cairnstep-${subject}.png`;
       await shareFile({ name, mimeType: 'image/png', content, encoding: 'base64' });
       setStatus('idle');
     } catch {

@@ -1,0 +1,13 @@
+import { createContext, useContext, useDeferredValue, type ReactNode } from 'react';
+
+/** True inside a picture that is captured on its first frame, where nothing may come late. */
+export const DrawAtOnce = createContext(false);
+
+interface DeferredProps {
+  children: ReactNode;
+}
+
+/** Draws its content just after what is around it, in slices that never hold up a frame. */
+export function Deferred({ children }: DeferredProps) {
+  return useDeferredValue(true, useContext(DrawAtOnce)) && children;
+}
