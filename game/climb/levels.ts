@@ -13,6 +13,8 @@ export const levelAt = (xp: number) =>
 
 export const starsAt = (xp: number) => Math.max(0, Math.floor((xp - TOP_XP) / XP_PER_STAR));
 
+export const xpOfStar = (star: number) => TOP_XP + star * XP_PER_STAR;
+
 export interface Climb {
   /** The next rank's name, or null when the next prize is a star. */
   nextRankName: string | null;

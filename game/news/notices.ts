@@ -3,6 +3,7 @@ import type { DateKey } from '@/types/time';
 import type { Awards, Walker } from '@/types/walker';
 
 import { dayOn } from '../days/pastDays';
+import { constellationsAt } from '../sky/nightSky';
 import { daysBetween } from '../time/calendar';
 import type { GameState } from '../walker/gameState';
 import { keepAwards } from '../walker/judgeDays';
@@ -105,4 +106,7 @@ export const withNews = (walker: Walker, game: GameState, before: Walker) =>
 
 /** For a restored or repaired walker, whose goal, stars, records and awards are old news. */
 export const withoutNews = (walker: Walker, game: GameState) =>
-  takeNews(walker, game, walker, (waiting) => waiting);
+  withProgress(
+    takeNews(walker, game, walker, (waiting) => waiting),
+    { celebratedConstellations: constellationsAt(game.stars) },
+  );
