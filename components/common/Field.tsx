@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
@@ -8,22 +8,33 @@ import { TYPE } from '@/styles/typography';
 
 import { AppText } from './AppText';
 import { Feedback } from './Feedback';
+import { BringIntoViewContext } from './FormScrollView';
 
 interface FieldProps extends TextInputProps {
   label: string;
   unit?: string;
   hint?: string;
   error?: string;
+  /** Each new count of refusals brings the field into view. Without one, each new error does. */
+  refusals?: number;
 }
 
-export function Field({ label, unit, hint, error, onBlur, style, ...input }: FieldProps) {
+export function Field({ label, unit, hint, error, refusals, onBlur, style, ...input }: FieldProps) {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   useCelebrationHold(isFocused);
   const restingBorder = isFocused ? theme.ink : theme.outline;
 
+  const field = useRef<View>(null);
+  const bringIntoView = useContext(BringIntoViewContext);
+  const showError = useEffectEvent(() => field.current && bringIntoView?.(field.current));
+  const refusal = refusals ?? error;
+  useEffect(() => {
+    if (refusal) showError();
+  }, [refusal]);
+
   return (
-    <View style={styles.field}>
+    <View ref={field} collapsable={false} style={styles.field}>
       <AppText variant="strong">{label}</AppText>
       <View
         style={[
@@ -81,5 +92,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  unit: { paddingRight: 14 },
+  unit: { paddingEnd: 14 },
 });

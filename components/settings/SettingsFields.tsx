@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
@@ -15,13 +15,18 @@ const UNITS = [
 
 interface SettingsFieldsProps {
   form: SettingsForm;
+  underGoal?: ReactNode;
 }
 
-export function SettingsFields({ form: { units, setUnits, field } }: SettingsFieldsProps) {
+export function SettingsFields({
+  form: { units, setUnits, field },
+  underGoal,
+}: SettingsFieldsProps) {
   const [isHelping, setIsHelping] = useState(false);
   return (
     <>
       <Field label="Daily goal" inputMode="numeric" testID="goal-input" {...field('dailyGoal')} />
+      {underGoal}
       <Segments label="Units" options={UNITS} value={units} onChange={setUnits} />
       <Field
         label="Stride"

@@ -39,7 +39,9 @@ export const switchUnits = (draft: SettingsDraft, units: Units): SettingsDraft =
     draftOf({ ...draft.values, units }),
   );
 
-export const isValid = (draft: SettingsDraft) => NAMES.every((name) => !draft.problems[name]);
+export const firstBadField = (draft: SettingsDraft) => NAMES.find((name) => draft.problems[name]);
 
 export const differsFrom = (draft: SettingsDraft, saved: WalkSettings) =>
-  !isValid(draft) || draft.values.units !== saved.units || !sameSettings(draft.values, saved);
+  firstBadField(draft) !== undefined ||
+  draft.values.units !== saved.units ||
+  !sameSettings(draft.values, saved);

@@ -7,7 +7,7 @@ import { unitSymbol } from '@/utils/typing/quantity';
 import {
   differsFrom,
   draftOf,
-  isValid,
+  firstBadField,
   switchUnits,
   typeInto,
   type SettingName,
@@ -17,6 +17,7 @@ export function useSettingsForm(saved: WalkSettings) {
   const [draft, setDraft] = useState(() => draftOf(saved));
   /** Half a number is not yet a mistake, so the field being typed in shows no error. */
   const [typingIn, setTypingIn] = useState<SettingName | null>(null);
+  const [refused, setRefused] = useState<{ name?: SettingName; count: number }>({ count: 0 });
 
   const [basis, setBasis] = useState(draft);
   if (differsFrom(basis, saved)) {
@@ -34,6 +35,7 @@ export function useSettingsForm(saved: WalkSettings) {
       value: draft.texts[name],
       unit: unitSymbol(name, units),
       error: typingIn === name ? undefined : draft.problems[name],
+      refusals: refused.name === name ? refused.count : 0,
       onBlur: () => setTypingIn(null),
       onChangeText(text: string) {
         setTypingIn(name);
@@ -45,7 +47,9 @@ export function useSettingsForm(saved: WalkSettings) {
     submit(): WalkSettings | null {
       setTypingIn(null);
       Keyboard.dismiss();
-      return isValid(draft) ? draft.values : null;
+      const name = firstBadField(draft);
+      setRefused({ name, count: refused.count + 1 });
+      return name ? null : draft.values;
     },
   };
 }
