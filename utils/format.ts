@@ -1,21 +1,36 @@
+import { BADGES } from '@/config/badges';
+import { CHALLENGES } from '@/config/challenges';
 import { CM_PER_KM, CM_PER_MILE } from '@/config/quantities';
 import type { DateKey, DateRange, Instant } from '@/types/time';
 import type { Units } from '@/types/walker';
 
 import { clockTime } from './clockTime';
+import { withWesternDigits } from './digits';
 import { memoizeLast } from './memoizeLast';
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
+/** Sets words inside a sentence so that neither can reorder the other, whatever their scripts. */
+export const isolate = (words: string) => `\u2068${words}\u2069`;
+
+/** The app's sentences are English, so a date takes their digits and keeps its own direction. */
+export function forEnglishText(localised: string) {
+  const text = withWesternDigits(localised);
+  return RIGHT_TO_LEFT.test(text) ? `\u200e${isolate(text)}` : text;
+}
 
 // Formatters follow the phone's locale. They are slow to make, so each is made on first use.
 const numbers = (options?: Intl.NumberFormatOptions) => {
   const formatter = memoizeLast(() => new Intl.NumberFormat(undefined, options));
-  return (value: number) => formatter().format(value);
+  return (value: number) => withWesternDigits(formatter().format(value));
 };
 
-const wallClock = (options: Intl.DateTimeFormatOptions) => {
+export const dateFormat = (options: Intl.DateTimeFormatOptions) => {
   const formatter = memoizeLast(
     () => new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' }),
   );
-  return (date: DateKey, time = '12:00') => formatter().format(new Date(`${date}T${time}:00Z`));
+  return (date: DateKey, time = '12:00') =>
+    forEnglishText(formatter().format(new Date(`${date}T${time}:00Z`)));
 };
 
 export const formatNumber = numbers();
@@ -30,9 +45,20 @@ export const formatCount = (count: number, noun: string) =>
 
 export const formatXp = (xp: number) => `${formatNumber(xp)} XP`;
 
-/** A distance in whole tenths of a kilometre or a mile. */
-export const distanceInTenths = (cm: number, units: Units) =>
-  Math.round((cm * 10) / (units === 'metric' ? CM_PER_KM : CM_PER_MILE));
+const DISTANCE_TARGETS = [
+  ...BADGES.filter(({ category }) => category === 'distance'),
+  ...CHALLENGES.filter(({ type }) => type === 'distance'),
+]
+  .map(({ target }) => target)
+  .sort((a, b) => a - b);
+
+/** In the nearest tenths of a kilometre or a mile, short of any award's that is not yet reached. */
+export function distanceInTenths(cm: number, units: Units) {
+  const inTenths = (length: number) =>
+    Math.round((length * 10) / (units === 'metric' ? CM_PER_KM : CM_PER_MILE));
+  const nextTarget = DISTANCE_TARGETS.find((target) => target > cm) ?? Infinity;
+  return Math.min(inTenths(cm), inTenths(nextTarget) - 1);
+}
 
 export const FORMAT_TENTHS_OF: Record<Units, (tenths: number) => string> = {
   metric: (tenths) => `${formatTenths(tenths / 10)} km`,
@@ -46,16 +72,18 @@ export const formatDistance = (cm: number, units: Units) =>
 export const formatTargetDistance = (cm: number, units: Units) =>
   units === 'metric' ? `${formatNumber(cm / CM_PER_KM)} km` : formatDistance(cm, units);
 
-const dayAndMonth = wallClock({ day: 'numeric', month: 'short' });
-const fullDate = wallClock({ day: 'numeric', month: 'short', year: 'numeric' });
-const timeOfDay = wallClock({ hour: 'numeric', minute: '2-digit' });
+const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
+const fullDate = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+const yearOf = dateFormat({ year: 'numeric' });
+const timeOfDay = dateFormat({ hour: 'numeric', minute: '2-digit' });
 
-export const formatDay = wallClock({ weekday: 'short', day: 'numeric', month: 'short' });
-export const formatWeekday = wallClock({ weekday: 'short' });
+export const formatDay = dateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+export const formatWeekday = dateFormat({ weekday: 'short' });
+export const formatWeekdayInitial = dateFormat({ weekday: 'narrow' });
 
-/** The year is left out when it is that of `today`. */
+/** The year is left out when it is that of `today`, in the calendar that the phone shows. */
 export const formatDate = (date: DateKey, today?: DateKey) =>
-  date.slice(0, 4) === today?.slice(0, 4) ? dayAndMonth(date) : fullDate(date);
+  today && yearOf(date) === yearOf(today) ? dayAndMonth(date) : fullDate(date);
 
 export const formatDateRange = ({ first, last }: DateRange, today?: DateKey) =>
   first === last
@@ -75,6 +103,3 @@ export const formatInstant = (instant: Instant, timeZone: string) =>
     minute: '2-digit',
     timeZone,
   }).format(instant);
-
-/** Sets a name inside a sentence so that its script's direction cannot reorder the rest. */
-export const isolate = (name: string) => `\u2068${name}\u2069`;

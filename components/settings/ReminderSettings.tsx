@@ -13,7 +13,7 @@ import { useTheme } from '@/hooks/common/useTheme';
 import { RADIUS } from '@/styles/theme';
 import { TYPE } from '@/styles/typography';
 import { clockTime } from '@/utils/clockTime';
-import { formatTime } from '@/utils/format';
+import { formatTime } from '@/utils/formatTime';
 import { indices } from '@/utils/numbers';
 
 const TIMES = indices(24).flatMap((hour) =>
@@ -40,7 +40,7 @@ export function ReminderSettings() {
           detail={`At most one every ${DAYS_BETWEEN_REMINDERS} days.`}
           trailing={
             <Switch
-              aria-label="Remind me to walk"
+              accessibilityLabel="Remind me to walk"
               value={isOn}
               onValueChange={(value) => void reminders.setOn(value)}
               trackColor={{ true: theme.green, false: theme.outline }}

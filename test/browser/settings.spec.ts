@@ -32,7 +32,7 @@ test('Bad field', async ({ app }) => {
 test('Units', async ({ app }) => {
   for (let round = 0; round < 5; round++) {
     for (const [units, weight, stride] of [
-      ['imperial', '154.3', '27.6'],
+      ['imperial', '154.3', '27.5'],
       ['metric', '70', '70'],
     ]) {
       await app.id(`units-${units}`).click();

@@ -1,6 +1,6 @@
 import { strideFromCourse, strideFromHeight } from '@/game/walker/stride';
 import { draftOf, switchUnits, typeInto } from '@/hooks/settings/settingsDraft';
-import { readQuantity } from '@/utils/typing/quantity';
+import { readQuantity, showQuantity } from '@/utils/typing/quantity';
 
 const GOALS = [
   '8000',
@@ -39,6 +39,13 @@ test.each([
   ['strideCm', '27.6', 'imperial', 70],
   ['strideCm', '7.9', 'imperial', 20],
   ['strideCm', '78.7', 'imperial', 200],
+  ['strideCm', '8', 'imperial', 20],
+  ['strideCm', '0.75', 'metric', 75],
+  ['courseCm', '1.000', 'metric', 100_000],
+  ['courseCm', '42.195 km', 'metric', 4_219_500],
+  ['heightCm', '1,80', 'metric', 180],
+  ['heightCm', '1.8', 'metric', 180],
+  ['heightCm', '1m80', 'metric', 180],
   ['heightCm', '5’9”', 'imperial', 175],
   ['heightCm', '5 ft 9', 'imperial', 175],
   ['heightCm', "6'", 'imperial', 183],
@@ -54,6 +61,10 @@ test.each([
   'abc',
   '99',
   '100001',
+  '150,000',
+  '150.000',
+  '1500,000',
+  '100,0000',
   '8000.5',
   '80,00',
   '8 00',
@@ -66,6 +77,23 @@ test.each([
   expect(readQuantity('dailyGoal', typed, 'metric').problem).toBe(
     'Enter a whole number from 100 to 100,000 steps.',
   );
+});
+
+test.each([
+  ['courseCm', '60,000', 'metric'],
+  ['strideCm', '2', 'metric'],
+  ['heightCm', '2,51', 'metric'],
+  ['heightCm', '5.9', 'imperial'],
+])('%s typed as %j in %s is not bent into its range', (name, typed, units) => {
+  expect(readQuantity(name, typed, units).ok).toBe(false);
+});
+
+test('a stride typed in whole or half inches is shown as it was typed', () => {
+  for (let inches = 8; inches <= 78.5; inches += 0.5) {
+    const stored = readQuantity('strideCm', `${inches}`, 'imperial').value;
+    expect(showQuantity('strideCm', stored, 'imperial')).toBe(`${inches}`);
+  }
+  expect(showQuantity('strideCm', 70, 'imperial')).toBe('27.5');
 });
 
 test('an error names the range in the units on screen', () => {
@@ -84,7 +112,7 @@ test('switching units converts what was typed, and keeps what could not be read'
     'imperial',
   );
   expect(imperial.texts).toEqual({ dailyGoal: '8000', strideCm: 'long', weightKg: '206.1' });
-  expect(imperial.problems.strideCm).toBe('Enter a stride from 7.9 to 78.7 in.');
+  expect(imperial.problems.strideCm).toBe('Enter a stride from 8 to 78.5 in.');
   expect(switchUnits(imperial, 'metric').values).toMatchObject({ strideCm: 70, weightKg: 93.5 });
 });
 

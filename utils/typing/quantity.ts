@@ -1,4 +1,10 @@
-import { CM_PER_INCH, QUANTITIES, type QuantityName } from '@/config/quantities';
+import {
+  CM_PER_INCH,
+  QUANTITIES,
+  type Quantity,
+  type QuantityName,
+  type Unit,
+} from '@/config/quantities';
 import type { Units } from '@/types/walker';
 
 import { formatEditable, formatNumber } from '../format';
@@ -9,10 +15,11 @@ import { readNumber, tidyTyping } from './typedNumber';
 const LONGEST_ENTRY = 40;
 const NUMBER_AND_UNIT = /^([\d.,]+(?:[ ']\d[\d.,]*)*) *(.*?)\.?$/;
 const FEET_AND_INCHES = /^(\d) *(?:'|ft|feet|foot) *(\d{1,2}(?:\.\d+)?) *(?:"|''|in|inches)?$/;
+const METRES_AND_CM = /^(\d) *m *(\d\d) *(?:cm)?$/;
 
 function inShownUnit(name: QuantityName, value: number, units: Units) {
-  const { size, decimals } = QUANTITIES[name].shownIn[units];
-  return roundTo(value / size, decimals);
+  const { size, parts } = QUANTITIES[name].shownIn[units];
+  return Math.round((value / size) * parts) / parts;
 }
 
 export const unitSymbol = (name: QuantityName, units: Units) =>
@@ -28,26 +35,37 @@ function describeRange(name: QuantityName, units: Units) {
   return `from ${limit(min)} to ${limit(max)} ${unitSymbol(name, units)}`;
 }
 
+const inOneUnit = (text: string) =>
+  text
+    .replace(METRES_AND_CM, '$1$2 cm')
+    .replace(
+      FEET_AND_INCHES,
+      (_, feet, inches) => `${roundTo((Number(feet) * 12 + Number(inches)) * CM_PER_INCH, 1)} cm`,
+    );
+
 /** What was typed in a field, as the value to store. */
 export function readQuantity(name: QuantityName, typed: string, units: Units): Result<number> {
-  const { noun, min, max, storedDecimals, shownIn, typedIn } = QUANTITIES[name];
+  const { noun, min, max, storedDecimals, shownIn, typedIn, fractionsIn }: Quantity =
+    QUANTITIES[name];
   const refuse = () => fail(`Enter ${noun} ${describeRange(name, units)}.`);
   if (typed.trim().length > LONGEST_ENTRY) return refuse();
+  const [, digits = '', suffix] = NUMBER_AND_UNIT.exec(inOneUnit(tidyTyping(typed))) ?? [];
 
-  const text = tidyTyping(typed).replace(
-    FEET_AND_INCHES,
-    (_, feet, inches) => `${roundTo((Number(feet) * 12 + Number(inches)) * CM_PER_INCH, 1)} cm`,
-  );
-  const [, digits = '', suffix] = NUMBER_AND_UNIT.exec(text) ?? [];
-  const unit = suffix ? typedIn.find(({ spelling }) => spelling.test(suffix)) : shownIn[units];
-  if (!unit) return refuse();
+  function readIn(unit: Unit | undefined) {
+    if (!unit) return undefined;
+    // The limits that the message shows are rounded, and must themselves be accepted.
+    const shownLimits =
+      unit === shownIn[units] ? [min, max].map((limit) => inShownUnit(name, limit, units)) : [];
+    const fits = (value: number) =>
+      (shownLimits.includes(value) || (value >= min / unit.size && value <= max / unit.size)) &&
+      (unit.parts > 1 || Number.isInteger(value));
+    const number = readNumber(digits, fits);
+    if (number === undefined) return undefined;
+    return clamp(roundTo(number * unit.size, storedDecimals), min, max);
+  }
 
-  // The limits that the message shows are rounded, and must themselves be accepted.
-  const limit = (value: number) =>
-    unit === shownIn[units] ? inShownUnit(name, value, units) : value / unit.size;
-  const fits = (value: number) =>
-    value >= limit(min) && value <= limit(max) && (unit.decimals > 0 || Number.isInteger(value));
-  const number = readNumber(digits, fits);
-  if (number === undefined) return refuse();
-  return succeed(clamp(roundTo(number * unit.size, storedDecimals), min, max));
+  const value = suffix
+    ? readIn(typedIn.find(({ spelling }) => spelling.test(suffix)))
+    : (readIn(shownIn[units]) ?? readIn(/[.,]\d/.test(digits) ? fractionsIn?.[units] : undefined));
+  return value === undefined ? refuse() : succeed(value);
 }
