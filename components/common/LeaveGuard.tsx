@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
 
@@ -17,6 +17,8 @@ export function LeaveGuard({ hasChanges }: LeaveGuardProps) {
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setLeaving(data.action));
   useCelebrationHold(hasChanges);
+  // A sheet that opens while iOS is undoing a swipe back can freeze the screen.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !hasChanges }), [navigation, hasChanges]);
   if (!leaving) return null;
 
   return (

@@ -12,13 +12,19 @@ export function DeleteData() {
   const deletion = useAction(useEngine().deleteEverything);
   const [isAsking, setIsAsking] = useState(false);
   const close = () => setIsAsking(false);
+
+  function ask() {
+    deletion.reset();
+    setIsAsking(true);
+  }
+
   return (
     <>
       <ListRow
         title="Delete all my data"
         icon="trash-outline"
         tone="danger"
-        onPress={() => setIsAsking(true)}
+        onPress={ask}
         testID="delete-data"
       />
       {isAsking && (
