@@ -1,5 +1,5 @@
 import { canBoost, startBoost } from '@/game/rewards/boost';
-import { savableStreak, saveStreak } from '@/game/rewards/saver';
+import { dismissSaver, savableStreak, saveStreak } from '@/game/rewards/saver';
 import type { AdResult } from '@/services/adGate';
 import type { Phone } from '@/services/phone';
 import type { Walker } from '@/types/walker';
@@ -11,7 +11,7 @@ import type { Records } from './records';
 /** The two things that an ad can earn. Each resolves to null when it is not on offer. */
 export function createRewards(
   { ads }: Phone,
-  { store }: Records,
+  { store, update }: Records,
   counting: Counting,
   celebrations: Celebrations,
 ) {
@@ -42,5 +42,7 @@ export function createRewards(
       if (savableStreak(walker, game) === 0) return null;
       return earn((later) => saveStreak(later, walker.today.date));
     },
+
+    dismissSaver: () => update(dismissSaver),
   };
 }

@@ -3,8 +3,10 @@ import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
 import type { IconName } from '@/components/common/Icon';
 import { useAction } from '@/hooks/common/useAction';
-import { useAppState } from '@/hooks/common/useEngine';
+import { useAdsOnline } from '@/hooks/rewards/useRewards';
 import type { AdResult } from '@/services/adGate';
+
+import { OfflineAdButton } from './OfflineAdButton';
 
 const UNEARNED = {
   completed: null,
@@ -19,17 +21,24 @@ interface AdButtonProps {
   /** Why the reward is not on offer, if it is not. */
   obstacle?: string;
   earn: () => Promise<AdResult | null>;
+  compact?: boolean;
   testID: string;
 }
 
-export function AdButton({ note, obstacle, earn, ...button }: AdButtonProps) {
-  const isOnline = useAppState((state) => state.adsOnline);
+export function AdButton({ note, obstacle, earn, compact, ...button }: AdButtonProps) {
+  const isOnline = useAdsOnline();
   const { run, isBusy, outcome } = useAction(earn);
-  const reason = obstacle ?? (isOnline ? undefined : 'Needs a connection');
-  const caption = reason ?? note;
+  if (!isOnline) return <OfflineAdButton {...button} onPress={run} />;
+
+  const caption = obstacle ?? note;
   return (
     <>
-      <Button {...button} disabled={isBusy || reason !== undefined} onPress={run} />
+      <Button
+        {...button}
+        compact={compact}
+        disabled={isBusy || obstacle !== undefined}
+        onPress={run}
+      />
       <Feedback centred text={outcome && UNEARNED[outcome]} />
       {caption && (
         <AppText variant="caption" tone="quiet" centred>

@@ -1,32 +1,45 @@
 import { Banner } from '@/components/common/Banner';
+import { IconButton } from '@/components/common/IconButton';
+import { DAYS_BETWEEN_SAVERS } from '@/game/rewards/saver';
 import { useEngine } from '@/hooks/common/useEngine';
 import { useSaver } from '@/hooks/rewards/useRewards';
-import { formatNumber } from '@/utils/format';
+import { formatCount, formatNumber } from '@/utils/format';
 
 import { AdButton } from './AdButton';
 
 export function SaverCard() {
   const { rewards } = useEngine();
-  const { streak, wasUsedToday } = useSaver();
+  const { streak, missedDay, wasUsedToday, isDismissed } = useSaver();
+  if (isDismissed) return null;
+
+  const dismiss = (
+    <IconButton icon="close" label="Dismiss Streak Saver" onPress={rewards.dismissSaver} />
+  );
   if (wasUsedToday)
     return (
       <Banner
         tint="mintWash"
         icon="flame"
         title="Yesterday is saved"
-        text="Your streak carries on."
+        text={`Your streak carries on. The next Saver is ${DAYS_BETWEEN_SAVERS} days away.`}
+        trailing={dismiss}
       />
     );
-  if (streak === 0) return null;
+  if (!missedDay) return null;
+
+  const shortfall = formatCount(missedDay.dailyGoal - missedDay.steps, 'step');
   return (
     <Banner
       icon="flame"
       title="Streak Saver"
-      text={`Yesterday was a rest day. Watch an ad to keep your ${formatNumber(streak)}-day streak.`}
+      text={`Yesterday was ${shortfall} short. An ad keeps your ${formatNumber(streak)}-day streak, once in ${DAYS_BETWEEN_SAVERS} days.`}
+      trailing={dismiss}
+      testID="saver-card"
     >
       <AdButton
         label="Keep my streak"
         icon="play"
+        compact
         earn={rewards.saveStreak}
         testID="saver-button"
       />

@@ -6,7 +6,7 @@ import { daysBetween, shiftDate } from '../time/calendar';
 import type { GameState } from '../walker/gameState';
 import { withProgress } from '../walker/walker';
 
-const DAYS_BETWEEN_SAVERS = 7;
+export const DAYS_BETWEEN_SAVERS = 7;
 
 /** The streak that a Streak Saver would keep, or 0 when none is on offer. */
 export function savableStreak({ progress, today }: Walker, { streakLostYesterday }: GameState) {
@@ -25,3 +25,7 @@ export const saveStreak = (walker: Walker, tappedOn: DateKey): Walker =>
       savedByStreakSaver: true,
     }),
   );
+
+/** Puts the card away for the rest of the day. */
+export const dismissSaver = (walker: Walker) =>
+  withProgress(walker, { saverDismissedOn: walker.today.date });
