@@ -6,7 +6,7 @@ export type DuelLength = (typeof DUEL_LENGTHS)[number];
 export const DUEL_ROLES = ['challenger', 'opponent'] as const;
 export type DuelRole = (typeof DUEL_ROLES)[number];
 
-export type DuelState = 'waiting' | 'active' | 'awaitingResult' | 'finished';
+export type DuelState = 'waiting' | 'active' | 'awaitingResult' | 'unanswered' | 'finished';
 export type DuelOutcome = 'won' | 'lost' | 'tied';
 
 /** Its state and outcome follow from these fields and the date. */

@@ -1,16 +1,19 @@
 import type { Duel, DuelLength, DuelOutcome, DuelState } from '@/types/duel';
 import type { DateKey } from '@/types/time';
 import type { Walker } from '@/types/walker';
+import { memoizeLast } from '@/utils/memoizeLast';
 import { sum } from '@/utils/numbers';
 
 import { KEY_COUNT, MOST_STEPS } from './codes';
 import { awardBadges } from '../awards/awards';
 import { dayOn } from '../days/pastDays';
-import { datesFrom, shiftDate } from '../time/calendar';
+import { datesFrom, daysBetween, shiftDate } from '../time/calendar';
 import { withProfile } from '../walker/walker';
 
 export const UNNAMED_SELF = 'You';
 export const UNNAMED_FRIEND = 'Friend';
+
+const DAYS_TO_ANSWER = 14;
 
 export const findDuel = ({ duels }: Walker, id: string) => duels.findLast((duel) => duel.id === id);
 
@@ -23,8 +26,14 @@ export function outcomeOf({ mySteps, opponentSteps }: Duel): DuelOutcome | null 
 export function stateOf(duel: Duel, today: DateKey): DuelState {
   if (outcomeOf(duel)) return 'finished';
   if (today < duel.startDate) return 'waiting';
-  return today <= duel.endDate ? 'active' : 'awaitingResult';
+  if (today <= duel.endDate) return 'active';
+  return daysBetween(duel.endDate, today) <= DAYS_TO_ANSWER ? 'awaitingResult' : 'unanswered';
 }
+
+// Home asks at every live step.
+export const isAnyResultDue = memoizeLast((duels: readonly Duel[], today: DateKey) =>
+  duels.some((duel) => duel.mySteps === null && stateOf(duel, today) === 'awaitingResult'),
+);
 
 export const myStepsIn = (duel: Duel, walker: Walker) =>
   duel.mySteps ??
