@@ -13,6 +13,9 @@ export const deviceFiles: FileExchange = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
 
+  canSaveToFolder: false,
+  saveToFolder: () => Promise.reject(new Error('A browser chooses the folder itself')),
+
   pick: async () => (await getDocumentAsync({ base64: false })).assets?.[0]?.file ?? null,
 
   removeTemporary: async () => downloads.splice(0).forEach(URL.revokeObjectURL),
