@@ -11,6 +11,16 @@ const CONTENT = {
   body: 'See how today is going, and how near your next stone is.',
 };
 
+// Without a handler, a reminder that falls due with the app on screen is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
 // Android shows its permission dialog only once a channel exists.
 const openChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL_ID, {

@@ -1,3 +1,6 @@
+/** It belongs to the app's JavaScript, and not to one phone. */
+let handler = null;
+
 /** What the phone does with local notifications, behind expo-notifications' calls. */
 export class FakeNotifications {
   // Android reports "denied" until it has been asked.
@@ -8,11 +11,17 @@ export class FakeNotifications {
   scheduled = [];
   delivered = [];
 
-  deliverDue() {
+  deliverDue(isShown = true) {
     const due = this.scheduled.filter(({ trigger }) => trigger.date <= Date.now());
     this.scheduled = this.scheduled.filter((request) => !due.includes(request));
-    if (this.permission.status === 'granted')
+    if (isShown && this.permission.status === 'granted')
       this.delivered.push(...due.map(({ trigger }) => trigger.date));
+  }
+
+  /** With the app on screen the phone asks its handler, and shows nothing if there is none. */
+  async deliverDueOnScreen() {
+    const behaviour = await handler?.handleNotification();
+    this.deliverDue(Boolean(behaviour?.shouldShowBanner || behaviour?.shouldShowList));
   }
 
   get fired() {
@@ -28,6 +37,7 @@ export class FakeNotifications {
   module = {
     AndroidImportance: { DEFAULT: 5 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationHandler: (next) => (handler = next),
     setNotificationChannelAsync: async (id) => this.channels.add(id),
     getPermissionsAsync: async () => this.permission,
     requestPermissionsAsync: async () => {

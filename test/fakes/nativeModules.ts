@@ -2,21 +2,44 @@ import { randomUUID } from 'node:crypto';
 
 import { NativeModules, Platform } from 'react-native';
 
+import { FakeHealth } from './FakeHealth';
 import { FakeNotifications } from './FakeNotifications';
-import { FakeSensors } from './FakeSensors';
+import { FakeSensors, type PhoneKind } from './FakeSensors';
+import { FakeWakes } from './FakeWakes';
 import { createMemoryStorage } from '../standins/memoryStorage';
 
-/** The hardware that the native modules answer from. */
-const native = {
-  sensors: new FakeSensors('ios'),
-  storage: createMemoryStorage(),
-  notifications: new FakeNotifications(),
-};
+interface Hardware {
+  sensors: FakeSensors;
+  storage: ReturnType<typeof createMemoryStorage>;
+  notifications: FakeNotifications;
+  zone?: string;
+  health?: FakeHealth;
+  wakes?: FakeWakes;
+}
 
-export function plugIn(hardware: typeof native) {
+/** The hardware that the native modules answer from. */
+const native = {} as Hardware;
+
+/** Hardware that lacks `health` or `wakes` is given them, and keeps them over a relaunch. */
+export function plugIn(hardware: Hardware) {
+  hardware.health ??= new FakeHealth(hardware.sensors, () => hardware.zone ?? 'UTC');
+  hardware.wakes ??= new FakeWakes();
   Object.assign(native, hardware);
   Platform.OS = hardware.sensors.kind === 'ios' ? 'ios' : 'android';
+  return hardware;
 }
+
+/** A phone out of its box, for tests of one adapter. */
+export const plugInNew = (kind: PhoneKind, zone?: string) =>
+  plugIn({
+    sensors: new FakeSensors(kind),
+    storage: createMemoryStorage(),
+    notifications: new FakeNotifications(),
+    zone,
+  });
+
+/** A module that answers from whichever hardware is plugged in at the time. */
+const forwarding = (current) => new Proxy({}, { get: (_, name) => current()[name] });
 
 const answer = (work, callback) =>
   work.then(
@@ -25,24 +48,39 @@ const answer = (work, callback) =>
   );
 
 export function installNativeModules() {
+  plugInNew('ios');
   const core = jest.requireMock('expo-modules-core');
   const requireOthers = core.requireNativeModule;
-  const pedometer = new Proxy({}, { get: (_, call) => native.sensors.pedometer[call] });
-  const fakes = { ExponentPedometer: pedometer, ExpoCrypto: { randomUUID } };
-  core.requireNativeModule = (name) => fakes[name] ?? requireOthers(name);
+  const fakes = {
+    ExponentPedometer: forwarding(() => native.sensors.pedometer),
+    ExpoBackgroundTask: forwarding(() => native.wakes.scheduler),
+    ExpoTaskManager: forwarding(() => native.wakes.taskManager),
+    ExpoCrypto: { randomUUID },
+    // jest-expo would have the libraries believe that they run in Expo Go.
+    ExpoGo: null,
+  };
+  core.requireNativeModule = (name) => (name in fakes ? fakes[name] : requireOthers(name));
   const requireOptionalOthers = core.requireOptionalNativeModule;
   core.requireOptionalNativeModule = (name) => {
     if (name !== 'StepRecorder') return requireOptionalOthers(name);
     return native.sensors.kind === 'android' ? native.sensors.recorder : null;
   };
-  jest.doMock(
-    'expo-notifications',
-    () =>
-      new Proxy(
-        {},
-        { get: (_, name) => name === '__esModule' || native.notifications.module[name] },
-      ),
+  jest.doMock('expo-notifications', () =>
+    forwarding(() => ({ __esModule: true, ...native.notifications.module })),
   );
+  // The Health library binds every call as it loads, so each looks its hardware up when it is made.
+  const healthKit = new Proxy(
+    {},
+    {
+      get:
+        (_, call) =>
+        (...args) =>
+          native.health.kit[call](...args),
+    },
+  );
+  jest.doMock('react-native-nitro-modules', () => ({
+    NitroModules: { createHybridObject: () => healthKit },
+  }));
   NativeModules.RNCAsyncStorage = {
     multiGet: (keys, done) =>
       answer(Promise.all(keys.map(async (key) => [key, await native.storage.get(key)])), done),
