@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 import privacy from './config/privacy.json';
 import { version } from './package.json';
@@ -28,8 +28,14 @@ const app: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // This stops the cloud backup. From Android 12, a phone-to-phone transfer still takes the history.
     allowBackup: false,
-    permissions: ['android.permission.ACTIVITY_RECOGNITION'],
+    permissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      // WorkManager runs the background sync with these two. Neither opens a connection.
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.WAKE_LOCK',
+    ],
     blockedPermissions: [...network, ...Object.values(privacy.unusedPermissionsBySource).flat()],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
@@ -39,6 +45,18 @@ const app: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription:
+          'Cairnstep reads your steps from Health to fill in days that it missed, or to import earlier ones. They stay on this phone.',
+        // The App Store asks for this text of any app that links the calls, used or not.
+        NSHealthUpdateUsageDescription:
+          'Cairnstep only reads your steps. It never writes to Health.',
+      },
+    ],
+    'expo-background-task',
     // From iOS 27, an app that does not use scenes is stopped at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
@@ -63,8 +81,18 @@ const app: ExpoConfig = {
 };
 
 // Reminders are local, so the push entitlement that expo-notifications adds is taken out again.
-export default (): ExpoConfig =>
-  withEntitlementsPlist(app, (config) => {
+const withoutPush: ConfigPlugin = (base) =>
+  withEntitlementsPlist(base, (config) => {
     delete config.modResults['aps-environment'];
     return config;
   });
+
+// expo-task-manager adds the "fetch" mode just by being installed. The sync is a processing task.
+const withoutBackgroundFetch: ConfigPlugin = (base) =>
+  withInfoPlist(base, (config) => {
+    const modes = config.modResults.UIBackgroundModes as string[];
+    config.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return config;
+  });
+
+export default (): ExpoConfig => withoutPush(withoutBackgroundFetch(app));
