@@ -22,5 +22,6 @@ export const newsEntries = {
   cheeredBestDay: dateIfAny,
   beatenStreak: v.optional(count, 0),
   goalSuggestedOn: dateIfAny,
+  goalSuggestionAnswered: v.optional(v.boolean(), false),
   notices: v.optional(shortList(noticeSchema), []),
 };

@@ -1,3 +1,8 @@
+import {
+  answerGoalSuggestion,
+  goalSuggestionOf,
+  seeGoalSuggestion,
+} from '@/game/news/goalSuggestion';
 import { withoutNotice } from '@/game/news/notices';
 import { withProgress } from '@/game/walker/walker';
 import type { Notice } from '@/types/news';
@@ -19,6 +24,9 @@ export function currentNotice(state: AppState) {
   return state.inForeground && !isBusy ? state.walker.progress.notices[0] : undefined;
 }
 
+export const suggestedGoal = ({ walker, game, readProblem }: AppState) =>
+  game.caughtUp && !readProblem ? goalSuggestionOf(walker) : null;
+
 export function createCelebrations({ store, update }: Records) {
   const addHolds = (count: number) => store.setState(({ holds }) => ({ holds: holds + count }));
 
@@ -36,6 +44,8 @@ export function createCelebrations({ store, update }: Records) {
       );
     },
     finishNotice: ({ kind }: Notice) => void update((walker) => withoutNotice(walker, kind)),
+    seeGoalSuggestion: () => void update(seeGoalSuggestion),
+    answerGoalSuggestion: () => void update(answerGoalSuggestion),
     dismissAway: () => store.setState({ away: null }),
   };
 }

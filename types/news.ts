@@ -19,8 +19,9 @@ export interface News {
   cheeredBestDay: DateKey | null;
   /** The length of the last record streak to fall. */
   beatenStreak: number;
-  /** When a suggested goal was last taken or turned down. */
+  /** When the latest suggested goal was first seen. */
   goalSuggestedOn: DateKey | null;
+  goalSuggestionAnswered: boolean;
   /** Waiting their turn, one of each kind at most. The first is the one to show. */
   notices: Notice[];
 }

@@ -8,5 +8,6 @@ export const NO_NEWS: News = {
   cheeredBestDay: null,
   beatenStreak: 0,
   goalSuggestedOn: null,
+  goalSuggestionAnswered: false,
   notices: [],
 };
