@@ -1,9 +1,10 @@
-import { createContext, useContext } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useContext, useMemo, type ContextType } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Engine } from '@/stores/engine';
-import type { AppState } from '@/stores/state';
+import type { AppState, AppStore } from '@/stores/state';
 
 export const EngineContext = createContext<Engine | null>(null);
 
@@ -13,6 +14,23 @@ export function useEngine(): Engine {
   return engine;
 }
 
-/** Redraws only when the selected value, or one of its fields, changes. */
-export const useAppState = <T>(select: (state: AppState) => T) =>
-  useStore(useEngine().store, useShallow(select));
+/** The store as a screen hears it: silent while another covers it, and once as it is uncovered. */
+function heardFrom(screen: ContextType<typeof NavigationContext>, store: AppStore): AppStore {
+  if (!screen) return store;
+  return {
+    ...store,
+    subscribe(listener) {
+      const tell = () => screen.isFocused() && listener(store.getState(), store.getState());
+      const stops = [store.subscribe(tell), screen.addListener('focus', tell)];
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}
+
+/** Redraws only when the selected value, or one of its fields, changes on an uncovered screen. */
+export function useAppState<T>(select: (state: AppState) => T) {
+  const { store } = useEngine();
+  const screen = useContext(NavigationContext);
+  const heard = useMemo(() => heardFrom(screen, store), [screen, store]);
+  return useStore(heard, useShallow(select));
+}
