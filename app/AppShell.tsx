@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { CelebrationHost } from '@/components/celebration/CelebrationHost';
+import { TapShield } from '@/components/common/TapShield';
 import { NoticeHost } from '@/components/notices/NoticeHost';
 import { EngineContext } from '@/hooks/common/useEngine';
 import { useTheme } from '@/hooks/common/useTheme';
@@ -40,6 +41,7 @@ export function AppShell({ engine, children }: AppShellProps) {
           {children}
           <NoticeHost />
           {isReady && <CelebrationHost />}
+          <TapShield />
         </EngineContext>
       )}
     </GestureHandlerRootView>

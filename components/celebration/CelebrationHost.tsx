@@ -2,6 +2,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { TapShield } from '@/components/common/TapShield';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
 import { celebratingLevel } from '@/stores/celebrations';
 import { GUTTER } from '@/styles/theme';
@@ -30,6 +31,7 @@ export function CelebrationHost() {
       <ErrorBoundary key={level} fallback={wayBack}>
         <LevelCelebration level={level} />
       </ErrorBoundary>
+      <TapShield />
     </Modal>
   );
 }

@@ -3,12 +3,14 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
+import { noteTap } from '@/hooks/common/useTapShield';
 import { useTheme } from '@/hooks/common/useTheme';
 import { GUTTER, RADIUS } from '@/styles/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Reveal } from './Reveal';
+import { TapShield } from './TapShield';
 
 interface SheetProps {
   title: string;
@@ -36,7 +38,10 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(event) => {
+            noteTap(event);
+            onClose();
+          }}
           style={[styles.fill, { minHeight: insets.top + 8 }]}
         />
         <Reveal
@@ -57,6 +62,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           </ScrollView>
         </Reveal>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

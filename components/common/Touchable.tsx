@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useTapNote } from '@/hooks/common/useTapShield';
 import { TOUCH } from '@/styles/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -15,11 +16,15 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, onPress, ...rest }: TouchableProps) {
+  const noteTap = useTapNote();
   return (
     <Pressable
       role="button"
       {...rest}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        noteTap(event);
+        return onPress();
+      }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );
