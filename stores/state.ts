@@ -34,6 +34,7 @@ export interface AppState {
   /** How many forms, sheets and ads are keeping celebrations waiting. */
   holds: number;
   replayedLevel: number | null;
+  replayedConstellation: number | null;
 }
 
 export type AppStore = StoreApi<AppState>;
@@ -59,6 +60,7 @@ export const freshState = (phase: AppState['phase'], walker: Walker, time: Local
     lastVisit: visitOf(walker, time),
     away: null,
     replayedLevel: null,
+    replayedConstellation: null,
   }) satisfies Partial<AppState>;
 
 export const createAppStore = (blank: Walker, time: LocalTime): AppStore =>
