@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/common/useTheme';
 import { GUTTER, RADIUS } from '@/styles/theme';
 
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Reveal } from './Reveal';
 import { TapShield } from './TapShield';
@@ -48,8 +49,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           duration={180}
           style={[styles.sheet, { backgroundColor: theme.page, borderColor: theme.hairline }]}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
           >
             <View style={styles.header}>
@@ -59,7 +59,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </Reveal>
       </KeyboardAvoidingView>
       <TapShield />
