@@ -20,6 +20,7 @@ import { StatsScreen } from '@/app/StatsScreen';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { ScreenFailure } from '@/components/common/ScreenFailure';
 import { useAppState } from '@/hooks/common/useEngine';
+import { shieldLastTap } from '@/hooks/common/useTapShield';
 import { useTheme } from '@/hooks/common/useTheme';
 
 import { LINKING, type Routes } from './routes';
@@ -41,7 +42,11 @@ export function Screens() {
       theme={{ ...base, colors: { ...base.colors, background: page } }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={guardScreen}
+        screenListeners={{ focus: shieldLastTap }}
+      >
         {isOnboarding ? (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         ) : (

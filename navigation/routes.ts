@@ -9,9 +9,9 @@ export type Routes = {
   Circuit: undefined;
   Challenge: { id: string };
   Duels: undefined;
-  NewDuel: undefined;
+  NewDuel: { rematch?: string } | undefined;
   EnterCode: { code?: string } | undefined;
-  Duel: { id: string };
+  Duel: { id: string; repeated?: boolean };
   Stats: undefined;
   Day: { date: DateKey };
   Badges: undefined;
