@@ -19,6 +19,8 @@ const TARGETS = {
     expo('real', 'export', '--platform', 'all', '--source-maps', '--output-dir', 'dist/release');
     moveSourceMaps();
   },
+  // Without source maps, Hermes keeps its debug tables in the bytecode.
+  plain: () => expo('real', 'export', '--platform', 'android', '--output-dir', 'dist/plain'),
   demo: () => expo('simulated', 'export', '--platform', 'web', '--output-dir', 'dist/demo'),
   bare: () => expo('bare', 'export', '--platform', 'web', '--output-dir', 'dist/bare'),
   watch: () => expo('simulated', 'start', '--web'),
