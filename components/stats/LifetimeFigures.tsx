@@ -2,7 +2,7 @@ import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { Figure } from '@/components/common/Figure';
 import { FigureRow } from '@/components/common/FigureRow';
-import { useLifetimeFigures } from '@/hooks/stats/useStats';
+import { useLifetimeFigures } from '@/hooks/stats/useLifetimeFigures';
 
 export function LifetimeFigures() {
   const figures = useLifetimeFigures();

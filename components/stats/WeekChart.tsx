@@ -1,74 +1,44 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
-import { ShrinkToFit } from '@/components/common/ShrinkToFit';
-import type { ChartDay } from '@/game/stats/stats';
-import { useTheme } from '@/hooks/common/useTheme';
-import { formatCount, formatDay, formatNumber, formatWeekday } from '@/utils/format';
+import { totalOf } from '@/game/stats/shownDays';
+import { useWeek } from '@/hooks/stats/useWeek';
+import { useWeekGrid } from '@/hooks/stats/useWeekGrid';
+import { formatCount } from '@/utils/format';
 
-const HEIGHT = 140;
+import { Pager } from './Pager';
+import { PeriodNotes } from './PeriodNotes';
+import { WeekBar } from './WeekBar';
 
-interface WeekChartProps {
-  days: readonly ChartDay[];
-}
-
-export function WeekChart({ days }: WeekChartProps) {
-  const theme = useTheme();
-  const [width, setWidth] = useState(280);
+export function WeekChart() {
+  const { days, ...pager } = useWeek();
+  const { grid, textWidth } = useWeekGrid();
   const most = Math.max(1, ...days.map((day) => Math.max(day.steps, day.goal ?? 0)));
-  const heightOf = (steps: number) => Math.max(3, (steps / most) * (HEIGHT - 2));
 
   return (
-    <View
-      style={styles.chart}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-    >
-      {days.map(({ date, steps, goal, result }) => {
-        const goalY = HEIGHT - heightOf(goal ?? 0);
-        const label = `${formatDay(date)}: ${formatCount(steps, 'step')}${goal ? `, goal ${formatNumber(goal)}` : ''}`;
-        return (
-          <View key={date} accessible role="img" aria-label={label} style={styles.column}>
-            <Svg width="100%" height={HEIGHT} aria-hidden>
-              <Rect
-                x="18%"
-                width="64%"
-                y={HEIGHT - heightOf(steps)}
-                height={heightOf(steps)}
-                rx={Math.min(6, heightOf(steps) / 2)}
-                fill={result === 'met' ? theme.green : theme.outline}
-                opacity={steps > 0 ? 1 : 0.3}
-              />
-              {goal !== null && (
-                <Line
-                  x1={0}
-                  x2="100%"
-                  y1={goalY}
-                  y2={goalY}
-                  stroke={theme.ink}
-                  strokeWidth={1.5}
-                  strokeDasharray={[5, 5]}
-                />
-              )}
-            </Svg>
-            <ShrinkToFit width={width / days.length - 3} height={40}>
-              <AppText variant="caption" style={styles.figure}>
-                {formatNumber(steps)}
-              </AppText>
-              <AppText variant="caption" tone="quiet">
-                {formatWeekday(date)}
-              </AppText>
-            </ShrinkToFit>
-          </View>
-        );
-      })}
+    <View style={styles.chart}>
+      <Pager unit="week" {...pager} />
+      <AppText variant="figure" centred testID="week-total">
+        {formatCount(totalOf(days).steps, 'step')}
+      </AppText>
+      <View {...grid}>
+        <View style={styles.bars}>
+          {days.map((day) => (
+            <WeekBar key={day.date} day={day} most={most} textWidth={textWidth} />
+          ))}
+        </View>
+      </View>
+      {days.some((day) => day.goal) && (
+        <AppText variant="caption" tone="quiet" centred>
+          The dashed line is each day’s goal.
+        </AppText>
+      )}
+      <PeriodNotes days={days} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center' },
-  figure: { fontWeight: '700' },
+  chart: { gap: 4 },
+  bars: { flexDirection: 'row', paddingTop: 8 },
 });

@@ -1,6 +1,18 @@
 import { sampleWalker } from '@/dev/samples/sampleWalker';
 import { allClosedDays } from '@/game/days/pastDays';
-import { averageSteps, lastWeekPage, weekOf } from '@/game/stats/stats';
+import {
+  inWeeks,
+  lengthOf,
+  periodAround,
+  periodsIn,
+  placeInWeek,
+  weekOnPage,
+} from '@/game/stats/periods';
+import { shownDays } from '@/game/stats/shownDays';
+import { averageSteps } from '@/game/stats/stats';
+import { gameStateOf } from '@/game/walker/gameState';
+import { formatMonth, formatThousands, formatYear } from '@/utils/formatCalendar';
+import { indices } from '@/utils/numbers';
 
 import { TestPhone } from '../support/TestPhone';
 
@@ -21,10 +33,49 @@ test('averages divide by the days since install, and a tie for best goes to the 
 test('the weeks page back through every day, the first page ending today', () => {
   const { walker } = sampleWalker(139, { now: Date.parse('2027-01-07T12:00Z'), zone: 'UTC' });
   const days = [...allClosedDays(walker.pastDays), walker.today];
-  const paged = [];
-  for (let page = lastWeekPage(days[0].date, '2027-01-07'); page >= 0; page--)
-    paged.push(...weekOf(walker, page));
+  const state = { walker, game: gameStateOf(walker) };
+  const paged = indices(20)
+    .reverse()
+    .flatMap((page) => shownDays(state, weekOnPage('2027-01-07', page)));
   expect(paged.map(({ date, steps }) => [date, steps])).toEqual(
     days.map(({ date, steps }) => [date, steps]),
   );
+});
+
+test('months and years have their true lengths', () => {
+  const monthsOf = (date) => periodsIn(periodAround(date, formatYear), formatMonth).map(lengthOf);
+  expect(monthsOf('2024-12-31')).toEqual([31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31]);
+  expect(monthsOf('2027-01-01')[1]).toBe(28);
+  const years = periodsIn({ first: '2016-12-31', last: '2027-01-01' }, formatYear);
+  expect(years.map(({ first }) => first)).toEqual(indices(12).map((n) => `${2016 + n}-01-01`));
+});
+
+test('a phone on the Persian calendar gets Persian months', () => {
+  const persian = (options) => (date) =>
+    new Date(date).toLocaleDateString('fa-IR', { ...options, year: 'numeric', timeZone: 'UTC' });
+  const year = periodAround('2027-01-07', persian({}));
+  expect(year).toEqual({ first: '2026-03-21', last: '2027-03-20' });
+  expect(periodsIn(year, persian({ month: 'long' })).map(lengthOf)).toEqual([
+    31, 31, 31, 31, 31, 31, 30, 30, 30, 30, 30, 29,
+  ]);
+});
+
+test.each([
+  ['Monday', 1, 0, 4],
+  ['Sunday', 0, 1, 5],
+  ['Saturday', 6, 2, 5],
+])('February 2027 in weeks that start on %s', (_, firstWeekday, blanks, rows) => {
+  const weeks = inWeeks(indices(28), placeInWeek('2027-02-01', firstWeekday));
+  expect([weeks[0].indexOf(0), weeks.length]).toEqual([blanks, rows]);
+});
+
+test('a short figure never rounds up to a goal', () => {
+  expect([999, 1000, 7999, 8000, 99_999, 123_456].map(formatThousands)).toEqual([
+    '999',
+    '1k',
+    '7.9k',
+    '8k',
+    '99.9k',
+    '123k',
+  ]);
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readDaysFile } from '@/game/importing/readDaysFile';
 import { isRealDate } from '@/game/time/calendar';

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Figure } from '@/components/common/Figure';
+import { FigureRow } from '@/components/common/FigureRow';
+import { totalOf } from '@/game/stats/shownDays';
+import { useMonth } from '@/hooks/stats/useMonth';
+import { formatNumber } from '@/utils/format';
+import { formatMonth } from '@/utils/formatCalendar';
+
+import { CalendarKey } from './CalendarKey';
+import { MonthGrid } from './MonthGrid';
+import { Pager } from './Pager';
+import { PeriodNotes } from './PeriodNotes';
+import { YearSheet } from './YearSheet';
+
+export function MonthCalendar() {
+  const { month, days, choose, ...arrows } = useMonth();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { steps, average } = totalOf(days);
+
+  return (
+    <View style={styles.calendar}>
+      <Pager
+        unit="month"
+        title={formatMonth(month.first)}
+        {...arrows}
+        onChoose={() => setIsChoosing(true)}
+      />
+      <FigureRow minWidth="50%">
+        <Figure label="Total steps" value={formatNumber(steps)} testID="month-total" />
+        <Figure label="Daily average" value={formatNumber(average)} testID="month-average" />
+      </FigureRow>
+      <MonthGrid first={month.first} days={days} />
+      <CalendarKey days={days} />
+      <PeriodNotes days={days} />
+      {isChoosing && (
+        <YearSheet shown={month.first} onChoose={choose} onClose={() => setIsChoosing(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Room for six weeks, so that a shorter month does not move the arrows from under the thumb.
+  calendar: { gap: 10, minHeight: 490 },
+});
