@@ -1,7 +1,36 @@
+import type { SkyPhase } from '@/types/time';
+
+import type { Theme } from './theme';
+
 /** A sky from the top down, and the ground that it ends in. */
 export interface Backdrop {
   sky: readonly [string, string, ...string[]];
   ground: string;
 }
 
-export const NIGHT: Backdrop = { sky: ['#0D0E2B', '#221C55', '#43328A'], ground: '#1B1C3C' };
+export const NIGHT = { sky: ['#0D0E2B', '#221C55', '#43328A'], ground: '#1B1C3C' } as const;
+
+export interface Hour {
+  /** Overhead, behind the figures and at the horizon. */
+  sky: readonly [string, string, string];
+  /** The colour of the light that falls on the land. */
+  light: string;
+}
+
+export const HOURS: Record<Theme['scheme'], Record<SkyPhase, Hour>> = {
+  light: {
+    dawn: { sky: ['#D5D6FB', '#FFE4E6', '#FFF1D2'], light: '#FFF7F6' },
+    day: { sky: ['#9FD0FF', '#CBE5FF', '#F0F8FF'], light: '#FFFFFF' },
+    dusk: { sky: ['#FFBFAE', '#FFDDC6', '#FFF0D6'], light: '#FFF1E6' },
+    night: { sky: ['#9A8CE0', '#CBC3F5', '#E4DCFA'], light: '#DAD8FF' },
+  },
+  dark: {
+    dawn: { sky: ['#1C1A3F', '#552B42', '#A3585A'], light: '#80688A' },
+    day: { sky: ['#0E2747', '#17426F', '#33709F'], light: '#64849E' },
+    dusk: { sky: ['#241733', '#573036', '#A85C38'], light: '#8A6468' },
+    night: { sky: NIGHT.sky, light: '#4C5090' },
+  },
+};
+
+/** The light on a land that has text over it. In the dark it keeps even snow dim. */
+export const BACKDROP_LIGHT = { light: HOURS.light.day.light, dark: '#586288' };

@@ -1,5 +1,3 @@
-import type { SkyPhase } from '@/types/time';
-
 const SHARED = {
   mint: '#5EFFAE',
   lemon: '#FFF79A',
@@ -30,10 +28,9 @@ export const LIGHT = {
   mintWash: '#DFFFEE',
   lemonWash: '#FFF9C9',
   pinkWash: '#FFE3FD',
-  sky: { dawn: '#FFE4E6', day: '#B3DAFF', dusk: '#FFF0E6', night: '#8C7CD9' } satisfies Record<
-    SkyPhase,
-    string
-  >,
+  ringFace: 'rgba(255, 255, 255, 0.5)',
+  groove: '#FFFFFF',
+  halo: 'rgba(255, 255, 255, 0.6)',
 };
 
 export type Theme = typeof LIGHT;
@@ -55,7 +52,9 @@ export const DARK: Theme = {
   mintWash: '#12332A',
   lemonWash: '#383417',
   pinkWash: '#3D2340',
-  sky: { dawn: '#552B42', day: '#17426F', dusk: '#573320', night: '#3A2F78' },
+  ringFace: 'rgba(8, 8, 30, 0.35)',
+  groove: 'rgba(255, 255, 255, 0.16)',
+  halo: 'rgba(255, 255, 255, 0.16)',
 };
 
 export const GUTTER = 20;

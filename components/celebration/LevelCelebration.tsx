@@ -2,55 +2,59 @@ import { AppText } from '@/components/common/AppText';
 import { useCelebration } from '@/hooks/celebration/useCelebration';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useTheme } from '@/hooks/common/useTheme';
-import { BAND_STYLES, landColours } from '@/styles/bands';
+import { BAND_STYLES } from '@/styles/bands';
+import { LANDS } from '@/styles/scene/lands';
 
 import { CelebrationFrame } from './CelebrationFrame';
-import { GrowingCairn } from './GrowingCairn';
-import { RankStory } from './RankStory';
-import { StoneArrival } from './StoneArrival';
-import { XpClimb } from './XpClimb';
+import { Finale } from './Finale';
+import { NewRank } from './NewRank';
+import { NightFrame } from './NightFrame';
+import { RankPicture } from './RankPicture';
 
 interface LevelCelebrationProps {
   level: number;
 }
 
-const STILL = { hasArrived: true, isInstant: true };
-
 export function LevelCelebration({ level }: LevelCelebrationProps) {
-  const { celebration, walked, staging, climbMs, skip, dismiss } = useCelebration(level);
+  const { show, skip, dismiss } = useCelebration(level);
   const { scheme } = useTheme();
   const fit = useSizeForHeight();
-  const { rank } = celebration;
-  return (
-    <CelebrationFrame
-      backdrop={{
-        sky: BAND_STYLES[rank.band].sky[scheme],
-        ground: landColours(rank.band, scheme).ground,
-      }}
-      subject={`level-${level}`}
-      picture={
-        <>
-          <RankStory celebration={celebration} walked={walked} staging={STILL} />
-          <GrowingCairn rank={rank} staging={STILL} height={180} />
-        </>
-      }
-      onSkip={skip}
-      onDismiss={dismiss}
+  const { rank } = show.celebration;
+  const frame = {
+    subject: `level-${level}`,
+    picture: <RankPicture rank={rank} walked={show.walked} />,
+    onSkip: skip,
+    onDismiss: dismiss,
+  };
+  const heading = (
+    <AppText
+      variant="hero"
+      role="heading"
+      centred
+      maxFontSizeMultiplier={1.3}
+      style={{ fontSize: fit(32, 50) }}
+      testID="celebration-level"
     >
-      <AppText
-        variant="hero"
-        role="heading"
-        centred
-        maxFontSizeMultiplier={1.3}
-        style={{ fontSize: fit(38, 58), zIndex: 1 }}
-        testID="celebration-level"
-      >
-        Level {level}
-      </AppText>
-      <XpClimb celebration={celebration} duration={staging.isInstant ? 0 : climbMs} />
-      <StoneArrival celebration={celebration} staging={staging} size={fit(104, 200)} />
-      <RankStory celebration={celebration} walked={walked} staging={staging} />
-      <GrowingCairn rank={rank} staging={staging} height={fit(64, 124)} />
+      Level {level}
+    </AppText>
+  );
+
+  if (show.climb) {
+    return (
+      <NightFrame {...frame}>
+        <Finale {...show} climb={show.climb}>
+          {heading}
+        </Finale>
+      </NightFrame>
+    );
+  }
+  const backdrop = {
+    sky: BAND_STYLES[rank.band].sky[scheme],
+    ground: LANDS[rank.band].ground[scheme],
+  };
+  return (
+    <CelebrationFrame {...frame} backdrop={backdrop}>
+      <NewRank {...show}>{heading}</NewRank>
     </CelebrationFrame>
   );
 }

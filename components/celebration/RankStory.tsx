@@ -5,34 +5,26 @@ import { Icon } from '@/components/common/Icon';
 import { Reveal } from '@/components/common/Reveal';
 import { BandPill } from '@/components/stones/BandPill';
 import { Stone } from '@/components/stones/Stone';
-import { XP_PER_STAR } from '@/config/ranks';
-import type { Celebration } from '@/game/climb/celebration';
-import type { Staging } from '@/hooks/celebration/useStaging';
+import type { Show } from '@/hooks/celebration/useCelebration';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
-import { formatCount, formatXp } from '@/utils/format';
+import { formatCount } from '@/utils/format';
 
 const MOST_PASSED_SHOWN = 6;
 
-interface RankStoryProps {
-  celebration: Celebration;
-  walked: string;
-  staging: Staging;
-}
-
-export function RankStory({ celebration, walked, staging }: RankStoryProps) {
-  const { rank, previous, passed, scale, steps } = celebration;
+export function RankStory({ celebration, walked, next, staging }: Show) {
+  const { rank, previous, passed, steps } = celebration;
   const fit = useSizeForHeight();
   const reveal = { isShown: staging.hasArrived, duration: staging.isInstant ? 0 : 1100 };
-  const body = { fontSize: fit(14, 16) };
+  const body = { fontSize: fit(13, 16) };
 
   return (
-    <View style={[styles.story, { gap: fit(4, 10) }]}>
+    <View style={[styles.story, { gap: fit(2, 6) }]}>
       <Reveal {...reveal} wait={0.35}>
         <AppText
           variant="display"
           centred
           maxFontSizeMultiplier={1.3}
-          style={{ fontSize: fit(42, 58) }}
+          style={{ fontSize: fit(38, 56) }}
         >
           {rank.rankName}
         </AppText>
@@ -42,15 +34,13 @@ export function RankStory({ celebration, walked, staging }: RankStoryProps) {
           {rank.line}
         </AppText>
         {steps > 0 && (
-          <AppText variant="strong" centred style={body}>
+          <AppText centred style={body}>
             {walked} behind you.
           </AppText>
         )}
-        {scale === 'top' && (
-          <AppText centred style={body}>
-            From here, every {formatXp(XP_PER_STAR)} adds a star.
-          </AppText>
-        )}
+        <AppText variant="strong" centred style={body} testID="celebration-next">
+          {next}
+        </AppText>
       </Reveal>
       {previous.band !== rank.band && (
         <Reveal {...reveal} wait={0.8} style={styles.row}>

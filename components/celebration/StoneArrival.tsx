@@ -6,62 +6,81 @@ import { Stone } from '@/components/stones/Stone';
 import type { Celebration } from '@/game/climb/celebration';
 import type { Staging } from '@/hooks/celebration/useStaging';
 import { useGlide } from '@/hooks/common/useGlide';
+import { useMeasure } from '@/hooks/common/useMeasure';
 import { useTheme } from '@/hooks/common/useTheme';
+import { BAND_MOTIONS } from '@/styles/scene/motions';
 
 import { Rays } from './Rays';
 
-const GRANDEUR = {
-  level: { rays: 10, reach: 1.7, colour: 'paper' },
-  band: { rays: 14, reach: 2.1, colour: 'paper' },
-  top: { rays: 20, reach: 2.3, colour: 'gold' },
-} as const;
+/** Keyframes are evenly spaced from 0 to 1. */
+function valueAt(time: number, frames: number[]) {
+  'worklet';
+  return interpolate(
+    time,
+    frames.map((_, index) => index / (frames.length - 1)),
+    frames,
+  );
+}
 
 interface StoneArrivalProps {
   celebration: Celebration;
   staging: Staging;
-  size: number;
+  mostSize: number;
 }
 
-/** The stone waits in grey while the XP climbs, and then lands in colour. */
-export function StoneArrival({ celebration: { rank, scale }, staging, size }: StoneArrivalProps) {
+/** The stone waits in grey while the XP climbs, and then arrives in colour, in its band's own way. */
+export function StoneArrival({
+  celebration: { rank, scale },
+  staging,
+  mostSize,
+}: StoneArrivalProps) {
   const theme = useTheme();
-  const { rays, reach, colour } = GRANDEUR[scale];
-  const arrival = useGlide(Number(staging.hasArrived), { duration: staging.isInstant ? 0 : 1400 });
-  // Odd and even levels spin in from opposite sides.
-  const spin = rank.level % 2 ? 50 : -50;
+  const [room, onLayout] = useMeasure();
+  const size = Math.min(mostSize, (room?.height ?? mostSize) - 4);
+  const [rays, reach] = scale === 'level' ? [10, 1.9] : [14, 2.3];
+  const arrival = useGlide(Number(staging.hasArrived), { duration: staging.isInstant ? 0 : 1100 });
+  const {
+    x = [0, 0],
+    y = [0, 0],
+    turn = [0, 0],
+    scale: growth = [1, 1],
+  } = BAND_MOTIONS[rank.band].entrance;
 
   const waitingStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(arrival.get(), [0, 0.15], [0.45, 0], 'clamp'),
+    opacity: interpolate(arrival.get(), [0, 0.4], [0.45, 0], 'clamp'),
   }));
   const raysStyle = useAnimatedStyle(() => ({
     opacity: interpolate(arrival.get(), [0, 0.4], [0, 1], 'clamp'),
-    transform: [{ scale: 0.6 + arrival.get() * 0.4 }, { rotate: `${arrival.get() * spin}deg` }],
+    transform: [{ scale: 0.6 + arrival.get() * 0.4 }, { rotate: `${arrival.get() * 50}deg` }],
   }));
-  const stoneStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(arrival.get(), [0, 0.12], [0, 1], 'clamp'),
-    transform: [
-      { scale: interpolate(arrival.get(), [0, 0.32, 0.52, 0.7], [0.6, 1.16, 0.96, 1], 'clamp') },
-      {
-        rotate: `${interpolate(arrival.get(), [0, 0.36, 0.6], [-spin, spin / 10, 0], 'clamp')}deg`,
-      },
-    ],
-  }));
+  const stoneStyle = useAnimatedStyle(() => {
+    const time = arrival.get();
+    return {
+      opacity: interpolate(time, [0, 0.12], [0, 1], 'clamp'),
+      transform: [
+        { translateX: valueAt(time, x) * size },
+        { translateY: valueAt(time, y) * size },
+        { scale: valueAt(time, growth) },
+        { rotate: `${valueAt(time, turn).toFixed(1)}deg` },
+      ],
+    };
+  });
 
   return (
-    <View style={styles.stage}>
-      <Animated.View style={[styles.behind, raysStyle]}>
+    <View onLayout={onLayout} style={styles.stage}>
+      <Animated.View style={[styles.centred, raysStyle]}>
         <Rays
           size={size * reach}
           count={rays}
-          colour={theme[colour]}
+          colour={theme.paper}
           strength={theme.scheme === 'dark' ? 0.2 : 0.6}
         />
       </Animated.View>
-      <Animated.View style={[styles.behind, waitingStyle]}>
+      <Animated.View style={[styles.centred, waitingStyle]}>
         <Stone level={rank.level} size={size * 0.66} isLocked />
       </Animated.View>
-      {staging.hasArrived && <Burst kind={scale} size={size * reach} />}
-      <Animated.View style={stoneStyle} testID="celebration-stone">
+      {staging.hasArrived && <Burst kind={scale} size={mostSize * reach} />}
+      <Animated.View style={[styles.centred, stoneStyle]} testID="celebration-stone">
         <Stone level={rank.level} size={size} />
       </Animated.View>
     </View>
@@ -69,6 +88,6 @@ export function StoneArrival({ celebration: { rank, scale }, staging, size }: St
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', zIndex: -1 },
-  behind: { position: 'absolute' },
+  stage: { flexGrow: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', zIndex: -1 },
+  centred: { position: 'absolute' },
 });

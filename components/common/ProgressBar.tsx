@@ -1,26 +1,42 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { useGlide } from '@/hooks/common/useGlide';
 import { useTheme } from '@/hooks/common/useTheme';
 import { RADIUS } from '@/styles/theme';
 import { clamp } from '@/utils/numbers';
 
-interface ProgressBarProps {
-  label: string;
-  fraction: number;
+interface FillProps {
+  /** The percent that is drawn. */
+  filled: SharedValue<number>;
   colors?: [string, string];
-  /** Fills from empty over this many milliseconds. */
-  fillMs?: number;
 }
 
-export function ProgressBar({ label, fraction, colors, fillMs }: ProgressBarProps) {
-  const theme = useTheme();
-  const percent = Math.floor(clamp(fraction, 0, 1) * 100);
-  const filled = useGlide(percent, fillMs === undefined ? {} : { from: 0, duration: fillMs });
+const Fill = memo(function Fill({ filled, colors }: FillProps) {
+  const { mint, green } = useTheme();
   const fillStyle = useAnimatedStyle(() => ({ width: `${filled.get()}%` }));
+  return (
+    <Animated.View style={[styles.bar, fillStyle]}>
+      <LinearGradient
+        colors={colors ?? [mint, green]}
+        start={[0, 0]}
+        end={[1, 0]}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+});
 
+interface BarProps extends FillProps {
+  label: string;
+  /** The percent that is spoken. */
+  percent: number;
+}
+
+/** A progress bar whose motion is its owner's. */
+export function Bar({ label, percent, ...fill }: BarProps) {
   return (
     <View
       accessible
@@ -29,18 +45,23 @@ export function ProgressBar({ label, fraction, colors, fillMs }: ProgressBarProp
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: theme.track }]}
+      style={[styles.bar, { backgroundColor: useTheme().track }]}
     >
-      <Animated.View style={[styles.bar, fillStyle]}>
-        <LinearGradient
-          colors={colors ?? [theme.mint, theme.green]}
-          start={[0, 0]}
-          end={[1, 0]}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
+      <Fill {...fill} />
     </View>
   );
+}
+
+interface ProgressBarProps extends Pick<BarProps, 'label' | 'colors'> {
+  fraction: number;
+  /** Fills from empty over this many milliseconds. */
+  fillMs?: number;
+}
+
+export function ProgressBar({ fraction, fillMs, ...bar }: ProgressBarProps) {
+  const percent = Math.floor(clamp(fraction, 0, 1) * 100);
+  const filled = useGlide(percent, fillMs === undefined ? {} : { from: 0, duration: fillMs });
+  return <Bar {...bar} percent={percent} filled={filled} />;
 }
 
 const styles = StyleSheet.create({

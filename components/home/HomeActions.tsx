@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
+import { useIsResultDue } from '@/hooks/duels/useIsResultDue';
 
 import { RoundButton } from './RoundButton';
 
@@ -9,26 +10,27 @@ export function HomeActions() {
   const { navigate } = useNavigation();
   const fit = useSizeForHeight();
   return (
-    <View style={[styles.actions, { paddingBottom: fit(8, 18) }]}>
+    <View style={[styles.actions, { paddingTop: fit(3, 10), paddingBottom: fit(6, 14) }]}>
       <RoundButton
         label="Circuit"
         icon="flag"
         fill="lemon"
-        size={fit(68, 90)}
+        size={fit(56, 78)}
         onPress={() => navigate('Circuit')}
       />
       <RoundButton
         label="Levels"
         icon="diamond"
         fill="mint"
-        size={fit(84, 120)}
+        size={fit(66, 100)}
         onPress={() => navigate('Levels')}
       />
       <RoundButton
         label="Duels"
         icon="people"
         fill="pink"
-        size={fit(68, 90)}
+        news={useIsResultDue() ? 'A result is due' : undefined}
+        size={fit(56, 78)}
         onPress={() => navigate('Duels')}
       />
     </View>
@@ -41,6 +43,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: '4.5%',
-    paddingTop: 4,
   },
 });

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 
-import { SunOrMoon } from './SunOrMoon';
+import { StreakPill } from './StreakPill';
 
 const LINKS = [
   { screen: 'Stats', icon: 'stats-chart' },
@@ -15,9 +16,10 @@ const LINKS = [
 
 export function HomeHeader() {
   const navigation = useNavigation();
+  const fit = useSizeForHeight();
   return (
-    <View style={styles.header}>
-      <SunOrMoon />
+    <View style={[styles.header, { paddingTop: fit(4, 12), paddingBottom: fit(4, 12) }]}>
+      <StreakPill />
       <View style={styles.links}>
         {LINKS.map(({ screen, icon }) => (
           <Touchable key={screen} onPress={() => navigation.navigate(screen)} style={styles.link}>
@@ -31,13 +33,14 @@ export function HomeHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 14 },
   links: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: 6,
+    columnGap: 4,
+    maxWidth: '100%',
   },
-  link: { minWidth: 50, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  link: { minWidth: 48, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

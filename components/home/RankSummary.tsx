@@ -1,49 +1,53 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { StarCount } from '@/components/stones/StarCount';
-import { Stone } from '@/components/stones/Stone';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
-import { useRank } from '@/hooks/home/useHome';
+import { useNextPrize, useRank } from '@/hooks/home/useHome';
+import { GUTTER } from '@/styles/theme';
+import { formatCount, formatXp } from '@/utils/format';
 
-import { StreakPill } from './StreakPill';
-import { XpProgress } from './XpProgress';
+import { Counting } from './Counting';
+import { XpBar } from './XpBar';
 
 export function RankSummary() {
   const { rank, stars } = useRank();
+  const prize = useNextPrize();
   const fit = useSizeForHeight();
+  const small = [styles.text, { fontSize: fit(12, 14) }];
   return (
-    <View style={styles.summary}>
-      <View style={styles.top}>
-        <View style={styles.group}>
-          <Stone level={rank.level} size={fit(30, 38)} />
-          <AppText variant="title" role="heading" style={[styles.name, { fontSize: fit(19, 24) }]}>
-            {rank.rankName}
-          </AppText>
-        </View>
-        <StreakPill />
+    <View style={{ gap: fit(3, 6), paddingHorizontal: fit(14, GUTTER) }}>
+      <View style={styles.row}>
+        <AppText variant="title" role="heading" style={[styles.text, { fontSize: fit(17, 22) }]}>
+          {rank.rankName}
+        </AppText>
+        <AppText variant="strong" style={small}>
+          <Text testID="level">Level {rank.level}</Text>
+          {stars > 0 && ` · ${formatCount(stars, 'star')}`}
+        </AppText>
       </View>
-      <XpProgress band={rank.band}>
-        <View style={styles.group}>
-          <AppText variant="label" testID="level">
-            Level {rank.level}
-          </AppText>
-          {stars > 0 && <StarCount stars={stars} />}
-        </View>
-      </XpProgress>
+      <XpBar rank={rank} prize={prize.name} />
+      <View style={styles.row}>
+        <AppText tone="quiet" style={small} testID="today-xp">
+          <Counting figure={({ day }) => day.xpEarned} format={(xp) => `+${formatXp(xp)} today`} />
+        </AppText>
+        <AppText tone="quiet" style={small} testID="xp-to-go">
+          <Counting
+            figure={({ totalXp }) => totalXp}
+            format={(xp) => `${formatXp(prize.xp - xp)} to ${prize.name}`}
+          />
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 6 },
-  top: {
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
-    gap: 4,
+    columnGap: 6,
   },
-  group: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
-  name: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 });

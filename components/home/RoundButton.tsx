@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -13,15 +13,18 @@ interface RoundButtonProps {
   icon: IconName;
   fill: Fill;
   size: number;
+  /** Shown as a dot, and spoken after the label. */
+  news?: string;
   onPress: () => void;
 }
 
-export function RoundButton({ label, icon, fill, size, onPress }: RoundButtonProps) {
-  const backgroundColor = useTheme()[fill];
+export function RoundButton({ label, icon, fill, size, news, onPress }: RoundButtonProps) {
+  const theme = useTheme();
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.button, { width: size, height: size, backgroundColor }]}
+      accessibilityHint={news}
+      style={[styles.button, { width: size, height: size, backgroundColor: theme[fill] }]}
     >
       <ShrinkToFit width={size * 0.78} height={size * 0.72}>
         <Icon name={icon} size={Math.round(size * 0.28)} tone="onFill" />
@@ -29,6 +32,12 @@ export function RoundButton({ label, icon, fill, size, onPress }: RoundButtonPro
           {label}
         </AppText>
       </ShrinkToFit>
+      {news && (
+        <View
+          testID={`${label.toLowerCase()}-dot`}
+          style={[styles.dot, { backgroundColor: theme.flame, borderColor: theme.paper }]}
+        />
+      )}
     </Touchable>
   );
 }
@@ -39,5 +48,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
     boxShadow: SHADOW,
+  },
+  dot: {
+    position: 'absolute',
+    top: '3%',
+    end: '3%',
+    width: 18,
+    height: 18,
+    borderWidth: 2,
+    borderRadius: RADIUS.round,
   },
 });

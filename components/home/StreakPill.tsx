@@ -1,32 +1,39 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { useTheme } from '@/hooks/common/useTheme';
 import { useStreak } from '@/hooks/home/useHome';
 import { RADIUS } from '@/styles/theme';
-import { formatCount } from '@/utils/format';
+import { formatCount, formatNumber } from '@/utils/format';
 
+/** The streak counts finished days, so a goal met today shows as what it will be tonight. */
 export function StreakPill() {
   const { days, isGrowing } = useStreak();
   const backgroundColor = useTheme().glass;
   const length = formatCount(days, 'day');
+  const figure = <Text testID="streak">{length}</Text>;
+  const tonight = `${formatNumber(days + 1)} tonight`;
+  const isFirstDay = isGrowing && days === 0;
   return (
     <View
       accessible
       role="img"
-      aria-label={`Streak: ${length}${isGrowing ? ', and one more at midnight' : ''}`}
+      aria-label={`Streak: ${length}${isGrowing ? `. Today is won, which makes it ${tonight}` : ''}`}
       style={[styles.pill, { backgroundColor }]}
     >
-      <Icon name="flame" size={16} tone={days > 0 || isGrowing ? 'flame' : 'quiet'} />
-      <AppText variant="label" style={styles.bold} testID="streak">
-        {length}
-      </AppText>
-      {isGrowing && (
-        <AppText variant="label" tone="success" style={styles.bold}>
-          +1
+      <Icon name="flame" size={18} tone={days > 0 || isGrowing ? 'flame' : 'quiet'} />
+      <View style={styles.words}>
+        <AppText variant="label" style={styles.bold}>
+          {isFirstDay ? 'Day 1 won' : figure}
         </AppText>
-      )}
+        {isGrowing && (
+          <AppText style={styles.tonight}>
+            {isFirstDay && <>{figure}, </>}
+            {tonight}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
@@ -36,9 +43,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    paddingHorizontal: 10,
-    paddingVertical: 6,
-    borderRadius: RADIUS.round,
+    minHeight: 36,
+    maxWidth: '100%',
+    paddingStart: 9,
+    paddingEnd: 12,
+    paddingVertical: 2,
+    borderRadius: RADIUS.card,
   },
+  words: { flexShrink: 1 },
   bold: { fontWeight: '700' },
+  tonight: { fontSize: 11 },
 });

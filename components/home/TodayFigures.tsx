@@ -1,32 +1,49 @@
+import { Figure } from '@/components/common/Figure';
 import { FigureRow } from '@/components/common/FigureRow';
-import { useTodayFigures } from '@/hooks/home/useHome';
-import { FORMAT_TENTHS_OF, formatNumber } from '@/utils/format';
+import { caloriesOf, distanceCmOf } from '@/game/days/day';
+import { useAppState } from '@/hooks/common/useEngine';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
+import { FORMAT_TENTHS_OF, distanceInTenths, formatNumber } from '@/utils/format';
 
-import { CountingFigure } from './CountingFigure';
-
-const formatCalories = (calories: number) => `${formatNumber(calories)} kcal`;
-const formatMinutes = (minutes: number) => `${formatNumber(minutes)} min`;
+import { Counting } from './Counting';
 
 export function TodayFigures() {
-  const { distanceTenths, units, calories, activeMinutes } = useTodayFigures();
+  const units = useAppState(({ walker }) => walker.profile.units);
+  const fit = useSizeForHeight();
+  const sizes = { value: fit(18, 22), label: fit(12, 14) };
   return (
     <FigureRow minWidth="29%">
-      <CountingFigure
+      <Figure
         label="Distance"
-        value={distanceTenths}
-        format={FORMAT_TENTHS_OF[units]}
+        value={
+          <Counting
+            figure={({ day }) => distanceInTenths(distanceCmOf(day), units)}
+            format={FORMAT_TENTHS_OF[units]}
+          />
+        }
+        sizes={sizes}
         testID="today-distance"
       />
-      <CountingFigure
+      <Figure
         label="Calories"
-        value={calories}
-        format={formatCalories}
+        value={
+          <Counting
+            figure={({ day }) => caloriesOf(day)}
+            format={(calories) => `${formatNumber(calories)} kcal`}
+          />
+        }
+        sizes={sizes}
         testID="today-calories"
       />
-      <CountingFigure
+      <Figure
         label="Active"
-        value={activeMinutes}
-        format={formatMinutes}
+        value={
+          <Counting
+            figure={({ day }) => day.activeMinutes}
+            format={(minutes) => `${formatNumber(minutes)} min`}
+          />
+        }
+        sizes={sizes}
         testID="today-active"
       />
     </FigureRow>

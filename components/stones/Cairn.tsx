@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import Svg, { Ellipse, G } from 'react-native-svg';
 
 import { Deferred } from '@/components/common/Deferred';
@@ -7,16 +7,18 @@ import { SHADE } from '@/styles/bands';
 import { StoneShape } from './StoneShape';
 import { CAIRN_BOX, cairnLayout, cairnWidth } from './cairnLayout';
 
-interface CairnProps {
+export interface CairnProps {
   level: number;
   height: number;
-  /** The newest stone and the ones under it can be drawn apart, to lay the one on the others. */
-  part?: 'whole' | 'base' | 'newest';
+  /** Draws only the stones from `first` to `last`, so that some can be laid on the others. */
+  first?: number;
+  last?: number;
 }
 
-export const Cairn = memo(function Cairn({ level, height, part = 'whole' }: CairnProps) {
+export const Cairn = memo(function Cairn({ level, height, first = 1, last = level }: CairnProps) {
   const { transforms, footprint } = cairnLayout(level);
-  const isDrawn = (stone: number) => part === 'whole' || (stone === level) === (part === 'newest');
+  const lastDrawn = useDeferredValue(last);
+  const isDrawn = (stone: number) => stone >= first && stone <= lastDrawn;
   return (
     <Svg
       width={cairnWidth(height)}
@@ -25,7 +27,7 @@ export const Cairn = memo(function Cairn({ level, height, part = 'whole' }: Cair
       style={{ flexShrink: 0 }}
       aria-hidden
     >
-      {part !== 'newest' && (
+      {isDrawn(1) && (
         <Ellipse
           cx={CAIRN_BOX.width / 2}
           cy={CAIRN_BOX.height - 5}

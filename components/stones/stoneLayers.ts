@@ -136,17 +136,25 @@ function glintLayers(outline: Point[], { glints }: Finish): Layer[] {
   return d ? [{ d, fill: GLINT, stroke: GLINT, strokeWidth: 0 }] : [];
 }
 
-/** A rank's stone as paths, bottom first. */
-export function stoneLayers(level: number, isLocked: boolean): Layer[] {
+function cutStone(level: number, isLocked: boolean): Layer[] {
   const { band } = rankOf(level);
   const finish =
     level === TOP_LEVEL
       ? CROWNING_FINISH
       : (FINISHES[(level - 1) % LEVELS_PER_BAND] ?? FINISHES[0]);
   const outline = scaled(OUTLINES[band], finish.radius);
+  const colours = isLocked ? LOCKED_STONE : BAND_STYLES[band].stone;
   return [
     ...settingLayers(outline, finish, isLocked),
-    ...paintFacets(cutFacets(outline, finish), isLocked ? LOCKED_STONE : BAND_STYLES[band].stone),
+    // A dark edge keeps a stone clear of a land of its own colour.
+    ...paintFacets([facet(outline, 0, 0)], colours).map((edge) => ({ ...edge, strokeWidth: 4 })),
+    ...paintFacets(cutFacets(outline, finish), colours),
     ...(isLocked ? [] : glintLayers(outline, finish)),
   ];
 }
+
+const stones: Record<string, Layer[]> = {};
+
+/** A rank's stone as paths, bottom first. Each is cut once, since cairns draw them by the dozen. */
+export const stoneLayers = (level: number, isLocked: boolean) =>
+  (stones[`${level} ${isLocked}`] ??= cutStone(level, isLocked));

@@ -2,7 +2,7 @@ import { RANKS } from '@/config/ranks';
 import { test } from '@/test/browser/DemoApp';
 import { SCENES } from '@/test/browser/scenes';
 
-import { pathFor, shoot } from './shoot';
+import { shoot } from './shoot';
 
 for (const [name, show] of Object.entries(SCENES)) {
   test(name, async ({ app }) => {
@@ -10,30 +10,6 @@ for (const [name, show] of Object.entries(SCENES)) {
     await shoot(app, name);
   });
 }
-
-test('a new band, frame by frame', async ({ app, page }) => {
-  await app.openSample(2);
-  await app.phone('walk', 4500);
-  for (const [frame, wait] of [300, 500, 250, 500].entries())
-    await shoot(app, `celebration-frame-${frame + 1}`, wait);
-  await shoot(app, 'celebration-band', 200);
-  const download = page.waitForEvent('download');
-  await app.tap('Share');
-  await (await download).saveAs(pathFor('share-card'));
-  await app.id('celebration-dismiss').click();
-  await shoot(app, 'home-goal', 500);
-});
-
-test('the top, after days away', async ({ app }) => {
-  await app.openSample(19);
-  await app.walkBetween(4000, '2027-01-07 18:00', '2027-01-07 19:00');
-  await app.walkDays({ '2027-01-08': 21_000, '2027-01-09': 19_000, '2027-01-10': 11_000 });
-  await app.openAt('2027-01-10 12:00');
-  await shoot(app, 'celebration-top', 3300);
-  await app.id('celebration-dismiss').click();
-  await app.id('moment').waitFor({ state: 'hidden' });
-  await shoot(app, 'home-away');
-});
 
 test('the thirty stones', async ({ app, page }) => {
   await app.openSample(40, { path: '/levels' });

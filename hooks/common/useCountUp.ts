@@ -1,13 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { useStillness } from './useStillness';
+import { useAppState } from './useEngine';
 
 /** A rise this small is a few live steps, and shows at once. */
 const SMALLEST_COUNTED_RISE = 6;
 
-/** A figure that runs up to `target`. */
-export function useCountUp(target: number, { from = target, duration = 500 } = {}) {
-  const isStill = useStillness() || duration === 0;
+/** A figure that runs up to `target`. A rise that comes while nobody is looking waits for them. */
+export function useCountUp(target: number, { from = target, duration = 600 } = {}) {
+  const isStill = useReducedMotion() || duration === 0;
+  const inForeground = useAppState((state) => state.inForeground);
   const [shown, setShown] = useState(from);
   const [lastTarget, setLastTarget] = useState(target);
   if (target !== lastTarget) {
@@ -22,9 +24,9 @@ export function useCountUp(target: number, { from = target, duration = 500 } = {
     latest.current = shown;
   });
 
-  const isBehind = shown < target;
+  const isCounting = shown < target && inForeground;
   useEffect(() => {
-    if (!isBehind) return;
+    if (!isCounting) return;
     const start = latest.current;
     let startedAt: number | undefined;
     let frame = requestAnimationFrame(function draw(now) {
@@ -34,7 +36,7 @@ export function useCountUp(target: number, { from = target, duration = 500 } = {
       if (left > 0) frame = requestAnimationFrame(draw);
     });
     return () => cancelAnimationFrame(frame);
-  }, [target, duration, isBehind]);
+  }, [target, duration, isCounting]);
 
   return shown;
 }

@@ -1,50 +1,76 @@
+import { nextPrizeAt } from '@/game/climb/comingBack';
 import { climbAt, rankOf } from '@/game/climb/levels';
-import { stepsByHour } from '@/game/counting/hours';
-import { caloriesOf, distanceCmOf, percentOf } from '@/game/days/day';
+import { percentOf } from '@/game/days/day';
+import { dayOn } from '@/game/days/pastDays';
+import { datesFrom, shiftDate } from '@/game/time/calendar';
 import { skyPhaseAt } from '@/game/time/skyPhase';
 import { currentNotice } from '@/stores/celebrations';
-import { distanceInTenths } from '@/utils/format';
+import { HOURS } from '@/styles/skies';
+import type { DayRecord } from '@/types/day';
+import type { DateKey } from '@/types/time';
+import { formatCount, formatNumber, formatPercent } from '@/utils/format';
 import { memoizeLast } from '@/utils/memoizeLast';
-import { roundTo } from '@/utils/numbers';
 
 import { useAppState } from '../common/useEngine';
+import { useTheme } from '../common/useTheme';
+import { nextStarName } from '../sky/skyWords';
 
 // Each part of Home selects its own figures, so that a step redraws only those that it changed.
 
 const skyPhase = memoizeLast(skyPhaseAt);
-export const useSkyPhase = () => useAppState(({ time }) => skyPhase(time));
+const starAfter = memoizeLast(nextStarName);
+const weekUpTo = memoizeLast((today: DateKey) => datesFrom(shiftDate(today, -6), 7));
 
-export const useGoalProgress = () =>
-  useAppState((state) => {
-    const { today } = state.walker;
+/** The sky and the light of this time of day. */
+export function useHour() {
+  const phase = useAppState(({ time }) => skyPhase(time));
+  return { phase, ...HOURS[useTheme().scheme][phase] };
+}
+
+export const useGoal = () =>
+  useAppState((state) => ({
+    goal: state.walker.today.dailyGoal,
+    goalMet: state.walker.today.goalMet,
+    isCheering: currentNotice(state)?.kind === 'goal',
+  }));
+
+function describeToday(day: DayRecord) {
+  const steps = `${formatNumber(day.steps)} of ${formatCount(day.dailyGoal, 'step')}`;
+  const rest = day.goalMet ? 'goal met' : `${formatNumber(day.dailyGoal - day.steps)} to go`;
+  return `Today’s steps: ${steps}, ${formatPercent(percentOf(day))}, ${rest}`;
+}
+
+export const useTodayInWords = () =>
+  useAppState(({ walker: { today } }) => ({ date: today.date, words: describeToday(today) }));
+
+export const useLastSevenDates = () => useAppState(({ walker }) => weekUpTo(walker.today.date));
+
+export const useDayRing = (date: DateKey) =>
+  useAppState(({ walker }) => {
+    const day = dayOn(walker, date);
     return {
-      steps: today.steps,
-      goal: today.dailyGoal,
-      percent: percentOf(today),
-      laps: roundTo(today.steps / today.dailyGoal, 3),
-      goalMet: today.goalMet,
-      isCheering: currentNotice(state)?.kind === 'goal',
+      percent: day ? Math.min(100, percentOf(day)) : 0,
+      goalMet: day?.goalMet ?? false,
+      wasSaved: day !== undefined && 'savedByStreakSaver' in day && day.savedByStreakSaver,
+      isToday: date === walker.today.date,
     };
   });
 
-export const useTodayFigures = () =>
-  useAppState(({ walker: { today, profile } }) => ({
-    distanceTenths: distanceInTenths(distanceCmOf(today), profile.units),
-    units: profile.units,
-    calories: caloriesOf(today),
-    activeMinutes: today.activeMinutes,
-  }));
-
-export const useStepsByHour = () =>
-  useAppState(({ walker, time }) => stepsByHour(walker.today, time.zone));
-
 export const useStreak = () =>
-  useAppState(({ game, walker }) => ({
-    days: game.streak,
-    isGrowing: walker.today.goalMet,
-  }));
+  useAppState(({ game, walker }) => ({ days: game.streak, isGrowing: walker.today.goalMet }));
 
 export const useRank = () =>
   useAppState(({ game }) => ({ rank: rankOf(game.level), stars: game.stars }));
 
-export const useClimb = () => useAppState(({ game }) => climbAt(game.lifetime.totalXp));
+/** The next rank or star, and the XP in all that wins it. */
+export const useNextPrize = () =>
+  useAppState(({ game: { lifetime, stars } }) => ({
+    name: climbAt(lifetime.totalXp).nextRankName ?? starAfter(stars),
+    xp: nextPrizeAt(lifetime.totalXp),
+  }));
+
+export const usePercentToPrize = () =>
+  useAppState(({ game }) => Math.floor(climbAt(game.lifetime.totalXp).fraction * 100));
+
+export const useLook = () =>
+  useAppState(({ walker: { profile } }) => ({ skin: profile.skin, jacket: profile.jacket }));

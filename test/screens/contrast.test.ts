@@ -1,7 +1,10 @@
 import { BANDS } from '@/config/ranks';
-import { BAND_STYLES, landColours } from '@/styles/bands';
+import { BAND_STYLES } from '@/styles/bands';
+import { PAINTS } from '@/styles/scene/drawing';
+import { LANDS } from '@/styles/scene/lands';
+import { BACKDROP_LIGHT, HOURS } from '@/styles/skies';
 import { DARK, LIGHT } from '@/styles/theme';
-import { channelsOf } from '@/utils/colours';
+import { channelsOf, underLight } from '@/utils/colours';
 
 function luminance(colour) {
   const [red, green, blue] = channelsOf(colour)
@@ -23,13 +26,21 @@ test.each([LIGHT, DARK])('text keeps 4.5:1 in the $scheme theme', (theme) => {
     theme.lemonWash,
     theme.pinkWash,
   ];
+  const hours = Object.values(HOURS[theme.scheme]);
+  const underFigures = [
+    ...hours.map(({ sky }) => sky[1]),
+    ...BANDS.map((band) => LANDS[band].ground[theme.scheme]),
+  ];
+  // Snow is the hard case in the dark.
   const scenery = BANDS.flatMap((band) => [
     ...BAND_STYLES[band].sky[theme.scheme],
-    landColours(band, theme.scheme).ground,
+    ...LANDS[band].terrain.map(([paint]) =>
+      underLight(PAINTS[paint] ?? paint, BACKDROP_LIGHT[theme.scheme]),
+    ),
   ]);
   const grounds = {
-    ink: [...surfaces, ...Object.values(theme.sky), ...scenery],
-    quiet: surfaces,
+    ink: [...surfaces, ...hours.map(({ sky }) => sky[0]), ...underFigures, ...scenery],
+    quiet: [...surfaces, ...underFigures],
     success: surfaces,
     danger: surfaces,
     onFill: [

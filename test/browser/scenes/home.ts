@@ -1,15 +1,52 @@
+import { sampleWalker } from '@/dev/samples/sampleWalker';
+import { nextPrizeAt } from '@/game/climb/comingBack';
+import { rankOf } from '@/game/climb/levels';
+import { gameStateOf } from '@/game/walker/gameState';
+
 import { LONG_DAY, fresh } from './ways';
+
+/** Opens Home on a sample walker who is a part of the way from a level to the next. */
+export function openAtLevel(app, level, { part = 0.55, when = '2027-01-07 15:00' } = {}) {
+  const { xpRequired } = rankOf(level);
+  const xp = Math.floor(xpRequired + (nextPrizeAt(xpRequired) - xpRequired) * part);
+  const time = { now: app.instant(when), zone: app.zone };
+  const xpAfter = (days) => gameStateOf(sampleWalker(days, time, []).walker).lifetime.totalXp;
+  let days = 0;
+  while (xpAfter(days + 1) < xp) days++;
+  const steps = xp - xpAfter(days);
+  return app.openSample(days, { when, outings: [['04:00', Math.ceil(steps / 110), steps]] });
+}
+
+/** Walks into a level, and leaves its celebration playing. */
+export async function reachLevel(app, level) {
+  await openAtLevel(app, level - 1, { part: 0.99 });
+  await app.phone('walk', 160);
+  await app.id('celebration-level').waitFor();
+}
+
+const celebrationOf = (level) => async (app) => {
+  await reachLevel(app, level);
+  await app.id('celebration-stage').click();
+};
+
+const today = (days, steps) => (app) => app.openSample(days, { outings: [['09:00', 80, steps]] });
 
 export const HOME_SCENES = {
   'home-new': fresh('/'),
   'home-first-day': (app) => app.openSample(0),
+  'home-first-goal': today(0, 8080),
+  'home-nearly-there': today(5, 7760),
   'home-fourth-day': (app) => app.openSample(3, { when: '2027-01-07 18:40' }),
   'home-two-years': (app) => app.openSample(730, { when: '2027-01-07 21:30' }),
   'home-long-day': (app) => app.openSample(3, { outings: LONG_DAY }),
+  async 'home-saver'(app) {
+    await app.openSample(3);
+    await app.openAt('2027-01-08 09:00');
+  },
   async 'home-cards'(app) {
     await app.openSample(3);
     await app.walkBetween(300, '2027-01-08 07:00', '2027-01-08 07:05');
-    await app.openAt('2027-01-08 09:00', '/levels');
+    await app.openAt('2027-01-08 16:00', '/levels');
     await app.id('boost-button').click();
     await app.tap('Back');
   },
@@ -18,9 +55,16 @@ export const HOME_SCENES = {
     await app.phone('failStorage', 'write');
     await app.phone('setMotion', 'denied');
   },
-  async celebration(app) {
+  async 'walker-colours'(app) {
+    await app.openSample(12);
+    await app.tap('Your walker');
+  },
+  'celebration-level': celebrationOf(14),
+  async 'celebration-band'(app) {
     await fresh('/')(app);
     await app.phone('walk', 150_000);
     await app.id('celebration-stage').click();
   },
+  'celebration-snow': celebrationOf(28),
+  'celebration-finale': celebrationOf(30),
 };

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { Deferred } from '@/components/common/Deferred';
+import type { Show } from '@/hooks/celebration/useCelebration';
+import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
+
+import { Drift } from './Drift';
+import { NewGround } from './NewGround';
+import { RankStory } from './RankStory';
+import { StoneArrival } from './StoneArrival';
+import { XpClimb } from './XpClimb';
+
+interface NewRankProps extends Show {
+  /** The heading. */
+  children: ReactNode;
+}
+
+export function NewRank({ children, ...show }: NewRankProps) {
+  const { celebration, staging, buildUpMs } = show;
+  const fit = useSizeForHeight();
+  return (
+    <>
+      {staging.hasArrived && !staging.isInstant && (
+        <Deferred>
+          <Drift band={celebration.rank.band} />
+        </Deferred>
+      )}
+      {children}
+      <XpClimb celebration={celebration} duration={buildUpMs} />
+      <StoneArrival celebration={celebration} staging={staging} mostSize={fit(96, 170)} />
+      <RankStory {...show} />
+      <NewGround {...show} />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useMeasure } from '@/hooks/common/useMeasure';
+import { HeightTaken, useSafeHeight } from '@/hooks/common/useSizeForHeight';
+import { useTheme } from '@/hooks/common/useTheme';
+import { useHour, useRank } from '@/hooks/home/useHome';
+import { LANDS } from '@/styles/scene/lands';
+
+/** The least that the scene keeps: its edge, or a small picture on a page that must scroll anyway. */
+const LEAST_SCENE = { squeezed: 8, scrolling: 130 };
+/** A page that is too tall by less than this still shows its buttons. */
+const SLACK = 30;
+
+interface HomeLayoutProps {
+  sky: ReactNode;
+  figures: ReactNode;
+  cards: ReactNode;
+  scene: ReactNode;
+  ground: ReactNode;
+}
+
+/**
+ * One page from the sky to the ground, on which nothing covers anything else. The scene has the
+ * height that the rest leave, and the page scrolls only once it has no more to give.
+ */
+export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutProps) {
+  const insets = useSafeAreaInsets();
+  const [zenith, middle, horizon] = useHour().sky;
+  const groundColour = LANDS[useRank().rank.band].ground[useTheme().scheme];
+  const [cardsSize, onCardsLayout] = useMeasure();
+  const [above, onAboveLayout] = useMeasure();
+  const [below, onBelowLayout] = useMeasure();
+  const taken = cardsSize?.height ?? 0;
+  const mustScroll = (above?.height ?? 0) + (below?.height ?? 0) > useSafeHeight() + SLACK;
+
+  return (
+    <View
+      role="main"
+      style={[styles.home, { backgroundColor: groundColour, paddingBottom: insets.bottom }]}
+    >
+      <View style={{ height: insets.top, backgroundColor: zenith }} />
+      <ScrollView bounces={false} contentContainerStyle={styles.page}>
+        <View onLayout={onAboveLayout} style={{ backgroundColor: middle }}>
+          <HeightTaken value={taken}>
+            <LinearGradient colors={[zenith, middle]}>{sky}</LinearGradient>
+            {figures}
+          </HeightTaken>
+          <View onLayout={onCardsLayout} style={styles.cards}>
+            {cards}
+          </View>
+        </View>
+        <LinearGradient
+          colors={[middle, horizon]}
+          locations={[0, 0.55]}
+          style={[styles.scene, { minHeight: LEAST_SCENE[mustScroll ? 'scrolling' : 'squeezed'] }]}
+        >
+          {scene}
+        </LinearGradient>
+        <View onLayout={onBelowLayout} style={[styles.ground, { backgroundColor: groundColour }]}>
+          <HeightTaken value={taken}>{ground}</HeightTaken>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  home: { flex: 1 },
+  page: { flexGrow: 1 },
+  cards: { gap: 6, paddingHorizontal: 10 },
+  scene: { flexGrow: 1 },
+  ground: { marginTop: -1 },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Deferred } from '@/components/common/Deferred';
+import { useTheme } from '@/hooks/common/useTheme';
+import { useLastSevenDates } from '@/hooks/home/useHome';
+import { RADIUS, TOUCH } from '@/styles/theme';
+
+import { DayRing } from './DayRing';
+
+function DayRings() {
+  return useLastSevenDates().map((date) => <DayRing key={date} date={date} />);
+}
+
+export function LastSevenDays() {
+  return (
+    <View style={[styles.days, { backgroundColor: useTheme().glass }]}>
+      <Deferred>
+        <DayRings />
+      </Deferred>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    width: 7 * TOUCH,
+    height: TOUCH,
+    borderRadius: RADIUS.round,
+  },
+});

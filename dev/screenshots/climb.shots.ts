@@ -1,0 +1,57 @@
+import { readFileSync } from 'node:fs';
+
+import { RANKS } from '@/config/ranks';
+import { test } from '@/test/browser/DemoApp';
+import { openAtLevel, reachLevel } from '@/test/browser/scenes/home';
+
+import { look, pathFor, saveSheet } from './shoot';
+
+const TIMES = ['07:00', '12:00', '19:00', '22:00'];
+
+test('the thirty scenes', async ({ app, page }) => {
+  test.slow();
+  const pictures = [];
+  for (const { level } of RANKS) {
+    await openAtLevel(app, level, { part: ((level * 3) % 10) / 10 + 0.05 });
+    await page.waitForTimeout(300);
+    pictures.push(await app.id('scene').screenshot());
+  }
+  await saveSheet(page, pathFor('sheet-scenes'), pictures, 5);
+});
+
+test('Home from dawn to night', async ({ app, page }) => {
+  const pictures = [];
+  for (const [index, level] of [4, 14, 19, 23].entries()) {
+    await openAtLevel(app, level, { when: `2027-01-07 ${TIMES[index]}` });
+    pictures.push(await look(app));
+  }
+  for (const [index, days] of [32, 78, 200, 730].entries()) {
+    await app.openSample(days, { when: `2027-01-07 ${TIMES[index]}` });
+    pictures.push(await look(app));
+  }
+  await saveSheet(page, pathFor('sheet-hours'), pictures, 4);
+});
+
+test('a celebration in each band', async ({ app, page }) => {
+  const pictures = [];
+  for (const level of [3, 8, 14, 18, 25, 27]) {
+    await reachLevel(app, level);
+    pictures.push(await look(app, 2300));
+  }
+  await saveSheet(page, pathFor('sheet-bands'), pictures, 3);
+});
+
+for (const [name, level, waits] of [
+  ['band', 11, [200, 400, 900, 3500]],
+  ['finale', 30, [600, 1400, 2500, 3500]],
+]) {
+  test(`a ${name}, frame by frame, and its picture`, async ({ app, page }) => {
+    await reachLevel(app, level);
+    const pictures = [];
+    for (const wait of waits) pictures.push(await look(app, wait));
+    const download = page.waitForEvent('download');
+    await app.tap('Share');
+    pictures.push(readFileSync(await (await download).path()));
+    await saveSheet(page, pathFor(`sheet-${name}`), pictures);
+  });
+}
