@@ -1,4 +1,5 @@
 import { WORDS } from '@/config/importWords';
+import type { Row } from '@/types/importing';
 import { highest } from '@/utils/highest';
 import { indices } from '@/utils/numbers';
 
@@ -85,4 +86,20 @@ export function stepColumnsOf(columns: readonly Column[], context: string): Step
   // A column without a label beside labelled ones is more likely to number the rows.
   const isSure = likely.length === 1 && (counts.length === 1 || likely[0]?.label !== '');
   return { candidates: isSure ? likely : counts, isSure };
+}
+
+export const cellsOf = (rows: readonly Row[], { index }: Column) =>
+  rows.map((row) => row.cells[index] ?? '');
+
+/** A count typed as 6,543 without quotes falls into two cells, and makes its row too wide. */
+export function countCellsOf({ header, rows }: Table, column: Column) {
+  const cells = cellsOf(rows, column);
+  if (header.length === 0) return cells;
+  const isLast = column.index === header.length - 1;
+  if (!isLast && cells.some((cell) => /^\d{4}/.test(cell))) return cells;
+  return rows.map((row, place) => {
+    const pair = row.cells.slice(column.index, column.index + 2).join();
+    const isCut = row.cells.length > header.length && /^[1-9]\d{0,2},\d{3}$/.test(pair);
+    return isCut ? pair : (cells[place] ?? '');
+  });
 }

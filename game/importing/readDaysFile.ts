@@ -3,7 +3,15 @@ import type { Answers, FileReading, FileRefusal, Row } from '@/types/importing';
 import type { LocalTime } from '@/types/time';
 import { highest } from '@/utils/highest';
 
-import { columnsOf, dateColumnOf, stepColumnsOf, timeColumnOf, type Column } from './columns';
+import {
+  cellsOf,
+  columnsOf,
+  countCellsOf,
+  dateColumnOf,
+  stepColumnsOf,
+  timeColumnOf,
+  type Column,
+} from './columns';
 import { readCounts } from './countCells';
 import { readDates } from './dateCells';
 import { gatherDays } from './gatherDays';
@@ -18,11 +26,10 @@ export interface TextFile {
 }
 
 const EXAMPLES = 3;
+/** Enough to tell that a file is of the wrong kind, without the wait for a year of its minutes. */
+const OPENING_ROWS = 30_000;
 
 const refuse = (refusal: FileRefusal): FileReading => ({ kind: 'refused', ...refusal });
-
-const cellsOf = (rows: readonly Row[], { index }: Column) =>
-  rows.map((row) => row.cells[index] ?? '');
 
 function layoutOf(table: Table, fileName: string) {
   const columns = columnsOf(table);
@@ -42,30 +49,18 @@ const askForColumn = (candidates: readonly Column[]): FileReading => ({
   },
 });
 
-/** A count typed as 6,543 without quotes falls into two cells, and makes its row too wide. */
-function countCellsOf({ header, rows }: Table, column: Column) {
-  const cells = cellsOf(rows, column);
-  if (header.length === 0) return cells;
-  const isLast = column.index === header.length - 1;
-  if (!isLast && cells.some((cell) => /^\d{4}/.test(cell))) return cells;
-  return rows.map((row, place) => {
-    const pair = row.cells.slice(column.index, column.index + 2).join();
-    const isCut = row.cells.length > header.length && /^[1-9]\d{0,2},\d{3}$/.test(pair);
-    return isCut ? pair : (cells[place] ?? '');
-  });
-}
-
-/** Finds the daily steps in any app's CSV, or says what it would have to know, or why it cannot. */
-export function readDaysFile(file: TextFile, time: LocalTime, answers: Answers = {}): FileReading {
-  const split = splitRows(file.text);
-  if (!split.ok) return refuse(split.problem);
-
-  const layouts = tablesIn(split.value).map((table) => layoutOf(table, file.name));
+function readRows(
+  rows: readonly Row[],
+  fileName: string,
+  time: LocalTime,
+  answers: Answers,
+): FileReading {
+  const layouts = tablesIn(rows).map((table) => layoutOf(table, fileName));
   const dated = layouts.filter((layout) => layout.dates);
   const layout = highest(
     dated,
     ({ table, candidates, isSure }) =>
-      Number(isSure) + Number(candidates.length > 0) + table.rows.length / split.value.length,
+      Number(isSure) + Number(candidates.length > 0) + table.rows.length / rows.length,
   );
   if (!layout?.dates) {
     const isTimed = layouts.some(({ times, isSure }) => times && isSure);
@@ -108,4 +103,15 @@ export function readDaysFile(file: TextFile, time: LocalTime, answers: Answers =
     entries,
     sections.flatMap((other) => other.table.rows),
   );
+}
+
+/** Finds the daily steps in any app's CSV, or says what it would have to know, or why it cannot. */
+export function readDaysFile(file: TextFile, time: LocalTime, answers: Answers = {}): FileReading {
+  const read = (split: ReturnType<typeof splitRows>) =>
+    split.ok ? readRows(split.value, file.name, time, answers) : refuse(split.problem);
+  const opening = splitRows(file.text, OPENING_ROWS);
+  const reading = read(opening);
+  const isWhole = !opening.ok || opening.value.length < OPENING_ROWS;
+  const isWrongKind = reading.kind === 'refused' && reading.cause !== 'noSteps';
+  return isWhole || isWrongKind ? reading : read(splitRows(file.text));
 }

@@ -10,13 +10,15 @@ import { isDate } from './dateCells';
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 8000;
 const SAMPLE_ROWS = 100;
+const LATIN_WORDS = /^[ -/:-~]*$/;
 const PADDING_BEFORE_QUOTE = /([,;|\t\n]) +"/g;
 /** What spreadsheets put around a cell to keep it as text, and marks that cannot be seen. */
 const WRAPPING = /^'|^="|"$|[\u200b-\u200f]/g;
 
 const tidy = (cell: string) => cell && cell.replace(WRAPPING, '').trim();
 
-export const isValue = (cell: string) => isDate(cell) || numberIn(cell) !== undefined;
+export const isValue = (cell: string) =>
+  !LATIN_WORDS.test(cell) && (isDate(cell) || numberIn(cell) !== undefined);
 
 /** Titles and decimal commas mislead a count of separators, so count the rows that each makes sense of. */
 function separatorOf(text: string) {
@@ -30,13 +32,16 @@ function separatorOf(text: string) {
   });
 }
 
-/** The rows that hold anything. */
-export function splitRows(file: string): Result<Row[], FileRefusal> {
+/** The rows that hold anything, up to so many. */
+export function splitRows(file: string, most = Infinity): Result<Row[], FileRefusal> {
   if (/\0|^%PDF/.test(file.slice(0, SAMPLE_LENGTH))) return fail({ cause: 'notText' });
   if (/^\s*([{<]|\[\s*[[{\]"])/.test(file.slice(0, SAMPLE_LENGTH)))
     return fail({ cause: 'notCsv' });
 
-  const text = file.replace(/\r+\n?/g, '\n').replace(PADDING_BEFORE_QUOTE, '$1"');
+  const text = file
+    .trimEnd()
+    .replace(/\r+\n?/g, '\n')
+    .replace(PADDING_BEFORE_QUOTE, '$1"');
   const rows: Row[] = [];
   let number = 0;
   let hasOpenQuote = false;
@@ -49,7 +54,7 @@ export function splitRows(file: string): Result<Row[], FileRefusal> {
       if (cells.some(Boolean)) rows.push({ number, cells });
       // An open quote swallows the rows after it, which would go missing unnoticed.
       hasOpenQuote = errors.length > 0;
-      if (hasOpenQuote) parser.abort();
+      if (hasOpenQuote || rows.length === most) parser.abort();
     },
   });
   if (hasOpenQuote) return fail({ cause: 'openQuote', row: number });
