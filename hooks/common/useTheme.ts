@@ -1,5 +1,10 @@
+import { useContext } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { FixedTheme } from '@/styles/fixedTheme';
 import { DARK, LIGHT } from '@/styles/theme';
 
-export const useTheme = () => (useColorScheme() === 'dark' ? DARK : LIGHT);
+export function useTheme() {
+  const system = useColorScheme() === 'dark' ? DARK : LIGHT;
+  return useContext(FixedTheme) ?? system;
+}
