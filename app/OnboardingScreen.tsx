@@ -1,6 +1,7 @@
 import { Restore } from '@/components/backup/Restore';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
+import { GoalPresets } from '@/components/goal/GoalPresets';
 import { MotionReason } from '@/components/onboarding/MotionReason';
 import { Welcome } from '@/components/onboarding/Welcome';
 import { SettingsFields } from '@/components/settings/SettingsFields';
@@ -27,7 +28,9 @@ export function OnboardingScreen() {
   return (
     <Screen key={step} title={STEPS[step].title} onBack={back} footer={footer}>
       {step === 'welcome' && <Welcome />}
-      {step === 'settings' && <SettingsFields form={form} />}
+      {step === 'settings' && (
+        <SettingsFields form={form} underGoal={<GoalPresets {...form.field('dailyGoal')} />} />
+      )}
       {step === 'motion' && <MotionReason />}
     </Screen>
   );
