@@ -1,29 +1,28 @@
-import { Fragment, useRef, useState } from 'react';
-import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { Fragment } from 'react';
+import { View } from 'react-native';
 
+import { Deferred } from '@/components/common/Deferred';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { CairnHeader } from '@/components/levels/CairnHeader';
-import { NextStar } from '@/components/levels/NextStar';
 import { RankRow } from '@/components/levels/RankRow';
 import { BoostButton } from '@/components/rewards/BoostButton';
+import { Atlas } from '@/components/sky/Atlas';
 import { LEVELS_PER_BAND, RANKS } from '@/config/ranks';
-import { useEngine } from '@/hooks/common/useEngine';
-import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
+import { useOpeningPlace } from '@/hooks/levels/useOpeningPlace';
+import { useAdsOnline } from '@/hooks/rewards/useRewards';
 
 export function LevelsScreen() {
-  const scrollRef = useRef<ScrollView>(null);
-  const rowsAbove = useSizeForHeight()(0, 2);
-  const { store } = useEngine();
-  const [topLevel] = useState(() => store.getState().game.level - rowsAbove);
-  const scrollToRow = ({ nativeEvent }: LayoutChangeEvent) =>
-    scrollRef.current?.scrollTo({
-      y: nativeEvent.layout.y,
-      animated: false,
-    });
+  const { scrollRef, opensOn, scrollHere, atlasRoom } = useOpeningPlace();
+  const isOnline = useAdsOnline();
 
   return (
-    <Screen title="Levels" top={<CairnHeader />} footer={<BoostButton />} scrollRef={scrollRef}>
+    <Screen
+      title="Levels"
+      top={<CairnHeader />}
+      footer={isOnline && <BoostButton />}
+      scrollRef={scrollRef}
+    >
       <View>
         {RANKS.map((rank) => (
           <Fragment key={rank.level}>
@@ -33,14 +32,19 @@ export function LevelsScreen() {
                 note={`Levels ${rank.level}–${rank.level + LEVELS_PER_BAND - 1}`}
               />
             )}
-            <RankRow
-              rank={rank}
-              onLayout={rank.level === topLevel && topLevel > 1 ? scrollToRow : undefined}
-            />
+            <RankRow rank={rank} onLayout={opensOn === rank.level ? scrollHere : undefined} />
           </Fragment>
         ))}
-        <NextStar />
+        <View
+          style={{ minHeight: atlasRoom }}
+          onLayout={opensOn === 'atlas' ? scrollHere : undefined}
+        >
+          <Deferred>
+            <Atlas />
+          </Deferred>
+        </View>
       </View>
+      {!isOnline && <BoostButton />}
     </Screen>
   );
 }

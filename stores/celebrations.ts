@@ -4,24 +4,34 @@ import {
   seeGoalSuggestion,
 } from '@/game/news/goalSuggestion';
 import { withoutNotice } from '@/game/news/notices';
-import { withProgress } from '@/game/walker/walker';
+import { afterConstellation, afterLevel, constellationOwed, levelOwed } from '@/game/news/owed';
 import type { Notice } from '@/types/news';
 
 import type { Records } from './records';
 import type { AppState } from './state';
 
+// What is gained on defaults, with the real walker unread, was most likely reached long ago.
+const isOpenToNews = ({ phase, readProblem, holds }: AppState) =>
+  phase === 'walking' && !readProblem && holds === 0;
+
 /** The level whose celebration covers the screen, if any. */
 export function celebratingLevel(state: AppState): number | null {
-  const { phase, readProblem, holds, replayedLevel, game, walker } = state;
+  const { replayedLevel, replayedConstellation, walker, game } = state;
   if (replayedLevel !== null) return replayedLevel;
-  // Levels gained on defaults, with the real walker unread, were most likely reached long ago.
-  if (phase !== 'walking' || readProblem || holds > 0) return null;
-  return game.level > walker.progress.celebratedLevel ? game.level : null;
+  return replayedConstellation === null && isOpenToNews(state) ? levelOwed(walker, game) : null;
+}
+
+/** The same for a constellation, which waits for a level's to end. */
+export function celebratingConstellation(state: AppState): number | null {
+  const { replayedConstellation, walker, game } = state;
+  if (replayedConstellation !== null) return replayedConstellation;
+  return isOpenToNews(state) && !celebratingLevel(state) ? constellationOwed(walker, game) : null;
 }
 
 export function currentNotice(state: AppState) {
-  const isBusy = state.holds > 0 || state.readProblem || celebratingLevel(state);
-  return state.inForeground && !isBusy ? state.walker.progress.notices[0] : undefined;
+  const [notice] = state.walker.progress.notices;
+  if (!notice || !state.inForeground || !isOpenToNews(state)) return undefined;
+  return celebratingLevel(state) || celebratingConstellation(state) ? undefined : notice;
 }
 
 export const suggestedGoal = ({ walker, game, readProblem }: AppState) =>
@@ -38,12 +48,17 @@ export function createCelebrations({ store, update }: Records) {
     },
     replay: (level: number) => store.setState({ replayedLevel: level }),
     dismiss(level: number) {
-      if (store.getState().replayedLevel !== null) return store.setState({ replayedLevel: null });
-      void update((walker) =>
-        withProgress(walker, { celebratedLevel: Math.max(level, walker.progress.celebratedLevel) }),
-      );
+      const { replayedLevel, game } = store.getState();
+      if (replayedLevel !== null) return store.setState({ replayedLevel: null });
+      void update((walker) => afterLevel(walker, game, level));
     },
-    finishNotice: ({ kind }: Notice) => void update((walker) => withoutNotice(walker, kind)),
+    replayConstellation: (number: number) => store.setState({ replayedConstellation: number }),
+    dismissConstellation(number: number) {
+      const { replayedConstellation } = store.getState();
+      if (replayedConstellation !== null) return store.setState({ replayedConstellation: null });
+      void update((walker) => afterConstellation(walker, number));
+    },
+    finishNotice: (kind: Notice['kind']) => void update((walker) => withoutNotice(walker, kind)),
     seeGoalSuggestion: () => void update(seeGoalSuggestion),
     answerGoalSuggestion: () => void update(answerGoalSuggestion),
     dismissAway: () => store.setState({ away: null }),

@@ -3,33 +3,55 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { TapShield } from '@/components/common/TapShield';
+import { ConstellationCelebration } from '@/components/sky/ConstellationCelebration';
+import { constellationOf } from '@/game/sky/constellations';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
-import { celebratingLevel } from '@/stores/celebrations';
+import { celebratingConstellation, celebratingLevel } from '@/stores/celebrations';
 import { GUTTER } from '@/styles/theme';
 
 import { LevelCelebration } from './LevelCelebration';
 
-/** Opens over whichever screen is showing, for as long as a celebration is owed. */
-export function CelebrationHost() {
+function useOwedCelebration() {
   const { celebrations } = useEngine();
   const level = useAppState(celebratingLevel);
-  if (level === null) return null;
+  const number = useAppState(celebratingConstellation);
+  if (level !== null) {
+    return {
+      name: `Level ${level}`,
+      label: 'A new level',
+      dismiss: () => celebrations.dismiss(level),
+      content: <LevelCelebration level={level} />,
+    };
+  }
+  if (number === null) return null;
+  return {
+    name: constellationOf(number).name,
+    label: 'A finished constellation',
+    dismiss: () => celebrations.dismissConstellation(number),
+    content: <ConstellationCelebration number={number} />,
+  };
+}
 
-  const dismiss = () => celebrations.dismiss(level);
+/** Opens over whichever screen is showing, for as long as a celebration is owed. */
+export function CelebrationHost() {
+  const owed = useOwedCelebration();
+  if (!owed) return null;
+
+  const { name, label, dismiss, content } = owed;
   const wayBack = () => (
     <View style={styles.wayBack}>
-      <Button label={`Level ${level}: keep walking`} onPress={dismiss} />
+      <Button label={`${name}: keep walking`} onPress={dismiss} />
     </View>
   );
   return (
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label="A new level"
+      accessibilityLabel={label}
       onRequestClose={dismiss}
     >
-      <ErrorBoundary key={level} fallback={wayBack}>
-        <LevelCelebration level={level} />
+      <ErrorBoundary key={name} fallback={wayBack}>
+        {content}
       </ErrorBoundary>
       <TapShield />
     </Modal>

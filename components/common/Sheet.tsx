@@ -29,7 +29,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      accessibilityLabel={title}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

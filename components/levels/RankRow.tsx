@@ -2,6 +2,7 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { Stone } from '@/components/stones/Stone';
 import type { Rank } from '@/config/ranks';
@@ -37,7 +38,7 @@ export function RankRow({ rank, onLayout }: RankRowProps) {
           {hasStone && <Stone level={rank.level} size={STONE_SIZE} isLocked={!isReached} />}
         </View>
         <View style={styles.words}>
-          <View style={styles.heading}>
+          <View style={styles.line}>
             <AppText variant="strong" style={styles.name}>
               {rank.level} · {rank.rankName}
             </AppText>
@@ -45,9 +46,19 @@ export function RankRow({ rank, onLayout }: RankRowProps) {
               {formatXp(rank.xpRequired)}
             </AppText>
           </View>
-          <AppText variant="label" tone="quiet">
-            {detail}
-          </AppText>
+          <View style={styles.line}>
+            <AppText variant="label" tone="quiet" style={styles.name}>
+              {detail}
+            </AppText>
+            {isReached && (
+              <View style={styles.replay}>
+                <Icon name="play-circle" size={16} tone="success" />
+                <AppText variant="label" tone="success">
+                  Replay
+                </AppText>
+              </View>
+            )}
+          </View>
         </View>
       </>
     ),
@@ -67,12 +78,13 @@ const styles = StyleSheet.create({
   current: { padding: 6, borderWidth: 2, borderBottomWidth: 2, borderRadius: RADIUS.button },
   stone: { width: STONE_SIZE, height: STONE_SIZE },
   words: { flex: 1, gap: 2, paddingRight: 4 },
-  heading: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 4,
   },
   name: { flexShrink: 1 },
+  replay: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

@@ -1,49 +1,39 @@
+import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { STAR_COLOURS, type SkyTone } from '@/styles/nightSky';
 
-import { HALO, discsPath, linksPath, sparklesPath, type PlacedChart } from './chartLayout';
+import type { PlacedChart } from './chartLayout';
+import { SHINE_LAYERS, discsPath, linksPath, shinePaints, shinePaths } from './chartPaths';
 
 interface StarChartProps {
   chart: PlacedChart;
   lit: number;
   on: SkyTone;
+  children?: ReactNode;
 }
 
 /** Lit stars sparkle and are joined. The rest wait as rings on a dashed line. */
-export function StarChart({ chart: { width, height, stars, links }, lit, on }: StarChartProps) {
-  const colours = STAR_COLOURS[on];
-  const shining = stars.slice(0, lit);
+export function StarChart({ chart, lit, on, children }: StarChartProps) {
+  const { width, height, stars, links } = chart;
+  const { unlit } = STAR_COLOURS[on];
+  const [paths, paints] = [shinePaths(chart, lit), shinePaints(on)];
   return (
     <Svg width={width} height={height} style={{ flexShrink: 0 }} aria-hidden>
       {lit < stars.length && (
         <>
           <Path
             d={linksPath(links.filter(({ litWith }) => litWith > lit))}
-            stroke={colours.unlit}
+            stroke={unlit}
             strokeOpacity={0.6}
             strokeDasharray="2 3"
           />
-          <Path d={discsPath(stars.slice(lit), 0.38)} fill="none" stroke={colours.unlit} />
+          <Path d={discsPath(stars.slice(lit), 0.34)} fill="none" stroke={unlit} />
         </>
       )}
-      {lit > 0 && (
-        <>
-          <Path d={discsPath(shining, HALO)} fill={colours.halo} />
-          <Path
-            d={linksPath(links.filter(({ litWith }) => litWith <= lit))}
-            stroke={colours.link}
-            strokeWidth={1.2}
-          />
-          <Path
-            d={sparklesPath(shining)}
-            fill={colours.star}
-            stroke={colours.edge}
-            strokeWidth={0.8}
-            strokeLinejoin="round"
-          />
-        </>
-      )}
+      {lit > 0 &&
+        SHINE_LAYERS.map((layer) => <Path key={layer} d={paths[layer]} {...paints[layer]} />)}
+      {children}
     </Svg>
   );
 }

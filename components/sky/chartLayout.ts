@@ -1,4 +1,4 @@
-import { chartOf, type Constellation, type Point } from '@/game/sky/constellations';
+import { chartOf, type Constellation, type Point, type Star } from '@/game/sky/constellations';
 import { clamp, roundTo } from '@/utils/numbers';
 
 export interface Size {
@@ -25,6 +25,18 @@ export interface PlacedChart extends Size {
 
 export const HALO = 1.45;
 
+/** Close neighbours share the gap between them, and the brighter one takes more of it. */
+const roomAround = (star: Star, stars: readonly Star[]) =>
+  Math.min(
+    ...stars
+      .filter((other) => other !== star)
+      .map(
+        ({ x, y, magnitude }) =>
+          Math.hypot(x - star.x, y - star.y) *
+          clamp(0.5 + 0.1 * (magnitude - star.magnitude), 0.3, 0.8),
+      ),
+  );
+
 /** Fits a constellation into the middle of a box. `margin` keeps room on each side for labels. */
 export function placeChart(
   constellation: Constellation,
@@ -45,11 +57,15 @@ export function placeChart(
   const scale = scaleWithin(largest * HALO);
 
   const brightest = Math.min(...chart.stars.map(({ magnitude }) => magnitude));
-  const stars = chart.stars.map(({ x, y, magnitude, name }) => ({
-    x: roundTo(width / 2 + (x - across / 2) * scale, 1),
-    y: roundTo(height / 2 + (y - down / 2) * scale, 1),
-    radius: roundTo(largest * Math.max(0.45, 1 - 0.16 * (magnitude - brightest)), 1),
-    name,
+  const radiusOf = (star: Star) => {
+    const byBrightness = largest * (1 - 0.16 * (star.magnitude - brightest));
+    return Math.max(0.4 * largest, Math.min(byBrightness, roomAround(star, chart.stars) * scale));
+  };
+  const stars = chart.stars.map((star) => ({
+    x: roundTo(width / 2 + (star.x - across / 2) * scale, 1),
+    y: roundTo(height / 2 + (star.y - down / 2) * scale, 1),
+    radius: roundTo(radiusOf(star), 1),
+    name: star.name,
   }));
   const links = chart.links.flatMap(([earlier, later]) => {
     const [from, to] = [stars[earlier], stars[later]];
@@ -57,24 +73,3 @@ export function placeChart(
   });
   return { width, height, stars, links };
 }
-
-// Each kind of mark is one path, so that a figure costs the same few views whatever its size.
-
-export const linksPath = (links: readonly PlacedLink[]) =>
-  links.map(({ from, to }) => `M${from.x} ${from.y}L${to.x} ${to.y}`).join('');
-
-export const discsPath = (discs: readonly (Point & { radius: number })[], scale = 1) =>
-  discs
-    .map(({ x, y, radius }) => {
-      const r = roundTo(radius * scale, 1);
-      return `M${x} ${y}m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
-    })
-    .join('');
-
-export const sparklesPath = (stars: readonly PlacedStar[]) =>
-  stars
-    .map(({ x, y, radius }) => {
-      const [a, b] = [roundTo(radius * 0.28, 1), roundTo(radius * 0.72, 1)];
-      return `M${x} ${y}m0 ${-radius}l${[a, b, b, a, -b, a, -a, b, -a, -b, -b, -a, b, -a].join(' ')}z`;
-    })
-    .join('');

@@ -33,7 +33,8 @@ const goalMet: Finder = ({ today, progress }) =>
 const starLit: Finder = ({ progress }, { stars }) =>
   stars > progress.celebratedStars && {
     mark: { celebratedStars: stars },
-    notice: { kind: 'star', stars },
+    // A constellation's last star has a whole celebration.
+    notice: constellationsAt(stars) === constellationsAt(stars - 1) && { kind: 'star', stars },
   };
 
 const bestDayBeaten: Finder = ({ today, progress }, game, before) => {
@@ -75,16 +76,22 @@ function enqueue(waiting: Notice[], notice: Notice): Notice[] {
   return waiting.map((each) => (each === earlier ? joined : each));
 }
 
-export function withoutNotice(walker: Walker, kind: Notice['kind']): Walker {
+function dropNotices(walker: Walker, isDropped: (notice: Notice) => boolean): Walker {
   const { notices } = walker.progress;
-  if (!notices.some((notice) => notice.kind === kind)) return walker;
-  return withProgress(walker, { notices: notices.filter((notice) => notice.kind !== kind) });
+  if (!notices.some(isDropped)) return walker;
+  return withProgress(walker, { notices: notices.filter((notice) => !isDropped(notice)) });
 }
+
+export const withoutNotice = (walker: Walker, kind: Notice['kind']) =>
+  dropNotices(walker, (notice) => notice.kind === kind);
+
+/** News of the goal would mislead on any day but its own, and of a star once a later one is lit. */
+const isOutOfDate = (notice: Notice, { progress, today }: Walker) =>
+  (notice.kind === 'goal' && progress.goalCheeredOn !== today.date) ||
+  (notice.kind === 'star' && notice.stars !== progress.celebratedStars);
 
 function takeNews(walker: Walker, game: GameState, before: Walker, queue: typeof enqueue): Walker {
   let next = keepAwards(walker, game.judged);
-  // News of the goal would mislead on any day but its own.
-  if (next.progress.goalCheeredOn !== next.today.date) next = withoutNotice(next, 'goal');
   for (const find of FINDERS) {
     const found = find(next, game, before);
     if (!found) continue;
@@ -94,7 +101,7 @@ function takeNews(walker: Walker, game: GameState, before: Walker, queue: typeof
       notices: found.notice ? queue(notices, found.notice) : notices,
     });
   }
-  return next;
+  return dropNotices(next, (notice) => isOutOfDate(notice, next));
 }
 
 /**

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import type { Constellation } from '@/game/sky/constellations';
+import { useEngine } from '@/hooks/common/useEngine';
+import { useFinishDate } from '@/hooks/sky/useAtlas';
+import { RADIUS } from '@/styles/theme';
+
+import { ConstellationFigure } from './ConstellationFigure';
+import { NightCard } from './NightCard';
+
+interface ConstellationTileProps {
+  constellation: Constellation;
+  width: number;
+}
+
+export function ConstellationTile({ constellation, width }: ConstellationTileProps) {
+  const { number, name, size } = constellation;
+  const { celebrations } = useEngine();
+  const date = useFinishDate(constellation);
+  return (
+    <Touchable
+      aria-label={`${name}, finished ${date}`}
+      accessibilityHint="Replays the celebration"
+      onPress={() => celebrations.replayConstellation(number)}
+      style={{ width }}
+    >
+      <NightCard style={styles.tile}>
+        <ConstellationFigure
+          constellation={constellation}
+          lit={size}
+          width={width - 16}
+          height={88}
+          on="dark"
+        />
+        <AppText variant="label" centred style={styles.name}>
+          {name}
+        </AppText>
+        <View style={styles.replay}>
+          <Icon name="play-circle" size={14} tone="quiet" />
+          <AppText variant="caption" tone="quiet" style={styles.date}>
+            {date}
+          </AppText>
+        </View>
+      </NightCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: 10,
+    borderRadius: RADIUS.button,
+  },
+  name: { marginVertical: 'auto', alignSelf: 'stretch', fontWeight: '700' },
+  replay: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
+  date: { flexShrink: 1 },
+});

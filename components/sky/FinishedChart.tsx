@@ -1,0 +1,81 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { Reveal } from '@/components/common/Reveal';
+import type { Constellation } from '@/game/sky/constellations';
+import type { Staging } from '@/hooks/celebration/useStaging';
+import { useGlide } from '@/hooks/common/useGlide';
+import { describeStars } from '@/hooks/sky/skyWords';
+import { lightingMsOf } from '@/hooks/sky/useConstellationCelebration';
+import { SKY_GLOW } from '@/styles/nightSky';
+import { RADIUS } from '@/styles/theme';
+
+import { StarChart } from './StarChart';
+import { StarLabels } from './StarLabels';
+import { StarLighting } from './StarLighting';
+import { placeChart, type Size } from './chartLayout';
+import { LABEL_MARGIN } from './labelLayout';
+
+const GLOW_MS = 900;
+
+interface FinishedChartProps extends Size {
+  constellation: Constellation;
+  dates: readonly string[];
+  staging: Staging;
+}
+
+/** The stars light one by one. Then a glow spreads behind them, and they get their names. */
+export function FinishedChart({
+  constellation,
+  dates,
+  staging,
+  width,
+  height,
+}: FinishedChartProps) {
+  const { hasArrived, isInstant } = staging;
+  const chart = useMemo(
+    () => placeChart(constellation, { width, height }, LABEL_MARGIN),
+    [constellation, width, height],
+  );
+  const duration = isInstant ? 0 : GLOW_MS;
+  const spread = useGlide(Number(hasArrived), { from: 0, duration });
+  const spreading = useAnimatedStyle(() => ({
+    opacity: spread.get(),
+    transform: [{ scale: 0.4 + 0.6 * spread.get() }],
+  }));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeStars(constellation, dates)}
+      style={[styles.centre, { width, height }]}
+    >
+      <Animated.View
+        style={[styles.centre, styles.glow, { width: Math.min(width, height) }, spreading]}
+      >
+        <View style={[styles.glow, styles.innerGlow]} />
+      </Animated.View>
+      <View>
+        <StarChart chart={chart} lit={hasArrived ? constellation.size : 0} on="dark">
+          {!hasArrived && <StarLighting chart={chart} duration={lightingMsOf(constellation)} />}
+        </StarChart>
+      </View>
+      <Reveal isShown={hasArrived} duration={duration} offset={0} style={StyleSheet.absoluteFill}>
+        <StarLabels chart={chart} dates={dates} />
+      </Reveal>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  glow: {
+    position: 'absolute',
+    aspectRatio: 1,
+    borderRadius: RADIUS.round,
+    backgroundColor: SKY_GLOW,
+  },
+  innerGlow: { width: '70%' },
+});

@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+
+import { TOP_LEVEL } from '@/config/ranks';
+import { climbAt, xpOfStar } from '@/game/climb/levels';
+import { CONSTELLATIONS, lastStarOf, type Constellation } from '@/game/sky/constellations';
+import { constellationsAt, skyAt } from '@/game/sky/nightSky';
+import { dateOfStar, datesOfStars } from '@/game/sky/starDates';
+import { formatDate } from '@/utils/format';
+
+import { formatStarDate } from './skyWords';
+import { useAppState, useEngine } from '../common/useEngine';
+import { describeWayTo, waitFor } from '../levels/estimates';
+
+export const useAtlas = () =>
+  useAppState(({ game: { level, stars } }) => {
+    const finished = constellationsAt(stars);
+    return {
+      ...skyAt(stars),
+      isOpen: level === TOP_LEVEL,
+      isFull: finished === CONSTELLATIONS.length,
+      finished,
+      next: CONSTELLATIONS[finished + 1],
+    };
+  });
+
+export const useNextStar = () =>
+  useAppState((state) => ({
+    star: state.game.stars + 1,
+    fraction: climbAt(state.game.lifetime.totalXp).fraction,
+    way: describeWayTo(xpOfStar(state.game.stars + 1), state),
+  }));
+
+export const useWaitToFinish = (constellation: Constellation) =>
+  useAppState((state) => waitFor(xpOfStar(lastStarOf(constellation)), state));
+
+// Dates come from the stored days, so they are looked up once and not on every step.
+
+export function useStarDates(constellation: Constellation, lit: number) {
+  const { store } = useEngine();
+  return useMemo(
+    () =>
+      datesOfStars(store.getState().walker, constellation, lit).map((date) => formatStarDate(date)),
+    [store, constellation, lit],
+  );
+}
+
+export function useFinishDate(constellation: Constellation) {
+  const { store } = useEngine();
+  return useMemo(() => {
+    const date = dateOfStar(store.getState().walker, lastStarOf(constellation));
+    return date ? formatDate(date) : '';
+  }, [store, constellation]);
+}
