@@ -5,6 +5,7 @@ import { ButtonRow } from '@/components/common/ButtonRow';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
+import { StorageBanner } from '@/components/counting/StorageBanner';
 import { DuelRow } from '@/components/duels/DuelRow';
 import { useDuelList } from '@/hooks/duels/useDuelList';
 import type { Duel } from '@/types/duel';
@@ -13,7 +14,7 @@ const rowFor = (duel: Duel) => <DuelRow key={duel.id} duel={duel} />;
 
 export function DuelsScreen() {
   const { navigate } = useNavigation();
-  const { isEmpty, active, finished, showOlder } = useDuelList();
+  const { isUnread, isEmpty, active, finished, showOlder } = useDuelList();
   const footer = (
     <ButtonRow>
       <Button label="Enter code" kind="second" grows onPress={() => navigate('EnterCode')} />
@@ -22,6 +23,7 @@ export function DuelsScreen() {
   );
   return (
     <Screen title="Duels" footer={footer}>
+      {isUnread && <StorageBanner />}
       {isEmpty && (
         <EmptyState
           icon="people"

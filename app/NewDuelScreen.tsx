@@ -1,16 +1,15 @@
-import { useState } from 'react';
-
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { Feedback } from '@/components/common/Feedback';
 import { Field } from '@/components/common/Field';
 import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
+import { StorageRefusal } from '@/components/common/StorageRefusal';
+import { NICKNAME_PROBLEMS } from '@/components/duels/duelProblems';
 import { LONGEST_NICKNAME } from '@/game/duels/nickname';
-import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
-import { useAppState, useEngine } from '@/hooks/common/useEngine';
-import { useOpenDuel } from '@/hooks/duels/useOpenDuel';
-import { DUEL_LENGTHS, type DuelLength } from '@/types/duel';
-import { formatCount } from '@/utils/format';
+import { useNewDuel } from '@/hooks/duels/useNewDuel';
+import { DUEL_LENGTHS } from '@/types/duel';
+import { formatCount, isolate } from '@/utils/format';
 
 const LENGTHS = DUEL_LENGTHS.map((value) => ({
   value,
@@ -18,35 +17,39 @@ const LENGTHS = DUEL_LENGTHS.map((value) => ({
   testID: `duel-days-${value}`,
 }));
 
-export function NewDuelScreen() {
-  const { duels } = useEngine();
-  const openDuel = useOpenDuel();
-  const lastNickname = useAppState(({ walker }) => walker.profile.nickname ?? '');
-  const [entry, setEntry] = useState<{ value: string; error?: string }>({ value: lastNickname });
-  const [days, setDays] = useState<DuelLength>(3);
-  useCelebrationHold(entry.value !== lastNickname);
+interface NewDuelScreenProps {
+  route: { params?: { rematch?: string } };
+}
 
-  function create() {
-    const duel = duels.create(entry.value, days);
-    if (duel.ok) openDuel(duel.value);
-    else setEntry({ ...entry, error: duel.problem });
-  }
-
+export function NewDuelScreen({ route }: NewDuelScreenProps) {
+  const { nickname, type, friend, days, setDays, problem, create } = useNewDuel(
+    route.params?.rematch,
+  );
+  const footer = (
+    <>
+      {problem === 'unsaved' && <StorageRefusal />}
+      <Feedback
+        centred
+        text={problem === 'wrongDate' && 'The phone’s date is wrong. Put it right to start a duel.'}
+      />
+      <Button label="Create the invite" onPress={create} testID="duel-create" />
+    </>
+  );
+  const isNameBad = problem === 'noName' || problem === 'longName';
   return (
-    <Screen
-      title="New duel"
-      footer={<Button label="Create the invite" onPress={create} testID="duel-create" />}
-    >
+    <Screen title="New duel" footer={footer}>
       <Field
-        {...entry}
         label="Your nickname"
+        value={nickname}
+        error={isNameBad ? NICKNAME_PROBLEMS[problem] : undefined}
         hint={`Up to ${LONGEST_NICKNAME} characters. Your friend will see it.`}
-        onChangeText={(value) => setEntry({ value })}
+        onChangeText={type}
         testID="nickname-input"
       />
       <Segments label="Length" options={LENGTHS} value={days} onChange={setDays} />
       <AppText tone="quiet">
-        It starts today, and all of today’s steps count. The most steps wins.
+        {friend ? `The rematch against ${isolate(friend)}` : 'It'} starts today, and all of today’s
+        steps count. The most steps wins.
       </AppText>
     </Screen>
   );

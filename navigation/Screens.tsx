@@ -24,6 +24,7 @@ import { shieldLastTap } from '@/hooks/common/useTapShield';
 import { useTheme } from '@/hooks/common/useTheme';
 
 import { LINKING, type Routes } from './routes';
+import { useLinkAfterOnboarding } from './useLinkAfterOnboarding';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -33,11 +34,13 @@ const guardScreen = ({ children }: { children: ReactElement }) => (
 
 export function Screens() {
   const isOnboarding = useAppState(({ phase }) => phase === 'onboarding');
+  const navigation = useLinkAfterOnboarding(isOnboarding);
   const { scheme, page } = useTheme();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
+      ref={navigation}
       linking={LINKING}
       theme={{ ...base, colors: { ...base.colors, background: page } }}
       documentTitle={{ enabled: false }}

@@ -5,19 +5,21 @@ import { DUEL_LENGTHS, DUEL_ROLES } from '@/types/duel';
 
 import type { Collection } from './collection';
 import { soundRows } from './rows';
-import { count, dateKey, id, nickname } from './schemas';
+import { count, dateKey, id, instant, nickname } from './schemas';
 
 export const duelSchema = v.object({
   id,
   key: v.pipe(count, v.ltValue(KEY_COUNT)),
   role: v.picklist(DUEL_ROLES),
-  myNick: nickname,
+  myNick: v.nullable(nickname),
   opponentNick: v.nullable(nickname),
   startDate: dateKey,
   days: v.picklist(DUEL_LENGTHS),
   endDate: dateKey,
   mySteps: v.nullable(count),
   opponentSteps: v.nullable(count),
+  isRemoved: v.optional(v.boolean(), false),
+  listChangedAt: v.optional(instant, 0),
 });
 
 export const duelsCollection: Collection = {

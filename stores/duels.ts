@@ -1,39 +1,40 @@
 import { canStartOn } from '@/game/duels/codes';
-import { createDuel, findDuel, freezeDuel, renameDuel } from '@/game/duels/duel';
+import { createDuel, findDuel, freezeDuel, renameDuel, setRemoved } from '@/game/duels/duel';
 import { enterCode } from '@/game/duels/enterCode';
-import { readNickname } from '@/game/duels/nickname';
+import { chooseNickname } from '@/game/duels/nickname';
 import type { Phone } from '@/services/phone';
-import type { DuelLength } from '@/types/duel';
-import { fail, succeed, type Result } from '@/utils/result';
+import type { DuelLength, DuelNames } from '@/types/duel';
+import { fail, succeed } from '@/utils/result';
 
 import type { Counting } from './counting';
 import type { Records } from './records';
 
-export function createDuels({ system }: Phone, records: Records, counting: Counting) {
+export function createDuels({ system, clock }: Phone, records: Records, counting: Counting) {
   const isFrozen = (id: string) => findDuel(records.walker(), id)?.mySteps != null;
 
   return {
     /** Gives the new duel's id. */
-    create(typedName: string, days: DuelLength): Result<string> {
-      const nickname = readNickname(typedName);
+    async create(typedName: string, days: DuelLength, opponentNick: string | null = null) {
+      const nickname = chooseNickname(typedName);
       if (!nickname.ok) return nickname;
       void counting.refresh();
-      if (!canStartOn(records.walker().today.date))
-        return fail('The phone’s date is wrong. Put it right to start a duel.');
+      if (!canStartOn(records.walker().today.date)) return fail('wrongDate');
       const id = system.newId();
-      void records.update((walker) => createDuel(walker, id, nickname.value, days));
-      return succeed(id);
+      const names = { myNick: nickname.value, opponentNick };
+      const isSaved = await records.update((walker) => createDuel(walker, id, names, days));
+      return isSaved ? succeed(id) : fail('unsaved');
     },
 
-    enter(text: string) {
+    async enter(text: string) {
       void counting.refresh();
-      const entry = enterCode(records.walker(), text, system.newId());
-      if (entry.ok) void records.commit(entry.value.walker);
-      return entry;
+      const entry = enterCode(records.walker(), text, system.newId(), clock.now());
+      return entry.ok && !(await records.commit(entry.value.walker)) ? fail('unsaved') : entry;
     },
 
-    rename: (id: string, mine: string, theirs: string) =>
-      records.update((walker) => renameDuel(walker, id, mine, theirs)),
+    rename: (id: string, names: DuelNames) =>
+      records.update((walker) => renameDuel(walker, id, names)),
+
+    remove: (id: string) => records.update((walker) => setRemoved(walker, id, true, clock.now())),
 
     /** Reads the phone once more and fixes my total. False if the duel's days could not be read. */
     async freeze(id: string) {

@@ -12,42 +12,25 @@ import { useTheme } from '@/hooks/common/useTheme';
 import { copyText, shareText } from '@/services/messages';
 import { RADIUS } from '@/styles/theme';
 
-const INSTRUCTIONS = 'In Cairnstep, open Duels, tap Enter code and paste this whole message.';
+import type { DuelMessage } from './duelMessages';
 
 interface CodeCardProps {
   title: string;
-  code: string;
-  /** The first sentence of the message that is shared. */
-  greeting: string;
+  message: DuelMessage;
   testID: string;
 }
 
-export function CodeCard({ title, code, greeting, testID }: CodeCardProps) {
+export function CodeCard({ title, message: { code, link, text }, testID }: CodeCardProps) {
   const theme = useTheme();
   const fit = useSizeForHeight();
   const { run, outcome } = useAction((way: 'copy' | 'share') =>
-    way === 'copy' ? copyText(code) : shareText(`${greeting} ${INSTRUCTIONS}\n\n${code}`),
+    way === 'copy' ? copyText(code) : shareText(text),
   );
   return (
     <Card tint="pinkWash">
       <AppText variant="section" role="heading" aria-level={2} centred>
         {title}
       </AppText>
-      <View
-        accessible
-        role="img"
-        aria-label="The same code as a QR code"
-        style={styles.qr}
-        testID="qr-code"
-      >
-        <QRCode
-          value={code}
-          size={fit(124, 168)}
-          quietZone={20}
-          color={theme.onFill}
-          backgroundColor={theme.paper}
-        />
-      </View>
       <View style={[styles.box, { backgroundColor: theme.page }]}>
         <AppText variant="code" centred selectable testID={testID}>
           {code}
@@ -73,6 +56,24 @@ export function CodeCard({ title, code, greeting, testID }: CodeCardProps) {
         centred
         text={outcome === 'failed' && 'That didn’t work. Hold the code to select it.'}
       />
+      <View
+        accessible
+        role="img"
+        aria-label="The same code as a QR code, for your friend’s camera"
+        style={styles.qr}
+        testID="qr-code"
+      >
+        <QRCode
+          value={link}
+          size={fit(140, 184)}
+          quietZone={20}
+          color={theme.onFill}
+          backgroundColor={theme.paper}
+        />
+      </View>
+      <AppText variant="caption" tone="quiet" centred>
+        Or let your friend scan it with their camera.
+      </AppText>
     </Card>
   );
 }

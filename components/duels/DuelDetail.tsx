@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { AppText } from '@/components/common/AppText';
+import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { Feedback } from '@/components/common/Feedback';
-import { UnsavedWarning } from '@/components/common/UnsavedWarning';
-import { writeInvite, writeResult } from '@/game/duels/codes';
-import { useDuelResult, useDuelSummary } from '@/hooks/duels/useDuel';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { useDuelSummary } from '@/hooks/duels/useDuel';
 import type { Duel } from '@/types/duel';
-import { formatCount } from '@/utils/format';
 
 import { CodeCard } from './CodeCard';
+import { MyResult } from './MyResult';
 import { NamesSheet } from './NamesSheet';
+import { RemoveSheet } from './RemoveSheet';
 import { Scoreboard } from './Scoreboard';
-import { CountingStatusLink } from '../counting/CountingStatusLink';
+import { inviteMessage } from './duelMessages';
 
 interface DuelDetailProps {
   duel: Duel;
@@ -21,50 +21,51 @@ interface DuelDetailProps {
 
 export function DuelDetail({ duel }: DuelDetailProps) {
   const { navigate } = useNavigation();
-  const { isOver, nextStep } = useDuelSummary(duel);
-  const { stepsToShare, couldNotRead, share } = useDuelResult(duel, isOver);
-  const [isRenaming, setIsRenaming] = useState(false);
+  const { isOver, outcome, nextStep } = useDuelSummary(duel);
+  const [sheet, setSheet] = useState<'names' | 'remove' | null>(null);
+  const editNames = () => setSheet('names');
+  const closeSheet = () => setSheet(null);
 
   return (
     <>
       <Scoreboard duel={duel} />
       <AppText testID="duel-next-step">{nextStep}</AppText>
-      <UnsavedWarning />
-      {!isOver && duel.role === 'challenger' && (
+      {!isOver && duel.role === 'challenger' && duel.myNick && (
         <CodeCard
           title="Send this invite"
-          greeting={`Who can walk more in ${formatCount(duel.days, 'day')}, you or me?`}
-          code={writeInvite({ ...duel, nickname: duel.myNick })}
+          message={inviteMessage(duel, duel.myNick)}
           testID="invite-code"
         />
       )}
-      {stepsToShare === null ? (
-        isOver && <Button label="Share my result" onPress={share} testID="share-result" />
-      ) : (
-        <CodeCard
-          title="Send your result"
-          greeting="Here is my result for our duel."
-          code={writeResult({ ...duel, steps: stepsToShare })}
-          testID="result-code"
-        />
-      )}
-      <Feedback
-        text={
-          couldNotRead && 'The duel’s last steps couldn’t be read, so your total isn’t final yet.'
-        }
-      />
-      {couldNotRead && <CountingStatusLink />}
+      {isOver && <MyResult duel={duel} />}
       {isOver && duel.opponentSteps === null && (
         <Button label="Enter their result" kind="second" onPress={() => navigate('EnterCode')} />
       )}
-      <Button
-        label="Edit names"
-        icon="pencil"
-        kind="plain"
-        compact
-        onPress={() => setIsRenaming(true)}
-      />
-      {isRenaming && <NamesSheet duel={duel} onClose={() => setIsRenaming(false)} />}
+      {duel.opponentSteps !== null && duel.opponentNick === null && (
+        <Banner tint="card" icon="person" title="Who was this?" text="A result carries no name.">
+          <Button label="Name your friend" kind="second" compact onPress={editNames} />
+        </Banner>
+      )}
+      {outcome && (
+        <Button
+          label="Rematch"
+          kind="second"
+          onPress={() => navigate('NewDuel', { rematch: duel.id })}
+        />
+      )}
+      <ButtonRow>
+        <Button label="Edit names" icon="pencil" kind="plain" compact grows onPress={editNames} />
+        <Button
+          label="Remove duel"
+          icon="trash-outline"
+          kind="plain"
+          compact
+          grows
+          onPress={() => setSheet('remove')}
+        />
+      </ButtonRow>
+      {sheet === 'names' && <NamesSheet duel={duel} onClose={closeSheet} />}
+      {sheet === 'remove' && <RemoveSheet duel={duel} onClose={closeSheet} />}
     </>
   );
 }

@@ -3,10 +3,23 @@ import { useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
 import { Sheet } from '@/components/common/Sheet';
-import { UNNAMED_FRIEND } from '@/game/duels/duel';
-import { readNickname } from '@/game/duels/nickname';
+import { StorageRefusal } from '@/components/common/StorageRefusal';
+import { chooseNickname } from '@/game/duels/nickname';
+import { useAction } from '@/hooks/common/useAction';
 import { useEngine } from '@/hooks/common/useEngine';
+import { UNNAMED } from '@/hooks/duels/useDuel';
 import type { Duel } from '@/types/duel';
+import { succeed } from '@/utils/result';
+
+import { NICKNAME_PROBLEMS } from './duelProblems';
+
+/** A player who has no name yet may stay without one. */
+function useName(held: string | null) {
+  const [value, onChangeText] = useState(held ?? '');
+  const name = held === null && value.trim() === '' ? succeed(null) : chooseNickname(value);
+  const error = name.ok ? undefined : NICKNAME_PROBLEMS[name.problem];
+  return [name, { value, onChangeText, error }] as const;
+}
 
 interface NamesSheetProps {
   duel: Duel;
@@ -15,32 +28,20 @@ interface NamesSheetProps {
 
 export function NamesSheet({ duel, onClose }: NamesSheetProps) {
   const { duels } = useEngine();
-  const [myText, setMyText] = useState(duel.myNick);
-  const [theirText, setTheirText] = useState(duel.opponentNick ?? UNNAMED_FRIEND);
-  const mine = readNickname(myText);
-  const theirs = readNickname(theirText);
-
-  function save() {
+  const [mine, myField] = useName(duel.myNick);
+  const [theirs, theirField] = useName(duel.opponentNick);
+  const saving = useAction(async () => {
     if (!mine.ok || !theirs.ok) return;
-    void duels.rename(duel.id, mine.value, theirs.value);
-    onClose();
-  }
+    const names = { myNick: mine.value, opponentNick: theirs.value };
+    return (await duels.rename(duel.id, names)) ? onClose() : 'refused';
+  });
 
   return (
     <Sheet title="Names" onClose={onClose}>
-      <Field
-        label="Your nickname"
-        value={myText}
-        onChangeText={setMyText}
-        error={mine.ok ? undefined : mine.problem}
-      />
-      <Field
-        label="Their nickname"
-        value={theirText}
-        onChangeText={setTheirText}
-        error={theirs.ok ? undefined : theirs.problem}
-      />
-      <Button label="Save names" onPress={save} />
+      <Field label="Your nickname" placeholder={UNNAMED.me} {...myField} />
+      <Field label="Their nickname" placeholder={UNNAMED.friend} {...theirField} />
+      {saving.outcome === 'refused' && <StorageRefusal />}
+      <Button label="Save names" onPress={saving.run} />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { useDuelSummary, useMyDuelSteps } from '@/hooks/duels/useDuel';
+import { UNNAMED, useDuelSummary, useMyDuelSteps } from '@/hooks/duels/useDuel';
 import type { Duel } from '@/types/duel';
 import { formatCount } from '@/utils/format';
 
@@ -13,7 +13,7 @@ interface ScoreboardProps {
 export function Scoreboard({ duel }: ScoreboardProps) {
   const { friend, dates, outcome } = useDuelSummary(duel);
   const players = [
-    { name: duel.myNick, steps: useMyDuelSteps(duel) },
+    { name: duel.myNick ?? UNNAMED.me, steps: useMyDuelSteps(duel) },
     { name: friend, steps: outcome ? duel.opponentSteps : null },
   ];
   return (

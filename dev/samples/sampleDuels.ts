@@ -1,4 +1,4 @@
-import { withDuels } from '@/game/duels/duel';
+import { newDuel, withDuels } from '@/game/duels/duel';
 import { shiftDate } from '@/game/time/calendar';
 import type { Duel } from '@/types/duel';
 import type { Walker } from '@/types/walker';
@@ -8,7 +8,7 @@ import { indices } from '@/utils/numbers';
 export function withFinishedDuels(walker: Walker, count: number): Walker {
   const duels = indices(count).map((key): Duel => {
     const date = shiftDate(walker.today.date, -Math.ceil((count - key) / 2));
-    return {
+    const duel = newDuel({
       id: `sample-${key}`,
       key,
       role: 'challenger',
@@ -16,10 +16,8 @@ export function withFinishedDuels(walker: Walker, count: number): Walker {
       opponentNick: 'Sample friend',
       startDate: date,
       days: 1,
-      endDate: date,
-      mySteps: 9000,
-      opponentSteps: key % 3 === 1 ? 9640 : 8210,
-    };
+    });
+    return { ...duel, mySteps: 9000, opponentSteps: key % 3 === 1 ? 9640 : 8210 };
   });
   return withDuels(walker, duels);
 }

@@ -1,5 +1,5 @@
-import type { Duel, DuelLength, DuelOutcome, DuelState } from '@/types/duel';
-import type { DateKey } from '@/types/time';
+import type { Duel, DuelLength, DuelNames, DuelOutcome, DuelState } from '@/types/duel';
+import type { DateKey, Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { memoizeLast } from '@/utils/memoizeLast';
 import { sum } from '@/utils/numbers';
@@ -9,9 +9,6 @@ import { awardBadges } from '../awards/awards';
 import { dayOn } from '../days/pastDays';
 import { datesFrom, daysBetween, shiftDate } from '../time/calendar';
 import { withProfile } from '../walker/walker';
-
-export const UNNAMED_SELF = 'You';
-export const UNNAMED_FRIEND = 'Friend';
 
 const DAYS_TO_ANSWER = 14;
 
@@ -27,12 +24,17 @@ export function stateOf(duel: Duel, today: DateKey): DuelState {
   if (outcomeOf(duel)) return 'finished';
   if (today < duel.startDate) return 'waiting';
   if (today <= duel.endDate) return 'active';
-  return daysBetween(duel.endDate, today) <= DAYS_TO_ANSWER ? 'awaitingResult' : 'unanswered';
+  const isGivenUp =
+    duel.opponentSteps === null && daysBetween(duel.endDate, today) > DAYS_TO_ANSWER;
+  return isGivenUp ? 'unanswered' : 'awaitingResult';
 }
+
+export const isInPlay = (duel: Duel, today: DateKey) =>
+  !duel.isRemoved && !['finished', 'unanswered'].includes(stateOf(duel, today));
 
 // Home asks at every live step.
 export const isAnyResultDue = memoizeLast((duels: readonly Duel[], today: DateKey) =>
-  duels.some((duel) => duel.mySteps === null && stateOf(duel, today) === 'awaitingResult'),
+  duels.some((duel) => duel.mySteps === null && duel.endDate < today && isInPlay(duel, today)),
 );
 
 export const myStepsIn = (duel: Duel, walker: Walker) =>
@@ -42,26 +44,32 @@ export const myStepsIn = (duel: Duel, walker: Walker) =>
     sum(datesFrom(duel.startDate, duel.days).map((date) => dayOn(walker, date)?.steps ?? 0)),
   );
 
+export const winDates = memoizeLast((duels: readonly Duel[]) =>
+  duels.flatMap((duel) => (outcomeOf(duel) === 'won' ? [duel.endDate] : [])).sort(),
+);
+
 /** Wins are counted afresh from the duels, so none can count twice. */
 export function withDuels(walker: Walker, duels: Duel[]): Walker {
-  const wonOn = duels.flatMap((duel) => (outcomeOf(duel) === 'won' ? [duel.endDate] : [])).sort();
-  const badges = wonOn.reduce(
+  const badges = winDates(duels).reduce(
     (earned, date, index) => awardBadges(earned, { duel: index + 1 }, date),
     walker.badges,
   );
   return { ...walker, duels, badges };
 }
 
-export function addDuel(
-  walker: Walker,
-  terms: Omit<Duel, 'endDate' | 'mySteps' | 'opponentSteps'>,
-) {
-  const endDate = shiftDate(terms.startDate, terms.days - 1);
-  return withDuels(walker, [
-    ...walker.duels,
-    { ...terms, endDate, mySteps: null, opponentSteps: null },
-  ]);
-}
+type DuelTerms = Pick<Duel, 'id' | 'key' | 'role' | 'startDate' | 'days'> & DuelNames;
+
+export const newDuel = (terms: DuelTerms): Duel => ({
+  ...terms,
+  endDate: shiftDate(terms.startDate, terms.days - 1),
+  mySteps: null,
+  opponentSteps: null,
+  isRemoved: false,
+  listChangedAt: 0,
+});
+
+export const addDuel = (walker: Walker, terms: DuelTerms) =>
+  withDuels(walker, [...walker.duels, newDuel(terms)]);
 
 export const changeDuel = (walker: Walker, id: string, changes: Partial<Duel>) =>
   withDuels(
@@ -69,27 +77,34 @@ export const changeDuel = (walker: Walker, id: string, changes: Partial<Duel>) =
     walker.duels.map((duel) => (duel.id === id ? { ...duel, ...changes } : duel)),
   );
 
+const rememberName = (walker: Walker, { myNick }: DuelNames) =>
+  myNick === null ? walker : withProfile(walker, { nickname: myNick });
+
 /** `id` is a random UUID, whose first digits also supply the key. */
-export function createDuel(walker: Walker, id: string, nickname: string, days: DuelLength): Walker {
+export function createDuel(walker: Walker, id: string, names: DuelNames, days: DuelLength): Walker {
   let key = parseInt(id.slice(0, 8), 16) % KEY_COUNT;
   const taken = new Set(walker.duels.map((duel) => duel.key));
   while (taken.has(key)) key = (key + 1) % KEY_COUNT;
-  return addDuel(withProfile(walker, { nickname }), {
+  const startDate = walker.today.date;
+  return addDuel(rememberName(walker, names), {
     id,
     key,
     role: 'challenger',
-    myNick: nickname,
-    opponentNick: null,
-    startDate: walker.today.date,
+    ...names,
+    startDate,
     days,
   });
 }
 
-export const renameDuel = (walker: Walker, id: string, myNick: string, opponentNick: string) =>
-  changeDuel(myNick === UNNAMED_SELF ? walker : withProfile(walker, { nickname: myNick }), id, {
-    myNick,
-    opponentNick,
-  });
+export const renameDuel = (walker: Walker, id: string, names: DuelNames) =>
+  changeDuel(rememberName(walker, names), id, names);
+
+export function setRemoved(walker: Walker, id: string, isRemoved: boolean, now: Instant): Walker {
+  const duel = findDuel(walker, id);
+  if (!duel || duel.isRemoved === isRemoved) return walker;
+  const listChangedAt = Math.max(now, duel.listChangedAt + 1);
+  return changeDuel(walker, id, { isRemoved, listChangedAt });
+}
 
 /** Fixes my total for good, provided that every day of the duel is among those read. */
 export function freezeDuel(walker: Walker, id: string, readThrough: DateKey | null): Walker {

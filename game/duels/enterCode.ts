@@ -1,16 +1,29 @@
+import type { Duel } from '@/types/duel';
+import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { fail, succeed, type Result } from '@/utils/result';
 
 import { startMarkOf, type DuelResult, type Invite } from './codes';
-import { UNNAMED_SELF, addDuel, changeDuel } from './duel';
+import { addDuel, changeDuel, setRemoved } from './duel';
 import { findCodes } from './findCodes';
 import { MOST_DATES_APART, daysBetween } from '../time/calendar';
 
 export const LONGEST_MESSAGE = 2000;
 
-export type CodeProblem = 'unrecognised' | 'ended' | 'secondResult' | 'twoCodes' | 'tooLong';
+export type CodeProblem =
+  | 'unrecognised'
+  | 'ownCode'
+  | 'unknownDuel'
+  | 'tooEarly'
+  | 'ended'
+  | 'secondResult'
+  | 'twoCodes'
+  | 'tooLong';
 
-type Entry = Result<{ walker: Walker; duelId: string }, CodeProblem>;
+type Entry = Result<{ walker: Walker; duelId: string; isRepeat: boolean }, CodeProblem>;
+
+const taken = (walker: Walker, duelId: string) => succeed({ walker, duelId, isRepeat: false });
+const repeated = (walker: Walker, { id }: Duel) => succeed({ walker, duelId: id, isRepeat: true });
 
 function acceptInvite(
   walker: Walker,
@@ -18,44 +31,46 @@ function acceptInvite(
   id: string,
 ): Entry {
   const known = walker.duels.find((duel) => duel.key === key && duel.startDate === startDate);
-  if (known)
-    return known.role === 'opponent' ? succeed({ walker, duelId: known.id }) : fail('unrecognised');
+  if (known) return known.role === 'opponent' ? repeated(walker, known) : fail('ownCode');
 
   const daysIn = daysBetween(startDate, walker.today.date);
   if (daysIn >= days) return fail('ended');
-  if (daysIn < -MOST_DATES_APART) return fail('unrecognised');
-  const myNick = walker.profile.nickname ?? UNNAMED_SELF;
-  return succeed({
-    walker: addDuel(walker, {
-      id,
-      key,
-      role: 'opponent',
-      myNick,
-      opponentNick: nickname,
-      startDate,
-      days,
-    }),
-    duelId: id,
-  });
+  if (daysIn < -MOST_DATES_APART) return fail('tooEarly');
+  const names = { myNick: walker.profile.nickname, opponentNick: nickname };
+  return taken(addDuel(walker, { id, key, role: 'opponent', ...names, startDate, days }), id);
 }
 
 function attachResult(walker: Walker, { key, role, startMark, steps }: DuelResult): Entry {
-  const duel = walker.duels.findLast(
-    (each) => each.key === key && each.role !== role && startMarkOf(each.startDate) === startMark,
+  const known = walker.duels.filter(
+    (duel) => duel.key === key && startMarkOf(duel.startDate) === startMark,
   );
-  if (!duel) return fail('unrecognised');
-  if (duel.opponentSteps === steps) return succeed({ walker, duelId: duel.id });
+  const duel = known.findLast((each) => each.role !== role);
+  if (!duel) return fail(known.length > 0 ? 'ownCode' : 'unknownDuel');
+  if (duel.opponentSteps === steps) return repeated(walker, duel);
   if (duel.opponentSteps !== null) return fail('secondResult');
-  return succeed({
-    walker: changeDuel(walker, duel.id, { opponentSteps: steps }),
-    duelId: duel.id,
-  });
+  return taken(changeDuel(walker, duel.id, { opponentSteps: steps }), duel.id);
 }
 
 const identityOf = (code: Invite | DuelResult) => JSON.stringify({ ...code, nickname: null });
 
+function kindOf(entry: Entry) {
+  if (!entry.ok) return entry.problem;
+  return entry.value.isRepeat ? 'repeat' : 'new';
+}
+
+/** A reply often quotes the duel's earlier code. Of several, the first kind here is answered. */
+const MOST_TELLING: ReturnType<typeof kindOf>[] = [
+  'new',
+  'secondResult',
+  'ended',
+  'repeat',
+  'ownCode',
+  'tooEarly',
+  'unknownDuel',
+];
+
 /** Acts on the code in a pasted text. `newId` is for the duel that an invite creates. */
-export function enterCode(walker: Walker, text: string, newId: string): Entry {
+export function enterCode(walker: Walker, text: string, newId: string, now: Instant): Entry {
   if (text.length > LONGEST_MESSAGE) return fail('tooLong');
   const entries = findCodes(text)
     .filter(
@@ -66,12 +81,12 @@ export function enterCode(walker: Walker, text: string, newId: string): Entry {
       code.kind === 'invite' ? acceptInvite(walker, code, newId) : attachResult(walker, code),
     );
 
-  // A reply often quotes the duel's earlier code, which does not make the new one ambiguous.
-  const usable = entries.flatMap((entry) => (entry.ok ? [entry.value] : []));
-  const fresh = usable.filter((entry) => entry.walker !== walker);
-  if (fresh.length > 1 || new Set(usable.map((entry) => entry.duelId)).size > 1)
-    return fail('twoCodes');
-  if (fresh[0]) return succeed(fresh[0]);
-  const explained = entries.find((entry) => !entry.ok && entry.problem !== 'unrecognised');
-  return explained ?? (usable[0] ? succeed(usable[0]) : fail('unrecognised'));
+  const duelIds = new Set(entries.flatMap((entry) => (entry.ok ? [entry.value.duelId] : [])));
+  const ofKind = (kind: string) => entries.filter((entry) => kindOf(entry) === kind);
+  if (ofKind('new').length > 1 || duelIds.size > 1) return fail('twoCodes');
+
+  const [entry = fail('unrecognised')] = MOST_TELLING.flatMap(ofKind);
+  if (!entry.ok) return entry;
+  const { value } = entry;
+  return succeed({ ...value, walker: setRemoved(value.walker, value.duelId, false, now) });
 }

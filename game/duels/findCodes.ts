@@ -1,19 +1,17 @@
 import { readInvite, readResult, type DuelResult, type Invite } from './codes';
-import { readNickname, withoutUnseen } from './nickname';
+import { withLinksOpened } from './link';
+import { fromFullWidth, readNickname, withoutUnseen } from './nickname';
 
 const LONGEST_NAME_TEXT = 300;
 
-// The look-ahead lets matches overlap, so a ten-letter word and a dash cannot hide a code.
+// The look-ahead lets matches overlap, so the word before it cannot hide a code.
 const NAMED_INVITE =
-  /(^|[^\dA-Za-z])(?=((?:[\dA-Za-z] *-? *){9}[\dA-Za-z]) *[\p{Pd}\u2212] *(.+))/gu;
+  /(^|[^\dA-Za-z])(?=((?:[\dA-Za-z] *-? *){9}[\dA-Za-z])(?: ?[\p{Pd}\u2212] ?|[ _])(.+))/gu;
 const RESULT_WORD = /(?:^|[^\dA-Za-z])(?=((?:[\dA-Za-z] ?){11}[\dA-Za-z])(?![\dA-Za-z]))/g;
 const BARE_CODE = /^[\s\p{P}`<>~\u2212\dA-Za-z]+$/u;
 const PUNCTUATION = /[\p{P}`<>~]/u;
 
 const symbolsIn = (text: string) => text.replace(/[^\dA-Za-z]/g, '');
-
-const fromFullWidth = (text: string) =>
-  text.replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'));
 
 /** Where the name might end in the rest of its line, likeliest first. The name tag decides. */
 function possibleNames(rest: string, startsLine: boolean): string[] {
@@ -44,7 +42,9 @@ function namedInvites(text: string) {
 
 /** Every well-formed code in whatever was typed or pasted. */
 export function findCodes(pasted: string): (Invite | DuelResult)[] {
-  const text = fromFullWidth(withoutUnseen(pasted)).replace(/ +/g, ' ').trim();
+  const text = fromFullWidth(withoutUnseen(withLinksOpened(pasted)))
+    .replace(/ +/g, ' ')
+    .trim();
   // Ordinary words pass a 5-bit check, so an invite with no name counts only when it stands alone.
   const bare = BARE_CODE.test(text) ? symbolsIn(text) : '';
   return [

@@ -1,15 +1,25 @@
 import type { Duel } from '@/types/duel';
 
+/** One duel as the backup has it, and as this phone does. */
+function joinDuels(saved: Duel, held: Duel): Duel {
+  const { isRemoved, listChangedAt } = saved.listChangedAt > held.listChangedAt ? saved : held;
+  return {
+    ...held,
+    myNick: held.myNick ?? saved.myNick,
+    opponentNick: held.opponentNick ?? saved.opponentNick,
+    // The old phone's total is the one that the friend was sent.
+    mySteps: saved.mySteps ?? held.mySteps,
+    opponentSteps: held.opponentSteps ?? saved.opponentSteps,
+    isRemoved,
+    listChangedAt,
+  };
+}
+
 export function mergeDuels(held: readonly Duel[], saved: readonly Duel[]): Duel[] {
   const duels = new Map<string, Duel>();
   for (const duel of [...saved, ...held]) {
     const identity = `${duel.key} ${duel.startDate} ${duel.role}`;
-    const other = duels.get(identity);
-    duels.set(identity, {
-      ...duel,
-      mySteps: other?.mySteps ?? duel.mySteps,
-      opponentSteps: duel.opponentSteps ?? other?.opponentSteps ?? null,
-    });
+    duels.set(identity, joinDuels(duels.get(identity) ?? duel, duel));
   }
   return [...duels.values()];
 }

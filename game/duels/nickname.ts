@@ -3,6 +3,10 @@ import { fail, succeed, type Result } from '@/utils/result';
 export const LONGEST_NICKNAME = 16;
 /** Sixteen of the longest emoji fit, and so does the invite's QR code. */
 const MOST_CODE_UNITS = 256;
+/** Longer text is refused before it is tidied, which can take seconds. */
+const LONGEST_TYPING = 4 * MOST_CODE_UNITS;
+
+export type NicknameProblem = 'noName' | 'longName';
 
 // Control characters and direction marks could break or reorder the text around a name. Joiners
 // and tags stay where emoji and scripts need them, which is never after plain ASCII.
@@ -25,18 +29,26 @@ export const withoutUnseen = (text: string) =>
     )
     .replace(STRAY_JOINERS, '$1');
 
-export function readNickname(typed: string): Result<string> {
+export const fromFullWidth = (text: string) =>
+  text.replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'));
+
+export function readNickname(typed: string): Result<string, NicknameProblem> {
+  if (typed.length > LONGEST_TYPING) return fail('longName');
   // Spaces travel as underscores, so both phones show an underscore as a space.
   const nickname = withoutUnseen(typed)
     .normalize('NFC')
     .replace(PILED_MARKS, '$1')
     .replace(/[\s_]+/g, ' ')
     .trim();
-  if (nickname === '') return fail('Enter a nickname.');
+  if (nickname === '') return fail('noName');
   const isTooLong =
     nickname.length > MOST_CODE_UNITS ||
     (nickname.match(CHARACTER)?.length ?? 0) > LONGEST_NICKNAME;
-  return isTooLong
-    ? fail(`A nickname has at most ${LONGEST_NICKNAME} characters.`)
-    : succeed(nickname);
+  return isTooLong ? fail('longName') : succeed(nickname);
+}
+
+/** A name as the friend's phone will read it from a message, so that both show the same. */
+export function chooseNickname(typed: string) {
+  const name = readNickname(typed);
+  return name.ok ? readNickname(fromFullWidth(name.value).replace(/[ _.,。]+$/, '')) : name;
 }

@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { UNNAMED_FRIEND, findDuel, myStepsIn, outcomeOf, stateOf } from '@/game/duels/duel';
+import { findDuel, myStepsIn, outcomeOf, stateOf } from '@/game/duels/duel';
 import type { Duel } from '@/types/duel';
 import { formatCount, formatDateRange, formatDay, isolate } from '@/utils/format';
 
 import { useAction } from '../common/useAction';
 import { useAppState, useEngine } from '../common/useEngine';
+
+export const UNNAMED = { me: 'You', friend: 'Friend' };
 
 const OUTCOMES = { won: 'You won', lost: 'You lost', tied: 'Tie' };
 
@@ -28,6 +30,8 @@ function nextStepOf(duel: Duel, today: string) {
       return duel.mySteps === null
         ? `Time is up. Send your result to ${friend}, and enter theirs.`
         : `Enter the result from ${friend} to see who won.`;
+    case 'unanswered':
+      return `No result came from ${friend}. You can still enter one.`;
     case 'finished':
       return `If ${friend} doesn’t have your result yet, send it.`;
   }
@@ -40,7 +44,7 @@ export const useDuelSummary = (duel: Duel) =>
     const outcome = outcomeOf(duel);
     return {
       isOver: today.date > duel.endDate || outcome !== null,
-      friend: duel.opponentNick ?? UNNAMED_FRIEND,
+      friend: duel.opponentNick ?? UNNAMED.friend,
       dates: `${formatCount(duel.days, 'day')} · ${formatDateRange({ first: duel.startDate, last: duel.endDate }, today.date)}`,
       outcome: outcome && OUTCOMES[outcome],
       nextStep: nextStepOf(duel, today.date),

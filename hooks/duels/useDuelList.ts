@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { outcomeOf } from '@/game/duels/duel';
+import { isInPlay } from '@/game/duels/duel';
 
 import { useAppState } from '../common/useEngine';
 
@@ -8,12 +8,18 @@ const PAGE = 15;
 
 /** Newest first. Finished duels come a page at a time. */
 export function useDuelList() {
-  const duels = [...useAppState(({ walker }) => walker.duels)].reverse();
+  const { duels, today, isUnread } = useAppState(({ walker, readProblem }) => ({
+    duels: walker.duels,
+    today: walker.today.date,
+    isUnread: readProblem !== null,
+  }));
   const [shown, setShown] = useState(PAGE);
-  const finished = duels.filter(outcomeOf);
+  const listed = duels.filter((duel) => !duel.isRemoved).reverse();
+  const finished = listed.filter((duel) => !isInPlay(duel, today));
   return {
-    isEmpty: duels.length === 0,
-    active: duels.filter((duel) => !outcomeOf(duel)),
+    isUnread,
+    isEmpty: listed.length === 0 && !isUnread,
+    active: listed.filter((duel) => isInPlay(duel, today)),
     finished: finished.slice(0, shown),
     showOlder: finished.length > shown ? () => setShown(shown + PAGE) : null,
   };

@@ -81,7 +81,8 @@ test('the QR on screen and the shared message both carry the invite', async ({
   await app.onboard();
   const code = await app.createDuel('Zoë مريم 🚶', 7);
   const { data, width, height } = PNG.sync.read(await app.id('qr-code').screenshot());
-  expect(jsQR(new Uint8ClampedArray(data), width, height).data).toBe(code);
+  const link = jsQR(new Uint8ClampedArray(data), width, height).data;
+  expect(link).toBe(`cairnstep://duels/enter?code=${encodeURIComponent(code)}`);
 
   await app.tap('Share');
   await expect(app.text('Copied')).toBeVisible();
@@ -93,6 +94,71 @@ test('the QR on screen and the shared message both carry the invite', async ({
   await friend.page.getByLabel('Your nickname').fill('<i>Bo</i>');
   await friend.tap('Save names');
   await expect(friend.text('<i>Bo</i>')).toBeVisible();
+});
+
+const INVITE = '8BG49NF6YC-Mira';
+
+test('a link fills in Enter code, also before onboarding, and waits for a tap', async ({
+  app,
+  page,
+}) => {
+  await app.setTime('2027-01-07 08:00');
+  for (const onboardingTaps of [3, 0]) {
+    await page.goto(`/duels/enter?code=${INVITE}&panel=off`);
+    for (let tap = 0; tap < onboardingTaps; tap++) await app.id('onboarding-next').click();
+    await expect(app.id('code-input')).toHaveValue(INVITE);
+  }
+  await app.id('code-submit').click();
+  await expect(app.id('duel-next-step')).toContainText('Mira');
+  await expect(app.text('already entered')).toBeHidden();
+
+  await app.enterCode('8BG49NF6YC Mira');
+  await expect(app.id('duel-next-step')).toContainText('Mira');
+  await expect(app.text('You had already entered that code')).toBeVisible();
+});
+
+test('a code that is not for this phone says why', async ({ app }) => {
+  await app.onboard();
+  const mine = await app.createDuel('J.R.', 1);
+  await expect(app.page.getByText('J.R', { exact: true })).toBeVisible();
+  for (const [code, reason] of [
+    [mine, 'This is your own code'],
+    ['ANWVVG00R388', 'a duel that is not on this phone'],
+  ]) {
+    await app.enterCode(code);
+    await expect(app.id('field-error')).toHaveText('Code not recognised');
+    await expect(app.text(reason)).toBeVisible();
+  }
+});
+
+test('a won duel names its friend, offers a rematch, and keeps its win when removed', async ({
+  app,
+  browser,
+  page,
+}) => {
+  const friend = await phoneIn(browser, app.zone);
+  await app.onboard();
+  await friend.enterCode(await app.createDuel('Mira', 1));
+  await app.phone('walk', 10);
+  await app.openAt('2026-06-02 08:00');
+  await app.enterCode(await resultOf(friend, '2026-06-02 08:00'));
+  await app.tap('Name your friend');
+  await page.getByLabel('Their nickname').fill('Bo');
+  await app.tap('Save names');
+
+  await app.tap('Rematch');
+  await expect(app.id('duel-days-1')).toBeChecked();
+  await app.id('duel-create').click();
+  await expect(app.id('duel-next-step')).toContainText('swap results with \u2068Bo');
+
+  await app.open('/duels');
+  await app.tap(/You won/);
+  await app.tap('Remove duel');
+  await app.tap('Remove');
+  await expect(app.button(/Against/)).toHaveCount(1);
+  await app.open('/badges');
+  await expect(app.id('badge-wins-1')).toContainText('1 Jun 2026');
+  await expect(app.id('badge-wins-5')).toContainText('1 so far');
 });
 
 test('the panel plays the friend', async ({ app, page }) => {

@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 
+import { inviteMessage, resultMessage } from '@/components/duels/duelMessages';
 import { ALPHABET, startMarkOf, writeInvite, writeResult } from '@/game/duels/codes';
+import { newDuel } from '@/game/duels/duel';
 import { findCodes } from '@/game/duels/findCodes';
-import { readNickname } from '@/game/duels/nickname';
+import { chooseNickname, readNickname } from '@/game/duels/nickname';
 import { shiftDate } from '@/game/time/calendar';
 
 import vectors from '../fixtures/duel-codes.json';
@@ -26,6 +28,12 @@ test.each([
   '  8BG49 NF6YC - Mira \r\n',
   '8BG4-9NF6-YC-Mira',
   '8BG49NF6YC—Mira',
+  '8BG49NF6YC Mira',
+  '8BG49 NF6YC  Mira',
+  '8BG49NF6YC_Mira',
+  'The code is 8BG49NF6YC Mira, see you',
+  'cairnstep://duels/enter?code=8BG49NF6YC-Mira',
+  'Tap <cairnstep://duels/enter?code=8BG49NF6YC-Mira>.',
   '8BG49NF6YC\u2011Mira',
   '"8BG49NF6YC-Mira"',
   '“8BG49NF6YC–Mira”.',
@@ -53,12 +61,16 @@ test.each([
   expect(findCodes(text)[0]).toMatchObject(code);
 });
 
-test.each(['8BG49NF6YC-Mina', 'here is 8BG49NF6YC for you', '8BG49NF6Y', 'XANWVVG00R388', ''])(
-  '%j holds no code',
-  (text) => {
-    expect(findCodes(text)).toEqual([]);
-  },
-);
+test.each([
+  '8BG49NF6YC-Mina',
+  'here is 8BG49NF6YC for you',
+  '8BG49NF6Y',
+  'XANWVVG00R388',
+  'cairnstep://duels/enter?code=8BG49NF6YC-Mira%E0%A4',
+  '',
+])('%j holds no code', (text) => {
+  expect(findCodes(text)).toEqual([]);
+});
 
 const terms = fc.record({
   key: fc.nat(2 ** 20 - 1),
@@ -102,12 +114,11 @@ test('any nickname arrives as it was sent, and no text throws', () => {
   );
   const property = fc.property(terms, anyText, (duel, typed) => {
     expect(findCodes(typed.repeat(200))).toBeInstanceOf(Array);
-    const { ok, value: nickname } = readNickname(typed);
-    // A last full stop or comma cannot be told from a sentence's.
-    fc.pre(ok && !/[.,。]$|[\uff01-\uff5e]/.test(nickname));
-    expect(findCodes(`Join me.\n\n${writeInvite({ ...duel, nickname })}`)[0].nickname).toBe(
-      nickname,
-    );
+    const { ok, value: nickname } = chooseNickname(typed);
+    fc.pre(ok);
+    const { code, link, text } = inviteMessage(newDuel(duel), nickname);
+    expect(new URL(link).searchParams.get('code')).toBe(code);
+    for (const pasted of [code, link, text]) expect(findCodes(pasted)[0].nickname).toBe(nickname);
   });
   fc.assert(property, { numRuns: 2000, seed: 16 });
 });
@@ -125,4 +136,50 @@ test.each([
   ['\u200b \u3164', undefined],
 ])('the nickname %j is kept as %j', (typed, nickname) => {
   expect(readNickname(typed).value).toBe(nickname);
+});
+
+test.each([
+  ['J.R.', 'J.R'],
+  ['Bo, . ,', 'Bo'],
+  ['Ｊｏ！', 'Jo!'],
+  ['...', undefined],
+])('a player who types %j is %j on both phones', (typed, nickname) => {
+  expect(chooseNickname(typed).value).toBe(nickname);
+});
+
+test('an overlong nickname is refused before any work is done on it', () => {
+  const normalize = jest.spyOn(String.prototype, 'normalize');
+  const { problem } = readNickname(`x${'\u0301\u0316'.repeat(100_000)}`);
+  expect([problem, normalize.mock.calls]).toEqual(['longName', []]);
+  normalize.mockRestore();
+  expect([1024, 1025].map((length) => readNickname('Bo'.padEnd(length)).ok)).toEqual([true, false]);
+});
+
+describe('a shared message', () => {
+  const duel = newDuel({ key: 703710, startDate: '2027-01-07', days: 3, role: 'challenger' });
+
+  test('gives the dates, the bare code and then the link', () => {
+    expect(inviteMessage(duel, 'Mira').text.split('\n')).toEqual([
+      'Who can walk more in 3 days (Jan 7 – Jan 9, 2027), you or me?',
+      '',
+      '8BG49NF6YC-Mira',
+      '',
+      expect.stringContaining('Tap the link'),
+      'cairnstep://duels/enter?code=8BG49NF6YC-Mira',
+    ]);
+    expect(resultMessage(duel, 24_680).text).toMatch(
+      /Jan 7 – Jan 9, 2027.*\nANWVVG00R388\n.*cairnstep:\/\/duels\/enter\?code=ANWVVG00R388$/s,
+    );
+  });
+
+  test('ends its link in nothing that a messenger would cut off', () => {
+    expect(inviteMessage(duel, '(Mira)!').link).toMatch(/-%28Mira%29%21$/);
+  });
+
+  test('leaves a name out of a link that it would make too long to scan', () => {
+    const nickname = '👨‍👩‍👧‍👦'.repeat(16);
+    const { link, text } = inviteMessage(duel, nickname);
+    expect(findCodes(link)).toMatchObject([{ key: 703710, nickname: null }]);
+    expect(findCodes(text)).toMatchObject([{ key: 703710, nickname }]);
+  });
 });

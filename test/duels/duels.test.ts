@@ -1,5 +1,5 @@
 import { writeInvite, writeResult } from '@/game/duels/codes';
-import { outcomeOf, stateOf } from '@/game/duels/duel';
+import { isAnyResultDue, isInPlay, outcomeOf, stateOf, winDates } from '@/game/duels/duel';
 
 import { TestPhone, settle } from '../support/TestPhone';
 
@@ -9,26 +9,27 @@ const result = (steps, role = 'challenger', key = 7) =>
 
 let phone;
 const duel = () => phone.state.walker.duels.at(-1);
-const enter = (text) => phone.engine.duels.enter(text).problem ?? stateOf(duel(), phone.today.date);
+const enter = async (text) =>
+  (await phone.engine.duels.enter(text)).problem ?? stateOf(duel(), phone.today.date);
 
 beforeEach(async () => {
   phone = await new TestPhone().onboard();
 });
 
 test.each([
-  ['2026-06-04', 'unrecognised'],
+  ['2026-06-04', 'tooEarly'],
   ['2026-06-03', 'waiting'],
   ['2026-05-30', 'active'],
   ['2026-05-29', 'ended'],
-])('on 1 June, a three-day invite from %s is %s', (startDate, outcome) => {
-  expect(enter(invite(startDate))).toBe(outcome);
+])('on 1 June, a three-day invite from %s is %s', async (startDate, outcome) => {
+  expect(await enter(invite(startDate))).toBe(outcome);
 });
 
-test('a code entered twice, a refused one and my own change nothing', () => {
-  phone.engine.duels.create('Bo', 1);
+test('a code entered twice, a refused one and my own change nothing', async () => {
+  await phone.engine.duels.create('Bo', 1);
   const mine = writeInvite({ ...duel(), nickname: 'Bo' });
-  enter(invite('2026-06-01'));
-  expect(enter(`> ${invite('2026-06-01')}\nDone: ${result(500)}`)).toBe('active');
+  await enter(invite('2026-06-01'));
+  expect(await enter(`> ${invite('2026-06-01')}\nDone: ${result(500)}`)).toBe('active');
   const { duels } = phone.state.walker;
   expect(duel()).toMatchObject({
     myNick: 'Bo',
@@ -41,19 +42,20 @@ test('a code entered twice, a refused one and my own change nothing', () => {
     [invite('2026-06-01'), 'active'],
     [result(500), 'active'],
     [result(501), 'secondResult'],
-    [result(500, 'opponent'), 'unrecognised'],
-    [result(500, 'challenger', 8), 'unrecognised'],
-    [mine, 'unrecognised'],
+    [result(500, 'opponent'), 'ownCode'],
+    [result(500, 'challenger', 8), 'unknownDuel'],
+    [mine, 'ownCode'],
+    ['8BG49NF7YC-Mira', 'unrecognised'],
     [`${invite('2026-06-01', 8)} or ${invite('2026-06-01', 9)}`, 'twoCodes'],
     [invite('2026-06-01', 8).padEnd(2001), 'tooLong'],
   ];
-  for (const [text, outcome] of outcomes) expect(enter(text)).toBe(outcome);
+  for (const [text, outcome] of outcomes) expect(await enter(text)).toBe(outcome);
   expect(phone.state.walker.duels).toBe(duels);
 });
 
 test('my total has the unopened last day, waits for a good reading, and then stands', async () => {
-  enter(invite('2026-06-01'));
-  enter(result(6000));
+  await enter(invite('2026-06-01'));
+  await enter(result(6000));
   expect([await phone.engine.duels.freeze(duel().id), outcomeOf(duel())]).toEqual([false, null]);
 
   phone.walkDays({ '2026-06-01': 1000, '2026-06-03': 5000, '2026-06-04': 700 });
@@ -71,7 +73,7 @@ test('my total has the unopened last day, waits for a good reading, and then sta
 
 test('each duel badge comes with exactly its win, counted once', async () => {
   const keys = Array.from({ length: 26 }, (_, key) => key);
-  keys.forEach((key) => enter(invite('2026-06-01', key)));
+  for (const key of keys) await enter(invite('2026-06-01', key));
   await settle();
   phone.walkDays({ '2026-06-02': 100 });
   await phone.relaunch('2026-06-05 08:00');
@@ -80,7 +82,7 @@ test('each duel badge comes with exactly its win, counted once', async () => {
   for (const wins of keys) {
     const code = result(wins === 0 ? 101 : 99, 'challenger', wins);
     for (let time = 0; time < 2; time++)
-      await phone.engine.duels.freeze(phone.engine.duels.enter(code).value.duelId);
+      await phone.engine.duels.freeze((await phone.engine.duels.enter(code)).value.duelId);
     for (const id of Object.keys(phone.state.walker.badges)) earnedAtWin[id] ??= wins;
   }
   expect(earnedAtWin).toEqual({ 'wins-1': 1, 'wins-5': 5, 'wins-10': 10, 'wins-25': 25 });
@@ -89,4 +91,43 @@ test('each duel badge comes with exactly its win, counted once', async () => {
     kind: 'badge',
     ids: Object.keys(earnedAtWin),
   });
+});
+
+test.each([
+  ['2026-06-03', true, false],
+  ['2026-06-04', true, true],
+  ['2026-06-17', true, true],
+  ['2026-06-18', false, false],
+])('on %s a duel that ended on 3 June is active: %s, due: %s', async (today, active, due) => {
+  await enter(invite('2026-06-01'));
+  expect([isInPlay(duel(), today), isAnyResultDue([duel()], today)]).toEqual([active, due]);
+  expect(isAnyResultDue([{ ...duel(), mySteps: 0 }], today)).toBe(false);
+});
+
+async function winOn(day) {
+  await enter(invite('2026-06-01'));
+  await phone.walk(100);
+  await phone.relaunch('2026-06-04 08:00');
+  await phone.relaunch(`${day} 08:00`);
+  await enter(result(99));
+  await phone.engine.duels.freeze(duel().id);
+}
+
+test('an unanswered duel still takes a late result', async () => {
+  await winOn('2026-09-01');
+  expect(outcomeOf(duel())).toBe('won');
+});
+
+test('a removed duel keeps its one win, outlasts a restore, and returns with its code', async () => {
+  await winOn('2026-06-04');
+  const listed = await phone.backUp();
+  await phone.engine.duels.remove(duel().id);
+  await phone.restore(listed);
+  await phone.relaunch();
+  expect([duel().isRemoved, phone.state.walker.badges['wins-1']]).toEqual([true, '2026-06-03']);
+
+  const removed = await phone.backUp();
+  expect((await phone.engine.duels.enter(result(99))).value.isRepeat).toBe(true);
+  await phone.restore(removed);
+  expect([duel().isRemoved, winDates(phone.state.walker.duels)]).toEqual([false, ['2026-06-03']]);
 });

@@ -1,0 +1,18 @@
+import { useAppState } from '@/hooks/common/useEngine';
+
+import { Feedback } from './Feedback';
+
+/** Says why something that the walker asked for was not done. */
+export function StorageRefusal() {
+  const isUnread = useAppState((state) => state.readProblem !== null);
+  const cause = isUnread
+    ? 'Your history couldn’t be read from storage. Home says what to do.'
+    : 'The phone’s storage may be full. Free some space and try again.';
+  return (
+    <Feedback
+      centred
+      text={`That couldn’t be saved, so nothing changed. ${cause}`}
+      testID="storage-refusal"
+    />
+  );
+}
