@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconDisc } from '@/components/common/IconDisc';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import type { ShownBadge } from '@/hooks/badges/useBadges';
 
 const LOOKS = {
@@ -15,13 +16,14 @@ interface BadgeTileProps {
   badge: ShownBadge;
 }
 
-export function BadgeTile({ badge: { id, category, title, condition, earnedAt } }: BadgeTileProps) {
+export function BadgeTile({ badge }: BadgeTileProps) {
+  const { id, category, title, condition, earnedAt, soFar, fraction } = badge;
   const { icon, fill } = LOOKS[category];
   return (
     <View
       accessible
       role="group"
-      aria-label={`${title}: ${condition}. ${earnedAt ? `Earned ${earnedAt}` : 'Not earned yet'}`}
+      aria-label={`${title}: ${condition}. ${earnedAt ? `Earned ${earnedAt}` : `Not earned yet, ${soFar}`}`}
       style={styles.tile}
       testID={`badge-${id}`}
     >
@@ -32,11 +34,14 @@ export function BadgeTile({ badge: { id, category, title, condition, earnedAt } 
       <AppText variant="caption" tone="quiet" centred>
         {condition}
       </AppText>
-      {earnedAt && (
-        <AppText variant="caption" tone="success" centred>
-          {earnedAt}
-        </AppText>
+      {!earnedAt && (
+        <View aria-hidden style={styles.bar}>
+          <ProgressBar label={title} fraction={fraction} />
+        </View>
       )}
+      <AppText variant="caption" tone={earnedAt ? 'success' : 'quiet'} centred>
+        {earnedAt ?? soFar}
+      </AppText>
     </View>
   );
 }
@@ -50,5 +55,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: 1,
   },
+  bar: { width: 64, marginVertical: 2 },
   title: { fontWeight: '700', marginTop: 4 },
 });

@@ -10,6 +10,7 @@ import {
   useChallenge,
   useChallengeDays,
 } from '@/hooks/circuit/useChallenge';
+import { METALS } from '@/styles/metals';
 
 interface ChallengeDetailProps {
   challenge: Challenge;
@@ -17,7 +18,7 @@ interface ChallengeDetailProps {
 
 export function ChallengeDetail({ challenge }: ChallengeDetailProps) {
   const state = useChallenge(challenge);
-  const { status, target, rule, soFar, fraction, dates } = state;
+  const { status, target, rule, soFar, fraction, dates, nextTry } = state;
   const days = useChallengeDays(challenge, state);
   return (
     <>
@@ -26,8 +27,9 @@ export function ChallengeDetail({ challenge }: ChallengeDetailProps) {
           {TIER_NAMES[challenge.tier]} · {STATUS_NAMES[status]}
         </AppText>
         <AppText variant="figure">{target}</AppText>
-        <ProgressBar label="Progress" fraction={fraction} />
+        <ProgressBar label="Progress" fraction={fraction} colors={METALS[challenge.tier]} />
         {status === 'active' && <AppText variant="strong">{soFar} so far</AppText>}
+        {nextTry && <AppText>{nextTry}</AppText>}
       </Card>
       <AppText>
         {status === 'locked' ? describeUnlock(challenge.tier) : dates}{' '}

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import type { Challenge } from '@/config/challenges';
 import { STATUS_NAMES, useChallenge } from '@/hooks/circuit/useChallenge';
+import { METALS } from '@/styles/metals';
 
 const ICONS = {
   locked: 'lock-closed-outline',
@@ -18,7 +19,7 @@ interface ChallengeRowProps {
 
 export function ChallengeRow({ challenge }: ChallengeRowProps) {
   const { navigate } = useNavigation();
-  const { status, target, soFar, fraction } = useChallenge(challenge);
+  const { status, target, soFar, fraction, nextTry } = useChallenge(challenge);
   return (
     <ListRow
       title={challenge.title}
@@ -28,11 +29,12 @@ export function ChallengeRow({ challenge }: ChallengeRowProps) {
       onPress={() => navigate('Challenge', { id: challenge.id })}
       testID={`challenge-${challenge.id}`}
     >
-      <ProgressBar label="Progress" fraction={fraction} />
+      <ProgressBar label="Progress" fraction={fraction} colors={METALS[challenge.tier]} />
       <AppText variant="label" tone={status === 'completed' ? 'success' : 'quiet'}>
         {STATUS_NAMES[status]}
         {status === 'active' && ` · ${soFar} so far`}
       </AppText>
+      {nextTry && <AppText variant="label">{nextTry}</AppText>}
     </ListRow>
   );
 }

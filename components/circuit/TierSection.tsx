@@ -1,8 +1,10 @@
 import { AppText } from '@/components/common/AppText';
+import { IconDisc } from '@/components/common/IconDisc';
 import { Section } from '@/components/common/Section';
 import { TIER_NAMES, type Tier } from '@/config/challenges';
 import { challengesIn } from '@/game/awards/circuit';
 import { STATUS_NAMES, describeUnlock, useTierStatus } from '@/hooks/circuit/useChallenge';
+import { METALS } from '@/styles/metals';
 
 import { ChallengeRow } from './ChallengeRow';
 
@@ -13,7 +15,12 @@ interface TierSectionProps {
 export function TierSection({ tier }: TierSectionProps) {
   const status = useTierStatus(tier);
   return (
-    <Section title={TIER_NAMES[tier]} note={STATUS_NAMES[status]} noteTestID={`tier-${tier}-state`}>
+    <Section
+      leading={<IconDisc name="medal" colour={METALS[tier][0]} size={32} />}
+      title={TIER_NAMES[tier]}
+      note={STATUS_NAMES[status]}
+      noteTestID={`tier-${tier}-state`}
+    >
       {status === 'locked' && (
         <AppText variant="label" tone="quiet">
           {describeUnlock(tier)}

@@ -11,14 +11,17 @@ interface IconDiscProps {
   name: IconName;
   /** Grey when left out. */
   fill?: Fill | 'gold';
+  /** A fill that is not one of the theme's. */
+  colour?: string;
   size?: number;
 }
 
-export function IconDisc({ name, fill, size = 40 }: IconDiscProps) {
-  const backgroundColor = useTheme()[fill ?? 'track'];
+export function IconDisc({ name, fill, colour, size = 40 }: IconDiscProps) {
+  const theme = useTheme();
+  const backgroundColor = colour ?? theme[fill ?? 'track'];
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
-      <Icon name={name} size={size / 2} tone={fill ? 'onFill' : 'quiet'} />
+      <Icon name={name} size={size / 2} tone={(fill ?? colour) ? 'onFill' : 'quiet'} />
     </View>
   );
 }

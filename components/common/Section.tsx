@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 
 interface SectionProps {
+  leading?: ReactNode;
   title: string;
   note?: string;
   noteTestID?: string;
   children?: ReactNode;
 }
 
-export function Section({ title, note, noteTestID, children }: SectionProps) {
+export function Section({ leading, title, note, noteTestID, children }: SectionProps) {
   return (
     <View>
-      <View style={styles.heading}>
+      <View style={[styles.heading, leading !== undefined && styles.centred]}>
+        {leading}
         <AppText variant="section" role="heading" aria-level={2} style={styles.text}>
           {title}
         </AppText>
@@ -37,5 +39,6 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: 4,
   },
+  centred: { alignItems: 'center' },
   text: { flexShrink: 1 },
 });

@@ -1,8 +1,9 @@
 import type { Challenge, Tier } from '@/config/challenges';
+import type { OpenDay } from '@/types/day';
 import type { DateKey } from '@/types/time';
 
-import { challengesIn, isInARow, tierStarts, windowAround } from './circuit';
-import { shiftDate } from '../time/calendar';
+import { challengesIn, contributionOf, isInARow, tierStarts, windowAround } from './circuit';
+import { daysBetween, shiftDate } from '../time/calendar';
 import type { GameState } from '../walker/gameState';
 
 export type ChallengeStatus = 'locked' | 'active' | 'completed';
@@ -46,6 +47,17 @@ export function challengeStateOf(
     progress: attempt?.progress ?? 0,
     completedAt: null,
   };
+}
+
+/** When the next try starts, if too few days are left in this one to meet the goal on. */
+export function nextTryIfOutOfReach(
+  challenge: Challenge,
+  { status, endDate, progress }: ChallengeState,
+  today: OpenDay,
+): DateKey | null {
+  if (challenge.type !== 'consistency' || status !== 'active' || !endDate) return null;
+  const daysLeft = daysBetween(today.date, endDate) + 1 - contributionOf(challenge, today);
+  return progress + daysLeft < challenge.target ? shiftDate(endDate, 1) : null;
 }
 
 export function tierStatusOf(

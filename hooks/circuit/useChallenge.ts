@@ -5,7 +5,12 @@ import {
   type Challenge,
   type Tier,
 } from '@/config/challenges';
-import { challengeStateOf, tierStatusOf, type ChallengeState } from '@/game/awards/challengeState';
+import {
+  challengeStateOf,
+  nextTryIfOutOfReach,
+  tierStatusOf,
+  type ChallengeState,
+} from '@/game/awards/challengeState';
 import { contributionOf, isInARow } from '@/game/awards/circuit';
 import { dayOn } from '@/game/days/pastDays';
 import { datesFrom, daysBetween } from '@/game/time/calendar';
@@ -13,6 +18,7 @@ import type { Units } from '@/types/walker';
 import {
   formatCount,
   formatDate,
+  formatDay,
   formatDistance,
   formatNumber,
   formatTargetDistance,
@@ -51,12 +57,14 @@ export const useTierStatus = (tier: Tier) => useAppState(({ game }) => tierStatu
 export const useChallenge = (challenge: Challenge) =>
   useAppState(({ game, walker: { profile, today } }) => {
     const state = challengeStateOf(challenge, game);
+    const nextTry = nextTryIfOutOfReach(challenge, state, today);
     const show = (date: string | null) => date && formatDate(date, today.date);
     return {
       ...state,
       target: describeTarget(challenge, profile.units),
       rule: describeRestart(challenge),
       soFar: formatAmount(challenge, state.progress, profile.units),
+      nextTry: nextTry && `Out of reach this time. The next try starts ${formatDay(nextTry)}.`,
       fraction: state.progress / challenge.target,
       dates: `Started ${show(state.startDate)}. ${state.completedAt ? 'Completed' : 'Ends'} ${show(state.endDate)}.`,
     };

@@ -1,7 +1,7 @@
 import { BADGES } from '@/config/badges';
 import { CHALLENGES } from '@/config/challenges';
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { challengeStateOf, tierStatusOf } from '@/game/awards/challengeState';
+import { challengeStateOf, nextTryIfOutOfReach, tierStatusOf } from '@/game/awards/challengeState';
 import { addSteps, closeDay, openDay } from '@/game/days/day';
 import { NO_TOTALS } from '@/game/days/totals';
 import { DAY, shiftDate } from '@/game/time/calendar';
@@ -143,3 +143,20 @@ test('what was earned under a clock set ahead moves to the true date', async () 
     completions: { 'bronze-day': '2026-06-01' },
   });
 });
+
+test.each([
+  ['2026-06-04', 0, null],
+  ['2026-06-04', 8000, null],
+  ['2026-06-05', 0, '2026-06-08'],
+  ['2026-06-05', 8000, '2026-06-08'],
+])(
+  'with one of 5 of 7 days met, on %s at %i steps the next try is %s',
+  async (date, steps, next) => {
+    const phone = await new TestPhone().onboard();
+    phone.walkDays({ '2026-06-01': 20_000, [date]: steps });
+    await phone.relaunch(`${date} 12:00`);
+    const mostDays = challenge('silver-goals');
+    const state = challengeStateOf(mostDays, phone.game);
+    expect(nextTryIfOutOfReach(mostDays, state, phone.today)).toBe(next);
+  },
+);
