@@ -4,17 +4,19 @@ import type { AdResult } from '@/services/adGate';
 import type { Phone } from '@/services/phone';
 import type { Walker } from '@/types/walker';
 
+import { createAds } from './ads';
 import type { Celebrations } from './celebrations';
 import type { Counting } from './counting';
 import type { Records } from './records';
 
 /** The two things that an ad can earn. Each resolves to null when it is not on offer. */
 export function createRewards(
-  { ads }: Phone,
+  phone: Phone,
   { store, update }: Records,
   counting: Counting,
   celebrations: Celebrations,
 ) {
+  const ads = createAds(phone.ads, store);
   let isPlaying = false;
 
   async function earn(reward: (walker: Walker) => Walker): Promise<AdResult | null> {
@@ -22,7 +24,7 @@ export function createRewards(
     isPlaying = true;
     const release = celebrations.hold();
     const { id } = store.getState().walker.profile;
-    const result = await ads.showRewarded().catch(() => 'failed' as const);
+    const result = await ads.play();
     const isSameWalker = store.getState().walker.profile.id === id;
     if (result === 'completed' && isSameWalker) void counting.changeNow(reward);
     isPlaying = false;
@@ -31,9 +33,7 @@ export function createRewards(
   }
 
   return {
-    async checkConnection() {
-      store.setState({ adsOnline: await ads.isOnline().catch(() => false) });
-    },
+    checkConnection: ads.checkConnection,
 
     boost: async () => (canBoost(store.getState().walker) ? earn(startBoost) : null),
 

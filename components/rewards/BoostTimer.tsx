@@ -9,7 +9,6 @@ export function BoostTimer() {
       tint="pinkWash"
       icon="flash"
       title={`2× XP · ${minutesLeft} min left`}
-      text="Every step earns double."
       testID="boost-timer"
     />
   );

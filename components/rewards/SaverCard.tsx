@@ -3,7 +3,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { DAYS_BETWEEN_SAVERS } from '@/game/rewards/saver';
 import { useEngine } from '@/hooks/common/useEngine';
 import { useSaver } from '@/hooks/rewards/useRewards';
-import { formatCount, formatNumber } from '@/utils/format';
+import { formatCount } from '@/utils/format';
 
 import { AdButton } from './AdButton';
 
@@ -31,8 +31,8 @@ export function SaverCard() {
   return (
     <Banner
       icon="flame"
-      title="Streak Saver"
-      text={`Yesterday was ${shortfall} short. An ad keeps your ${formatNumber(streak)}-day streak, once in ${DAYS_BETWEEN_SAVERS} days.`}
+      title={`Streak Saver · ${formatCount(streak, 'day')}`}
+      text={`${shortfall} short yesterday. An ad saves it, once in ${DAYS_BETWEEN_SAVERS} days.`}
       trailing={dismiss}
       testID="saver-card"
     >

@@ -45,6 +45,26 @@ test('Check 6: Streak Saver', async ({ app }) => {
   await expect(app.id('saver-button')).toBeHidden();
 });
 
+test('offline, the Saver gives the shortfall and its rule, and stays away once dismissed', async ({
+  app,
+  page,
+}) => {
+  await app.walkDays({ ...metOn(1), '2026-06-02': 6800 });
+  await app.phone('setAds', 'offline');
+  await app.openAt('2026-06-03 08:00');
+  await app.id('celebration-dismiss').click();
+  await expect(app.id('saver-card')).toContainText(/1,200 steps short.*once in 7 days/);
+  await app.tap('Dismiss Streak Saver');
+  await expect(app.id('saver-card')).toBeHidden();
+  await page.reload();
+  await expect(app.id('streak')).toBeVisible();
+  await expect(app.id('saver-card')).toBeHidden();
+
+  await app.tap('Levels');
+  await expect(app.id('boost-button')).toBeDisabled();
+  await expect(app.id('boost-button')).toContainText('Needs a connection');
+});
+
 test('Check 7: Tier unlock', async ({ app }) => {
   await app.walkToNextLevel(19_999);
   await app.tap('Circuit');
@@ -70,7 +90,7 @@ test('Check 11: Reminder gap', async ({ app, page }) => {
   await expect.poll(first).toBeUndefined();
 });
 
-test('Stats and Badges show what was walked', async ({ app, page }) => {
+test('Stats and Badges show what was walked', async ({ app }) => {
   await app.walkDays(metOn(1, 2, 3));
   await app.openAt('2026-06-05 12:00');
   await app.walkDays({ '2026-06-08': 12_000 });
@@ -86,7 +106,7 @@ test('Stats and Badges show what was walked', async ({ app, page }) => {
   };
   for (const [id, text] of Object.entries(figures)) await expect(app.id(id)).toHaveText(text);
   await app.tap('Previous week');
-  await expect(page.getByRole('img', { name: /1 Jun: 8,000 steps, goal 8,000/ })).toBeVisible();
+  await expect(app.button(/1 Jun: 8,000 steps, goal 8,000/)).toBeVisible();
   await expect(app.button('Previous week')).toBeDisabled();
 
   await app.open('/badges');

@@ -3,7 +3,7 @@ import { savableStreak } from '@/game/rewards/saver';
 import { MINUTE } from '@/game/time/calendar';
 import { adGate } from '@/services/adGate';
 
-import { EVERY_PHONE, TestPhone, settle } from '../support/TestPhone';
+import { EVERY_PHONE, TestPhone, runTimers, settle } from '../support/TestPhone';
 
 const offer = (phone) => savableStreak(phone.state.walker, phone.game);
 
@@ -114,7 +114,7 @@ describe('the Streak Saver', () => {
     phone.walkDays({ '2026-06-04': 8000 });
     await phone.relaunch('2026-06-04 23:59');
     phone.ads.showRewarded = async () => {
-      await phone.waitUntil('2026-06-05 00:01');
+      await phone.waitUntil('2026-06-05 00:00');
       return phone.celebrating === null ? 'completed' : 'failed';
     };
     await phone.engine.rewards.saveStreak();
@@ -123,6 +123,45 @@ describe('the Streak Saver', () => {
       phone.game.streak,
       phone.celebrating,
     ]).toEqual([true, 3, 10]);
+  });
+});
+
+test('the buttons wake within a minute of the connection, with the app open', async () => {
+  const phone = new TestPhone();
+  phone.ads.isOnline = async () => false;
+  await phone.onboard();
+  phone.ads.isOnline = async () => true;
+  expect(phone.state.adsOnline).toBe(false);
+  await phone.waitUntil('2026-06-01 08:01');
+  expect(phone.state.adsOnline).toBe(true);
+});
+
+describe('an ad that does not answer', () => {
+  let phone, finishAd, outcome;
+  beforeEach(async () => {
+    phone = await new TestPhone().onboard();
+    phone.ads.showRewarded = () => new Promise((resolve) => (finishAd = resolve));
+    outcome = 'playing';
+    void phone.engine.rewards.boost().then((result) => (outcome = result));
+    await settle();
+  });
+
+  test('fails after two minutes, and lets go of the boost and the celebrations', async () => {
+    await phone.walk(500, 2 * MINUTE - 1);
+    expect([outcome, phone.celebrating]).toEqual(['playing', null]);
+    await phone.waitUntil('2026-06-01 08:02');
+    expect([outcome, phone.celebrating]).toEqual(['failed', 2]);
+    phone.ads.showRewarded = async () => 'completed';
+    expect(await phone.engine.rewards.boost()).toBe('completed');
+  });
+
+  test('is waited for while it keeps the walker out of the app', async () => {
+    phone.background();
+    await runTimers(10 * MINUTE);
+    await phone.open();
+    finishAd('completed');
+    await settle();
+    expect([outcome, boostsLeft(phone.state.walker)]).toEqual(['completed', 1]);
   });
 });
 
