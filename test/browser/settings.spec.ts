@@ -83,3 +83,40 @@ test.describe('in Germany', () => {
     await expect(app.id('rank-2')).toContainText('1. Juni');
   });
 });
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 480 } });
+
+  test('Save brings a bad field’s error into view, every time', async ({ app }) => {
+    await app.fill({ goal: '150,000' });
+    for (let time = 0; time < 2; time++) {
+      await app.id('delete-data').scrollIntoViewIfNeeded();
+      await expect(app.id('goal-input')).not.toBeInViewport();
+      await app.id('settings-save').dispatchEvent('click');
+      await expect(app.id('goal-input')).toBeInViewport({ ratio: 1 });
+      await expect(app.id('field-error')).toBeInViewport({ ratio: 1 });
+    }
+  });
+
+  test('so does Continue in onboarding', async ({ app }) => {
+    await app.id('delete-data').click();
+    await app.id('delete-confirm').click();
+    await app.id('onboarding-next').click();
+    await app.fill({ weight: '5' });
+    await app.id('goal-input').focus();
+    await expect(app.id('field-error')).not.toBeInViewport();
+    await app.id('onboarding-next').click();
+    await expect(app.id('field-error')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('the delete sheet reopens without its old error', async ({ app }) => {
+  await app.phone('failStorage', 'write');
+  await app.id('delete-data').click();
+  await app.id('delete-confirm').click();
+  await expect(app.text('nothing was deleted')).toBeVisible();
+  await app.tap('Keep my data');
+  await app.id('delete-data').click();
+  await expect(app.id('delete-confirm')).toBeVisible();
+  await expect(app.text('nothing was deleted')).toBeHidden();
+});

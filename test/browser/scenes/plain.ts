@@ -1,9 +1,22 @@
 import { fresh, sample } from './ways';
 
+/** Meets the goal on 1 June, walks 6,800 the day after, and opens the app on `date`. */
+const afterMissedDay = (date, path, ads) => async (app) => {
+  await app.onboard();
+  await app.walkToNextLevel(20_000);
+  await app.walkDays({ '2026-06-02': 6800 });
+  await app.phone('setAds', ads ?? 'completed');
+  await app.openAt(`${date} 09:00`, path);
+  await app.id('celebration-dismiss').click();
+};
+
 export const PLAIN_SCENES = {
   circuit: sample(3, '/circuit'),
   challenge: sample(3, '/circuit/silver-goals'),
   'challenge-locked': fresh('/circuit/platinum-distance'),
+  'challenge-out-of-reach': afterMissedDay('2026-06-05', '/circuit/silver-goals'),
+  'saver-offline': afterMissedDay('2026-06-03', '/', 'offline'),
+  'saver-online': afterMissedDay('2026-06-03', '/'),
   'badges-empty': fresh('/badges'),
   badges: sample(21, '/badges'),
   'duels-empty': fresh('/duels'),
@@ -15,6 +28,8 @@ export const PLAIN_SCENES = {
   },
   'duel-finished': sample(21, '/duels', /Against/, 'Share my result'),
   'duel-names': sample(21, '/duels', /Against/, 'Edit names'),
+  'duel-remove': sample(21, '/duels', /Against/, 'Remove duel'),
+  'duel-rematch': sample(21, '/duels', /Against/, 'Rematch'),
   async 'duel-bad-code'(app) {
     await app.openSample(3);
     await app.enterCode('8BG49NF7YC-Friend');
