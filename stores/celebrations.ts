@@ -28,10 +28,14 @@ export function celebratingConstellation(state: AppState): number | null {
   return isOpenToNews(state) && !celebratingLevel(state) ? constellationOwed(walker, game) : null;
 }
 
+export const isCelebrating = (state: AppState) =>
+  (celebratingLevel(state) ?? celebratingConstellation(state)) !== null;
+
 export function currentNotice(state: AppState) {
   const [notice] = state.walker.progress.notices;
-  if (!notice || !state.inForeground || !isOpenToNews(state)) return undefined;
-  return celebratingLevel(state) || celebratingConstellation(state) ? undefined : notice;
+  return notice && state.inForeground && isOpenToNews(state) && !isCelebrating(state)
+    ? notice
+    : undefined;
 }
 
 export const suggestedGoal = ({ walker, game, readProblem }: AppState) =>

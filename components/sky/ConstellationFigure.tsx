@@ -1,10 +1,11 @@
 import { memo } from 'react';
 
 import type { Constellation } from '@/game/sky/constellations';
+import type { Size } from '@/hooks/common/useMeasure';
 import type { SkyTone } from '@/styles/nightSky';
 
 import { StarChart } from './StarChart';
-import { placeChart, type Size } from './chartLayout';
+import { placeChart } from './chartLayout';
 
 interface ConstellationFigureProps extends Size {
   constellation: Constellation;

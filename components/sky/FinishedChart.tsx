@@ -6,6 +6,7 @@ import { Reveal } from '@/components/common/Reveal';
 import type { Constellation } from '@/game/sky/constellations';
 import type { Staging } from '@/hooks/celebration/useStaging';
 import { useGlide } from '@/hooks/common/useGlide';
+import type { Size } from '@/hooks/common/useMeasure';
 import { describeStars } from '@/hooks/sky/skyWords';
 import { lightingMsOf } from '@/hooks/sky/useConstellationCelebration';
 import { SKY_GLOW } from '@/styles/nightSky';
@@ -14,7 +15,7 @@ import { RADIUS } from '@/styles/theme';
 import { StarChart } from './StarChart';
 import { StarLabels } from './StarLabels';
 import { StarLighting } from './StarLighting';
-import { placeChart, type Size } from './chartLayout';
+import { placeChart } from './chartLayout';
 import { LABEL_MARGIN } from './labelLayout';
 
 const GLOW_MS = 900;

@@ -1,10 +1,6 @@
 import { chartOf, type Constellation, type Point, type Star } from '@/game/sky/constellations';
+import type { Size } from '@/hooks/common/useMeasure';
 import { clamp, roundTo } from '@/utils/numbers';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface PlacedStar extends Point {
   radius: number;

@@ -1,7 +1,8 @@
 import type { Point } from '@/game/sky/constellations';
+import type { Size } from '@/hooks/common/useMeasure';
 import { clamp, sum } from '@/utils/numbers';
 
-import { HALO, type PlacedChart, type PlacedLink, type PlacedStar, type Size } from './chartLayout';
+import { HALO, type PlacedChart, type PlacedLink, type PlacedStar } from './chartLayout';
 
 /** Placed by its middle. */
 export interface Box extends Point, Size {}

@@ -20,7 +20,7 @@ test('the 88 constellations', async ({ app, page }) => {
     await app.id('celebration-dismiss').press('Enter');
   }
   await page.goto('about:blank');
-  await page.setViewportSize({ width: 1000, height: 790 });
+  await page.setViewportSize({ width: 1000, height: 1000 });
   for (let sheet = 1; cells.length > 0; sheet++) {
     await page.setContent(`
       <style>

@@ -10,7 +10,7 @@ export const useRankRow = ({ level, xpRequired }: Rank) =>
     const isCurrent = level === state.game.level;
     const reachedOn = lifetime.milestones[level - 1]?.date;
     const detail = reachedOn
-      ? `${isCurrent ? 'You are here · since' : 'Reached'} ${formatDate(reachedOn, state.walker.today.date)}`
+      ? `${isCurrent ? 'You are here ·' : 'Reached'} ${formatDate(reachedOn, state.walker.today.date)}`
       : describeWayTo(xpRequired, state);
     return { isCurrent, isReached: reachedOn !== undefined, detail };
   });
