@@ -25,10 +25,10 @@ export const HOURS: Record<Theme['scheme'], Record<SkyPhase, Hour>> = {
     night: { sky: ['#9A8CE0', '#CBC3F5', '#E4DCFA'], light: '#DAD8FF' },
   },
   dark: {
-    dawn: { sky: ['#1C1A3F', '#552B42', '#A3585A'], light: '#80688A' },
-    day: { sky: ['#0E2747', '#17426F', '#33709F'], light: '#64849E' },
-    dusk: { sky: ['#241733', '#573036', '#A85C38'], light: '#8A6468' },
-    night: { sky: NIGHT.sky, light: '#4C5090' },
+    dawn: { sky: ['#171A47', '#4A2C63', '#E08A96'], light: '#6470A4' },
+    day: { sky: ['#0E2747', '#17426F', '#4F9AD0'], light: '#5C86A0' },
+    dusk: { sky: ['#211542', '#60284A', '#F08C50'], light: '#765A88' },
+    night: { sky: [NIGHT.sky[0], NIGHT.sky[1], '#6150BC'], light: '#46508E' },
   },
 };
 

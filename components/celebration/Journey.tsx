@@ -84,7 +84,7 @@ export function Journey({
       <OnTrail layout={layout} along={along}>
         <WalkerFigure
           band={staging.hasArrived ? band : previous.band}
-          scale={scale}
+          scale={layout.figureScale}
           paces={paces}
         />
       </OnTrail>

@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { Reveal } from '@/components/common/Reveal';
 import { Layer } from '@/components/scene/Layer';
+import { weatherPieces } from '@/components/scene/pieces';
 import { ConstellationFigure } from '@/components/sky/ConstellationFigure';
 import { TOP_LEVEL, XP_PER_STAR } from '@/config/ranks';
 import { rankOf } from '@/game/climb/levels';
@@ -12,7 +13,8 @@ import { skyAt } from '@/game/sky/nightSky';
 import type { Staging } from '@/hooks/celebration/useStaging';
 import { useGlide } from '@/hooks/common/useGlide';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
-import { CLOUD_BANKS } from '@/styles/scene/weather';
+import { describeSky } from '@/hooks/sky/skyWords';
+import { CLOUD_BANKS, OPEN_SKY } from '@/styles/scene/weather';
 import { formatXp } from '@/utils/format';
 
 interface CloudBankProps {
@@ -45,6 +47,7 @@ interface OpeningSkyProps {
 export function OpeningSky({ stars, next, staging }: OpeningSkyProps) {
   const fit = useSizeForHeight();
   const duration = staging.isInstant ? 0 : 1800;
+  const sky = skyAt(stars);
   const body = { fontSize: fit(14, 16) };
   return (
     <View style={styles.sky}>
@@ -60,7 +63,15 @@ export function OpeningSky({ stars, next, staging }: OpeningSkyProps) {
         <AppText centred style={body}>
           {rankOf(TOP_LEVEL).line}
         </AppText>
-        <ConstellationFigure {...skyAt(stars)} on="dark" width={220} height={fit(64, 112)} />
+        <View accessible role="img" aria-label={describeSky(stars)} style={styles.stars}>
+          <Layer viewBox="0 0 400 190" pieces={weatherPieces(OPEN_SKY, 'dark')} />
+          <View>
+            <ConstellationFigure {...sky} on="dark" width={200} height={fit(52, 116)} />
+          </View>
+          <AppText variant="caption" tone="quiet">
+            {sky.constellation.name}
+          </AppText>
+        </View>
         <View>
           <AppText centred style={body}>
             Now every {formatXp(XP_PER_STAR)} lights a real star.
@@ -76,6 +87,7 @@ export function OpeningSky({ stars, next, staging }: OpeningSkyProps) {
 
 const styles = StyleSheet.create({
   sky: { flexGrow: 1 },
+  stars: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   open: {
     flexGrow: 1,
     alignItems: 'center',

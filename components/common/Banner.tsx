@@ -31,7 +31,7 @@ export function Banner({ icon, title, text, trailing, children, style, ...rest }
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 12, paddingVertical: 8, gap: 6 },
+  card: { paddingHorizontal: 11, paddingVertical: 8, gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   words: { flex: 1 },
   title: { fontSize: 15 },

@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { useTheme } from '@/hooks/common/useTheme';
-import { useDayRing } from '@/hooks/home/useHome';
+import { useDayOutcome, useDayPercent } from '@/hooks/home/useHome';
 import { TOUCH } from '@/styles/theme';
 import type { DateKey } from '@/types/time';
 import { formatDay, formatPercent, formatWeekdayInitial } from '@/utils/format';
@@ -20,11 +20,17 @@ interface DayRingProps {
   date: DateKey;
 }
 
+function DayArc({ date }: DayRingProps) {
+  return <Circle {...ARC} {...arcOf(useDayPercent(date) / 100, RING)} stroke={useTheme().green} />;
+}
+
 export const DayRing = memo(function DayRing({ date }: DayRingProps) {
   const { navigate } = useNavigation();
-  const { percent, goalMet, wasSaved, isToday } = useDayRing(date);
+  const { goalMet, finalPercent, wasSaved } = useDayOutcome(date);
   const theme = useTheme();
-  const outcome = goalMet ? 'goal met' : `${formatPercent(percent)} of the goal`;
+  const isToday = finalPercent === null;
+  const shortOfGoal = isToday ? 'under way' : `${formatPercent(finalPercent)} of the goal`;
+  const outcome = goalMet ? 'goal met' : shortOfGoal;
   const isFilled = goalMet || wasSaved;
   return (
     <Touchable
@@ -40,7 +46,7 @@ export const DayRing = memo(function DayRing({ date }: DayRingProps) {
         ) : (
           <Circle {...RING} fill="none" stroke={theme.track} />
         )}
-        {!goalMet && <Circle {...ARC} {...arcOf(percent / 100, RING)} stroke={theme.green} />}
+        {!goalMet && <DayArc date={date} />}
         {isToday && <Circle cy={18.4} r={1.5} fill={theme.ink} />}
       </Svg>
       <AppText

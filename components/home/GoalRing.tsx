@@ -22,7 +22,7 @@ const steps: TallyFigure = ({ day }) => day.steps;
 const percent: TallyFigure = ({ day }) => percentOf(day);
 
 /** Two lines of text take this many times their font size, with a little to spare. */
-const CAPTION_LINES = 3;
+const CAPTION_LINES = 3.2;
 
 interface TodayButtonProps {
   children: ReactNode;
@@ -51,8 +51,8 @@ export function GoalRing() {
   const [caption, onCaptionLayout] = useMeasure();
   // Large text would have to shrink to stay in the ring, so it stands below instead.
   const isBelow = caption !== null && caption.height > fontSize * CAPTION_LINES;
-  const scale = Math.min(1, (size * 0.72) / (caption?.width ?? 1));
-  const inRing = [styles.inRing, { top: size * 0.545, transform: [{ scale }] }];
+  const scale = Math.min(1, (size * 0.7) / (caption?.width ?? 1));
+  const inRing = [styles.inRing, { top: size * 0.56, transform: [{ scale }] }];
 
   return (
     <TodayButton>
@@ -94,5 +94,5 @@ export function GoalRing() {
 const styles = StyleSheet.create({
   button: { alignItems: 'center' },
   ring: { alignItems: 'center', justifyContent: 'center' },
-  inRing: { position: 'absolute' },
+  inRing: { position: 'absolute', gap: 2 },
 });

@@ -18,7 +18,7 @@ export function HomeHeader() {
   const navigation = useNavigation();
   const fit = useSizeForHeight();
   return (
-    <View style={[styles.header, { paddingTop: fit(4, 12), paddingBottom: fit(4, 12) }]}>
+    <View style={[styles.header, { paddingTop: fit(4, 12), paddingBottom: fit(8, 12) }]}>
       <StreakPill />
       <View style={styles.links}>
         {LINKS.map(({ screen, icon }) => (

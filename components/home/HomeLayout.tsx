@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { landOf } from '@/components/scene/pieces';
 import { useMeasure } from '@/hooks/common/useMeasure';
-import { HeightTaken, useSafeHeight } from '@/hooks/common/useSizeForHeight';
+import { HeightTaken, useSafeHeight, useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useTheme } from '@/hooks/common/useTheme';
 import { useHour, useRank } from '@/hooks/home/useHome';
-import { LANDS } from '@/styles/scene/lands';
+import { TOP_LAND } from '@/styles/scene/lands';
 
 /** The least that the scene keeps: its edge, or a small picture on a page that must scroll anyway. */
-const LEAST_SCENE = { squeezed: 8, scrolling: 130 };
+const LEAST_SCENE = { squeezed: 6, scrolling: 130 };
 /** A page that is too tall by less than this still shows its buttons. */
 const SLACK = 30;
 
@@ -28,8 +29,10 @@ interface HomeLayoutProps {
  */
 export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutProps) {
   const insets = useSafeAreaInsets();
+  const fit = useSizeForHeight();
   const [zenith, middle, horizon] = useHour().sky;
-  const groundColour = LANDS[useRank().rank.band].ground[useTheme().scheme];
+  const land = landOf(useRank().rank.level);
+  const groundColour = land.ground[useTheme().scheme];
   const [cardsSize, onCardsLayout] = useMeasure();
   const [above, onAboveLayout] = useMeasure();
   const [below, onBelowLayout] = useMeasure();
@@ -48,13 +51,13 @@ export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutPro
             <LinearGradient colors={[zenith, middle]}>{sky}</LinearGradient>
             {figures}
           </HeightTaken>
-          <View onLayout={onCardsLayout} style={styles.cards}>
+          <View onLayout={onCardsLayout} style={[styles.cards, { paddingHorizontal: fit(6, 14) }]}>
             {cards}
           </View>
         </View>
         <LinearGradient
           colors={[middle, horizon]}
-          locations={[0, 0.55]}
+          locations={land === TOP_LAND ? [0.25, 0.7] : [0, 0.55]}
           style={[styles.scene, { minHeight: LEAST_SCENE[mustScroll ? 'scrolling' : 'squeezed'] }]}
         >
           {scene}
@@ -70,7 +73,7 @@ export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutPro
 const styles = StyleSheet.create({
   home: { flex: 1 },
   page: { flexGrow: 1 },
-  cards: { gap: 6, paddingHorizontal: 10 },
+  cards: { gap: 6 },
   scene: { flexGrow: 1 },
   ground: { marginTop: -1 },
 });

@@ -8,8 +8,7 @@ import { useRank } from '@/hooks/home/useHome';
 
 import { Trail } from './Trail';
 
-/** Any lower, and there is room for the hills alone. */
-const LEAST_HEIGHT = 60;
+const LEAST_HEIGHT = { hills: 28, trail: 60 };
 
 /** Fills its parent with as much of the trail as fits. */
 export function HomeScene() {
@@ -20,7 +19,8 @@ export function HomeScene() {
   return (
     <View onLayout={onLayout} style={styles.scene}>
       {size &&
-        (size.height < LEAST_HEIGHT ? (
+        size.height >= LEAST_HEIGHT.hills &&
+        (size.height < LEAST_HEIGHT.trail ? (
           <Landscape land={landOf(rank.level)} {...size} />
         ) : (
           <Trail rank={rank} stars={stars} {...size} />

@@ -11,7 +11,7 @@ import { useHour } from '@/hooks/home/useHome';
 import { LOW_SUN, sunAt } from '@/styles/scene/weather';
 
 /** Where the constellation hangs, in the land's own units. */
-const OPEN_SKY = { left: 150, right: 392, bottom: 92 };
+const STAR_ROOM = { left: 150, right: 392, bottom: 92 };
 
 interface HorizonProps {
   layout: SceneLayout;
@@ -37,14 +37,14 @@ export function Horizon({ layout: { across, scale }, headroom, stars }: HorizonP
       )}
       {stars !== null && (
         <View
-          style={[styles.constellation, { left: OPEN_SKY.left * across, top: -headroom }]}
+          style={[styles.constellation, { left: STAR_ROOM.left * across, top: -headroom }]}
           testID="home-constellation"
         >
           <ConstellationFigure
             {...skyAt(stars)}
             on={scheme}
-            width={(OPEN_SKY.right - OPEN_SKY.left) * across}
-            height={OPEN_SKY.bottom * scale + headroom}
+            width={(STAR_ROOM.right - STAR_ROOM.left) * across}
+            height={STAR_ROOM.bottom * scale + headroom}
           />
         </View>
       )}

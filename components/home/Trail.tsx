@@ -69,7 +69,7 @@ export const Trail = memo(function Trail({ rank, stars, width, height }: TrailPr
           style={styles.figure}
           testID="walker-figure"
         >
-          <WalkerFigure band={band} scale={layout.scale} paces={paces} />
+          <WalkerFigure band={band} scale={layout.figureScale} paces={paces} />
         </Touchable>
       </OnTrail>
       {isDressing && <WalkerSheet band={band} onClose={() => setIsDressing(false)} />}

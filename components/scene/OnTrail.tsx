@@ -18,8 +18,12 @@ interface OnTrailProps {
 }
 
 /** Carries the figure along the trail. */
-export function OnTrail({ layout: { across, scale, height }, along, children }: OnTrailProps) {
-  const width = Math.max(TOUCH, FIGURE_BOX.width * scale);
+export function OnTrail({
+  layout: { across, scale, figureScale, height },
+  along,
+  children,
+}: OnTrailProps) {
+  const width = Math.max(TOUCH, FIGURE_BOX.width * figureScale);
   const place = useAnimatedStyle(() => {
     const x = trailPlaceAt(along.get());
     return {

@@ -26,7 +26,7 @@ export function RankScene({ level, width, height }: RankSceneProps) {
       <Scenery {...layout} level={level} light={BACKDROP_LIGHT[useTheme().scheme]} />
       <SceneCairn level={level} layout={layout} />
       <OnTrail layout={layout} along={along}>
-        <WalkerFigure band={rankOf(level).band} scale={layout.scale} />
+        <WalkerFigure band={rankOf(level).band} scale={layout.figureScale} />
       </OnTrail>
     </SceneBox>
   );

@@ -49,8 +49,8 @@ export function landmarksAt(level: number, layout: SceneLayout, light: string) {
     light: mixColours(light, PAINTS.white, brightening),
   });
   return {
-    passed: passedSpots.slice(0, place).map((at, index) => pieceOf(index, at, 0.2)),
-    newest: pieceOf(place, spot, 0.55),
+    passed: passedSpots.slice(0, place).map((at, index) => pieceOf(index, at, 0.3)),
+    newest: pieceOf(place, spot, 0.78),
     spot,
   };
 }

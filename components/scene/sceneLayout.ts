@@ -11,13 +11,16 @@ export interface SceneLayout {
   height: number;
   across: number;
   scale: number;
+  /** The figure is the hero, and shrinks less than the rest. */
+  figureScale: number;
 }
 
 /** The scene that fits a space. It may be lower than the space, and then stands at its foot. */
 export function sceneLayout(width: number, mostHeight: number): SceneLayout {
   const across = width / LAND_BOX.width;
   const height = Math.floor(Math.min(mostHeight, LAND_BOX.height * across * MOST_CROWDING));
-  return { width, height, across, scale: height / LAND_BOX.height };
+  const scale = height / LAND_BOX.height;
+  return { width, height, across, scale, figureScale: 0.25 + scale * 0.8 };
 }
 
 export const stretched = ({ across, scale }: SceneLayout) => `scale(${across} ${scale})`;

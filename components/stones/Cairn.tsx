@@ -26,6 +26,7 @@ export const Cairn = memo(function Cairn({ level, height, first = 1, last = leve
       viewBox={`0 0 ${CAIRN_BOX.width} ${CAIRN_BOX.height}`}
       style={{ flexShrink: 0 }}
       aria-hidden
+      testID="cairn"
     >
       {isDrawn(1) && (
         <Ellipse

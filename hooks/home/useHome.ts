@@ -1,6 +1,6 @@
 import { nextPrizeAt } from '@/game/climb/comingBack';
 import { climbAt, rankOf } from '@/game/climb/levels';
-import { percentOf } from '@/game/days/day';
+import { isClosed, percentOf } from '@/game/days/day';
 import { dayOn } from '@/game/days/pastDays';
 import { datesFrom, shiftDate } from '@/game/time/calendar';
 import { skyPhaseAt } from '@/game/time/skyPhase';
@@ -8,6 +8,7 @@ import { currentNotice } from '@/stores/celebrations';
 import { HOURS } from '@/styles/skies';
 import type { DayRecord } from '@/types/day';
 import type { DateKey } from '@/types/time';
+import type { Walker } from '@/types/walker';
 import { formatCount, formatNumber, formatPercent } from '@/utils/format';
 import { memoizeLast } from '@/utils/memoizeLast';
 
@@ -45,14 +46,21 @@ export const useTodayInWords = () =>
 
 export const useLastSevenDates = () => useAppState(({ walker }) => weekUpTo(walker.today.date));
 
-export const useDayRing = (date: DateKey) =>
+function percentOn(walker: Walker, date: DateKey) {
+  const day = dayOn(walker, date);
+  return day ? percentOf(day) : 0;
+}
+
+export const useDayPercent = (date: DateKey) =>
+  useAppState(({ walker }) => percentOn(walker, date));
+
+export const useDayOutcome = (date: DateKey) =>
   useAppState(({ walker }) => {
     const day = dayOn(walker, date);
     return {
-      percent: day ? Math.min(100, percentOf(day)) : 0,
       goalMet: day?.goalMet ?? false,
-      wasSaved: day !== undefined && 'savedByStreakSaver' in day && day.savedByStreakSaver,
-      isToday: date === walker.today.date,
+      finalPercent: date === walker.today.date ? null : percentOn(walker, date),
+      wasSaved: day !== undefined && isClosed(day) && day.savedByStreakSaver,
     };
   });
 

@@ -3,7 +3,7 @@ import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { walkBetween } from '@/game/climb/comingBack';
 import { climbAt } from '@/game/climb/levels';
-import { celebratingLevel } from '@/stores/celebrations';
+import { celebratingConstellation, celebratingLevel } from '@/stores/celebrations';
 import type { AppState } from '@/stores/state';
 
 import { useLastSeen } from './useTally';
@@ -13,7 +13,7 @@ const PACE_MS = 280;
 
 /** The walk waits for a celebration to close, so that it is seen. */
 const xpInView = (state: AppState) =>
-  celebratingLevel(state) === null ? state.game.lifetime.totalXp : null;
+  celebratingLevel(state) || celebratingConstellation(state) ? null : state.game.lifetime.totalXp;
 
 /** How far along the trail the figure is, from 0 to 1, and the paces that it has taken. */
 export function useTrailWalk() {

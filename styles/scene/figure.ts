@@ -55,7 +55,7 @@ export function figureParts(band: Band, look: { skin: number; jacket: number }):
     ['coal', discs('-1.2,-44,6')],
     [skin, discs('1.6,-43,6')],
     ['coal', discs('4.6,-43.4,.9')],
-    ...from('Canyon', ['cream', 'M-3.5 -36.5Q1 -34.5 5 -36.3M4 -35l2 5', 3]),
+    ...from('Canyon', ['flame', 'M-3.5 -36.5Q1 -34.5 5 -36.3M4 -35l2 5', 3]),
     ...from('Meadow', ['pine', 'M-5.5 -47a6.5 7.5 0 0 1 13 0z'], ['spruce', 'M-9 -46.6H11', 2.2]),
   ];
   const arm: Drawing = [
@@ -70,8 +70,8 @@ export function figureParts(band: Band, look: { skin: number; jacket: number }):
     [skin, discs('11,-24,2.3')],
   ];
   return [
-    { drawing: legAt(-3, '#3D4470'), joint: -19, swing: -30 },
-    { drawing: legAt(3, '#56609A'), joint: -19, swing: 30 },
+    { drawing: legAt(-3, '#1E2142'), joint: -19, swing: -30 },
+    { drawing: legAt(3, '#2E3462'), joint: -19, swing: 30 },
     { drawing: body, joint: -19, swing: 1.5 },
     { drawing: arm, joint: -31, swing: -12 },
   ];

@@ -51,16 +51,28 @@ export const SKY_SIDES: Record<SkyPhase, [Weather, Weather]> = {
 };
 
 /** How far across the land the sun rises and sets. */
-export const LOW_SUN: Partial<Record<SkyPhase, number>> = { dawn: 34, dusk: 376 };
+export const LOW_SUN: Partial<Record<SkyPhase, number>> = { dawn: 34, dusk: 350 };
 
 /** The clouds that part in the finale. */
 export const CLOUD_BANKS: Record<'left' | 'right', Drawing> = {
   left: [
-    ['#74434F', clouds('30,84,10 -50,130,13')],
-    ['#9A5A58', clouds('70,150,15')],
+    ['#7E3558', clouds('30,84,10 -50,130,13')],
+    ['#A84A60', clouds('70,150,15')],
   ],
   right: [
-    ['#74434F', clouds('236,72,9')],
-    ['#B56E5E', clouds('190,164,13 310,136,12')],
+    ['#7E3558', clouds('236,72,9')],
+    ['#D06A64', clouds('190,164,13 310,136,12')],
+  ],
+};
+
+/** What the clouds hid, around the constellation. */
+export const OPEN_SKY: Weather = {
+  halo: [
+    ['heather', discs('200,95,92')],
+    ['heather', discs('200,95,68')],
+  ],
+  solid: [
+    ['glow', sparkles('44,46,9 84,140,6 338,36,7 362,132,10')],
+    ['white', sparkles('96,24,4 22,112,4 66,92,3 312,96,4 382,70,3 310,164,3')],
   ],
 };

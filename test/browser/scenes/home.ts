@@ -1,7 +1,6 @@
-import { sampleWalker } from '@/dev/samples/sampleWalker';
+import { sampleShortOf } from '@/dev/samples/sampleShortOf';
 import { nextPrizeAt } from '@/game/climb/comingBack';
 import { rankOf } from '@/game/climb/levels';
-import { gameStateOf } from '@/game/walker/gameState';
 
 import { LONG_DAY, fresh } from './ways';
 
@@ -9,11 +8,7 @@ import { LONG_DAY, fresh } from './ways';
 export function openAtLevel(app, level, { part = 0.55, when = '2027-01-07 15:00' } = {}) {
   const { xpRequired } = rankOf(level);
   const xp = Math.floor(xpRequired + (nextPrizeAt(xpRequired) - xpRequired) * part);
-  const time = { now: app.instant(when), zone: app.zone };
-  const xpAfter = (days) => gameStateOf(sampleWalker(days, time, []).walker).lifetime.totalXp;
-  let days = 0;
-  while (xpAfter(days + 1) < xp) days++;
-  const steps = xp - xpAfter(days);
+  const { days, steps } = sampleShortOf(xp, { now: app.instant(when), zone: app.zone });
   return app.openSample(days, { when, outings: [['04:00', Math.ceil(steps / 110), steps]] });
 }
 
