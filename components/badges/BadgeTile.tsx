@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconDisc } from '@/components/common/IconDisc';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import type { ShownBadge } from '@/hooks/badges/useBadges';
+
+import { BadgeProgress } from './BadgeProgress';
 
 const LOOKS = {
   milestone: { icon: 'footsteps', fill: 'mint' },
@@ -17,13 +18,13 @@ interface BadgeTileProps {
 }
 
 export function BadgeTile({ badge }: BadgeTileProps) {
-  const { id, category, title, condition, earnedAt, soFar, fraction } = badge;
+  const { id, category, title, condition, earnedAt } = badge;
   const { icon, fill } = LOOKS[category];
   return (
     <View
       accessible
       role="group"
-      aria-label={`${title}: ${condition}. ${earnedAt ? `Earned ${earnedAt}` : `Not earned yet, ${soFar}`}`}
+      aria-label={earnedAt && `${title}: ${condition}. Earned ${earnedAt}`}
       style={styles.tile}
       testID={`badge-${id}`}
     >
@@ -34,14 +35,13 @@ export function BadgeTile({ badge }: BadgeTileProps) {
       <AppText variant="caption" tone="quiet" centred>
         {condition}
       </AppText>
-      {!earnedAt && (
-        <View aria-hidden style={styles.bar}>
-          <ProgressBar label={title} fraction={fraction} />
-        </View>
+      {earnedAt ? (
+        <AppText variant="caption" tone="success" centred>
+          {earnedAt}
+        </AppText>
+      ) : (
+        <BadgeProgress badge={badge} />
       )}
-      <AppText variant="caption" tone={earnedAt ? 'success' : 'quiet'} centred>
-        {earnedAt ?? soFar}
-      </AppText>
     </View>
   );
 }
@@ -55,6 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: 1,
   },
-  bar: { width: 64, marginVertical: 2 },
   title: { fontWeight: '700', marginTop: 4 },
 });

@@ -1,5 +1,6 @@
 import { BADGES, type Badge } from '@/config/badges';
 import { winDates } from '@/game/duels/duel';
+import type { AppState } from '@/stores/state';
 import type { Units } from '@/types/walker';
 import {
   formatCount,
@@ -20,25 +21,31 @@ function conditionOf({ category, target }: Badge, units: Units) {
 export function useBadges() {
   const earned = useAppState(({ walker }) => walker.badges);
   const units = useAppState(({ walker }) => walker.profile.units);
-  // These are the figures that badges are awarded from, so a locked one never reads as reached.
-  const reached = useAppState(({ walker, game: { judged } }) => ({
-    milestone: judged.totals.steps,
-    streak: judged.totals.currentStreak,
-    distance: judged.totals.distanceCm,
-    duel: winDates(walker.duels).length,
-  }));
-
   return BADGES.map((badge) => {
     const earnedAt = earned[badge.id];
-    const amount = reached[badge.category];
     return {
       ...badge,
       condition: conditionOf(badge, units),
       earnedAt: earnedAt && formatDate(earnedAt),
-      soFar: `${badge.category === 'distance' ? formatDistance(amount, units) : formatNumber(amount)} so far`,
-      fraction: amount / badge.target,
     };
   });
 }
 
 export type ShownBadge = ReturnType<typeof useBadges>[number];
+
+/** These are the figures that badges are awarded from, so a locked one never reads as reached. */
+function amountToward({ category }: Badge, { walker, game }: AppState) {
+  const { steps, currentStreak, distanceCm } = game.judged.totals;
+  const duel = winDates(walker.duels).length;
+  return { milestone: steps, streak: currentStreak, distance: distanceCm, duel }[category];
+}
+
+export const useBadgePercent = (badge: Badge) =>
+  useAppState((state) => Math.floor((amountToward(badge, state) * 100) / badge.target));
+
+export const useBadgeAmount = (badge: Badge) =>
+  useAppState((state) => {
+    const amount = amountToward(badge, state);
+    const { units } = state.walker.profile;
+    return badge.category === 'distance' ? formatDistance(amount, units) : formatNumber(amount);
+  });
