@@ -12,10 +12,10 @@ export function GoalSuggestionCard() {
   const { goal, usualSteps, current, accept, decline } = suggestion;
   return (
     <Banner
-      icon="footsteps"
+      icon="locate"
       tint="mintWash"
       title={goal > current ? 'Ready for a bigger goal?' : 'A goal that fits your days?'}
-      text={`You’ve been walking about ${formatNumber(roundTo(usualSteps, -2))} steps a day.`}
+      text={`You walk about ${formatNumber(roundTo(usualSteps, -2))} steps a day.`}
       testID="goal-suggestion"
     >
       <ButtonRow>
