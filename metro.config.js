@@ -5,9 +5,10 @@ const config = getDefaultConfig(__dirname);
 // The web build serves Lottie's player itself, so that nothing is fetched from a CDN.
 config.resolver.assetExts.push('wasm');
 
-// A module is evaluated when first used, so launch pays only for what Home needs.
+// React Native's own defaults. A module is evaluated when first used, so launch pays only for what
+// Home needs, and Babel's imports make less bytecode than Expo's, which give each export a getter.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 // Swapping a module is how the demo gets its stand-ins, and how they stay out of a release.
