@@ -1,5 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withEntitlementsPlist,
+  withGradleProperties,
+  withInfoPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 import privacy from './config/privacy.json';
 import { version } from './package.json';
@@ -95,4 +101,15 @@ const withoutBackgroundFetch: ConfigPlugin = (base) =>
     return config;
   });
 
-export default (): ExpoConfig => withoutPush(withoutBackgroundFetch(app));
+// A restore holds the history twice for a moment, and fifty years of it would fill the usual 6 MB.
+const withRoomForHistory: ConfigPlugin = (base) =>
+  withGradleProperties(base, (config) => {
+    config.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      config.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '20',
+    );
+    return config;
+  });
+
+export default (): ExpoConfig => withoutPush(withoutBackgroundFetch(withRoomForHistory(app)));
