@@ -5,17 +5,18 @@ import { Figure } from '@/components/common/Figure';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { Licences } from '@/components/settings/Licences';
+import { PrivacyPolicy } from '@/components/settings/PrivacyPolicy';
 
 export function AboutScreen() {
   return (
     <Screen title="About">
       <Figure value="Cairnstep" label={`Version ${Constants.expoConfig?.version}`} />
-      <Section title="Privacy">
+      <PrivacyPolicy />
+      <Section title="The stars">
         <AppText>
-          Cairnstep reads your step count and keeps it on this phone. It has no account, no
-          analytics and no tracking, and it never connects to the internet or to a cloud backup.
-          Something leaves the phone only when you share it yourself: a backup, a picture or a duel
-          code.
+          Constellations and star names come from d3-celestial, © 2015 Olaf Frohn, under the
+          BSD-3-Clause licence. It draws on the International Astronomical Union’s constellations
+          and on the XHIP star catalogue (Anderson and Francis, 2012).
         </AppText>
       </Section>
       <Licences />

@@ -10,7 +10,7 @@ import { formatCount } from '@/utils/format';
 export function Licences() {
   const [shown, setShown] = useState<(typeof LICENCES)[number] | null>(null);
   return (
-    <Section title="Licences" note="For the app, its libraries and its fonts">
+    <Section title="Licences" note="For the app, its libraries, fonts and star data">
       {LICENCES.map((licence) => (
         <ListRow
           key={licence.name}

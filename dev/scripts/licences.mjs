@@ -22,9 +22,18 @@ const font = (name) => ({
   text: read(`assets/fonts/${name.replace(' ', '')}-OFL.txt`),
 });
 
+// config/constellations.json is made from this package, which is not a dependency.
+const starData = {
+  name: 'd3-celestial',
+  license: 'BSD-3-Clause',
+  text: read('assets/d3-celestial-LICENSE.txt'),
+};
+
 const licences = new Map();
 for (const { name, license, text } of [
-  ...['.', ...bundledPackages()].map(packageIn),
+  packageIn('.'),
+  starData,
+  ...bundledPackages().map(packageIn),
   font('Karantina'),
   font('Space Mono'),
 ]) {
