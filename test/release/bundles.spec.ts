@@ -20,6 +20,13 @@ for (const platform of ['android', 'ios', 'web']) {
   });
 }
 
+test('Health’s library ships to iOS alone, and the QR library’s CSS engine to neither phone', () => {
+  const holds = (platform, name) => bundledSources(platform).some((path) => path.includes(name));
+  expect([holds('ios', '/healthkit.ios.'), holds('android', 'healthkit')]).toEqual([true, false]);
+  expect(bundledPackages()).toContain('node_modules/react-native-qrcode-svg');
+  expect(bundledPackages().filter((folder) => folder.endsWith('/css-tree'))).toEqual([]);
+});
+
 test('About lists every package that ships (`npm run licences` updates it)', () => {
   const listed = licences.flatMap(({ works }) => works.map((work) => work.split('\n')[0]));
   const shipped = bundledPackages().map((folder) => folder.split('node_modules/').at(-1));

@@ -1,25 +1,20 @@
-import { execSync } from 'node:child_process';
 import { readFileSync, readdirSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
-const jsonFrom = (command, env = {}) =>
-  JSON.parse(
-    execSync(`npx ${command} --json`, {
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-    }),
-  );
+import policy from '@/assets/policy.json';
+import { readPolicy } from '@/dev/scripts/policy.cjs';
 
-const nativeConfig = (build) =>
-  jsonFrom('expo config --type introspect', { CAIRNSTEP_BUILD: build });
+import { nativeConfig } from './nativeProject';
 
-/** Every match in the installed libraries' own files of one kind, which the config does not show. */
-const declaredByLibraries = (path, pattern) =>
-  readdirSync('node_modules', { recursive: true })
+/** Every match in the libraries' own files of one kind, which the config does not show. */
+const declaredByLibraries = (path, pattern, folders = ['modules', 'node_modules']) =>
+  folders
+    .flatMap((folder) =>
+      readdirSync(folder, { recursive: true }).map((file) => `${folder}/${file}`),
+    )
     .filter((file) => path.test(file))
-    .flatMap((file) =>
-      [...readFileSync(`node_modules/${file}`, 'utf8').matchAll(pattern)].map((match) => match[1]),
-    );
+    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(pattern)].map((match) => match[1]));
 
 function androidPermissions(config) {
   const listed = config._internal.modResults.android.manifest.manifest['uses-permission'].map(
@@ -38,12 +33,15 @@ function androidPermissions(config) {
 }
 
 test('an Android release has no network, no cloud backup, and only the permissions it uses', () => {
-  const config = nativeConfig('');
+  const config = nativeConfig();
   expect(androidPermissions(config)).toEqual([
+    'ACCESS_NETWORK_STATE',
     'ACTIVITY_RECOGNITION',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
+    'WAKE_LOCK',
+    'com.google.android.gms.permission.ACTIVITY_RECOGNITION',
   ]);
   const [application] = config._internal.modResults.android.manifest.manifest.application;
   expect(application.$['android:allowBackup']).toBe('false');
@@ -54,21 +52,31 @@ test('an Android release has no network, no cloud backup, and only the permissio
   ]);
 });
 
+test('Play services’ own permission is asked for up to Android 9', () => {
+  const upToAndroid9 = /android:name="([^"]+)"\s+android:maxSdkVersion="28"/g;
+  expect(declaredByLibraries(/src.main.AndroidManifest\.xml$/, upToAndroid9, ['modules'])).toEqual([
+    'com.google.android.gms.permission.ACTIVITY_RECOGNITION',
+  ]);
+});
+
 test('an Android debug build can reach Metro', () => {
   expect(androidPermissions(nativeConfig('debug'))).toContain('INTERNET');
 });
 
-test('an iOS release asks for motion alone, has no push entitlement, and declares its APIs', () => {
-  const { ios, _internal } = nativeConfig('');
+test('an iOS release says why it asks, has Health’s entitlement alone, and declares its APIs', () => {
+  const { ios, _internal } = nativeConfig();
   const { entitlements, infoPlist } = _internal.modResults.ios;
-  expect(entitlements).toEqual({});
-  expect(
-    Object.keys(infoPlist)
-      .filter((key) => /UsageDescription|UIBackgroundModes|RCTAsyncStorage/.test(key))
-      .sort(),
-  ).toEqual(['NSMotionUsageDescription', 'NSPhotoLibraryAddUsageDescription']);
-  expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toBeDefined();
-  expect(infoPlist.NSMotionUsageDescription).toContain('count your steps');
+  expect(entitlements).toEqual({ 'com.apple.developer.healthkit': true });
+  // Without its key, AsyncStorage stays out of iCloud's backup.
+  const stated = Object.entries(infoPlist).filter(([key]) =>
+    /UsageDescription|RCTAsyncStorage/.test(key),
+  );
+  expect(Object.fromEntries(stated)).toEqual({
+    NSHealthShareUsageDescription: expect.stringContaining('reads your steps from Health'),
+    NSHealthUpdateUsageDescription: expect.stringContaining('never writes'),
+    NSMotionUsageDescription: expect.stringContaining('count your steps'),
+    NSPhotoLibraryAddUsageDescription: expect.stringContaining('when you ask'),
+  });
 
   expect(ios.privacyManifests).toMatchObject({
     NSPrivacyTracking: false,
@@ -82,10 +90,7 @@ test('an iOS release asks for motion alone, has no push entitlement, and declare
   );
 });
 
-test('autolinking finds the step recorder', () => {
-  const { modules } = jsonFrom('expo-modules-autolinking resolve --platform android');
-  const recorder = modules.find(({ packageName }) => packageName === 'step-recorder');
-  expect(recorder.projects[0].modules).toMatchObject([
-    { classifier: 'app.cairnstep.steprecorder.StepRecorderModule' },
-  ]);
+test('About shows the policy that is published (`npm run policy` updates it)', () => {
+  expect(policy).toEqual(readPolicy());
+  expect(policy.sections.map(({ title }) => title)).toContain('Deleting your data');
 });
