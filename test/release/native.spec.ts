@@ -36,7 +36,11 @@ for (const platform of ['android', 'apple']) {
 }
 
 test('Android’s storage has room for 20 MB', () => {
-  expect(nativeConfig()._internal.modResults.android.gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '20' });
+  expect(nativeConfig()._internal.modResults.android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '20',
+  });
 });
 
 test('autolinking finds the step recorder', () => {
