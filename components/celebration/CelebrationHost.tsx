@@ -1,6 +1,7 @@
 import { Modal, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { Deferred } from '@/components/common/Deferred';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { TapShield } from '@/components/common/TapShield';
 import { ConstellationCelebration } from '@/components/sky/ConstellationCelebration';
@@ -43,18 +44,21 @@ export function CelebrationHost() {
       <Button label={`${name}: keep walking`} onPress={dismiss} />
     </View>
   );
+  // It opens in a task of its own, apart from the step that earned it.
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      accessibilityLabel={label}
-      onRequestClose={dismiss}
-    >
-      <ErrorBoundary key={name} fallback={wayBack}>
-        {content}
-      </ErrorBoundary>
-      <TapShield />
-    </Modal>
+    <Deferred>
+      <Modal
+        statusBarTranslucent
+        navigationBarTranslucent
+        accessibilityLabel={label}
+        onRequestClose={dismiss}
+      >
+        <ErrorBoundary key={name} fallback={wayBack}>
+          {content}
+        </ErrorBoundary>
+        <TapShield />
+      </Modal>
+    </Deferred>
   );
 }
 

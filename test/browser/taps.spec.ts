@@ -8,7 +8,7 @@ for (const gap of [0, 150]) {
     async function tapTwice(button) {
       await button.click({ trial: true });
       const { x, y, width, height } = await button.boundingBox();
-      const tap = () => button.page().mouse.click(x + width / 2, y + height - 8);
+      const tap = () => button.page().mouse.click(x + width / 2, y + height * 0.6);
       await Promise.all([tap(), new Promise((resolve) => setTimeout(resolve, gap))]);
       await tap();
     }
