@@ -30,13 +30,13 @@ export function HomeScreen() {
           <GoalSuggestionCard />
         </>
       }
-      scene={<HomeScene />}
-      ground={
+      scene={() => <HomeScene />}
+      ground={() => (
         <>
           <RankSummary />
           <HomeActions />
         </>
-      }
+      )}
     />
   );
 }

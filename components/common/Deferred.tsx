@@ -4,10 +4,12 @@ import { createContext, useContext, useDeferredValue, type ReactNode } from 'rea
 export const DrawAtOnce = createContext(false);
 
 interface DeferredProps {
-  children: ReactNode;
+  /** A function also puts off loading the modules that it names. */
+  children: ReactNode | (() => ReactNode);
 }
 
 /** Draws its content just after what is around it, in slices that never hold up a frame. */
 export function Deferred({ children }: DeferredProps) {
-  return useDeferredValue(true, useContext(DrawAtOnce)) && children;
+  const isDue = useDeferredValue(true, useContext(DrawAtOnce));
+  return isDue && (typeof children === 'function' ? children() : children);
 }

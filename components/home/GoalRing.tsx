@@ -56,13 +56,9 @@ export function GoalRing() {
 
   return (
     <TodayButton>
-      <Deferred>
-        <Sky ringSize={size} />
-      </Deferred>
+      <Deferred>{() => <Sky ringSize={size} />}</Deferred>
       <View style={[styles.ring, { width: size, height: size }]}>
-        <Deferred>
-          <RingArc size={size} isWon={goalMet} />
-        </Deferred>
+        <Deferred>{() => <RingArc size={size} isWon={goalMet} />}</Deferred>
         <View style={!isBelow && { marginBottom: size * 0.17 }}>
           <ShrinkToFit width={size * 0.68} height={size * 0.32}>
             <AppText variant="hero" style={{ fontSize: fit(40, 60) }} testID="today-steps">

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Deferred } from '@/components/common/Deferred';
 import { landOf } from '@/components/scene/pieces';
 import { useMeasure } from '@/hooks/common/useMeasure';
 import { HeightTaken, useSafeHeight, useSizeForHeight } from '@/hooks/common/useSizeForHeight';
@@ -19,8 +20,9 @@ interface HomeLayoutProps {
   sky: ReactNode;
   figures: ReactNode;
   cards: ReactNode;
-  scene: ReactNode;
-  ground: ReactNode;
+  /** These two follow today's figures by a frame. */
+  scene: () => ReactNode;
+  ground: () => ReactNode;
 }
 
 /**
@@ -60,10 +62,12 @@ export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutPro
           locations={land === TOP_LAND ? [0.25, 0.7] : [0, 0.55]}
           style={[styles.scene, { minHeight: LEAST_SCENE[mustScroll ? 'scrolling' : 'squeezed'] }]}
         >
-          {scene}
+          <Deferred>{scene}</Deferred>
         </LinearGradient>
         <View onLayout={onBelowLayout} style={[styles.ground, { backgroundColor: groundColour }]}>
-          <HeightTaken value={taken}>{ground}</HeightTaken>
+          <HeightTaken value={taken}>
+            <Deferred>{ground}</Deferred>
+          </HeightTaken>
         </View>
       </ScrollView>
     </View>

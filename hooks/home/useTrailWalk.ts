@@ -3,7 +3,7 @@ import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { walkBetween } from '@/game/climb/comingBack';
 import { climbAt } from '@/game/climb/levels';
-import { celebratingConstellation, celebratingLevel } from '@/stores/celebrations';
+import { isCelebrating } from '@/stores/celebrations';
 import type { AppState } from '@/stores/state';
 
 import { useLastSeen } from './useTally';
@@ -12,8 +12,7 @@ import { useFollow } from '../common/useFollow';
 const PACE_MS = 280;
 
 /** The walk waits for a celebration to close, so that it is seen. */
-const xpInView = (state: AppState) =>
-  celebratingLevel(state) || celebratingConstellation(state) ? null : state.game.lifetime.totalXp;
+const xpInView = (state: AppState) => (isCelebrating(state) ? null : state.game.lifetime.totalXp);
 
 /** How far along the trail the figure is, from 0 to 1, and the paces that it has taken. */
 export function useTrailWalk() {

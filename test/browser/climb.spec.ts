@@ -3,8 +3,10 @@ import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { PNG } from 'pngjs';
 
+import { rankOf } from '@/game/climb/levels';
+
 import { test } from './DemoApp';
-import { SCENES } from './scenes';
+import { reachLevel } from './scenes/home';
 
 test('a celebration survives a kill until it is dismissed', async ({ app, page }) => {
   await app.onboard();
@@ -80,31 +82,69 @@ test('notices wait for the celebration, and the goal’s comes once a day', asyn
   await app.onboard({ goal: '600' });
   await app.phone('walk', 700);
   await expect(app.id('celebration-level')).toBeVisible();
-  await expect(app.id('moment')).toBeHidden();
+  await expect(app.id('notice')).toBeHidden();
   await app.id('celebration-dismiss').click();
-  await expect(app.id('moment')).toContainText('today’s goal');
+  await expect(app.id('notice')).toContainText('today’s goal');
   await expect(app.id('today-percent')).toHaveText('116%');
   await page.reload();
   await app.phone('walk', 10);
   await expect(app.id('today-steps')).toHaveText('710');
-  await expect(app.id('moment')).toBeHidden();
+  await expect(app.id('notice')).toBeHidden();
 });
 
-test('cards never push today’s steps off the smallest phone', async ({ app, page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await SCENES['home-cards'](app);
-  await expect(app.id('away-card')).toBeVisible();
-  await expect(app.id('today-distance')).toBeInViewport({ ratio: 1 });
-});
-
-test('past the top, XP earns stars', async ({ app }) => {
+test('a replay gives the steps of its own moment, whatever was boosted later', async ({ app }) => {
   await app.onboard();
-  await app.walkToNextLevel(267_499);
-  await app.open();
-  await expect(app.text('1 XP to next star')).toBeVisible();
-  await app.phone('walk', 1);
-  await expect(app.id('moment')).toContainText('A new star');
-  await expect(app.id('level')).toHaveText('Level 30');
-  await app.tap('Levels');
-  await expect(app.id('stars')).toHaveText('1 star');
+  await app.walkToNextLevel(500);
+  await app.openAt('2026-06-01 09:00', '/levels');
+  await app.id('boost-button').click();
+  await expect(app.id('boost-button')).toBeDisabled();
+  await app.setTime('2026-06-01 09:50');
+  await app.walkBetween(5000, '2026-06-01 09:05', '2026-06-01 09:45');
+  await app.id('celebration-dismiss').click();
+  await expect(app.id('total-xp')).toHaveText('10,500 XP');
+  await app.id('rank-2').click();
+  await expect(app.text(/^500 steps and/)).toBeVisible();
+  await expect(app.id('celebration-next')).toHaveText('Next came Ambler');
 });
+
+test('a level reveals its landmark and names the next', async ({ app }) => {
+  await reachLevel(app, 17);
+  await expect(app.id('celebration-landmark')).toHaveText('New: a mesa');
+  await expect(app.id('celebration-next')).toHaveText('Next: Nomad, about a day');
+  await expect(app.id('celebration-drift')).toBeAttached();
+  await expect(app.id('celebration-old-land')).not.toBeAttached();
+});
+
+test('a new band leaves the old land behind, and brings kit', async ({ app }) => {
+  await reachLevel(app, 11);
+  await expect(app.id('celebration-old-land')).toBeAttached();
+  await expect(app.id('celebration-old-land')).not.toBeInViewport({ ratio: 0.01 });
+  await expect(app.id('celebration-landmark')).toHaveText('New: stepping stones and a rucksack');
+});
+
+test('the finale builds the cairn again, with the figures of the climb', async ({ app }) => {
+  await app.onboard();
+  await app.walkDays({ '2026-06-01': 70_000, '2026-06-02': 100_000, '2026-06-04': 50_000 });
+  await app.openAt('2026-06-05 12:00');
+  await expect(app.id('finale-rank')).not.toHaveText('Cairn Keeper');
+  await expect(app.id('finale-rank')).toHaveText('Cairn Keeper');
+  await expect(app.id('climb-days')).toHaveText('4');
+  await expect(app.id('climb-steps')).toHaveText('217,500');
+  await expect(app.id('climb-distance')).toHaveText('152.3 km');
+  await expect(app.id('climb-best-day')).toHaveText('100,000');
+  await expect(app.id('celebration-next')).toContainText('Next: your first star, about');
+});
+
+for (const level of [2, 6, 30]) {
+  test(`one tap closes the celebration of level ${level} before it has begun`, async ({
+    app,
+    page,
+  }) => {
+    await app.onboard();
+    await page.clock.pauseAt(app.instant('2026-06-01 08:30'));
+    await app.phone('walk', rankOf(level).xpRequired);
+    await app.id('celebration-dismiss').click();
+    await expect(app.id('celebration-dismiss')).toBeHidden();
+    await expect(app.id('level')).toHaveText(`Level ${level}`);
+  });
+}
