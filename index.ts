@@ -3,8 +3,13 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
+import { deviceEngine } from '@/app/deviceEngine';
 import { Screens } from '@/navigation/Screens';
+import { defineBackgroundSync } from '@/services/backgroundSync';
 
 void preventAutoHideAsync();
+
+// Metro loads a module when it is first used, so a wake loads no screen.
+defineBackgroundSync(() => deviceEngine().wake());
 
 registerRootComponent(() => createElement(App, null, createElement(Screens)));

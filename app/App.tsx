@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 
-import { createPhone } from '@/services/phone';
-import { createEngine } from '@/stores/engine';
-
 import { AppShell } from './AppShell';
+import { deviceEngine } from './deviceEngine';
 
-const engine = createEngine(createPhone());
+const engine = deviceEngine();
 
 export interface AppProps {
   children?: ReactNode;

@@ -1,33 +1,54 @@
 import * as v from 'valibot';
 
-import { daysOf } from '@/game/backup/makeBackup';
+import { totalOf } from '@/game/days/count';
+import { NO_HOURS, settingsOf } from '@/game/days/day';
 import type { Backup } from '@/types/backup';
-import type { ClosedDay } from '@/types/day';
+import type { Day } from '@/types/day';
 import { fail, succeed, type Result } from '@/utils/result';
 
 import { AWARD_SCHEMAS, awardRows, awardsFrom } from './awards';
-import { FORMAT, parseJson } from './collection';
+import { dayFigures, dayFrom, flag } from './dayFigures';
+import { diarySchema } from './diary';
 import { duelSchema } from './duels';
-import { minutesSchema, packMinutes } from './minuteRuns';
+import { FORMAT, parseJson } from './envelope';
+import { completeFormat1 } from './format1/backup';
+import { gapSchema } from './gaps';
+import { packedHours } from './looseDay';
+import { packHours } from './packedDays';
 import { progressSchema } from './progress';
-import { dayFigures, instant, profileSchema } from './schemas';
+import { count, hour, instant, profileSchema, shortList } from './schemas';
 
 const APP = 'cairnstep';
 const MOST_STEPS_IN_A_DAY = 100_000_000;
+/** Several times what a lifetime needs. Millions would fill the memory as they were parsed. */
+const MOST_LISTS_AND_OBJECTS = 150_000;
 
 const headerSchema = v.object({ app: v.literal(APP), format: v.optional(v.unknown()) });
 
+const correction = v.object({ hour, steps: count, activeMinutes: count, madeAt: instant });
+
 const daySchema = v.pipe(
-  v.object({ ...dayFigures, savedByStreakSaver: v.boolean(), start: instant, end: instant }),
-  v.check(
-    ({ steps, xpEarned, start, end }) =>
-      steps <= MOST_STEPS_IN_A_DAY && steps <= xpEarned && xpEarned <= 2 * steps && start <= end,
+  v.object({
+    ...dayFigures,
+    isDisrupted: flag,
+    isEstimated: flag,
+    hasInferredHours: flag,
+    hours: v.optional(packedHours),
+    boostHours: v.optional(shortList(hour)),
+    corrections: v.optional(shortList(correction)),
+  }),
+  v.check(({ steps, xpEarned, hours = NO_HOURS }) => {
+    const timed = totalOf(hours);
+    const isXpSound = steps + timed.bonusXp <= xpEarned && xpEarned <= 2 * steps;
+    return timed.steps <= steps && steps <= MOST_STEPS_IN_A_DAY && isXpSound;
+  }),
+  v.transform(({ hours = NO_HOURS, boostHours = [], corrections = [], ...day }) =>
+    dayFrom(day, { ...day, hours, boostHours, corrections }),
   ),
-  v.transform((day): ClosedDay => ({ ...day, carriedSteps: day.steps, minutesPending: false })),
 );
 
 const backupSchema = v.object({
-  format: v.literal(FORMAT),
+  format: v.picklist([1, FORMAT]),
   savedAt: instant,
   countingSince: instant,
   profile: profileSchema,
@@ -35,30 +56,54 @@ const backupSchema = v.object({
   challenges: v.array(AWARD_SCHEMAS.completions),
   badges: v.array(AWARD_SCHEMAS.badges),
   duels: v.array(duelSchema),
-  days: v.array(daySchema),
-  lastDayMinutes: minutesSchema,
+  days: v.pipe(v.array(daySchema), v.nonEmpty()),
+  gaps: v.optional(v.array(gapSchema), []),
+  diary: v.optional(diarySchema, { batches: [], removedAt: 0 }),
 });
 
-export function writeBackupFile(backup: Backup): string {
-  const { savedAt, countingSince, profile, progress, duels } = backup;
+const unlessEmpty = <Item>(list: readonly Item[]) => (list.length > 0 ? [...list] : undefined);
+
+// What is undefined stays out of the file.
+const spellOut = (day: Day): v.InferInput<typeof daySchema> => ({
+  date: day.date,
+  steps: day.counted.steps,
+  xpEarned: day.xpEarned,
+  activeMinutes: day.counted.activeMinutes,
+  goalMet: day.goalMet,
+  savedByStreakSaver: day.savedByStreakSaver,
+  ...settingsOf(day),
+  isDisrupted: day.isDisrupted || undefined,
+  isEstimated: day.isEstimated || undefined,
+  hasInferredHours: day.hasInferredHours || undefined,
+  hours: day.hours === NO_HOURS ? undefined : packHours(day.hours),
+  boostHours: unlessEmpty(day.boostHours),
+  corrections: unlessEmpty(day.corrections),
+});
+
+export function writeBackupFile({ completions, badges, days, ...rest }: Backup): string {
   const file: v.InferInput<typeof backupSchema> = {
     format: FORMAT,
-    savedAt,
-    countingSince,
-    profile,
-    progress,
-    challenges: awardRows(backup.completions),
-    badges: awardRows(backup.badges),
-    duels,
-    days: daysOf(backup).map(({ carriedSteps, minutesPending, ...day }) => day),
-    lastDayMinutes: packMinutes(backup.lastDayMinutes),
+    ...rest,
+    challenges: awardRows(completions),
+    badges: awardRows(badges),
+    days: days.map(spellOut),
   };
   return JSON.stringify({ app: APP, ...file });
 }
 
+function isOvergrown(text: string) {
+  const opening = /[[{]/g;
+  for (let found = 0; found <= MOST_LISTS_AND_OBJECTS; found++) {
+    if (!opening.test(text)) return false;
+  }
+  return true;
+}
+
 export type FileProblem = 'foreign' | 'damaged' | 'newer';
 
-export function readBackupFile(text: string): Result<Backup, FileProblem> {
+/** `zone` is for format 1, which kept none. */
+export function readBackupFile(text: string, zone: string): Result<Backup, FileProblem> {
+  if (isOvergrown(text)) return fail('foreign');
   // Trimming also removes the byte-order mark that some editors add.
   const json = parseJson(text.trim());
   if (json === undefined) return fail(/^\s*(\{|$)/.test(text) ? 'damaged' : 'foreign');
@@ -67,15 +112,9 @@ export function readBackupFile(text: string): Result<Backup, FileProblem> {
 
   const file = v.safeParse(backupSchema, json, { abortEarly: true });
   if (!file.success) return fail('damaged');
-  const { format, days, challenges, badges, ...rest } = file.output;
-  const isInOrder = days.every((day, index) => day.date > (days[index - 1]?.date ?? ''));
-  const lastDay = days.pop();
-  if (!isInOrder || !lastDay) return fail('damaged');
-  return succeed({
-    ...rest,
-    days,
-    lastDay,
-    completions: awardsFrom(challenges),
-    badges: awardsFrom(badges),
-  });
+  const { format, challenges, badges, ...rest } = file.output;
+  const read = { ...rest, completions: awardsFrom(challenges), badges: awardsFrom(badges) };
+  const backup = format === 1 ? completeFormat1(read, json, zone) : read;
+  const isInOrder = read.days.every((day, index, days) => day.date > (days[index - 1]?.date ?? ''));
+  return backup && isInOrder ? succeed(backup) : fail('damaged');
 }

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import type { Walker } from '@/types/walker';
 
-export const FORMAT = 1;
 export const KEY_PREFIX = 'cairnstep/';
+export const SET_ASIDE = `${KEY_PREFIX}set-aside/`;
 
 export interface Decoded {
   /** Whatever was sound. */
@@ -16,27 +16,8 @@ export interface Collection {
   name: string;
   holds: (keyof Walker)[];
   encode(walker: Walker): unknown;
-  /** `data` is undefined when `text` is not JSON in the expected envelope. */
-  decode(data: unknown, text: string): Decoded;
-}
-
-const envelopeSchema = v.object({ format: v.number(), data: v.optional(v.unknown()) });
-
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
-export const seal = (data: unknown) => JSON.stringify({ format: FORMAT, data });
-
-export function unseal(text: string): { isNewer: boolean; data: unknown } {
-  const envelope = v.safeParse(envelopeSchema, parseJson(text));
-  if (!envelope.success) return { isNewer: false, data: undefined };
-  const { format, data } = envelope.output;
-  return { isNewer: format > FORMAT, data: format === FORMAT ? data : undefined };
+  /** `data` is undefined when `text` is not JSON. An intact value has passed its checksum. */
+  decode(data: unknown, text: string, isIntact: boolean): Decoded;
 }
 
 /** The fields of `data` that pass their own schemas. */

@@ -2,35 +2,58 @@ import * as v from 'valibot';
 
 import type { KeyValueStorage } from '@/services/storage';
 
-import { KEY_PREFIX, seal } from './collection';
+import { KEY_PREFIX } from './collection';
+import { seal, type Envelope } from './envelope';
 
 /**
- * A change to several values is first noted whole under this one key. The next launch finishes
+ * A change to several values is first noted whole under this one name. The next launch finishes
  * whatever it finds here, so a kill leaves all of a change or none of it.
  */
-export const JOURNAL_KEY = `${KEY_PREFIX}journal`;
+export const JOURNAL = 'journal';
+const JOURNAL_KEY = KEY_PREFIX + JOURNAL;
 
-const entrySchema = v.union([v.literal('erase'), v.record(v.string(), v.string())]);
+/** A longer value waits under a key of its own, so that the journal stays small enough to read. */
+const LONGEST_NOTED = 16_000;
+const STAGED = 'staged/';
+const stagedName = (key: string) => STAGED + key.slice(KEY_PREFIX.length);
+
+const notedSchema = v.union([v.literal('erase'), v.record(v.string(), v.nullable(v.string()))]);
 
 /** The order to erase everything, or values by key. */
-export type JournalEntry = v.InferOutput<typeof entrySchema>;
+export type JournalEntry = 'erase' | [key: string, text: string][];
 
 /** Undefined if the entry is damaged. */
-export function readJournal(data: unknown): JournalEntry | undefined {
-  const entry = v.safeParse(entrySchema, data);
-  return entry.success ? entry.output : undefined;
+export function readJournal(values: ReadonlyMap<string, Envelope>): JournalEntry | undefined {
+  const noted = v.safeParse(notedSchema, values.get(JOURNAL)?.data);
+  if (!noted.success) return undefined;
+  if (noted.output === 'erase') return 'erase';
+  return Object.entries(noted.output).map(([key, text]) => {
+    const whole = text ?? values.get(stagedName(key))?.text;
+    if (whole === undefined) throw new Error('Part of the journal could not be read');
+    return [key, whole];
+  });
 }
 
-export const noteInJournal = (storage: KeyValueStorage, entry: JournalEntry) =>
-  storage.set(JOURNAL_KEY, seal(entry));
+const isLong = (text: string) => text.length > LONGEST_NOTED;
+
+export async function noteInJournal(storage: KeyValueStorage, entry: JournalEntry) {
+  if (entry === 'erase') return storage.set(JOURNAL_KEY, seal(entry));
+  for (const [key, text] of entry) {
+    if (isLong(text)) await storage.set(KEY_PREFIX + stagedName(key), text);
+  }
+  const noted = entry.map(([key, text]) => [key, isLong(text) ? null : text]);
+  await storage.set(JOURNAL_KEY, seal(Object.fromEntries(noted)));
+}
 
 export async function carryOut(storage: KeyValueStorage, entry: JournalEntry) {
   if (entry === 'erase') {
     const keys = await storage.keys();
     const ours = keys.filter((key) => key.startsWith(KEY_PREFIX) && key !== JOURNAL_KEY);
     if (ours.length > 0) await storage.remove(ours);
-  } else {
-    for (const [key, text] of Object.entries(entry)) await storage.set(key, text);
+    return storage.remove([JOURNAL_KEY]);
   }
+  for (const [key, text] of entry) await storage.set(key, text);
   await storage.remove([JOURNAL_KEY]);
+  const staged = entry.filter(([, text]) => isLong(text));
+  if (staged.length > 0) await storage.remove(staged.map(([key]) => KEY_PREFIX + stagedName(key)));
 }

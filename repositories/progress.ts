@@ -13,7 +13,8 @@ export const progressSchema = v.object({
   boosts: shortList(v.object({ date: dateKey, from: instant, to: instant })),
   lastReminderAt: v.nullable(instant),
   plannedReminders: shortList(instant),
-  unread: shortList(v.object({ first: dateKey, last: dateKey })),
+  lastBackupAt: v.optional(v.nullable(instant), null),
+  wasBackupMentioned: v.optional(v.boolean(), false),
 });
 
 export const progressCollection: Collection = {

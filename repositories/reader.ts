@@ -1,71 +1,94 @@
+import { DEFAULT_SETTINGS } from '@/config/settings';
 import type { KeyValueStorage } from '@/services/storage';
 import type { Walker } from '@/types/walker';
 import { fail, succeed, type Result } from '@/utils/result';
 
-import { unseal } from './collection';
-import { COLLECTIONS, keyOf } from './collections';
-import { JOURNAL_KEY, readJournal, type JournalEntry } from './journal';
+import { KEY_PREFIX, SET_ASIDE } from './collection';
+import { COLLECTIONS } from './collections';
+import { DAYS, HOURS, decodePastDays, salvagePastDays } from './days';
+import { FORMAT, unseal, type Envelope } from './envelope';
+import { decodeFormat1 } from './format1/storage';
+import { JOURNAL, readJournal, type JournalEntry } from './journal';
 
 export interface Stored {
   parts: Partial<Walker>;
-  /** Each sound value as it is stored, by key. */
-  texts: Map<string, string>;
-  /** Each damaged value, by key. */
+  /** The text of each damaged value, by name. */
   damaged: Map<string, string>;
   /** A change that a kill interrupted. The other fields already reflect it. */
   unfinished: JournalEntry | undefined;
+  /** Storage holds `parts` just as they would be written now. */
+  isCurrent: boolean;
 }
 
 export type ReadProblem = 'unreadable' | 'newer';
 
-function decode(values: Map<string, string>): Result<Stored, ReadProblem> {
-  const stored: Stored = { parts: {}, texts: new Map(), damaged: new Map(), unfinished: undefined };
+type Values = Map<string, Envelope>;
 
-  const journal = values.get(JOURNAL_KEY);
-  if (journal !== undefined) {
-    const { isNewer, data } = unseal(journal);
-    if (isNewer) return fail('newer');
-    const entry = readJournal(data);
-    if (!entry) stored.damaged.set(JOURNAL_KEY, journal);
-    stored.unfinished = entry ?? {};
+function decodeCurrent(values: Values) {
+  const parts: Partial<Walker> = {};
+  const damaged: string[] = [];
+  for (const { name, decode } of COLLECTIONS) {
+    const value = values.get(name);
+    if (!value) continue;
+    const decoded = decode(value.data, value.text, value.isIntact);
+    Object.assign(parts, decoded.parts);
+    if (decoded.damaged || !value.isIntact) damaged.push(name);
   }
-  if (stored.unfinished === 'erase') return succeed(stored);
-
-  for (const collection of COLLECTIONS) {
-    const key = keyOf(collection);
-    const text = stored.unfinished?.[key] ?? values.get(key);
-    if (text === undefined) continue;
-    const { isNewer, data } = unseal(text);
-    if (isNewer) return fail('newer');
-    const { parts, damaged } = collection.decode(data, text);
-    Object.assign(stored.parts, parts);
-    (damaged ? stored.damaged : stored.texts).set(key, text);
-  }
-  return succeed(stored);
+  const damagedDays = [...values.keys()].filter(
+    (name) => (name === DAYS || name.startsWith(HOURS)) && !values.get(name)?.isIntact,
+  );
+  parts.pastDays =
+    damagedDays.length > 0
+      ? salvagePastDays(values, parts.profile ?? DEFAULT_SETTINGS)
+      : decodePastDays(values);
+  return { parts, damaged: [...damaged, ...damagedDays] };
 }
 
-/** Reads every collection, and rejects if any cannot be read. It writes nothing. */
-export function createReader(storage: KeyValueStorage) {
-  // After a failed read iOS can answer null for a value that exists.
-  const doubted = new Set<string>();
+function decode(values: Values, zone: string): Result<Stored, ReadProblem> {
+  const stored: Stored = { parts: {}, damaged: new Map(), unfinished: undefined, isCurrent: false };
+  const setAside = (name: string) => stored.damaged.set(name, values.get(name)?.text ?? '');
+  if ([...values.values()].some(({ format = 0 }) => format > FORMAT)) return fail('newer');
 
-  return async function read(): Promise<Result<Stored, ReadProblem>> {
-    const values = new Map<string, string>();
-    let failed = false;
+  if (values.has(JOURNAL)) {
+    const entry = readJournal(values);
+    if (!entry) setAside(JOURNAL);
+    stored.unfinished = entry ?? [];
+    if (stored.unfinished === 'erase') return succeed(stored);
+    for (const [key, text] of stored.unfinished)
+      values.set(key.slice(KEY_PREFIX.length), unseal(text));
+  }
+
+  const formats = [{ name: DAYS }, ...COLLECTIONS].flatMap(({ name }) =>
+    values.has(name) ? [values.get(name)?.format] : [],
+  );
+  if (formats.length === 0) return succeed(stored);
+  // Every walker has this value, and to go on without it would be to write over it.
+  if (!values.has(DAYS)) return fail('unreadable');
+
+  const isOlder = !formats.includes(FORMAT);
+  const { parts, damaged } = isOlder ? decodeFormat1(values, zone) : decodeCurrent(values);
+  damaged.forEach(setAside);
+  return succeed({ ...stored, parts, isCurrent: !isOlder && damaged.length === 0 });
+}
+
+/** Reads every value, and rejects if any cannot be read. It writes nothing. */
+export function createReader(storage: KeyValueStorage) {
+  // After a failed read iOS can answer null for a value that exists, and leave it off the list.
+  const unread = new Set<string>();
+
+  return async function read(zone: string): Promise<Result<Stored, ReadProblem>> {
+    for (const key of await storage.keys()) {
+      if (key.startsWith(KEY_PREFIX) && !key.startsWith(SET_ASIDE)) unread.add(key);
+    }
+    const values: Values = new Map();
     await Promise.all(
-      [JOURNAL_KEY, ...COLLECTIONS.map(keyOf)].map(async (key) => {
-        try {
-          const text = await storage.get(key);
-          if (text !== null) values.set(key, text);
-          else if (doubted.has(key)) failed = true;
-        } catch {
-          failed = true;
-          // Having no journal is the normal state.
-          if (key !== JOURNAL_KEY) doubted.add(key);
-        }
+      [...unread].map(async (key) => {
+        const text = await storage.get(key);
+        if (text === null) throw new Error('Storage could not be read');
+        values.set(key.slice(KEY_PREFIX.length), unseal(text));
       }),
     );
-    if (failed) throw new Error('Storage could not be read');
-    return decode(values);
+    unread.clear();
+    return decode(values, zone);
   };
 }

@@ -1,44 +1,50 @@
+import { advance, cutSpan } from '@/game/counting/advance';
 import { newLedger } from '@/game/counting/ledger';
-import { openDay, ownSteps, settingsOf } from '@/game/days/day';
-import { allClosedDays } from '@/game/days/pastDays';
-import { MINUTE, dateAt, shiftDate, startOfDate } from '@/game/time/calendar';
+import { blankDay, settingsOf } from '@/game/days/day';
+import { visitOf } from '@/game/news/absence';
+import { dateAt, shiftDate, startOfDate } from '@/game/time/calendar';
 import { gameStateOf } from '@/game/walker/gameState';
-import { withProgress } from '@/game/walker/walker';
-import type { OpenDay } from '@/types/day';
-import type { Ledger } from '@/types/ledger';
-import type { Instant } from '@/types/time';
+import { withLedger, withProgress } from '@/game/walker/walker';
 import type { Walker } from '@/types/walker';
+import { clamp } from '@/utils/numbers';
 
-function ledgerFor(today: OpenDay, createdAt: Instant, now: Instant): Ledger {
-  const ledger = newLedger(today.date, Math.max(today.start, createdAt));
-  const lastStepAt = Math.min(now, today.start + today.minutes.length * MINUTE);
-  const to = Math.max(ledger.countingSince, lastStepAt);
-  return { ...ledger, current: { ...ledger.current, to, steps: ownSteps(today) } };
+/** The open day is read again, and whatever it already holds is not added twice. */
+function withNewLedger(walker: Walker): Walker {
+  const { seenAt: now, zone } = walker.ledger;
+  const since = clamp(
+    Date.parse(walker.profile.createdAt),
+    startOfDate(walker.today.date, zone),
+    now,
+  );
+  const ledger = {
+    ...newLedger({ now: since, zone }),
+    historyDays: walker.ledger.historyDays,
+    looksBackUntil: null,
+  };
+  const advanced = cutSpan(advance({ ...walker, ledger }, { now, zone }));
+  const past = advanced.ledger.past.map((span) => ({ ...span, isShared: true }));
+  return withLedger(advanced, { past });
 }
 
-/** Fills in whatever storage lost from the parts that it kept, and the rest from a new walker. */
-export function completeWalker(parts: Partial<Walker>, blank: Walker, zone: string): Walker {
-  const now = blank.ledger.countingSince;
-  const pastDays = parts.pastDays ?? blank.pastDays;
-  const lastClosed = pastDays.recent.at(-1);
-
-  const firstSeen = () => allClosedDays(pastDays)[0]?.start ?? parts.ledger?.countingSince ?? now;
-  const profile = {
-    ...(parts.profile ?? { ...blank.profile, createdAt: new Date(firstSeen()).toISOString() }),
-    ...settingsOf(parts.today ?? parts.profile ?? lastClosed ?? blank.profile),
+/** Fills in whatever storage lacks from the parts that it has, and the rest from a new walker. */
+export function completeWalker(parts: Partial<Walker>, blank: Walker): Walker {
+  const { zone } = blank.ledger;
+  const lastClosed = () => parts.pastDays?.at(-1)?.records().at(-1);
+  const firstDate = parts.pastDays?.[0]?.totals().firstDate;
+  const firstSeen = () =>
+    firstDate ? startOfDate(firstDate, zone) : (parts.ledger ?? blank.ledger).countingSince;
+  const profile = parts.profile ?? {
+    ...blank.profile,
+    ...settingsOf(parts.today ?? lastClosed() ?? blank.profile),
+    createdAt: new Date(firstSeen()).toISOString(),
   };
+  const reopen = (last = lastClosed()) =>
+    blankDay(last ? shiftDate(last.date, 1) : dateAt(Date.parse(profile.createdAt), zone), profile);
 
-  const createdAt = Date.parse(profile.createdAt);
-  const reopen = () => {
-    if (lastClosed) return openDay(shiftDate(lastClosed.date, 1), lastClosed.end, profile);
-    const date = dateAt(createdAt, zone);
-    return openDay(date, startOfDate(date, zone), profile);
-  };
-  const today = parts.today ?? reopen();
-  const ledger = parts.ledger ?? ledgerFor(today, createdAt, now);
-
-  const walker = { ...blank, ...parts, profile, pastDays, today, ledger };
-  if (parts.progress) return walker;
-  const { level, stars } = gameStateOf(walker);
-  return withProgress(walker, { celebratedLevel: level, celebratedStars: stars });
+  let walker = { ...blank, ...parts, profile, today: parts.today ?? reopen() };
+  if (!parts.ledger) walker = withNewLedger(walker);
+  if (!parts.lastVisit) walker.lastVisit = visitOf(walker, gameStateOf(walker).lifetime.totalXp);
+  return parts.progress
+    ? walker
+    : withProgress(walker, { celebratedLevel: gameStateOf(walker).level });
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { parseJson } from './collection';
+import { parseJson } from './envelope';
 
 const FLAT_OBJECT = /\{(?:[^{}"]|"(?:\\.|[^"\\])*")*\}/g;
 

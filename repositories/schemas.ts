@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { LIMITS } from '@/config/settings';
 import { readNickname } from '@/game/duels/nickname';
-import { isRealDate } from '@/game/time/calendar';
+import { isRealDate, offsetAt } from '@/game/time/calendar';
 
 /** The last instant of the year 9999. */
 const LAST_INSTANT = 253_402_300_799_999;
@@ -10,6 +10,12 @@ const LAST_INSTANT = 253_402_300_799_999;
 export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 export const instant = v.pipe(count, v.maxValue(LAST_INSTANT));
 export const dateKey = v.pipe(v.string(), v.check(isRealDate));
+
+export const hour = v.pipe(count, v.maxValue(23));
+export const timeRange = { from: instant, to: instant };
+
+const isZone = (name: string) => !Number.isNaN(offsetAt(0, name));
+export const zone = v.pipe(v.string(), v.maxLength(64), v.check(isZone));
 
 export const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 
@@ -33,19 +39,10 @@ const isoInstant = v.pipe(
 const within = ({ min, max }: { min: number; max: number }) =>
   v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
-const daySettings = {
+export const daySettings = {
   dailyGoal: v.pipe(within(LIMITS.dailyGoal), v.integer()),
   strideCm: v.pipe(within(LIMITS.strideCm), v.integer()),
   weightKg: within(LIMITS.weightKg),
-};
-
-export const dayFigures = {
-  date: dateKey,
-  steps: count,
-  xpEarned: count,
-  activeMinutes: count,
-  goalMet: v.boolean(),
-  ...daySettings,
 };
 
 export const profileSchema = v.object({

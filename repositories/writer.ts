@@ -3,14 +3,18 @@ import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { succeeds } from '@/utils/result';
 
-import { KEY_PREFIX, seal } from './collection';
-import { COLLECTIONS, keyOf } from './collections';
+import { SET_ASIDE } from './collection';
+import { storedValuesOf } from './collections';
 import { carryOut, noteInJournal, type JournalEntry } from './journal';
 import type { Stored } from './reader';
 
 /** The one queue that all writes go through. Each call resolves to whether it reached storage. */
 export interface Writer {
   save(walker: Walker): Promise<boolean>;
+  /** Like `save`, but it writes even if nothing has changed. */
+  prove(walker: Walker): Promise<boolean>;
+  /** Drops a save that failed. */
+  forget(): void;
   /** True once the order is stored. If removal then fails, `flush` or a launch finishes it. */
   erase(): Promise<boolean>;
   /** Finishes whatever is still unwritten. */
@@ -22,10 +26,9 @@ export function createWriter(
   stored: Stored | null,
   now: Instant,
 ): Writer {
-  const texts = new Map(stored?.texts);
   const damaged = new Map(stored?.damaged);
   let unfinished = stored?.unfinished;
-  let written = stored?.parts ?? {};
+  let written = stored?.isCurrent ? stored.parts : {};
   let latest: Walker | undefined;
   let queue = Promise.resolve(true);
   let waitingFlush: Promise<boolean> | undefined;
@@ -33,6 +36,10 @@ export function createWriter(
   function enqueue(work: () => Promise<void>) {
     queue = succeeds(queue.then(work));
     return queue;
+  }
+
+  function oweAWrite() {
+    written = { ...written, ledger: undefined };
   }
 
   async function finishJournal() {
@@ -46,20 +53,10 @@ export function createWriter(
   }
 
   async function setDamageAside() {
-    for (const [key, text] of damaged) {
-      await storage.set(`${KEY_PREFIX}set-aside/${now}/${key.slice(KEY_PREFIX.length)}`, text);
-      damaged.delete(key);
+    for (const [name, text] of damaged) {
+      await storage.set(`${SET_ASIDE}${now}/${name}`, text);
+      damaged.delete(name);
     }
-  }
-
-  function changedValues(walker: Walker) {
-    return COLLECTIONS.flatMap((collection): [string, string][] => {
-      const key = keyOf(collection);
-      const isUntouched = collection.holds.every((part) => walker[part] === written[part]);
-      if (isUntouched && texts.has(key)) return [];
-      const text = seal(collection.encode(walker));
-      return text === texts.get(key) ? [] : [[key, text]];
-    });
   }
 
   async function writeLatest() {
@@ -69,10 +66,11 @@ export function createWriter(
     const walker = latest;
     if (!walker) return;
 
-    const changes = changedValues(walker);
-    if (changes.length > 1) await begin(Object.fromEntries(changes));
+    const changes = storedValuesOf(walker, written);
+    // Should this fail, only a real write may say that storage works again.
+    if (changes.length > 0) oweAWrite();
+    if (changes.length > 1) await begin(changes);
     else if (changes[0]) await storage.set(...changes[0]);
-    changes.forEach(([key, text]) => texts.set(key, text));
     written = walker;
     if (unfinished) await finishJournal();
   }
@@ -80,17 +78,24 @@ export function createWriter(
   // Saves that arrive while one is waiting share it, so a slow disk builds no backlog.
   const flush = () => (waitingFlush ??= enqueue(writeLatest));
 
+  function save(walker: Walker) {
+    latest = walker;
+    return flush();
+  }
+
   return {
     flush,
-    save(walker) {
-      latest = walker;
-      return flush();
+    save,
+    prove(walker) {
+      oweAWrite();
+      return save(walker);
     },
+    forget: () => void (latest = undefined),
     erase: () =>
       enqueue(async () => {
         await begin('erase');
         latest = undefined;
-        texts.clear();
+        written = {};
         damaged.clear();
       }),
   };

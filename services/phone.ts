@@ -1,7 +1,10 @@
 import { adGate, type AdGate } from './adGate';
+import { deviceWakes, type Wakes } from './backgroundSync';
 import { deviceClock, type Clock } from './clock';
 import type { FileExchange } from './files/FileExchange';
 import { deviceFiles } from './files/deviceFiles';
+import type { Health } from './health/Health';
+import { deviceHealth } from './health/deviceHealth';
 import type { Notifier } from './reminders/Notifier';
 import { localNotifier } from './reminders/localNotifier';
 import type { StepSource } from './steps/StepSource';
@@ -12,6 +15,8 @@ import { deviceSystem, type System } from './system';
 /** All that the stores know of the device. */
 export interface Phone {
   steps: StepSource;
+  health: Health;
+  wakes: Wakes;
   storage: KeyValueStorage;
   clock: Clock;
   system: System;
@@ -22,6 +27,8 @@ export interface Phone {
 
 export const createPhone = (): Phone => ({
   steps: createPedometerSource(),
+  health: deviceHealth,
+  wakes: deviceWakes,
   storage: deviceStorage,
   clock: deviceClock,
   system: deviceSystem,

@@ -1,18 +1,25 @@
-import { daysOf, makeBackup } from '@/game/backup/makeBackup';
-import { mergeBackup } from '@/game/backup/mergeBackup';
-import { timeAfterBackup } from '@/game/backup/mergeDays';
-import { MOST_DATES_APART, dateAt, daysBetween } from '@/game/time/calendar';
+import { makeBackup, stillUnread } from '@/game/backup/makeBackup';
+import { mergeBackup, seemsAnotherWalkers } from '@/game/backup/mergeBackup';
+import { datesOfGaps } from '@/game/counting/gaps';
+import { stepsOf } from '@/game/counting/points';
+import { followClock } from '@/game/counting/wrongClock';
+import { allDays } from '@/game/days/pastDays';
+import { MOST_DATES_APART, daysBetween } from '@/game/time/calendar';
+import { withLedger, withProgress } from '@/game/walker/walker';
 import { readBackupFile, writeBackupFile, type FileProblem } from '@/repositories/backupFile';
 import { fitsInStorage } from '@/repositories/collections';
 import { writeDaysCsv } from '@/repositories/daysCsv';
 import type { Phone } from '@/services/phone';
-import { countBetween } from '@/services/steps/countBetween';
+import { builtInHistoryOf } from '@/services/steps/StepSource';
 import type { Backup } from '@/types/backup';
+import type { DateRange } from '@/types/time';
+import type { Walker } from '@/types/walker';
+import { memoizeLast } from '@/utils/memoizeLast';
 import { fail, succeed, succeeds, type Result } from '@/utils/result';
 
-import { answerOf } from './catchUp';
-import type { Counting } from './counting';
-import type { Records } from './records';
+import type { Counting } from './counting/counting';
+import { asOldNews, type Records } from './records';
+import type { Reminders } from './reminders';
 
 export const LARGEST_BACKUP_MB = 10;
 
@@ -22,70 +29,101 @@ export type BackupProblem =
   | 'tooMuch'
   | 'fromTheFuture'
   | 'fileFailed'
-  | 'historyUnread'
+  | 'storageUnread'
   | 'unsaved';
 
 const EXPORTS = {
-  backup: { extension: 'json', mimeType: 'application/json', write: writeBackupFile },
-  days: {
-    extension: 'csv',
-    mimeType: 'text/csv',
-    write: (backup: Backup) => writeDaysCsv(daysOf(backup)),
+  backup: {
+    extension: 'json',
+    mimeType: 'application/json',
+    write: (walker: Walker) => writeBackupFile(makeBackup(walker)),
   },
+  days: { extension: 'csv', mimeType: 'text/csv', write: writeDaysCsv },
 };
 
-export function createBackups({ files, steps }: Phone, records: Records, counting: Counting) {
+/** The dates that the file lacks, as the phone has yet to answer for them. Null if none was made. */
+type Export = Result<{ lacks: DateRange[] } | null, BackupProblem>;
+
+export function createBackups(
+  { files, steps }: Phone,
+  records: Records,
+  counting: Counting,
+  reminders: Reminders,
+) {
   const { store } = records;
+  const builtIn = builtInHistoryOf(steps);
+
+  /** During Onboarding, the walker that it would make with nothing typed. */
+  const heldNow = (walker: Walker) =>
+    records.isWalking()
+      ? followClock(walker, records.time())
+      : withLedger(records.blankWalker(), { historyDays: builtIn?.days ?? 0 });
+
+  const merge = (held: Walker, backup: Backup) =>
+    mergeBackup(held, backup, { defaults: records.defaults(), remembersEarlier: !!builtIn });
 
   async function readPicked(): Promise<Result<Backup | null, BackupProblem>> {
     const file = await files.pick();
     if (!file) return succeed(null);
     if (file.size > LARGEST_BACKUP_MB * 1_000_000) return fail('tooLarge');
-    const backup = readBackupFile(await file.text());
-    const { now, zone } = records.time();
+    const backup = readBackupFile(await file.text(), records.time().zone);
+    const last = backup.ok && backup.value.days.at(-1);
     const isAhead =
-      backup.ok && daysBetween(dateAt(now, zone), backup.value.lastDay.date) > MOST_DATES_APART;
+      last && daysBetween(heldNow(records.walker()).today.date, last.date) > MOST_DATES_APART;
     return isAhead ? fail('fromTheFuture') : backup;
   }
 
-  async function recordedAfter(backup: Backup) {
-    const range = timeAfterBackup(records.walker(), backup);
-    if (!range) return null;
-    return (
-      (await answerOf(countBetween(steps, range.from, range.to), new AbortController().signal)) ??
-      null
-    );
-  }
-
   return {
-    async share(what: keyof typeof EXPORTS): Promise<Result<null, BackupProblem>> {
-      if (store.getState().readProblem) return fail('historyUnread');
-      await counting.refresh();
+    canSaveToFolder: files.canSaveToFolder,
+
+    async share(what: keyof typeof EXPORTS, where: 'sheet' | 'folder' = 'sheet'): Promise<Export> {
+      if (store.getState().readProblem) return fail('storageUnread');
+      await counting.sync();
+      const walker = records.walker();
       const { extension, mimeType, write } = EXPORTS[what];
-      const backup = makeBackup(records.walker(), records.time().zone);
-      const name = `cairnstep-${what}-${backup.lastDay.date}.${extension}`;
-      const isShared = await succeeds(
-        files.share({ name, mimeType, content: write(backup), encoding: 'utf8' }),
-      );
-      return isShared ? succeed(null) : fail('fileFailed');
+      const name = `cairnstep-${what}-${walker.today.date}.${extension}`;
+      const file = { name, mimeType, content: write(walker), encoding: 'utf8' } as const;
+      try {
+        if (where === 'sheet') await files.share(file);
+        else if (!(await files.saveToFolder(file))) return succeed(null);
+      } catch {
+        return fail('fileFailed');
+      }
+      const saved = { lastBackupAt: walker.ledger.seenAt, wasBackupMentioned: false };
+      if (what === 'backup') void records.update((later) => withProgress(later, saved));
+      return succeed({ lacks: datesOfGaps(stillUnread(walker)) });
     },
+
+    noteMention: () =>
+      records.update((walker) => withProgress(walker, { wasBackupMentioned: true })),
 
     /** Reads a file that the walker picks, and changes nothing. Null if they back out. */
     async pick(): Promise<Result<Backup | null, BackupProblem>> {
-      if (store.getState().readProblem) return fail('historyUnread');
+      if (store.getState().readProblem) return fail('storageUnread');
       return readPicked().catch(() => fail('fileFailed'));
+    },
+
+    /** The lifetime steps before and after, if the backup looks like someone else's. */
+    doubtAbout(backup: Backup) {
+      if (!records.isWalking()) return null;
+      const held = heldNow(records.walker());
+      const merged = merge(held, backup);
+      return seemsAnotherWalkers(backup, held, merged)
+        ? { before: stepsOf(allDays(held)), after: stepsOf(allDays(merged)) }
+        : null;
     },
 
     /** During Onboarding, this also ends it. */
     async restore(backup: Backup): Promise<Result<null, BackupProblem>> {
-      await (records.isWalking() ? counting.refresh() : succeeds(steps.requestAccess()));
-      const recorded = await recordedAfter(backup);
-      const held = records.isWalking() ? records.walker() : records.blankWalker();
-      const walker = mergeBackup(held, backup, recorded);
-      if (!fitsInStorage(walker)) return fail('tooMuch');
-      const saving = records.commit(walker, { walker, phase: 'walking', wasRepaired: false });
-      void counting.refresh();
-      return (await saving) ? succeed(null) : fail('unsaved');
+      await (records.isWalking() ? counting.sync() : succeeds(steps.requestAccess()));
+      const restored = memoizeLast((walker: Walker) => asOldNews(merge(heldNow(walker), backup)));
+      if (!fitsInStorage(restored(records.walker()))) return fail('tooMuch');
+      const walker = await records.saveFirst(restored);
+      if (!walker) return fail('unsaved');
+      void records.replace(walker);
+      store.setState({ wasRepaired: false });
+      await Promise.all([counting.syncAfresh(), reminders.askIfWanted()]);
+      return succeed(null);
     },
   };
 }

@@ -6,7 +6,7 @@ import type { Phone } from '@/services/phone';
 import type { DuelLength, DuelNames } from '@/types/duel';
 import { fail, succeed } from '@/utils/result';
 
-import type { Counting } from './counting';
+import type { Counting } from './counting/counting';
 import type { Records } from './records';
 
 export function createDuels({ system, clock }: Phone, records: Records, counting: Counting) {
@@ -17,7 +17,7 @@ export function createDuels({ system, clock }: Phone, records: Records, counting
     async create(typedName: string, days: DuelLength, opponentNick: string | null = null) {
       const nickname = chooseNickname(typedName);
       if (!nickname.ok) return nickname;
-      void counting.refresh();
+      void records.updateNow((walker) => walker);
       if (!canStartOn(records.walker().today.date)) return fail('wrongDate');
       const id = system.newId();
       const names = { myNick: nickname.value, opponentNick };
@@ -26,7 +26,7 @@ export function createDuels({ system, clock }: Phone, records: Records, counting
     },
 
     async enter(text: string) {
-      void counting.refresh();
+      void records.updateNow((walker) => walker);
       const entry = enterCode(records.walker(), text, system.newId(), clock.now());
       return entry.ok && !(await records.commit(entry.value.walker)) ? fail('unsaved') : entry;
     },
@@ -39,7 +39,7 @@ export function createDuels({ system, clock }: Phone, records: Records, counting
     /** Reads the phone once more and fixes my total. False if the duel's days could not be read. */
     async freeze(id: string) {
       if (isFrozen(id)) return true;
-      await counting.refresh();
+      await counting.sync();
       const { lastDate } = records.store.getState().game.judged.totals;
       await records.update((walker) => freezeDuel(walker, id, lastDate));
       return isFrozen(id);

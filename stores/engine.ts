@@ -1,57 +1,67 @@
-import { carryOverSteps } from '@/game/counting/carryOver';
+import { carryOverSteps } from '@/game/counting/lumps';
 import { changeSettings, withProfile } from '@/game/walker/walker';
 import type { Phone } from '@/services/phone';
 import type { Profile, WalkSettings } from '@/types/walker';
+import { oneAtATime } from '@/utils/oneAtATime';
 import { succeeds } from '@/utils/result';
 
 import { createBackups } from './backups';
 import { createCelebrations } from './celebrations';
-import { createCounting } from './counting';
+import { createCounting } from './counting/counting';
 import { createDuels } from './duels';
 import { createMotion } from './motion';
 import { createRecords } from './records';
 import { createReminders } from './reminders';
 import { createRewards } from './rewards';
-import { visitOf } from './state';
 
 /** The whole app below its screens: one store, and the actions that change it. */
 export function createEngine(phone: Phone) {
   const records = createRecords(phone);
   const { store } = records;
-  const counting = createCounting(phone, records);
   const celebrations = createCelebrations(records);
+  const counting = createCounting(phone, records, celebrations);
   const motion = createMotion(phone, records, counting);
   const rewards = createRewards(phone, records, counting, celebrations);
   const reminders = createReminders(phone, records);
-  let retry: Promise<void> | undefined;
 
   /** Runs whenever there is no walker, which also finishes a "Delete all" that a kill cut short. */
   const releasePhone = () =>
-    Promise.allSettled([phone.steps.stopRecording(), phone.files.removeTemporary()]);
+    Promise.allSettled([
+      phone.steps.recorder?.stop(),
+      phone.wakes.stop(),
+      phone.files.removeTemporary(),
+    ]);
 
   function followPresence() {
-    if (!store.getState().inForeground) return counting.pause();
+    if (!store.getState().inForeground || !records.isWalking()) return counting.pause();
     void counting.resume();
+    void succeeds(phone.wakes.start());
     void rewards.checkConnection();
-    reminders.replan();
+    void reminders.replan();
   }
 
-  async function load() {
-    await records.load();
-    if (!records.isWalking()) void releasePhone();
-  }
-
-  async function loadAgain() {
-    await records.load((stored) => {
-      counting.stop();
-      return carryOverSteps(stored, records.walker(), records.time());
-    });
-    retry = undefined;
+  store.subscribe(({ phase, readProblem }, before) => {
+    if (phase === before.phase && readProblem === before.readProblem) return;
+    counting.stop();
+    if (phase === 'onboarding') void releasePhone();
     followPresence();
-  }
+  });
 
   // Storage is read while React draws for the first time.
-  const firstLoad = load();
+  const firstLoad = records.load();
+
+  const loadIfUnread = oneAtATime(async () => {
+    if (!store.getState().readProblem) return;
+    await records.load((stored) => carryOverSteps(stored, records.walker(), records.time()));
+  });
+
+  function setPresence(inForeground: boolean) {
+    store.setState({ inForeground });
+    if (!inForeground) celebrations.dismissAway();
+    // A wake may have found storage locked.
+    else if (store.getState().readProblem) void loadIfUnread();
+    followPresence();
+  }
 
   return {
     store,
@@ -60,7 +70,7 @@ export function createEngine(phone: Phone) {
     rewards,
     reminders,
     duels: createDuels(phone, records, counting),
-    backups: createBackups(phone, records, counting),
+    backups: createBackups(phone, records, counting, reminders),
     shareFile: phone.files.share,
 
     /** Resolves to false where the system has no settings page to open. */
@@ -68,13 +78,8 @@ export function createEngine(phone: Phone) {
 
     /** Counts until the returned function is called. */
     launch() {
-      store.setState({ inForeground: true });
-      const stopListening = phone.system.onPresence((inForeground) => {
-        store.setState({ inForeground, lastVisit: visitOf(records.walker(), records.time()) });
-        if (!inForeground) celebrations.dismissAway();
-        followPresence();
-      });
-      void firstLoad.then(followPresence);
+      const stopListening = phone.system.onPresence(setPresence);
+      setPresence(true);
       return () => {
         store.setState({ inForeground: false });
         stopListening();
@@ -82,21 +87,29 @@ export function createEngine(phone: Phone) {
       };
     },
 
+    /** The background sync. Resolves to whether the phone was read and the steps are saved. */
+    async wake() {
+      await firstLoad;
+      await loadIfUnread();
+      if (store.getState().readProblem) return false;
+      const isRead = await counting.syncAfresh();
+      await reminders.replan();
+      return (await records.flush()) && isRead;
+    },
+
     async finishOnboarding(settings: WalkSettings) {
       await motion.ask();
-      if (records.isWalking()) return;
-      void records.commit(records.blankWalker(settings), { phase: 'walking' });
-      void counting.refresh();
+      if (!records.isWalking()) void records.replace(records.blankWalker(settings));
     },
 
     saveSettings: (settings: WalkSettings) =>
-      counting.changeNow((walker) => changeSettings(walker, settings)),
+      counting.changeOrRefuse((walker) => changeSettings(walker, settings)),
 
     dressWalker: (look: Pick<Profile, 'skin' | 'jacket'>) =>
       records.update((walker) => withProfile(walker, look)),
 
     async retryStorage() {
-      await (store.getState().readProblem ? (retry ??= loadAgain()) : records.flush());
+      await (store.getState().readProblem ? loadIfUnread() : records.flush());
     },
 
     acknowledgeRepair: () => store.setState({ wasRepaired: false }),
@@ -105,8 +118,7 @@ export function createEngine(phone: Phone) {
     async deleteEverything() {
       counting.stop();
       const erased = await records.erase();
-      if (erased) void releasePhone();
-      followPresence();
+      if (!erased) followPresence();
       return erased;
     },
   };

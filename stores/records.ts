@@ -1,8 +1,10 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { withNews } from '@/game/news/notices';
+import { followClock } from '@/game/counting/wrongClock';
+import { visitOf } from '@/game/news/absence';
+import { withNews, withoutNews } from '@/game/news/notices';
 import { gameStateOf } from '@/game/walker/gameState';
 import { rebuildAwards } from '@/game/walker/judgeDays';
-import { newWalker } from '@/game/walker/walker';
+import { newWalker, withLedger } from '@/game/walker/walker';
 import { createReader } from '@/repositories/reader';
 import { completeWalker } from '@/repositories/repair';
 import { createWriter, type Writer } from '@/repositories/writer';
@@ -11,22 +13,25 @@ import type { LocalTime } from '@/types/time';
 import type { WalkSettings, Walker } from '@/types/walker';
 import { fail } from '@/utils/result';
 
-import { createAppStore, freshState, type AppState } from './state';
+import { createAppStore, freshState } from './state';
+
+type Change = (walker: Walker) => Walker;
+
+/** For a restored or repaired walker, none of whose awards is new. */
+export const asOldNews = (walker: Walker) => withoutNews(walker, gameStateOf(walker));
 
 /** The walker's facts in memory and in storage. Every change goes through `commit`. */
-export function createRecords({ storage, clock, system }: Phone) {
+export function createRecords({ storage, clock, system, steps }: Phone) {
   const read = createReader(storage);
   /** Absent while storage is unread, so that nothing can be written over it. */
   let writer: Writer | undefined;
 
   const time = (): LocalTime => ({ now: clock.now(), zone: clock.zone() });
-  const blankWalker = (settings?: WalkSettings) =>
-    newWalker(
-      system.newId(),
-      settings ?? { ...DEFAULT_SETTINGS, units: system.preferredUnits() },
-      time(),
-    );
+  const defaults = (): WalkSettings => ({ ...DEFAULT_SETTINGS, units: system.preferredUnits() });
+  const blankWalker = (settings = defaults()) => newWalker(system.newId(), settings, time());
   const store = createAppStore(blankWalker(), time());
+  const current = () => store.getState().walker;
+  const isWalking = () => store.getState().phase === 'walking';
 
   async function report(write: Promise<boolean> | undefined) {
     if (!write) return false;
@@ -38,43 +43,81 @@ export function createRecords({ storage, clock, system }: Phone) {
   const flush = () => report(writer?.flush());
 
   /** Judges, saves and shows a changed walker. Resolves to whether the change reached storage. */
-  function commit(changed: Walker, alongWith?: Partial<AppState>): Promise<boolean> {
-    const state = store.getState();
-    const isNewDay = changed.today.date !== state.walker.today.date;
-    // News of an absence would mislead on any day but its own.
-    const changes = isNewDay ? { away: null, ...alongWith } : alongWith;
-    // An award is news if the walker that this one replaces lacked it.
-    const { walker: before } = { ...state, ...changes };
+  function commit(changed: Walker): Promise<boolean> {
+    const { walker: before, inForeground, away } = store.getState();
     const game = gameStateOf(changed);
-    const walker = withNews(changed, game, before);
+    let walker = withNews(changed, game, before);
+    if (inForeground && walker !== before) {
+      walker = { ...walker, lastVisit: visitOf(walker, game.lifetime.totalXp) };
+    }
     const saved = report(writer?.save(walker));
-    store.setState({ ...changes, walker, game });
+    if (walker !== before) {
+      store.setState({ walker, game, away: walker.today.date === before.today.date ? away : null });
+    }
     return saved;
+  }
+
+  /** Puts another walker in place of the present one, with no news of how the two differ. */
+  function replace(walker: Walker) {
+    store.setState({ phase: 'walking', walker, game: gameStateOf(walker) });
+    return commit(walker);
+  }
+
+  /** Applies a rule to the walker. One that arrives after "Delete all" is dropped. */
+  const update = (change: Change) =>
+    isWalking() ? commit(change(current())) : Promise.resolve(false);
+
+  /** Stores what a rule makes of the walker, before anything shows. Null if storage refuses. */
+  async function saveFirst(change: Change) {
+    const before = current();
+    const changed = change(before);
+    const owner = writer;
+    const isSaved = await report(owner?.prove(changed));
+    if (writer !== owner) return null;
+    if (isSaved) return current() === before ? changed : change(current());
+    void (isWalking() ? writer?.save(current()) : writer?.forget());
+    return null;
   }
 
   return {
     store,
     time,
+    defaults,
     blankWalker,
     commit,
+    replace,
+    update,
+    saveFirst,
     flush,
-    walker: () => store.getState().walker,
-    isWalking: () => store.getState().phase === 'walking',
+    isWalking,
+    walker: current,
 
-    /** Applies a rule to the walker. One that arrives after "Delete all" is dropped. */
-    async update(change: (walker: Walker) => Walker) {
-      const { phase, walker } = store.getState();
-      return phase === 'walking' && commit(change(walker));
+    /** Like `update`, for a rule that depends on today's date or the time. */
+    updateNow(change: Change) {
+      const now = time();
+      store.setState({ time: now });
+      return update((walker) => change(followClock(walker, now)));
     },
+
+    /** Like `update`, but if storage refuses the change, nothing is changed. */
+    async updateIfSaved(change: Change) {
+      const changed = isWalking() && (await saveFirst(change));
+      if (!changed || !isWalking()) return false;
+      await commit(changed);
+      return true;
+    },
+
+    /** Whether storage takes a write just now. */
+    canSave: () => report(isWalking() ? writer?.prove(current()) : undefined),
 
     /** `adopt` may add to a stored walker before it replaces the one in memory. */
     async load(adopt = (stored: Walker) => stored) {
-      const result = await read().catch(() => fail('unreadable'));
+      const result = await read(clock.zone()).catch(() => fail('unreadable'));
       const blank = blankWalker();
       if (!result.ok) {
         const isFirstTry = store.getState().phase === 'loading';
-        const defaults = isFirstTry ? freshState('walking', blank, time()) : {};
-        return store.setState({ ...defaults, readProblem: result.problem });
+        const inMemory = isFirstTry ? freshState('walking', blank, time()) : {};
+        return store.setState({ ...inMemory, readProblem: result.problem });
       }
       const { parts, damaged } = result.value;
       writer = createWriter(storage, result.value, clock.now());
@@ -83,12 +126,13 @@ export function createRecords({ storage, clock, system }: Phone) {
         return void flush();
       }
       const wasRepaired = damaged.size > 0;
-      const whole = completeWalker(parts, blank, clock.zone());
-      const walker = adopt(wasRepaired ? rebuildAwards(whole) : whole);
-      void commit(walker, {
-        ...freshState('walking', walker, time()),
-        wasRepaired,
-      });
+      const whole = completeWalker(
+        parts,
+        withLedger(blank, { historyDays: steps.history?.days ?? 0 }),
+      );
+      const walker = adopt(wasRepaired ? asOldNews(rebuildAwards(whole)) : whole);
+      store.setState({ ...freshState('walking', walker, time()), wasRepaired });
+      void commit(walker);
     },
 
     /** False, with nothing changed, if the order could not be stored. */

@@ -1,6 +1,9 @@
 import { planReminders } from '@/game/reminders/plan';
 import { withProfile } from '@/game/walker/walker';
 import type { Phone } from '@/services/phone';
+import type { Walker } from '@/types/walker';
+import { oneAtATime } from '@/utils/oneAtATime';
+import { succeeds } from '@/utils/result';
 
 import type { Records } from './records';
 import type { AppState } from './state';
@@ -15,46 +18,55 @@ const needsNewPlan = (a: AppState, b: AppState) =>
 /** Keeps the phone's pending reminders equal to the plan. */
 export function createReminders({ notifier }: Phone, records: Records) {
   const { store } = records;
-  let queue = Promise.resolve();
-  let isQueued = false;
 
   async function applyPlan() {
-    isQueued = false;
     const { phase, readProblem } = store.getState();
     // Reminders that an unread walker planned stay as they are.
     if (phase === 'loading' || readProblem) return;
-    await notifier.cancel();
     const notifications = await notifier.permission();
-    store.setState({ notifications, remindersFailed: false });
+    store.setState({ notifications });
 
-    // An unsaved plan is not scheduled: a later launch would not know to leave a gap after it.
-    const isSaved = await records.update((walker) =>
-      planReminders(walker, records.time(), notifications === 'granted'),
-    );
-    if (!isSaved) return;
-    for (const time of records.walker().progress.plannedReminders) await notifier.schedule(time);
+    const plan = (walker: Walker) =>
+      planReminders(walker, records.time(), notifications === 'granted');
+    const wanted = plan(records.walker());
+    if (wanted !== records.walker()) await records.updateIfSaved(plan);
+    // Only stored times are scheduled: a later launch would not know to leave a gap after others.
+    const earliest = wanted.progress.plannedReminders[0] ?? Infinity;
+    await notifier.cancel();
+    for (const time of records.walker().progress.plannedReminders) {
+      if (time >= earliest) await notifier.schedule(time);
+    }
   }
 
-  function replan() {
-    if (isQueued) return;
-    isQueued = true;
-    queue = queue.then(applyPlan).catch(() => store.setState({ remindersFailed: true }));
+  const replan = oneAtATime(async () =>
+    store.setState({ remindersFailed: !(await succeeds(applyPlan())) }),
+  );
+
+  async function ask() {
+    store.setState({ notifications: await notifier.requestPermission().catch(() => null) });
   }
 
   store.subscribe((state, before) => {
-    if (needsNewPlan(state, before) || (before.writeFailed && !state.writeFailed)) replan();
+    if (needsNewPlan(state, before) || (before.writeFailed && !state.writeFailed)) void replan();
   });
 
   return {
     replan,
     setTime: (reminderTime: string) =>
-      records.update((walker) => withProfile(walker, { reminderTime })),
+      records.updateIfSaved((walker) => withProfile(walker, { reminderTime })),
 
     async setOn(remindersOn: boolean) {
-      if (remindersOn) {
-        store.setState({ notifications: await notifier.requestPermission().catch(() => null) });
-      }
-      return records.update((walker) => withProfile(walker, { remindersOn }));
+      if (remindersOn) await ask();
+      return records.updateIfSaved((walker) => withProfile(walker, { remindersOn }));
+    },
+
+    /** For reminders that were switched on elsewhere, as on the phone that made a backup. */
+    async askIfWanted() {
+      if (!records.walker().profile.remindersOn) return;
+      await ask();
+      await replan();
     },
   };
 }
+
+export type Reminders = ReturnType<typeof createReminders>;

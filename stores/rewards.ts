@@ -6,7 +6,7 @@ import type { Walker } from '@/types/walker';
 
 import { createAds } from './ads';
 import type { Celebrations } from './celebrations';
-import type { Counting } from './counting';
+import type { Counting } from './counting/counting';
 import type { Records } from './records';
 
 /** The two things that an ad can earn. Each resolves to null when it is not on offer. */
@@ -26,7 +26,7 @@ export function createRewards(
     const { id } = store.getState().walker.profile;
     const result = await ads.play();
     const isSameWalker = store.getState().walker.profile.id === id;
-    if (result === 'completed' && isSameWalker) void counting.changeNow(reward);
+    if (result === 'completed' && isSameWalker) await counting.changeOrRefuse(reward);
     isPlaying = false;
     release();
     return result;

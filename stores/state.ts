@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AwaySummary } from '@/game/news/absence';
 import { gameStateOf, type GameState } from '@/game/walker/gameState';
 import type { ReadProblem } from '@/repositories/reader';
+import type { HealthAccess } from '@/services/health/Health';
 import type { NotificationAccess } from '@/services/reminders/Notifier';
 import type { MotionAccess } from '@/types/ledger';
 import type { LocalTime } from '@/types/time';
@@ -23,6 +24,9 @@ export interface AppState {
   wasRepaired: boolean;
   /** Null until the phone has answered. */
   access: MotionAccess | null;
+  /** Null until there is a gap to ask about. */
+  healthAccess: HealthAccess | null;
+  /** How the phone has answered since the app last came on screen or woke. */
   reading: 'pending' | 'good' | 'failed';
   /** Taken as the app comes on screen, before it catches up. */
   lastVisit: Visit;
@@ -39,13 +43,6 @@ export interface AppState {
 
 export type AppStore = StoreApi<AppState>;
 
-export const visitOf = (walker: Walker, { now }: LocalTime): Visit => ({
-  at: now,
-  date: walker.today.date,
-  steps: walker.today.steps,
-  totalXp: gameStateOf(walker).lifetime.totalXp,
-});
-
 export const freshState = (phase: AppState['phase'], walker: Walker, time: LocalTime) =>
   ({
     phase,
@@ -57,7 +54,7 @@ export const freshState = (phase: AppState['phase'], walker: Walker, time: Local
     wasRepaired: false,
     access: null,
     reading: 'pending',
-    lastVisit: visitOf(walker, time),
+    lastVisit: walker.lastVisit,
     away: null,
     replayedLevel: null,
     replayedConstellation: null,
@@ -69,7 +66,8 @@ export const createAppStore = (blank: Walker, time: LocalTime): AppStore =>
     adsOnline: false,
     notifications: null,
     remindersFailed: false,
-    inForeground: true,
+    healthAccess: null,
+    inForeground: false,
     holds: 0,
   }));
 

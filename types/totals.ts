@@ -1,21 +1,21 @@
 import type { DateKey } from './time';
 
-/** Where the walker stood on reaching a level. */
-export interface Milestone {
-  date: DateKey;
-  steps: number;
-  distanceCm: number;
-}
-
-/** Everything that adds up over days. It can always be rebuilt from them. */
+/** Everything that adds up over a run of days. It can always be rebuilt from them. */
 export interface Totals {
+  firstDate: DateKey | null;
   lastDate: DateKey | null;
   steps: number;
   totalXp: number;
   distanceCm: number;
-  currentStreak: number;
-  longestStreak: number;
   bestDay: { date: DateKey; steps: number } | null;
-  /** One for each level reached, from level 1. */
-  milestones: Milestone[];
+  /** The streak that its first missed day ended, or null if it has no missed day. */
+  openingStreak: number | null;
+  currentStreak: number;
+  longestEndedStreak: number;
+  longestStreak: number;
+}
+
+/** Where the walker stood on reaching some XP. */
+export interface Milestone extends Pick<Totals, 'steps' | 'distanceCm' | 'bestDay'> {
+  date: DateKey;
 }

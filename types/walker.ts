@@ -1,8 +1,9 @@
-import type { ClosedDay, DaySettings, OpenDay } from './day';
+import type { Day, DayRecord, DaySettings } from './day';
+import type { Diary, EarlierSteps } from './diary';
 import type { Duel } from './duel';
-import type { Ledger } from './ledger';
+import type { Gap, Ledger } from './ledger';
 import type { News } from './news';
-import type { DateKey, DateRange, Instant, TimeRange } from './time';
+import type { DateKey, Instant, TimeRange } from './time';
 import type { Totals } from './totals';
 
 export type Units = 'metric' | 'imperial';
@@ -34,18 +35,25 @@ export interface Progress extends News {
   lastSaverUsedDate: DateKey | null;
   saverDismissedOn: DateKey | null;
   boosts: Boost[];
+  lastBackupAt: Instant | null;
+  /** Home has said that the last backup is old. */
+  wasBackupMentioned: boolean;
   lastReminderAt: Instant | null;
   plannedReminders: Instant[];
-  /** Days that the phone had forgotten before they could be read. */
-  unread: DateRange[];
 }
 
-/** Closed days. Old ones stay packed beside their totals, so that years of them cost no time. */
-export interface PastDays {
-  archive: string;
-  archiveTotals: Totals;
-  recent: ClosedDay[];
+/** The closed days of one month. A stored month is unpacked only when it is first asked for. */
+export interface Month {
+  /** "YYYY-MM" */
+  key: string;
+  totals(): Totals;
+  /** Cheaper than `days`, as it leaves the hours packed. */
+  records(): readonly DayRecord[];
+  days(): readonly Day[];
 }
+
+/** Oldest first. No month is empty. */
+export type PastDays = readonly Month[];
 
 /** The day that earned each one, by id. */
 export type Awards = Record<string, DateKey>;
@@ -54,8 +62,14 @@ export type Awards = Record<string, DateKey>;
 export interface Walker {
   profile: Profile;
   pastDays: PastDays;
-  today: OpenDay;
+  today: Day;
+  /** Days that a backup brought from further east. They wait for their dates. */
+  laterDays: Day[];
+  gaps: Gap[];
+  diary: Diary;
+  earlier: EarlierSteps;
   ledger: Ledger;
+  lastVisit: Visit;
   progress: Progress;
   completions: Awards;
   badges: Awards;

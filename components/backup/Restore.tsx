@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
 import { Sheet } from '@/components/common/Sheet';
 import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
 import { useAction } from '@/hooks/common/useAction';
-import { useAppState, useEngine } from '@/hooks/common/useEngine';
+import { useEngine } from '@/hooks/common/useEngine';
 
 import { BackupSummary } from './BackupSummary';
+import { RestoreAdvice } from './RestoreAdvice';
 import { describeProblem } from './backupProblems';
 
 interface RestoreProps {
@@ -18,7 +18,6 @@ interface RestoreProps {
 
 export function Restore({ children }: RestoreProps) {
   const { backups } = useEngine();
-  const isOnboarding = useAppState(({ phase }) => phase === 'onboarding');
   const picking = useAction(backups.pick);
   const restoring = useAction(backups.restore);
   const backup = picking.outcome?.ok && picking.outcome.value;
@@ -37,11 +36,7 @@ export function Restore({ children }: RestoreProps) {
       {backup && (
         <Sheet title="Restore this backup?" onClose={picking.reset}>
           <BackupSummary backup={backup} />
-          <AppText>
-            {isOnboarding
-              ? 'Your phone will then ask for motion access, which Cairnstep needs to count your steps.'
-              : 'It joins what is on this phone. Nothing here is lost, and no step counts twice.'}
-          </AppText>
+          <RestoreAdvice backup={backup} />
           <Button
             label="Restore"
             disabled={restoring.isBusy}

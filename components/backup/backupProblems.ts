@@ -10,8 +10,8 @@ const MESSAGES: Record<BackupProblem, string> = {
   tooMuch: 'That backup holds more than this phone can store. Nothing was changed.',
   fromTheFuture: 'That backup has days that are still to come. Check this phone’s date.',
   fileFailed: 'The phone couldn’t open or save the file. Check its free space and try again.',
-  historyUnread: 'Your history on this phone has to be read first. Home says what is wrong.',
-  unsaved: 'The backup is restored for now, but the phone couldn’t save it. Keep the file.',
+  storageUnread: 'Your history on this phone has to be read first. Home says what is wrong.',
+  unsaved: 'The phone couldn’t save it, so nothing was changed. Check its free space.',
 };
 
 export const describeProblem = (outcome: Result<unknown, BackupProblem> | undefined) =>

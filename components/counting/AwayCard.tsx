@@ -1,31 +1,45 @@
+import { Banner } from '@/components/common/Banner';
+import { IconButton } from '@/components/common/IconButton';
+import { untoldGaps } from '@/game/counting/gaps';
 import type { AwaySummary } from '@/game/news/absence';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
-import { formatCount, formatDateRange, formatXp } from '@/utils/format';
+import { describeGaps } from '@/hooks/counting/describeGaps';
+import { formatCount, formatXp } from '@/utils/format';
 
-import { Banner } from '../common/Banner';
-import { IconButton } from '../common/IconButton';
+import { HealthOffer } from './HealthOffer';
 
-const describe = ({ steps, xp, goalsMet, unread }: AwaySummary) =>
-  [
-    steps > 0 && `${formatCount(steps, 'step')} counted, for ${formatXp(xp)}.`,
-    goalsMet > 0 && `You reached your goal on ${formatCount(goalsMet, 'day')}.`,
-    unread && `${formatDateRange(unread)} could not be read: the phone had forgotten.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+const describe = ({ steps, xp, goalsMet }: AwaySummary) =>
+  `${formatCount(steps, 'step')} counted, for ${formatXp(xp)}.` +
+  (goalsMet > 0 ? ` You reached your goal on ${formatCount(goalsMet, 'day')}.` : '');
 
+/** After a whole day away, or with days lost. News of a loss stays until it is dismissed. */
 export function AwayCard() {
-  const { celebrations } = useEngine();
-  const away = useAppState((state) => state.away);
-  if (!away) return null;
+  const { celebrations, motion } = useEngine();
+  const { away, losses } = useAppState(({ away, walker, game, reading }) => ({
+    away,
+    // Health may be filling them at this moment.
+    losses:
+      game.caughtUp || reading === 'failed'
+        ? describeGaps(untoldGaps(walker.gaps), walker.today.date)
+        : '',
+  }));
+  if (!away && !losses) return null;
+
+  function dismiss() {
+    celebrations.dismissAway();
+    if (losses) void motion.dismissGaps();
+  }
+
   return (
     <Banner
-      tint="mintWash"
+      tint={losses ? 'lemonWash' : 'mintWash'}
       icon="footsteps"
       title="While you were away"
-      text={describe(away)}
-      trailing={<IconButton icon="close" label="Dismiss" onPress={celebrations.dismissAway} />}
+      text={[away && describe(away), losses].filter(Boolean).join(' ')}
+      trailing={<IconButton icon="close" label="Dismiss" onPress={dismiss} />}
       testID="away-card"
-    />
+    >
+      {!!losses && <HealthOffer testID="health-fill" />}
+    </Banner>
   );
 }

@@ -1,4 +1,6 @@
-import { useCountingAdvice } from '@/hooks/counting/useCountingStatus';
+import { useAppState } from '@/hooks/common/useEngine';
+import { useCountingAdvice } from '@/hooks/counting/useCountingAdvice';
+import { storageProblemOf } from '@/stores/state';
 
 import { CountingStatusLink } from './CountingStatusLink';
 import { Banner } from '../common/Banner';
@@ -13,9 +15,12 @@ interface CountingAdviceProps {
 
 export function CountingAdvice({ place }: CountingAdviceProps) {
   const advice = useCountingAdvice();
+  const hasOtherProblem = useAppState(
+    (state) => !!(storageProblemOf(state) ?? state.walker.ledger.doubt),
+  );
   const isHome = place === 'home';
   if (!advice) {
-    if (isHome) return null;
+    if (isHome || hasOtherProblem) return null;
     return (
       <Banner
         tint="mintWash"

@@ -17,7 +17,7 @@ const MESSAGES: Record<StorageProblem, { title: string; text: string }> = {
   },
   unsaved: {
     title: 'Your latest changes aren’t saved',
-    text: 'The phone may be out of space. Cairnstep keeps counting and keeps trying.',
+    text: 'Free some space on the phone. Cairnstep keeps counting and keeps trying.',
   },
   repaired: {
     title: 'Part of your history was damaged',
@@ -25,19 +25,27 @@ const MESSAGES: Record<StorageProblem, { title: string; text: string }> = {
   },
 };
 
-export function StorageBanner() {
+interface StorageBannerProps {
+  place?: 'home' | 'status';
+}
+
+export function StorageBanner({ place }: StorageBannerProps) {
   const { retryStorage, acknowledgeRepair } = useEngine();
   const problem = useAppState(storageProblemOf);
   if (!problem) return null;
   return (
-    <Banner icon="warning" {...MESSAGES[problem]} testID="storage-banner">
+    <Banner
+      icon="warning"
+      {...MESSAGES[problem]}
+      testID={place === 'home' ? 'storage-banner' : undefined}
+    >
       <ButtonRow>
         {problem === 'repaired' ? (
           <Button label="Got it" compact onPress={acknowledgeRepair} />
         ) : (
           <Button label="Retry" compact onPress={retryStorage} />
         )}
-        <CountingStatusLink />
+        {place !== 'status' && <CountingStatusLink />}
       </ButtonRow>
     </Banner>
   );

@@ -1,12 +1,21 @@
 import { useStore } from 'zustand';
 
-import { HOUR } from '@/game/time/calendar';
-import { formatInstant } from '@/utils/format';
+import { DAY, HOUR } from '@/game/time/calendar';
+import { formatInstant } from '@/utils/formatTime';
 
 import { Choice } from './Choice';
 import { FriendControls } from './FriendControls';
 import { WalkControls } from './WalkControls';
-import { closeApp, loadWalker, openApp, skip, skipToTomorrow, useRunningApp } from './demoActions';
+import {
+  closeApp,
+  loadWalker,
+  openApp,
+  skip,
+  skipToTomorrow,
+  useRunningApp,
+  wake,
+  walkToNextLevel,
+} from './demoActions';
 import { controls, phone, phoneState } from './demoPhone';
 
 export function Panel() {
@@ -27,11 +36,14 @@ export function Panel() {
           <button onClick={isOpen ? closeApp : openApp}>
             {isOpen ? 'Close the app' : 'Reopen the app'}
           </button>
+          <button onClick={wake}>Background sync</button>
+          {engine && <button onClick={() => walkToNextLevel(engine)}>Next level</button>}
         </div>
         <div className="row">
           <span>Clock</span>
           <button onClick={() => skip(HOUR)}>Skip an hour</button>
           <button onClick={skipToTomorrow}>Skip to tomorrow</button>
+          <button onClick={() => skip(12 * DAY)}>Skip 12 days</button>
         </div>
         <Choice
           label="Motion"
@@ -44,9 +56,21 @@ export function Panel() {
           onChange={controls.setMotion}
         />
         <Choice
+          label="Health"
+          options={[
+            ['Not asked', 'askable'],
+            ['Granted', 'granted'],
+            ['Denied', 'denied'],
+            ['None', 'unavailable'],
+          ]}
+          value={state.health}
+          onChange={controls.setHealth}
+        />
+        <Choice
           label="Notifications"
           options={[
             ['Granted', 'granted'],
+            ['Not asked', 'askable'],
             ['Denied', 'denied'],
           ]}
           value={state.notifications}
@@ -84,6 +108,7 @@ export function Panel() {
         <div className="row">
           <button onClick={() => loadWalker(null)}>New install</button>
           <button onClick={() => loadWalker(0)}>First day</button>
+          <button onClick={() => loadWalker(5)}>Mid-climb</button>
           <button onClick={() => loadWalker(21)}>Three weeks</button>
           <button onClick={() => loadWalker(730)}>Two years</button>
         </div>

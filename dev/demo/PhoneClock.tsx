@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { formatInstant } from '@/utils/format';
+import { formatInstant } from '@/utils/formatTime';
 
 import { phone } from './demoPhone';
 

@@ -1,6 +1,10 @@
 import { create } from 'zustand';
 
-import { dateAt, instantOf, shiftDate } from '@/game/time/calendar';
+import { RANKS } from '@/config/ranks';
+import { xpOfStar } from '@/game/climb/levels';
+import { lastStarOf } from '@/game/sky/constellations';
+import { skyAt } from '@/game/sky/nightSky';
+import { HOUR, dateAt, instantOf, shiftDate } from '@/game/time/calendar';
 import { KEY_PREFIX } from '@/repositories/collection';
 import { storedValuesOf } from '@/repositories/collections';
 import { deviceStorage } from '@/services/storage';
@@ -25,6 +29,13 @@ export function closeApp() {
 
 export const openApp = () => useRunningApp.setState({ engine: createEngine(phone) });
 
+/** As on a phone, a wake uses the running app's engine if there is one. */
+export async function wake() {
+  await (useRunningApp.getState().engine ?? createEngine(phone)).wake();
+}
+
+Object.assign(window, { phone: { ...controls, wake } });
+
 const moveClock = (by: number) =>
   phoneState.setState(({ clockOffset }) => ({ clockOffset: clockOffset + by }));
 
@@ -40,12 +51,19 @@ export function skip(duration: number) {
 
 export const skipToTomorrow = () => skip(untilTime('08:00', 1));
 
-/** The clock moves on by as long as the walk would take. */
+/** The clock moves on by as long as the walk would take, or two hours at most. */
 export function addSteps(steps: number) {
   const from = phone.clock.now();
-  const to = from + steps * MS_PER_STEP;
+  const to = from + Math.min(steps * MS_PER_STEP, 2 * HOUR);
   moveClock(to - from);
   controls.walk(steps, new Date(from).toISOString(), new Date(to).toISOString());
+}
+
+/** Past the last level, to the next constellation. */
+export function walkToNextLevel({ store }: Engine) {
+  const { level, stars, lifetime } = store.getState().game;
+  const xp = RANKS[level]?.xpRequired ?? xpOfStar(lastStarOf(skyAt(stars).constellation));
+  addSteps(Math.max(1, xp - lifetime.totalXp));
 }
 
 /** Swaps in a new phone, with a walker of so many days on it, or with none. */

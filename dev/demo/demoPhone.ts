@@ -27,8 +27,6 @@ export const { phone, controls, returnToForeground } = createSimulatedPhone(
   phoneState,
 );
 
-Object.assign(window, { phone: controls });
-
 // Navigation rewrites the address, and a reload must not bring the panel back.
 if (!hasPanel) {
   for (const method of ['pushState', 'replaceState'] as const) {

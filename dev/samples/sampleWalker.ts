@@ -1,8 +1,11 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
 import { advance } from '@/game/counting/advance';
-import { applyWatch, newWatch } from '@/game/counting/watch';
-import { addSteps, closeDay, openDay } from '@/game/days/day';
+import { applyMinutes } from '@/game/counting/minutes';
+import { applyReading, markRead } from '@/game/counting/reading';
+import { NO_COUNT, countOfSteps, totalOf } from '@/game/days/count';
+import { blankDay, revise } from '@/game/days/day';
 import { pastDaysOf } from '@/game/days/pastDays';
+import { visitOf } from '@/game/news/absence';
 import { withoutNews } from '@/game/news/notices';
 import { MINUTE, dateAt, datesFrom, instantOf, shiftDate, startOfDate } from '@/game/time/calendar';
 import { gameStateOf } from '@/game/walker/gameState';
@@ -11,6 +14,7 @@ import { newWalker, withLedger, withProfile, withProgress } from '@/game/walker/
 import type { StepPoint } from '@/types/ledger';
 import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
+import { apportion } from '@/utils/numbers';
 
 /** When each of today's walks starts, its minutes and its steps. */
 export type Outing = [time: string, minutes: number, steps: number];
@@ -38,19 +42,16 @@ function stepsOn(daysAgo: number) {
   return (daysAgo % 7 === 4 ? 12_400 : 8040) + variation;
 }
 
-function pastDays(count: number, today: DateKey, zone: string) {
-  const dates = datesFrom(shiftDate(today, -count), count + 1);
-  const starts = dates.map((date) => startOfDate(date, zone));
-  return dates.slice(0, -1).map((date, index) => {
-    const steps = stepsOn(count - index);
-    const day = addSteps(openDay(date, starts[index] ?? 0, DEFAULT_SETTINGS), steps, steps);
-    return {
-      ...closeDay(day, starts[index + 1] ?? 0),
-      activeMinutes: Math.round(steps / 125),
-      minutesPending: false,
-    };
+/** How a usual day's steps fall over its hours. */
+const HOUR_WEIGHTS = [0, 0, 0, 0, 0, 0, 2, 9, 14, 3, 2, 3, 12, 6, 3, 1, 1, 13, 15, 4, 2, 1, 0, 0];
+
+const pastDays = (count: number, today: DateKey) =>
+  datesFrom(shiftDate(today, -count), count).map((date, index) => {
+    const hours = apportion(stepsOn(count - index), HOUR_WEIGHTS).map((steps) =>
+      steps > 0 ? countOfSteps(steps, false, Math.floor(steps / 120)) : NO_COUNT,
+    );
+    return revise(blankDay(date, DEFAULT_SETTINGS), { hours, counted: totalOf(hours) });
   });
-}
 
 /** A made-up walker with `days` behind them and nothing owed, and the walks of their today. */
 export function sampleWalker(days: number, time: LocalTime, outings = USUAL_OUTINGS) {
@@ -69,13 +70,17 @@ export function sampleWalker(days: number, time: LocalTime, outings = USUAL_OUTI
     { now: startOfDate(today, zone), zone },
   );
   const createdAt = new Date(startOfDate(shiftDate(today, -days), zone)).toISOString();
-  const walked = walks.reduce<Walker>(
-    (walker, { from, to, steps }) =>
-      applyWatch(advance(walker, { now: to, zone }), newWatch(from), steps, to),
-    { ...withProfile(fresh, { createdAt }), pastDays: pastDaysOf(pastDays(days, today, zone)) },
+  const started = withLedger(
+    { ...withProfile(fresh, { createdAt }), pastDays: pastDaysOf(pastDays(days, today)) },
+    { historyDays: 7, looksBackUntil: null },
   );
-  const read = withLedger(advance(rebuildAwards(walked), time), { readAt: now, historyDays: 7 });
+  const counted = applyReading(advance(started, time), walks);
+  const read = rebuildAwards(markRead(applyMinutes(counted, { from: 0, to: now }, walks), now));
   const game = gameStateOf(read);
-  const walker = withoutNews(withProgress(read, { celebratedLevel: game.level }), game);
+  const settled = withProgress(read, { celebratedLevel: game.level, wasBackupMentioned: true });
+  const walker: Walker = {
+    ...withoutNews(settled, game),
+    lastVisit: visitOf(read, game.lifetime.totalXp),
+  };
   return { walker, walks };
 }

@@ -1,5 +1,5 @@
 import type { Challenge, Tier } from '@/config/challenges';
-import type { OpenDay } from '@/types/day';
+import type { DayRecord } from '@/types/day';
 import type { DateKey } from '@/types/time';
 
 import { challengesIn, contributionOf, isInARow, tierStarts, windowAround } from './circuit';
@@ -53,7 +53,7 @@ export function challengeStateOf(
 export function nextTryIfOutOfReach(
   challenge: Challenge,
   { status, endDate, progress }: ChallengeState,
-  today: OpenDay,
+  today: DayRecord,
 ): DateKey | null {
   if (challenge.type !== 'consistency' || status !== 'active' || !endDate) return null;
   const daysLeft = daysBetween(today.date, endDate) + 1 - contributionOf(challenge, today);

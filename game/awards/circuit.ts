@@ -5,13 +5,13 @@ import {
   type Challenge,
   type Tier,
 } from '@/config/challenges';
-import type { ClosedDay, DayRecord, OpenDay } from '@/types/day';
+import type { DayRecord } from '@/types/day';
 import type { DateKey, DateRange } from '@/types/time';
 import type { Awards } from '@/types/walker';
 import { memoizeLast } from '@/utils/memoizeLast';
 
 import { award } from './awards';
-import { distanceCmOf, isClosed, wasCutShort } from '../days/day';
+import { distanceCmOf, isExcused } from '../days/day';
 import { daysBetween, shiftDate } from '../time/calendar';
 
 /** One window of a challenge, and how far the walker has come in it. */
@@ -58,7 +58,7 @@ function attemptAfter(
   challenge: Challenge,
   earlier: Attempt | undefined,
   tierStart: DateKey,
-  day: ClosedDay | OpenDay,
+  day: DayRecord,
   followsOn: boolean,
 ): Attempt {
   const inARow = isInARow(challenge);
@@ -66,8 +66,8 @@ function attemptAfter(
   const attempt = goesOn
     ? earlier
     : windowAround(challenge, inARow ? day.date : tierStart, day.date);
-  if (inARow && isClosed(day) && !day.goalMet) {
-    return { ...attempt, last: wasCutShort(day) ? shiftDate(attempt.last, 1) : day.date };
+  if (inARow && day.isClosed && !day.goalMet) {
+    return { ...attempt, last: isExcused(day) ? shiftDate(attempt.last, 1) : day.date };
   }
   return { ...attempt, progress: attempt.progress + contributionOf(challenge, day) };
 }
@@ -76,7 +76,7 @@ function attemptAfter(
 export function circuitAfter(
   circuit: Circuit,
   firstDate: DateKey,
-  day: ClosedDay | OpenDay,
+  day: DayRecord,
   followsOn: boolean,
 ): Circuit {
   let { completions } = circuit;

@@ -1,34 +1,40 @@
 import type { Backup } from '@/types/backup';
 import type { Walker } from '@/types/walker';
-import { sum } from '@/utils/numbers';
 
-import { starsAt, levelAt } from '../climb/levels';
-import { endOfOpenDay } from '../counting/advance';
-import { lastSeen } from '../counting/ledger';
-import { closeDay } from '../days/day';
-import { allClosedDays } from '../days/pastDays';
+import { levelAt, starsAt } from '../climb/levels';
+import { tidyGaps, unreadBefore } from '../counting/gaps';
+import { allDays } from '../days/pastDays';
+import { totalsOfDays } from '../days/totals';
+import { DAY } from '../time/calendar';
 
-export function makeBackup(walker: Walker, zone: string): Backup {
-  const { pastDays, today, ledger, ...facts } = walker;
+const MENTION_AFTER = 30 * DAY;
+
+/** The time that the phone still holds, and that a backup made now would lack. */
+export const stillUnread = (walker: Walker) =>
+  unreadBefore(walker, walker.ledger.seenAt, 'betweenPhones');
+
+export function makeBackup(walker: Walker): Backup {
+  const { profile, progress, completions, badges, duels, diary, ledger } = walker;
   return {
-    ...facts,
-    savedAt: lastSeen(ledger),
+    profile,
+    progress,
+    completions,
+    badges,
+    duels,
+    diary,
+    savedAt: ledger.seenAt,
     countingSince: ledger.countingSince,
-    days: allClosedDays(pastDays),
-    lastDay: closeDay(today, endOfOpenDay(walker, zone)),
-    lastDayMinutes: today.minutes,
+    days: allDays(walker),
+    gaps: tidyGaps([...walker.gaps, ...stillUnread(walker)]),
   };
 }
 
-export const daysOf = (backup: Backup) => [...backup.days, backup.lastDay];
-
 export function summariseBackup(backup: Backup) {
-  const days = daysOf(backup);
-  const totalXp = sum(days.map((day) => day.xpEarned));
+  const { firstDate, lastDate, steps, totalXp } = totalsOfDays(backup.days);
   return {
-    dates: { first: (backup.days[0] ?? backup.lastDay).date, last: backup.lastDay.date },
-    days: days.length,
-    steps: sum(days.map((day) => day.steps)),
+    dates: { first: firstDate ?? '', last: lastDate ?? '' },
+    days: backup.days.length,
+    steps,
     level: levelAt(totalXp),
     stars: starsAt(totalXp),
     challenges: Object.keys(backup.completions).length,
@@ -36,3 +42,7 @@ export function summariseBackup(backup: Backup) {
     duels: backup.duels.length,
   };
 }
+
+export const isBackupWorthMentioning = ({ progress, profile, ledger }: Walker) =>
+  !progress.wasBackupMentioned &&
+  ledger.seenAt - (progress.lastBackupAt ?? Date.parse(profile.createdAt)) >= MENTION_AFTER;

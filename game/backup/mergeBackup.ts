@@ -1,68 +1,110 @@
-import { DEFAULT_SETTINGS } from '@/config/settings';
+import { DEFAULT_PREFERENCES } from '@/config/settings';
 import type { Backup } from '@/types/backup';
-import type { Boost, Profile, Progress, Walker } from '@/types/walker';
+import type { Boost, Profile, Progress, WalkSettings, Walker } from '@/types/walker';
 
 import { summariseBackup } from './makeBackup';
 import { mergeDays } from './mergeDays';
+import { mergeLedger } from './mergeLedger';
 import { joinAwards } from '../awards/awards';
 import { cutSpan } from '../counting/advance';
-import { lastSeen } from '../counting/ledger';
-import { sameSettings, settingsOf, withSettings } from '../days/day';
+import { stepsOf } from '../counting/points';
+import { settleMove } from '../counting/travel';
+import { revise, settingsOf } from '../days/day';
+import { joinDiaries } from '../days/diary';
+import { allDays, dayOn, withAllDays } from '../days/pastDays';
 import { mergeDuels } from '../duels/mergeDuels';
 import { BOOSTS_PER_DAY } from '../rewards/boost';
 import { rebuildAwards } from '../walker/judgeDays';
 
+const FEWEST_DAYS_TO_COMPARE = 7;
+const MOST_LIKELY_GROWTH = 1.25;
+
 const later = <T extends string | number>(a: T | null, b: T | null) =>
   a === null || (b !== null && b > a) ? b : a;
 
-/** A new phone takes the backup's profile, apart from whatever the walker has already set on it. */
-function mergeProfile(held: Profile, saved: Profile): Profile {
-  if (held.id === saved.id) return held;
-  const { units, remindersOn, reminderTime } = held;
-  return {
-    ...saved,
-    ...(!sameSettings(held, DEFAULT_SETTINGS) && { ...settingsOf(held), units }),
-    ...(remindersOn && { remindersOn, reminderTime }),
-    nickname: held.nickname ?? saved.nickname,
-    createdAt: held.createdAt < saved.createdAt ? held.createdAt : saved.createdAt,
-  };
+/** The saved value of each field that still has its default. */
+function forUntouched<Fields extends object>(held: Fields, saved: Fields, defaults: Fields) {
+  const taken: Partial<Fields> = {};
+  for (const name in defaults) if (held[name] === defaults[name]) taken[name] = saved[name];
+  return taken;
+}
+
+/** A new phone takes what the walker has not set on it, for the days that it has counted too. */
+function takeSettings(walker: Walker, saved: Profile, defaults: WalkSettings) {
+  const { profile } = walker;
+  const createdAt = profile.createdAt < saved.createdAt ? profile.createdAt : saved.createdAt;
+  if (profile.id === saved.id) return { profile: { ...profile, createdAt }, days: allDays(walker) };
+
+  const settings = forUntouched(settingsOf(profile), saved, settingsOf(defaults));
+  const savedSettings = { ...settingsOf(defaults), ...settings };
+  const days = allDays(walker).map((day) => {
+    const taken = forUntouched(settingsOf(day), savedSettings, settingsOf(defaults));
+    const isInItsTime = day.date >= saved.createdAt.slice(0, 10) || !day.isClosed;
+    return isInItsTime
+      ? revise(day, { ...taken, startingGoal: taken.dailyGoal ?? day.startingGoal })
+      : day;
+  });
+  const untouched = forUntouched<Partial<Profile>>(profile, saved, {
+    ...defaults,
+    ...DEFAULT_PREFERENCES,
+  });
+  return { profile: { ...profile, ...untouched, id: saved.id, createdAt }, days };
 }
 
 function mergeProgress({ progress: held, ledger }: Walker, backup: Backup): Progress {
   const saved = backup.progress;
-  const { level, stars } = summariseBackup(backup);
   const isNewBoost = ({ from }: Boost) =>
-    from <= lastSeen(ledger) && !held.boosts.some((boost) => boost.from === from);
+    from <= ledger.seenAt && !held.boosts.some((boost) => boost.from === from);
   return {
     ...held,
-    celebratedLevel: Math.max(held.celebratedLevel, level),
-    celebratedStars: Math.max(held.celebratedStars, stars),
-    goalCheeredOn: later(held.goalCheeredOn, saved.goalCheeredOn),
+    celebratedLevel: Math.max(held.celebratedLevel, summariseBackup(backup).level),
+    goalSuggestedOn: later(held.goalSuggestedOn, saved.goalSuggestedOn),
     lastSaverUsedDate: later(held.lastSaverUsedDate, saved.lastSaverUsedDate),
     lastReminderAt: later(held.lastReminderAt, saved.lastReminderAt),
+    lastBackupAt: later(held.lastBackupAt, Math.min(backup.savedAt, ledger.seenAt)),
     boosts: [
       ...saved.boosts.filter(isNewBoost).slice(-BOOSTS_PER_DAY),
-      ...held.boosts.slice(-BOOSTS_PER_DAY),
+      ...held.boosts.slice(-2 * BOOSTS_PER_DAY),
     ],
-    unread: held.unread.length > 0 ? held.unread : saved.unread,
   };
 }
 
+export interface ThisPhone {
+  /** What onboarding offers on it. */
+  defaults: WalkSettings;
+  /** It holds steps from before the app was installed. */
+  remembersEarlier: boolean;
+}
+
 /** Adds a backup to what the phone holds. Doing it again changes nothing. */
-export function mergeBackup(walker: Walker, backup: Backup, recordedAfter: number | null): Walker {
-  const profile = mergeProfile(walker.profile, backup.profile);
-  const withDays = mergeDays(
-    { ...walker, profile, today: withSettings(walker.today, profile) },
-    backup,
-    recordedAfter,
-  );
-  const merged = rebuildAwards({
-    ...withDays,
-    progress: mergeProgress(walker, backup),
+export function mergeBackup(before: Walker, backup: Backup, phone: ThisPhone): Walker {
+  // A boost that was running on the old phone runs on from here.
+  const walker = settleMove(cutSpan({ ...before, progress: mergeProgress(before, backup) }), []);
+  const { profile, days } = takeSettings(walker, backup.profile, phone.defaults);
+  const merged: Walker = {
+    ...mergeLedger(walker, backup, phone.remembersEarlier),
+    profile,
+    earlier:
+      profile.createdAt < walker.profile.createdAt
+        ? { answer: 'declined', days: [] }
+        : walker.earlier,
+    diary: joinDiaries(walker.diary, backup.diary),
     completions: joinAwards(walker.completions, backup.completions),
     badges: joinAwards(walker.badges, backup.badges),
     duels: mergeDuels(walker.duels, backup.duels),
-  });
-  // A boost that was running on the old phone runs on from here.
-  return cutSpan(merged);
+  };
+  return rebuildAwards(withAllDays(merged, mergeDays(walker, days, backup), walker.today.date));
+}
+
+/** One walker's two phones agree on the days that both counted. Two walkers' add up. */
+export function seemsAnotherWalkers(backup: Backup, before: Walker, merged: Walker) {
+  const shared = backup.days.filter((day) => day.steps > 0 && dayOn(before, day.date)?.steps);
+  const stepsIn = (walker: Walker) =>
+    stepsOf(shared.flatMap(({ date }) => dayOn(walker, date) ?? []));
+  const smallerSide = Math.min(stepsIn(before), stepsOf(shared));
+  return (
+    before.profile.id !== backup.profile.id &&
+    shared.length >= FEWEST_DAYS_TO_COMPARE &&
+    stepsIn(merged) > smallerSide * MOST_LIKELY_GROWTH
+  );
 }

@@ -1,68 +1,100 @@
+import type { Ledger } from '@/types/ledger';
 import type { DateKey, Instant, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { appendSpan, boostAt, lastSeen, newSpan } from './ledger';
-import { closeDay, openDay } from '../days/day';
-import { appendDays } from '../days/pastDays';
-import { dateAt, endOfDate, shiftDate, startOfDate } from '../time/calendar';
+import { forgetUnreachable, reachOf } from './gaps';
+import { retire, spansOf, startOf } from './ledger';
+import { boostAt, edgeAfter, layOut } from './spans';
+import { blankDay, withSettings } from '../days/day';
+import { changeDay, withPastDay } from '../days/pastDays';
+import { EVERY_DATE, dateAt, laterDate } from '../time/calendar';
+import { lengthOf, overlap } from '../time/ranges';
 import { withLedger } from '../walker/walker';
 
-/** Longer than any phone remembers. An absence leaves no records before this. */
-export const REVISABLE_DAYS = 14;
-
-export const endOfOpenDay = ({ today, ledger }: Walker, zone: string) =>
-  Math.max(endOfDate(today.date, zone), lastSeen(ledger));
-
-/** When the date or the XP rate next changes. */
-export function nextEdge(walker: Walker, zone: string): Instant {
-  const boost = boostAt(walker.progress.boosts, lastSeen(walker.ledger));
-  return Math.min(endOfOpenDay(walker, zone), boost?.to ?? Infinity);
+/** When the current span has to end. */
+export function nextEdge({ ledger: { current, seenAt, zone }, progress }: Walker): Instant {
+  const edge = edgeAfter(seenAt, zone, progress.boosts);
+  return current.to > seenAt ? Math.min(edge, current.to) : edge;
 }
 
-function extendTo(walker: Walker, to: Instant, fullyWatched = false): Walker {
-  const { current } = walker.ledger;
-  return to > current.to
-    ? withLedger(walker, { current: { ...current, to, fullyWatched } })
-    : walker;
-}
+export const isInCurrentSpan = (walker: Walker, { now, zone }: LocalTime) =>
+  zone === walker.ledger.zone && now >= walker.ledger.seenAt && now < nextEdge(walker);
 
-/** Ends the current span and begins another, on the open day and at the XP rate then in force. */
-export function cutSpan(walker: Walker, from = lastSeen(walker.ledger)): Walker {
-  const boosted = boostAt(walker.progress.boosts, from) !== undefined;
+/** Retires the spans that reach past `from`, and lays new ones from there to the time last seen. */
+export function layFrom(walker: Walker, from: Instant): Walker {
+  const { ledger, today } = walker;
+  const { seenAt, zone } = ledger;
+  const spans = spansOf(ledger);
+  const kept = spans.filter((span) => span.to <= from && lengthOf(span) > 0);
+  const lifted = spans.filter((span) => span.to > from);
+  const retired = lifted.length > 0 ? retire(ledger, lifted) : ledger.retired;
+
+  const start = Math.max(
+    kept.at(-1)?.to ?? Math.min(from, spans[0]?.from ?? from),
+    reachOf(ledger),
+  );
+  const range = { from: start, to: seenAt + 1 };
+  const laid = layOut(withLedger(walker, { retired }), range, {
+    zone,
+    first: today.date,
+    last: laterDate(today.date, dateAt(seenAt, zone)),
+    doubtsEarlier: ledger.doubt !== null,
+  });
+  const last = laid.pop() ?? ledger.current;
+  const isBoosted = !!boostAt(walker.progress.boosts, seenAt);
   return withLedger(walker, {
-    past: appendSpan(walker.ledger.past, walker.ledger.current),
-    current: newSpan(walker.today.date, from, boosted),
+    past: [...kept, ...laid],
+    current: { ...last, isBoosted, to: last.steps > 0 ? last.to : seenAt },
+    retired: retired.filter((point) => overlap(point, range) === 0),
   });
 }
 
-/** Closes the open day at the last time seen, and opens `date`. */
-export function turnDay(walker: Walker, date: DateKey, start = lastSeen(walker.ledger)): Walker {
-  const closed = closeDay(walker.today, lastSeen(walker.ledger));
-  const pastDays = appendDays(walker.pastDays, [closed]);
-  return cutSpan({ ...walker, pastDays, today: openDay(date, start, walker.profile) }, start);
+/** Ends the current span and begins another, at the XP rate now in force. */
+export const cutSpan = (walker: Walker) => layFrom(walker, walker.ledger.seenAt);
+
+function openDate(walker: Walker, date: DateKey): Walker {
+  const due = [walker.today, ...walker.laterDays].filter((day) => day.date < date);
+  const waiting = walker.laterDays.find((day) => day.date === date);
+  const opened: Walker = {
+    ...walker,
+    pastDays: due.reduce(withPastDay, walker.pastDays),
+    today: waiting ? withSettings(waiting, walker.profile) : blankDay(date, walker.profile),
+    laterDays: walker.laterDays.filter((day) => day.date > date),
+  };
+  const passed = walker.ledger.past.filter((span) => span.date > walker.today.date);
+  return [...new Set(passed.map((span) => span.date))].reduce(
+    (next, each) => changeDay(next, each, (day) => day),
+    opened,
+  );
 }
 
-function openNextDay(walker: Walker, { now, zone }: LocalTime): Walker {
-  const tomorrow = shiftDate(walker.today.date, 1);
-  const oldest = shiftDate(dateAt(now, zone), -REVISABLE_DAYS);
-  const turned =
-    tomorrow < oldest
-      ? turnDay(walker, oldest, startOfDate(oldest, zone))
-      : turnDay(walker, tomorrow);
-  return withLedger(turned, { past: turned.ledger.past.filter((span) => span.date >= oldest) });
-}
-
-/**
- * Brings the days and spans forward to now. It reads no steps, so it never waits for the phone.
- * `watching` says that the live watch has run since the current span began.
- */
-export function advance(walker: Walker, time: LocalTime, watching = false): Walker {
-  let next = walker;
-  for (let edge = nextEdge(next, time.zone); edge <= time.now; edge = nextEdge(next, time.zone)) {
-    const endsDay = edge === endOfOpenDay(next, time.zone);
-    next = extendTo(next, edge, watching && next === walker);
-    next = endsDay ? openNextDay(next, time) : cutSpan(next);
+/** Brings the days and spans forward to now. It reads no steps, so it never waits for the phone. */
+export function advance(walker: Walker, time: LocalTime): Walker {
+  const { now, zone } = time;
+  const { ledger, today } = walker;
+  if (isInCurrentSpan(walker, time)) {
+    const current = { ...ledger.current, to: Math.max(now, ledger.current.to) };
+    return now === ledger.seenAt ? walker : withLedger(walker, { seenAt: now, current });
   }
-  if (next.today !== walker.today) next = withLedger(next, { leftAt: lastSeen(walker.ledger) });
-  return extendTo(next, time.now);
+
+  const date = laterDate(today.date, dateAt(now, zone));
+  const move: Ledger['move'] =
+    zone === ledger.zone
+      ? ledger.move
+      : { from: ledger.seenAt, to: now, first: today.date, last: date, zones: [ledger.zone, zone] };
+  const laid = forgetUnreachable(cutSpan(withLedger(walker, { seenAt: now, zone, move })));
+  return date === today.date ? laid : openDate(laid, date);
+}
+
+/** Extends the ledger back to `from`, so that the next reading covers that time too. */
+export function readBackTo(walker: Walker, from: Instant): Walker {
+  const { ledger, today } = walker;
+  const range = { from, to: startOf(ledger) };
+  if (lengthOf(range) <= 0) return walker;
+  const earlier = layOut(walker, range, { ...EVERY_DATE, last: today.date, zone: ledger.zone });
+  return withLedger(walker, {
+    past: [...earlier, ...ledger.past],
+    retired: ledger.retired.filter((point) => overlap(point, range) === 0),
+    readAt: from,
+  });
 }

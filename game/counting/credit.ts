@@ -1,38 +1,58 @@
-import type { Span } from '@/types/ledger';
+import type { Count, Day } from '@/types/day';
+import type { ClockDoubt, Span } from '@/types/ledger';
 import type { Walker } from '@/types/walker';
 
-import { addSteps } from '../days/day';
-import { changeClosedDay } from '../days/pastDays';
+import { sameHour } from './spans';
+import { countOfSteps, minus, plus, smaller, totalOf } from '../days/count';
+import { addToHour, blankDay, hasExactHours, hourOf, raiseHour } from '../days/day';
+import { changeDay } from '../days/pastDays';
 import { withLedger } from '../walker/walker';
 
-const BOOSTED_XP_PER_STEP = 2;
+function creditInDoubt(walker: Walker, doubt: ClockDoubt, { date, hour }: Span, gain: Count) {
+  const noted = doubt.days.find((day) => day.date === date) ?? blankDay(date, walker.today);
+  const days = [...doubt.days.filter((day) => day !== noted), addToHour(noted, hour, gain)];
+  const today = addToHour(walker.today, hour, gain);
+  return withLedger({ ...walker, today }, { doubt: { ...doubt, days } });
+}
 
-function creditDay(walker: Walker, span: Span, steps: number): Walker {
-  const xp = span.boosted ? steps * BOOSTED_XP_PER_STEP : steps;
-  if (span.date === walker.today.date) {
-    return { ...walker, today: addSteps(walker.today, steps, xp) };
+/** The day gains only by as much as this phone's own count now passes what it holds. */
+function topUp(day: Day, span: Span, spans: readonly Span[], gain: Count): Day {
+  const own = (those: readonly Span[]) =>
+    totalOf(those.map(({ steps, isBoosted }) => countOfSteps(steps, isBoosted)));
+  if (!hasExactHours(day)) {
+    const lead = minus(own(spans.filter(({ date }) => date === span.date)), day.counted);
+    return addToHour(day, span.hour, smaller(gain, lead));
   }
-  return changeClosedDay(walker, span.date, (day) => ({
-    ...addSteps(day, steps, xp),
-    minutesPending: true,
-  }));
+  const ownHour = own(spans.filter((each) => sameHour(each, span)));
+  return raiseHour(day, span.hour, smaller(ownHour, plus(hourOf(day, span.hour), gain)));
+}
+
+/** Gives a span's day the span's `gain`. `spans` are all that are being read, this one included. */
+export function credit(walker: Walker, span: Span, gain: Count, spans: () => readonly Span[]) {
+  const { doubt } = walker.ledger;
+  if (doubt && span.isDoubted) return creditInDoubt(walker, doubt, span, gain);
+  return changeDay(walker, span.date, (day) =>
+    span.isShared ? topUp(day, span, spans(), gain) : addToHour(day, span.hour, gain),
+  );
 }
 
 /**
- * The one way in for counted steps. A source proposes a count for each span, the span keeps the
- * larger of that and its own, and its day gains only the difference.
+ * A source proposes a count for each span, the span keeps the larger of that and its own, and its
+ * day gains only the difference. So no two sources are ever added together.
  */
-export function raiseSpans(walker: Walker, propose: (span: Span, index: number) => Span): Walker {
+export function raiseSpans(walker: Walker, spans: readonly Span[], proposed: readonly number[]) {
+  const raised = [...spans];
   let credited = walker;
-  const raise = (span: Span, index: number): Span => {
-    const proposed = propose(span, index);
-    if (proposed.steps < span.steps) return { ...proposed, steps: span.steps };
-    if (proposed.steps > span.steps) {
-      credited = creditDay(credited, span, proposed.steps - span.steps);
-    }
-    return proposed;
-  };
-  const past = walker.ledger.past.map(raise);
-  const current = raise(walker.ledger.current, past.length);
-  return withLedger(credited, { past, current });
+  spans.forEach((span, index) => {
+    const steps = proposed[index] ?? 0;
+    if (steps <= span.steps) return;
+    raised[index] = { ...span, steps };
+    credited = credit(
+      credited,
+      span,
+      countOfSteps(steps - span.steps, span.isBoosted),
+      () => raised,
+    );
+  });
+  return { walker: credited, spans: raised };
 }

@@ -1,61 +1,66 @@
-import type { Ledger, Span } from '@/types/ledger';
-import type { DateKey, Instant } from '@/types/time';
-import type { Boost } from '@/types/walker';
+import type { Ledger, Span, StepPoint } from '@/types/ledger';
+import type { DateKey, LocalTime } from '@/types/time';
+import type { Walker } from '@/types/walker';
 
-import { DAY } from '../time/calendar';
+import { newSpan } from './spans';
+import { DAY, dateAt, earlierDate, hourAt } from '../time/calendar';
+import { inOrder } from '../time/ranges';
 
-export const newSpan = (date: DateKey, from: Instant, boosted = false): Span => ({
-  date,
-  from,
-  to: from,
-  boosted,
-  steps: 0,
-  watchSteps: 0,
-  fullyWatched: false,
-  settledSteps: 0,
-});
+/** Every hour of the longest that a phone remembers. */
+const RETIRED_KEPT = 240;
 
-export const newLedger = (date: DateKey, since: Instant): Ledger => ({
-  countingSince: since,
+export const newLedger = ({ now, zone }: LocalTime): Ledger => ({
+  countingSince: now,
+  seenAt: now,
+  zone,
   past: [],
-  current: newSpan(date, since),
-  readAt: since,
-  settledAt: since,
+  current: newSpan({ from: now, to: now, steps: 0 }, dateAt(now, zone), hourAt(now, zone)),
+  retired: [],
+  readAt: now,
   historyDays: 0,
-  recordingSince: null,
-  failingSince: null,
-  leftAt: since,
-  misdated: [],
+  counter: null,
+  installId: null,
+  lostAccess: false,
+  failures: null,
+  silentSince: null,
+  looksBackUntil: now + DAY,
+  move: null,
+  handovers: [],
+  absences: [{ from: 0, to: now }],
+  doubt: null,
 });
 
 export const spansOf = (ledger: Ledger) => [...ledger.past, ledger.current];
 
-export const lastSeen = (ledger: Ledger) => ledger.current.to;
+/** The reverse of `spansOf`. */
+export const asLedgerSpans = (ledger: Ledger, spans: readonly Span[]) => ({
+  past: spans.slice(0, -1),
+  current: spans.at(-1) ?? ledger.current,
+});
+
+export const startOf = (ledger: Ledger) => (ledger.past[0] ?? ledger.current).from;
 
 export const keepsHistory = (ledger: Ledger) => ledger.historyDays > 0;
 
 /** The earliest instant that the phone still remembers. */
-export const horizonOf = (ledger: Ledger) => lastSeen(ledger) - ledger.historyDays * DAY;
+export const horizonOf = (ledger: Ledger) => ledger.seenAt - ledger.historyDays * DAY;
 
-export const boostAt = (boosts: readonly Boost[], instant: Instant) =>
-  boosts.find((boost) => boost.from <= instant && instant < boost.to);
+/** The first date that still waits to be read: the open one, unless a closed one does. */
+export const firstWaitingDate = ({ ledger, today }: Pick<Walker, 'ledger' | 'today'>): DateKey =>
+  ledger.past
+    .slice(ledger.past.findLastIndex((span) => span.to <= ledger.readAt) + 1)
+    .reduce((first, span) => (span.isDoubted ? first : earlierDate(first, span.date)), today.date);
 
-const canJoin = (a: Span, b: Span) =>
-  a.date === b.date && a.boosted === b.boosted && !a.fullyWatched && !b.fullyWatched;
-
-/** Joins like spans, so that a day costs one query however often the app was opened. */
-export function appendSpan(spans: readonly Span[], span: Span): Span[] {
-  const last = spans.at(-1);
-  if (span.to === span.from && span.steps === 0) return [...spans];
-  if (!last || !canJoin(last, span)) return [...spans, span];
-  return [
-    ...spans.slice(0, -1),
-    {
-      ...last,
-      to: span.to,
-      steps: last.steps + span.steps,
-      watchSteps: last.watchSteps + span.watchSteps,
-      settledSteps: last.settledSteps + span.settledSteps,
-    },
-  ];
+/** The ledger's retired spans with these added, or put in place of their earlier selves. */
+export function retire({ retired, seenAt }: Ledger, spans: readonly StepPoint[]): StepPoint[] {
+  const points = [...retired, ...spans]
+    .filter(({ steps }) => steps > 0)
+    .map(({ from, to, steps }) => [from, { from, to, steps }] as const);
+  const all = inOrder([...new Map(points).values()]);
+  const present = all.findLastIndex(({ from }) => from < seenAt) + 1;
+  return all.slice(Math.max(0, present - RETIRED_KEPT), present + 2 * RETIRED_KEPT);
 }
+
+/** The latest that the walker is known to have been walking, to within the hour. */
+export const lastWalkingAt = (ledger: Ledger) =>
+  spansOf(ledger).findLast(({ steps }) => steps > 0)?.to;

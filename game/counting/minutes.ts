@@ -1,116 +1,92 @@
-import type { ClosedDay, OpenDay } from '@/types/day';
-import type { StepPoint } from '@/types/ledger';
-import type { DateKey, Instant, TimeRange } from '@/types/time';
+import type { Day } from '@/types/day';
+import type { Ledger, Span, StepPoint } from '@/types/ledger';
+import type { Instant, TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
-import { apportion, indices, sum } from '@/utils/numbers';
+import { groupBy } from '@/utils/groupBy';
+import { sum } from '@/utils/numbers';
 
-import { horizonOf, lastSeen } from './ledger';
-import { ownSteps } from '../days/day';
-import { changeClosedDay } from '../days/pastDays';
-import { MINUTE, overlap } from '../time/calendar';
+import { asLedgerSpans, spansOf } from './ledger';
+import { rangeOf } from './spans';
+import { totalOf } from '../days/count';
+import { hourOf, revise, withHour } from '../days/day';
+import { changeDay } from '../days/pastDays';
+import { MINUTE } from '../time/calendar';
+import { lengthOf } from '../time/ranges';
+import { withLedger } from '../walker/walker';
 
 export const ACTIVE_MINUTE_STEPS = 60;
 
+/** Steps by clock minute, counted from 1970. */
+export type Minutes = Map<number, number>;
+
 export const minuteOf = (instant: Instant) => Math.floor(instant / MINUTE);
 
-/** How many clock minutes a range touches. */
-export const minuteCount = ({ from, to }: TimeRange) =>
-  Math.max(1, Math.ceil(to / MINUTE) - minuteOf(from));
+export const countActive = (minutes: Iterable<number>) =>
+  [...minutes].filter((steps) => steps >= ACTIVE_MINUTE_STEPS).length;
 
-const countActive = (minutes: readonly number[]) =>
-  minutes.filter((steps) => steps >= ACTIVE_MINUTE_STEPS).length;
-
-/** A point's steps, evenly over the minutes that it touches. */
-export function spreadOverMinutes(point: StepPoint): number[] {
-  const weights = indices(minuteCount(point)).map((index) => {
-    const from = (minuteOf(point.from) + index) * MINUTE;
-    return overlap(point, { from, to: from + MINUTE });
-  });
-  return apportion(point.steps, weights);
-}
-
-/** Steps in each minute that a range touches. */
-export function minutesFromPoints(points: readonly StepPoint[], range: TimeRange): number[] {
-  const minutes = new Array<number>(minuteCount(range)).fill(0);
+/** Each point's steps fall evenly over its time. */
+export function minutesOf(points: readonly StepPoint[]): Minutes {
+  const minutes: Minutes = new Map();
   for (const point of points) {
-    if (point.to <= range.from || point.from >= range.to) continue;
-    const offset = minuteOf(point.from) - minuteOf(range.from);
-    spreadOverMinutes(point).forEach((steps, index) => {
-      const held = minutes[offset + index];
-      if (held !== undefined) minutes[offset + index] = held + steps;
-    });
+    let given = 0;
+    for (let minute = minuteOf(point.from); given < point.steps; minute++) {
+      const part = Math.min(1, ((minute + 1) * MINUTE - point.from) / lengthOf(point));
+      const steps = Math.round(point.steps * part) - given;
+      minutes.set(minute, (minutes.get(minute) ?? 0) + steps);
+      given += steps;
+    }
   }
   return minutes;
 }
 
-function changeMinutes(
-  today: OpenDay,
-  from: Instant,
-  counts: readonly number[],
-  combine: (held: number, count: number, index: number) => number,
-): OpenDay {
-  const offset = minuteOf(from) - minuteOf(today.start);
-  const missing = Math.max(0, offset + counts.length - today.minutes.length);
-  const minutes = today.minutes.concat(new Array<number>(missing).fill(0));
-  const after = counts.map((count, index) => combine(minutes[offset + index] ?? 0, count, index));
-  const before = minutes.splice(offset, after.length, ...after);
-  const activeMinutes = Math.max(0, today.activeMinutes + countActive(after) - countActive(before));
-  return { ...today, minutes, activeMinutes };
+const hourKey = ({ date, hour }: Span) => `${date} ${hour}`;
+
+/** For each day, newest first, the time that holds its hours with unconfirmed minutes. */
+export function minuteQueries(ledger: Ledger): TimeRange[] {
+  const spans = spansOf(ledger);
+  const pending = new Set(spans.filter((span) => span.needsMinutes).map(hourKey));
+  const wanted = spans.filter((span) => pending.has(hourKey(span)));
+  return [...groupBy(wanted, (span) => span.date).values()].map(rangeOf).reverse();
 }
 
-/** Places watched steps, all of one date, in their minutes. */
-export function addWatchedMinutes(walker: Walker, date: DateKey, point: StepPoint): Walker {
-  const counts = spreadOverMinutes(point);
-  if (date === walker.today.date) {
-    const today = changeMinutes(walker.today, point.from, counts, (held, count) => held + count);
-    return { ...walker, today };
-  }
-  return changeClosedDay(walker, date, (day) => ({
-    ...day,
-    activeMinutes: day.activeMinutes + countActive(counts),
-  }));
-}
-
-export interface MinuteQuery extends TimeRange {
-  date: DateKey;
-  /** The minutes already held, which spare a source from reading those parts again. */
-  known: number[];
-}
-
-/** The days whose minutes the phone's history should be asked for, today first. */
-export function minuteQueries({ today, pastDays, ledger }: Walker): MinuteQuery[] {
-  const closed = pastDays.recent.filter((day) => day.minutesPending && day.end > horizonOf(ledger));
-  const open = today.steps > 0 ? [{ ...today, end: lastSeen(ledger) }] : [];
-  return [...open, ...closed]
-    .map(({ date, start, end }) => {
-      const from = Math.max(start, ledger.countingSince);
-      const known =
-        date === today.date ? today.minutes.slice(minuteOf(from) - minuteOf(start)) : [];
-      return { date, from, to: end, known };
-    })
-    .filter((query) => query.from < query.to);
-}
-
-function confirmMinutes(day: ClosedDay, counts: readonly number[], settledAt: Instant): ClosedDay {
-  const recorded = sum(counts);
-  const active = countActive(counts);
-  return {
-    ...day,
-    activeMinutes: recorded >= day.steps ? active : Math.max(active, day.activeMinutes),
-    minutesPending: recorded < ownSteps(day) && day.end > settledAt,
-  };
-}
-
-export function applyMinutes(walker: Walker, query: MinuteQuery, counts: number[]): Walker {
-  if (query.date !== walker.today.date) {
-    return changeClosedDay(walker, query.date, (day) =>
-      day.end === query.to ? confirmMinutes(day, counts, walker.ledger.settledAt) : day,
-    );
-  }
-  // History may lag, so from its last steps onward the watch's minutes stand.
-  const lastRecorded = counts.findLastIndex((count) => count > 0);
-  const today = changeMinutes(walker.today, query.from, counts, (held, count, index) =>
-    index < lastRecorded ? count : Math.max(held, count),
+function confirmMinutes(day: Day, hour: number, minutes: readonly number[]): Day {
+  const held = hourOf(day, hour);
+  const found = Math.min(countActive(minutes), Math.floor(held.steps / ACTIVE_MINUTE_STEPS));
+  // Until history has all of the hour's steps, the minutes that were counted live stand.
+  const activeMinutes = sum(minutes) >= held.steps ? found : Math.max(found, held.activeMinutes);
+  if (activeMinutes === held.activeMinutes) return day;
+  const hours = withHour(day.hours, hour, { ...held, activeMinutes });
+  const hasOnlyTotal = totalOf(day.hours).activeMinutes < day.counted.activeMinutes;
+  const total = Math.max(
+    totalOf(hours).activeMinutes,
+    hasOnlyTotal ? day.counted.activeMinutes : 0,
   );
-  return { ...walker, today };
+  return revise(day, { hours, counted: { ...day.counted, activeMinutes: total } });
+}
+
+/** Sets the active minutes of the spans' hours from points of a minute or so. */
+export function withActiveMinutes(walker: Walker, spans: readonly Span[], points: StepPoint[]) {
+  const minutes = minutesOf(points);
+  const dated = spans.filter((span) => !span.isDoubted);
+  return [...groupBy(dated, hourKey).values()].reduce((next, ofHour) => {
+    if (ofHour.every(({ steps }) => steps === 0)) return next;
+    const touched: Minutes = new Map();
+    for (const { from, to } of ofHour) {
+      for (let minute = minuteOf(from); minute * MINUTE < to; minute++) {
+        touched.set(minute, minutes.get(minute) ?? 0);
+      }
+    }
+    const [{ date, hour }] = ofHour;
+    return changeDay(next, date, (day) => confirmMinutes(day, hour, [...touched.values()]));
+  }, walker);
+}
+
+export function applyMinutes(walker: Walker, query: TimeRange, points: StepPoint[]): Walker {
+  const { ledger } = walker;
+  const isAsked = ({ from }: Span) => query.from <= from && from < query.to;
+  const confirmed = withActiveMinutes(walker, spansOf(ledger).filter(isAsked), points);
+  const spans = spansOf(ledger).map((span) =>
+    isAsked(span) ? { ...span, needsMinutes: false } : span,
+  );
+  return withLedger(confirmed, asLedgerSpans(ledger, spans));
 }

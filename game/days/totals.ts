@@ -1,64 +1,67 @@
-import { RANKS } from '@/config/ranks';
-import type { ClosedDay, DayRecord, OpenDay } from '@/types/day';
-import type { Milestone, Totals } from '@/types/totals';
-import { memoizeLast } from '@/utils/memoizeLast';
+import type { DayRecord } from '@/types/day';
+import type { DateKey } from '@/types/time';
+import type { Totals } from '@/types/totals';
 
-import { breaksStreak, distanceCmOf, isClosed } from './day';
-import { levelAt } from '../climb/levels';
-import { shiftDate } from '../time/calendar';
+import { breaksStreak, distanceCmOf } from './day';
+import { isNextDate } from '../time/calendar';
 
 export const NO_TOTALS: Totals = {
+  firstDate: null,
   lastDate: null,
   steps: 0,
   totalXp: 0,
   distanceCm: 0,
-  currentStreak: 0,
-  longestStreak: 0,
   bestDay: null,
-  milestones: [],
+  openingStreak: null,
+  currentStreak: 0,
+  longestEndedStreak: 0,
+  longestStreak: 0,
 };
 
-const dayBefore = memoizeLast((date: string) => shiftDate(date, -1));
+export const followsOn = ({ lastDate }: Totals, date: DateKey) =>
+  lastDate !== null && isNextDate(lastDate, date);
 
-export const followsOn = (totals: Totals, day: DayRecord) =>
-  totals.lastDate === dayBefore(day.date);
-
-function streakAfter(streak: number, day: ClosedDay | OpenDay) {
-  if (!isClosed(day)) return streak;
-  return breaksStreak(day) ? 0 : streak + Number(day.goalMet);
-}
-
-function milestonesAfter(totals: Totals, day: DayRecord): Milestone[] {
-  const reached = RANKS.slice(totals.milestones.length, levelAt(totals.totalXp + day.xpEarned));
-  if (reached.length === 0) return totals.milestones;
-  const stepsPerXp = day.steps / Math.max(1, day.xpEarned);
-  return totals.milestones.concat(
-    reached.map(({ xpRequired }) => {
-      const stepsThatDay = Math.round((xpRequired - totals.totalXp) * stepsPerXp);
-      return {
-        date: day.date,
-        steps: totals.steps + stepsThatDay,
-        distanceCm: totals.distanceCm + stepsThatDay * day.strideCm,
-      };
-    }),
-  );
-}
-
-/** Adds the next day. Dates skipped since the last one count as missed. */
-export function addToTotals(totals: Totals, day: ClosedDay | OpenDay): Totals {
-  const currentStreak = streakAfter(followsOn(totals, day) ? totals.currentStreak : 0, day);
-  const isBest = day.steps > (totals.bestDay?.steps ?? 0);
+export function totalsOfDay(day: DayRecord): Totals {
+  const { date, steps } = day;
+  const streak = Number(day.isClosed && day.goalMet);
   return {
-    lastDate: day.date,
-    steps: totals.steps + day.steps,
-    totalXp: totals.totalXp + day.xpEarned,
-    distanceCm: totals.distanceCm + distanceCmOf(day),
-    currentStreak,
-    longestStreak: Math.max(totals.longestStreak, currentStreak),
-    bestDay: isBest ? { date: day.date, steps: day.steps } : totals.bestDay,
-    milestones: milestonesAfter(totals, day),
+    firstDate: date,
+    lastDate: date,
+    steps,
+    totalXp: day.xpEarned,
+    distanceCm: distanceCmOf(day),
+    bestDay: steps > 0 ? { date, steps } : null,
+    openingStreak: breaksStreak(day) ? 0 : null,
+    currentStreak: streak,
+    longestEndedStreak: 0,
+    longestStreak: streak,
   };
 }
 
-export const addAllToTotals = (totals: Totals, days: readonly ClosedDay[]) =>
-  days.reduce(addToTotals, totals);
+/**
+ * The totals of one run of days and a later one. Dates between them count as missed. Since runs of
+ * any length join, a change to an old day costs only its own month.
+ */
+export function joinTotals(a: Totals, b: Totals): Totals {
+  if (a.firstDate === null) return b;
+  if (b.firstDate === null) return a;
+  const runsOnFor = followsOn(a, b.firstDate) ? b.openingStreak : 0;
+  const ended = runsOnFor === null ? null : a.currentStreak + runsOnFor;
+  const currentStreak = b.currentStreak + (ended === null ? a.currentStreak : 0);
+  const longestEndedStreak = Math.max(a.longestEndedStreak, b.longestEndedStreak, ended ?? 0);
+  return {
+    firstDate: a.firstDate,
+    lastDate: b.lastDate,
+    steps: a.steps + b.steps,
+    totalXp: a.totalXp + b.totalXp,
+    distanceCm: a.distanceCm + b.distanceCm,
+    bestDay: (b.bestDay?.steps ?? 0) > (a.bestDay?.steps ?? 0) ? b.bestDay : a.bestDay,
+    openingStreak: a.openingStreak ?? ended,
+    currentStreak,
+    longestEndedStreak,
+    longestStreak: Math.max(longestEndedStreak, currentStreak),
+  };
+}
+
+export const totalsOfDays = (days: readonly DayRecord[]) =>
+  days.map(totalsOfDay).reduce(joinTotals, NO_TOTALS);

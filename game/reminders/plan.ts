@@ -1,4 +1,4 @@
-import type { LocalTime } from '@/types/time';
+import type { DateKey, Instant, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { indices } from '@/utils/numbers';
 
@@ -9,30 +9,32 @@ export const DAYS_BETWEEN_REMINDERS = 3;
 /** All that a walker who stops opening the app will get. */
 const REMINDERS_AHEAD = 3;
 
+function nextTimes({ profile, today }: Walker, { now, zone }: LocalTime, lastAt: Instant | null) {
+  const timeOn = (date: DateKey) => instantOf(date, profile.reminderTime, zone);
+  const date = laterDate(today.date, dateAt(now, zone));
+  const isMet = today.goalMet && today.date === date;
+  let first = isMet || timeOn(date) <= now ? shiftDate(date, 1) : date;
+  if (lastAt !== null) {
+    first = laterDate(first, shiftDate(dateAt(lastAt, zone), DAYS_BETWEEN_REMINDERS));
+  }
+  return indices(REMINDERS_AHEAD).map((index) =>
+    timeOn(shiftDate(first, index * DAYS_BETWEEN_REMINDERS)),
+  );
+}
+
 /**
  * No code runs when a notification fires, so the gap and the goal are checked here, beforehand.
  * A planned time that has passed counts as sent.
  */
-export function planReminders(
-  walker: Walker,
-  { now, zone }: LocalTime,
-  isAllowed: boolean,
-): Walker {
-  const { profile, progress, today } = walker;
+export function planReminders(walker: Walker, time: LocalTime, isAllowed: boolean): Walker {
+  const { profile, progress } = walker;
+  const { now } = time;
   const lastSent = progress.plannedReminders.findLast((at) => at <= now) ?? progress.lastReminderAt;
   const lastReminderAt = lastSent === null ? null : Math.min(lastSent, now);
-  if (!isAllowed || !profile.remindersOn) {
-    return withProgress(walker, { lastReminderAt, plannedReminders: [] });
-  }
-
-  const timeOn = (date: string) => instantOf(date, profile.reminderTime, zone);
-  const isTodayOut = today.goalMet || timeOn(today.date) <= now;
-  let first = isTodayOut ? shiftDate(today.date, 1) : today.date;
-  if (lastReminderAt !== null) {
-    first = laterDate(first, shiftDate(dateAt(lastReminderAt, zone), DAYS_BETWEEN_REMINDERS));
-  }
-  const plannedReminders = indices(REMINDERS_AHEAD).map((index) =>
-    timeOn(shiftDate(first, index * DAYS_BETWEEN_REMINDERS)),
-  );
-  return withProgress(walker, { lastReminderAt, plannedReminders });
+  const plannedReminders =
+    isAllowed && profile.remindersOn ? nextTimes(walker, time, lastReminderAt) : [];
+  const isUnchanged =
+    lastReminderAt === progress.lastReminderAt &&
+    `${plannedReminders}` === `${progress.plannedReminders}`;
+  return isUnchanged ? walker : withProgress(walker, { lastReminderAt, plannedReminders });
 }

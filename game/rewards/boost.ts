@@ -2,7 +2,7 @@ import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { cutSpan } from '../counting/advance';
-import { boostAt, lastSeen } from '../counting/ledger';
+import { boostAt } from '../counting/spans';
 import { MINUTE } from '../time/calendar';
 import { withProgress } from '../walker/walker';
 
@@ -16,16 +16,18 @@ export const boostsLeft = (walker: Walker) =>
   Math.max(0, BOOSTS_PER_DAY - boostsToday(walker).length);
 
 export function boostMinutesLeft({ progress, ledger }: Walker, now: Instant) {
-  const at = Math.max(now, lastSeen(ledger));
+  const at = Math.max(now, ledger.seenAt);
   return Math.ceil(((boostAt(progress.boosts, at)?.to ?? at) - at) / MINUTE);
 }
 
 export const canBoost = (walker: Walker) =>
-  boostsLeft(walker) > 0 && !walker.ledger.current.boosted;
+  boostsLeft(walker) > 0 && !walker.ledger.current.isBoosted;
 
 export function startBoost(walker: Walker): Walker {
   if (!canBoost(walker)) return walker;
-  const from = lastSeen(walker.ledger);
+  const from = walker.ledger.seenAt;
   const boost = { date: walker.today.date, from, to: from + BOOST_MINUTES * MINUTE };
-  return cutSpan(withProgress(walker, { boosts: [...boostsToday(walker), boost] }));
+  const boostHours = [...walker.today.boostHours, walker.ledger.current.hour];
+  const marked = { ...walker, today: { ...walker.today, boostHours } };
+  return cutSpan(withProgress(marked, { boosts: [...boostsToday(walker), boost] }));
 }

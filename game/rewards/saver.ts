@@ -1,7 +1,7 @@
 import type { DateKey } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { changeClosedDay } from '../days/pastDays';
+import { changeDay } from '../days/pastDays';
 import { daysBetween, shiftDate } from '../time/calendar';
 import type { GameState } from '../walker/gameState';
 import { withProgress } from '../walker/walker';
@@ -17,7 +17,7 @@ export function savableStreak({ progress, today }: Walker, { streakLostYesterday
 
 /** Saves the day before `tappedOn`, even if midnight has passed since the tap. */
 export const saveStreak = (walker: Walker, tappedOn: DateKey): Walker =>
-  changeClosedDay(
+  changeDay(
     withProgress(walker, { lastSaverUsedDate: tappedOn }),
     shiftDate(tappedOn, -1),
     (day) => ({

@@ -3,7 +3,6 @@ import type { Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
 import { lengthOf } from './periods';
-import { isClosed } from '../days/day';
 import { dayOn } from '../days/pastDays';
 import { datesFrom } from '../time/calendar';
 import type { GameState } from '../walker/gameState';
@@ -27,7 +26,7 @@ export function shownDay({ walker, game }: Lookback, date: DateKey): ShownDay {
   const day = dayOn(walker, date);
   if (date > walker.today.date || date < game.firstDate)
     return { date, steps: 0, goal: null, outcome: 'blank' };
-  const unmet = day && isClosed(day) && day.savedByStreakSaver ? 'saved' : 'unmet';
+  const unmet = day?.savedByStreakSaver ? 'saved' : 'unmet';
   return {
     date,
     steps: day?.steps ?? 0,

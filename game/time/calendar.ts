@@ -1,10 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
-import type { DateKey, Instant, TimeRange } from '@/types/time';
+import type { DateKey, DateRange, Instant } from '@/types/time';
 import { memoizeLast } from '@/utils/memoizeLast';
 import { indices } from '@/utils/numbers';
 
@@ -17,8 +16,7 @@ export const DAY = 24 * HOUR;
 /** Time zones put two phones at most this many dates apart. */
 export const MOST_DATES_APART = 2;
 
-/** Clocks change by multiples of this. */
-const CLOCK_STEP = 30 * MINUTE;
+export const EVERY_DATE: DateRange = { first: '0000-01-01', last: '9999-12-31' };
 
 const keyOf = (date: Date): DateKey => formatISO(date, { representation: 'date' });
 const noonOf = (date: DateKey) => new Date(`${date}T12:00:00`);
@@ -31,33 +29,69 @@ export const daysBetween = (earlier: DateKey, later: DateKey) =>
 export const datesFrom = (first: DateKey, count: number) =>
   indices(count).map((offset) => shiftDate(first, offset));
 
+export const datesIn = ({ first, last }: DateRange) =>
+  datesFrom(first, daysBetween(first, last) + 1);
+
+/** Much cheaper than `daysBetween`, for rules that run on every day or every step. */
+export const isNextDate = (date: DateKey, next: DateKey) =>
+  Date.parse(next) - Date.parse(date) === DAY;
+
+export const monthOf = (date: DateKey) => date.slice(0, 7);
+
+export const holdsDate = ({ first, last }: DateRange, date: DateKey) =>
+  first <= date && date <= last;
+
+export const earlierDate = (a: DateKey, b: DateKey) => (a < b ? a : b);
+
 export const laterDate = (a: DateKey, b: DateKey) => (a > b ? a : b);
+
+export const nearestDateIn = ({ first, last }: DateRange, date: DateKey) =>
+  laterDate(first, earlierDate(last, date));
 
 export function isRealDate(date: string) {
   const midnight = new Date(`${date}T00:00:00Z`);
   return date.length === 10 && midnight.toJSON()?.slice(0, 10) === date;
 }
 
-export const dateAt = (instant: Instant, zone: string) => keyOf(toZonedTime(instant, zone));
-
-export const hourAt = (instant: Instant, zone: string) => toZonedTime(instant, zone).getHours();
-
-/** When the clock shows `time` ("HH:MM") on a date. */
-export const instantOf = (date: DateKey, time: string, zone: string): Instant =>
-  fromZonedTime(`${date}T${time}:00`, zone).getTime();
-
-/** A date's first instant, also where summer time skips or repeats 00:00. */
-export function startOfDate(date: DateKey, zone: string): Instant {
-  let start = instantOf(date, '00:00', zone);
-  while (dateAt(start, zone) < date) start += CLOCK_STEP;
-  while (dateAt(start - 1, zone) >= date) start -= CLOCK_STEP;
-  return start;
+function lookUpOffset(instant: Instant, zone: string) {
+  const wall = toZonedTime(instant, zone);
+  const midnight = Date.UTC(wall.getFullYear(), wall.getMonth(), wall.getDate());
+  return midnight + wall.getHours() * HOUR + wall.getMinutes() * MINUTE - instant;
 }
 
-// Every live step asks for this, and zone look-ups are slow.
-export const endOfDate = memoizeLast((date: DateKey, zone: string) =>
-  startOfDate(shiftDate(date, 1), zone),
-);
+// Look-ups are slow, and on nearly every day one offset holds throughout.
+const offsetAllDay = memoizeLast((day: number, zone: string) => {
+  const offset = lookUpOffset(day * DAY, zone);
+  return offset === lookUpOffset((day + 1) * DAY, zone) ? offset : undefined;
+});
 
-export const overlap = (a: TimeRange, b: TimeRange) =>
-  Math.max(0, Math.min(a.to, b.to) - Math.max(a.from, b.from));
+/** How far a zone's clocks are ahead of UTC. */
+export const offsetAt = (instant: Instant, zone: string) =>
+  offsetAllDay(Math.floor(instant / DAY), zone) ?? lookUpOffset(instant - (instant % MINUTE), zone);
+
+/** What a zone's clocks show, as milliseconds since they showed 1970. */
+export const wallTimeAt = (instant: Instant, zone: string) => instant + offsetAt(instant, zone);
+
+export const dateAt = (instant: Instant, zone: string): DateKey =>
+  new Date(wallTimeAt(instant, zone)).toISOString().slice(0, 10);
+
+export const hourAt = (instant: Instant, zone: string) =>
+  new Date(wallTimeAt(instant, zone)).getUTCHours();
+
+export function endOfHourAt(instant: Instant, zone: string): Instant {
+  const offset = offsetAt(instant, zone);
+  return (Math.floor((instant + offset) / HOUR) + 1) * HOUR - offset;
+}
+
+/** When the clock first shows `time` ("HH:MM") on a date. A time that it skips comes that much later. */
+export function instantOf(date: DateKey, time: string, zone: string): Instant {
+  const wall = Date.parse(`${date}T${time}:00Z`);
+  const beforeChange = wall - offsetAt(wall - DAY, zone);
+  if (wallTimeAt(beforeChange, zone) === wall) return beforeChange;
+  const afterChange = wall - offsetAt(wall + DAY, zone);
+  return wallTimeAt(afterChange, zone) === wall ? afterChange : beforeChange;
+}
+
+export const startOfDate = (date: DateKey, zone: string) => instantOf(date, '00:00', zone);
+
+export const endOfDate = (date: DateKey, zone: string) => startOfDate(shiftDate(date, 1), zone);

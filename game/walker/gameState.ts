@@ -3,11 +3,12 @@ import type { Totals } from '@/types/totals';
 import type { Awards, PastDays, Walker } from '@/types/walker';
 import { memoizeLast } from '@/utils/memoizeLast';
 
-import { judgeDay, startJudging, type JudgedDays } from './judgeDays';
+import { judgeDay, judgePastDays, type JudgedDays } from './judgeDays';
 import type { Circuit } from '../awards/circuit';
-import { starsAt } from '../climb/levels';
-import { horizonOf } from '../counting/ledger';
+import { levelAt, starsAt } from '../climb/levels';
+import { firstWaitingDate } from '../counting/ledger';
 import { followsOn } from '../days/totals';
+import { shiftDate } from '../time/calendar';
 
 /** What follows from the stored facts. It is never stored itself. */
 export interface GameState {
@@ -26,16 +27,14 @@ export interface GameState {
   streakLostYesterday: number;
 }
 
+/** More than any phone remembers. Whatever changes older days has their awards rebuilt. */
+const DAYS_IN_ONE_READING = 12;
+
 const judgeClosedDays = memoizeLast(
-  (
-    { archiveTotals, recent }: PastDays,
-    completions: Awards,
-    badges: Awards,
-    judgedCount: number,
-  ) => {
-    const start = startJudging(archiveTotals, completions, badges);
-    const judged = recent.slice(0, judgedCount).reduce(judgeDay, start);
-    const waiting = recent.slice(judgedCount);
+  (pastDays: PastDays, completions: Awards, badges: Awards, waitingFrom: DateKey) => {
+    const awards = { completions, badges };
+    const from = shiftDate(waitingFrom, -DAYS_IN_ONE_READING);
+    const { judged, waiting } = judgePastDays(pastDays, awards, from, waitingFrom);
     return {
       judged,
       all: waiting.reduce(judgeDay, judged),
@@ -44,21 +43,22 @@ const judgeClosedDays = memoizeLast(
   },
 );
 
-export function gameStateOf({ pastDays, today, ledger, completions, badges }: Walker): GameState {
-  const knownUpTo = Math.max(ledger.readAt, horizonOf(ledger));
-  const judgedCount = pastDays.recent.findLastIndex((day) => day.end <= knownUpTo) + 1;
-  const caughtUp = judgedCount === pastDays.recent.length;
-  const closed = judgeClosedDays(pastDays, completions, badges, judgedCount);
+export function gameStateOf(walker: Walker): GameState {
+  const { pastDays, today, ledger, completions, badges } = walker;
+  const waitingFrom = firstWaitingDate(walker);
+  const caughtUp = waitingFrom === today.date;
+  const closed = judgeClosedDays(pastDays, completions, badges, waitingFrom);
   const live = judgeDay(closed.all, today);
   const { totals } = live;
-  const hasYesterday = followsOn(closed.all.totals, today);
+  const hasYesterday = followsOn(closed.all.totals, today.date);
   return {
     lifetime: totals,
     circuit: live.circuit,
-    judged: caughtUp ? live : closed.judged,
-    firstDate: totals.milestones[0]?.date ?? today.date,
+    // While the clock is in question, the open day may hold the steps of several.
+    judged: caughtUp && !ledger.doubt ? live : closed.judged,
+    firstDate: totals.firstDate ?? today.date,
     caughtUp,
-    level: totals.milestones.length,
+    level: levelAt(totals.totalXp),
     stars: starsAt(totals.totalXp),
     streak: caughtUp ? totals.currentStreak : closed.hopefulStreak,
     streakLostYesterday: caughtUp && hasYesterday ? closed.all.streakLost : 0,

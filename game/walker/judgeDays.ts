@@ -1,12 +1,18 @@
-import type { ClosedDay, OpenDay } from '@/types/day';
+import type { DayRecord } from '@/types/day';
+import type { DateKey } from '@/types/time';
 import type { Totals } from '@/types/totals';
-import type { Awards, Walker } from '@/types/walker';
+import type { Awards, PastDays, Walker } from '@/types/walker';
 
 import { awardBadges } from '../awards/awards';
 import { circuitAfter, type Circuit } from '../awards/circuit';
-import { allClosedDays } from '../days/pastDays';
-import { NO_TOTALS, followsOn, addToTotals } from '../days/totals';
+import { firstWaitingDate } from '../counting/ledger';
+import { splitPastDays } from '../days/pastDays';
+import { followsOn, joinTotals, totalsOfDay } from '../days/totals';
 import { withDuels } from '../duels/duel';
+import { shiftDate } from '../time/calendar';
+
+/** No challenge looks further back than this. */
+const LONGEST_WINDOW_DAYS = 30;
 
 /** The game as it stands after a run of days. */
 export interface JudgedDays {
@@ -24,9 +30,9 @@ export const startJudging = (totals: Totals, completions: Awards, badges: Awards
   streakLost: 0,
 });
 
-export function judgeDay(before: JudgedDays, day: ClosedDay | OpenDay): JudgedDays {
-  const isNextDay = followsOn(before.totals, day);
-  const totals = addToTotals(before.totals, day);
+export function judgeDay(before: JudgedDays, day: DayRecord): JudgedDays {
+  const isNextDay = followsOn(before.totals, day.date);
+  const totals = joinTotals(before.totals, totalsOfDay(day));
   const reached = {
     milestone: totals.steps,
     streak: totals.longestStreak,
@@ -34,9 +40,24 @@ export function judgeDay(before: JudgedDays, day: ClosedDay | OpenDay): JudgedDa
   };
   return {
     totals,
-    circuit: circuitAfter(before.circuit, totals.milestones[0]?.date ?? day.date, day, isNextDay),
+    circuit: circuitAfter(before.circuit, totals.firstDate ?? day.date, day, isNextDay),
     badges: awardBadges(before.badges, reached, day.date),
     streakLost: isNextDay && totals.currentStreak === 0 ? before.totals.currentStreak : 0,
+  };
+}
+
+/** Judges the closed days that bear on `from` and later. Those from `until` on are left waiting. */
+export function judgePastDays(
+  pastDays: PastDays,
+  { completions, badges }: Pick<Walker, 'completions' | 'badges'>,
+  from: DateKey,
+  until: DateKey,
+) {
+  const { totalsBefore, days } = splitPastDays(pastDays, shiftDate(from, -LONGEST_WINDOW_DAYS));
+  const start = startJudging(totalsBefore, completions, badges);
+  return {
+    judged: days.filter((day) => day.date < until).reduce(judgeDay, start),
+    waiting: days.filter((day) => day.date >= until),
   };
 }
 
@@ -48,9 +69,10 @@ export function keepAwards(
   return isUnchanged ? walker : { ...walker, completions, badges };
 }
 
-/** Goes over every closed day and duel again, as a restore or a repair needs. */
-export function rebuildAwards(walker: Walker): Walker {
-  const start = startJudging(NO_TOTALS, walker.completions, walker.badges);
-  const judged = allClosedDays(walker.pastDays).reduce(judgeDay, start);
+/** Gives what the closed days from `from` on have earned, after they have changed. */
+export function rebuildAwards(walker: Walker, from?: DateKey): Walker {
+  const { pastDays, today } = walker;
+  const first = from ?? pastDays[0]?.totals().firstDate ?? today.date;
+  const { judged } = judgePastDays(pastDays, walker, first, firstWaitingDate(walker));
   return withDuels(keepAwards(walker, judged), walker.duels);
 }

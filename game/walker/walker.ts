@@ -4,19 +4,19 @@ import type { LocalTime } from '@/types/time';
 import type { Profile, Progress, WalkSettings, Walker } from '@/types/walker';
 
 import { newLedger } from '../counting/ledger';
-import { openDay, withSettings } from '../days/day';
-import { NO_PAST_DAYS } from '../days/pastDays';
+import { blankDay, withSettings } from '../days/day';
 import { NO_NEWS } from '../news/news';
-import { dateAt, startOfDate } from '../time/calendar';
+import { dateAt } from '../time/calendar';
 
 export const NEW_PROGRESS: Progress = {
   ...NO_NEWS,
   lastSaverUsedDate: null,
   saverDismissedOn: null,
   boosts: [],
+  lastBackupAt: null,
+  wasBackupMentioned: false,
   lastReminderAt: null,
   plannedReminders: [],
-  unread: [],
 };
 
 export function newWalker(id: string, settings: WalkSettings, { now, zone }: LocalTime): Walker {
@@ -28,9 +28,14 @@ export function newWalker(id: string, settings: WalkSettings, { now, zone }: Loc
       ...DEFAULT_PREFERENCES,
       createdAt: new Date(now).toISOString(),
     },
-    pastDays: NO_PAST_DAYS,
-    today: openDay(date, startOfDate(date, zone), settings),
-    ledger: newLedger(date, now),
+    pastDays: [],
+    today: blankDay(date, settings),
+    laterDays: [],
+    gaps: [],
+    diary: { batches: [], removedAt: 0 },
+    earlier: { answer: null, days: [] },
+    ledger: newLedger({ now, zone }),
+    lastVisit: { at: now, date, steps: 0, totalXp: 0 },
     progress: NEW_PROGRESS,
     completions: {},
     badges: {},

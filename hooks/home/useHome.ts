@@ -1,6 +1,6 @@
 import { nextPrizeAt } from '@/game/climb/comingBack';
 import { climbAt, rankOf } from '@/game/climb/levels';
-import { isClosed, percentOf } from '@/game/days/day';
+import { percentOf } from '@/game/days/day';
 import { dayOn } from '@/game/days/pastDays';
 import { datesFrom, shiftDate } from '@/game/time/calendar';
 import { skyPhaseAt } from '@/game/time/skyPhase';
@@ -60,7 +60,7 @@ export const useDayOutcome = (date: DateKey) =>
     return {
       goalMet: day?.goalMet ?? false,
       finalPercent: date === walker.today.date ? null : percentOn(walker, date),
-      wasSaved: day !== undefined && isClosed(day) && day.savedByStreakSaver,
+      wasSaved: day?.savedByStreakSaver ?? false,
     };
   });
 

@@ -1,4 +1,5 @@
 import type { Rank } from '@/config/ranks';
+import { milestoneAt } from '@/game/climb/milestones';
 import { formatDate } from '@/utils/format';
 
 import { describeWayTo } from './estimates';
@@ -6,9 +7,9 @@ import { useAppState } from '../common/useEngine';
 
 export const useRankRow = ({ level, xpRequired }: Rank) =>
   useAppState((state) => {
-    const { lifetime } = state.game;
     const isCurrent = level === state.game.level;
-    const reachedOn = lifetime.milestones[level - 1]?.date;
+    const reachedOn =
+      level <= state.game.level ? milestoneAt(state.walker, xpRequired)?.date : undefined;
     const detail = reachedOn
       ? `${isCurrent ? 'You are here ·' : 'Reached'} ${formatDate(reachedOn, state.walker.today.date)}`
       : describeWayTo(xpRequired, state);

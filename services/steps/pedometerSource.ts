@@ -6,8 +6,8 @@ import type { MotionAccess } from '@/types/ledger';
 
 import type { StepSource } from './StepSource';
 import { accessOf } from '../permission';
-import { countBetween } from './countBetween';
-import { recorderHistory } from './recorderHistory';
+import { androidSteps } from './androidSteps';
+import { countInside, soundCount } from './counts';
 import { totalsHistory } from './totalsHistory';
 
 const IOS_HISTORY_DAYS = 7;
@@ -16,20 +16,25 @@ async function accessBy(ask: () => Promise<Pedometer.PermissionResponse>): Promi
   return (await Pedometer.isAvailableAsync()) ? accessOf(await ask()) : 'unavailable';
 }
 
-export function createPedometerSource(): StepSource {
-  const history =
-    Platform.OS === 'ios'
-      ? totalsHistory(IOS_HISTORY_DAYS, async ({ from, to }) => {
-          const { steps } = await Pedometer.getStepCountAsync(new Date(from), new Date(to));
-          return steps;
-        })
-      : recorderHistory(loadStepRecorder());
+function platformSteps(): Partial<StepSource> {
+  if (Platform.OS !== 'ios') {
+    const module = loadStepRecorder();
+    return module ? androidSteps(module) : {};
+  }
+  const history = totalsHistory(IOS_HISTORY_DAYS, async ({ from, to }) => {
+    const { steps } = await Pedometer.getStepCountAsync(new Date(from), new Date(to));
+    return soundCount(steps);
+  });
+  return { history };
+}
 
+export function createPedometerSource(): StepSource {
+  const platform = platformSteps();
   return {
-    ...history,
+    ...platform,
     access: () => accessBy(Pedometer.getPermissionsAsync),
     requestAccess: () => accessBy(Pedometer.requestPermissionsAsync),
-    getToday: (from, now) => countBetween(history, from, now),
+    getToday: (from, now) => countInside(platform.history, { from, to: now }),
 
     subscribe(onTotal) {
       // Android's first event reports a step that nobody took.

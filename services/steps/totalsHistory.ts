@@ -1,17 +1,16 @@
-import {
-  ACTIVE_MINUTE_STEPS,
-  minuteCount,
-  minuteOf,
-  spreadOverMinutes,
-} from '@/game/counting/minutes';
+import { ACTIVE_MINUTE_STEPS } from '@/game/counting/minutes';
+import { stepsOf } from '@/game/counting/points';
+import { rangeOf } from '@/game/counting/spans';
 import { MINUTE } from '@/game/time/calendar';
+import type { StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
-import { indices, sum } from '@/utils/numbers';
 
 import type { StepHistory } from './StepSource';
 
 /** Every zone's hours begin on one of these, so a quiet block still lands in the right hour. */
 const BLOCK = 15 * MINUTE;
+/** Halving saves no queries on fewer ranges than a week has days. */
+const FEW_RANGES = 8;
 
 /** The multiple of `size` nearest the middle of a range, if there is one inside it. */
 function middleOf({ from, to }: TimeRange, size: number) {
@@ -19,40 +18,40 @@ function middleOf({ from, to }: TimeRange, size: number) {
   return from < middle && middle < to ? middle : undefined;
 }
 
-/** History over a phone that, like an iPhone, always records and gives one total for each query. */
+/** History over a phone that, like an iPhone, gives one total for each query. */
 export function totalsHistory(
   days: number,
   countSteps: (range: TimeRange) => Promise<number>,
 ): StepHistory {
+  const query = async ({ from, to }: TimeRange) => ({
+    from,
+    to,
+    steps: await countSteps({ from, to }),
+  });
+
+  async function readRanges(ranges: readonly StepPoint[]): Promise<StepPoint[]> {
+    if (ranges.length <= FEW_RANGES) return Promise.all(ranges.map(query));
+    if ((await countSteps(rangeOf(ranges))) === stepsOf(ranges)) return [...ranges];
+    const middle = Math.floor(ranges.length / 2);
+    const halves = [ranges.slice(0, middle), ranges.slice(middle)];
+    return (await Promise.all(halves.map(readRanges))).flat();
+  }
+
+  async function bisect(point: StepPoint, signal: AbortSignal): Promise<StepPoint[]> {
+    if (signal.aborted) throw new Error('The reading was called off');
+    if (point.steps <= 0) return [];
+    const middle =
+      middleOf(point, BLOCK) ??
+      (point.steps >= ACTIVE_MINUTE_STEPS ? middleOf(point, MINUTE) : undefined);
+    if (middle === undefined) return [point];
+    const first = await query({ from: point.from, to: middle });
+    const second = { from: middle, to: point.to, steps: point.steps - first.steps };
+    return [...(await bisect(first, signal)), ...(await bisect(second, signal))];
+  }
+
   return {
-    historyDays: async () => days,
-    startRecording: async () => {},
-    stopRecording: async () => {},
-
-    readRange: (edges) =>
-      Promise.all(
-        edges.slice(1).map(async (to, index) => {
-          const range = { from: edges[index] ?? to, to };
-          return { ...range, steps: await countSteps(range) };
-        }),
-      ),
-
-    readMinutes(query, signal) {
-      async function bisect(range: TimeRange): Promise<number[]> {
-        if (signal.aborted) throw new Error('The reading was called off');
-        const steps = await countSteps(range);
-        const offset = minuteOf(range.from) - minuteOf(query.from);
-        const known = indices(minuteCount(range)).map((index) => query.known[offset + index] ?? 0);
-        if (steps === sum(known)) return known;
-
-        const middle =
-          (steps > 0 ? middleOf(range, BLOCK) : undefined) ??
-          (steps >= ACTIVE_MINUTE_STEPS ? middleOf(range, MINUTE) : undefined);
-        if (middle === undefined) return spreadOverMinutes({ ...range, steps });
-        const firstHalf = await bisect({ from: range.from, to: middle });
-        return firstHalf.concat(await bisect({ from: middle, to: range.to }));
-      }
-      return bisect({ from: query.from, to: query.to });
-    },
+    days,
+    readRanges,
+    readMinutes: async (range, signal) => bisect(await query(range), signal),
   };
 }

@@ -1,4 +1,3 @@
-import { stepsByHour } from '@/game/counting/hours';
 import { HOUR, MINUTE, SECOND } from '@/game/time/calendar';
 
 import { EVERY_PHONE, TestPhone, WITH_HISTORY, runTimers, settle } from '../support/TestPhone';
@@ -24,7 +23,7 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     phone.walkDays({ '2026-06-06': 9000, '2026-06-07': 9000, '2026-06-08': 9000 });
     await phone.relaunch('2026-06-09 07:00');
     expect(phone.game).toMatchObject({ streak: 8, lifetime: { totalXp: 67_000 } });
-    expect(phone.state.away).toEqual({ steps: 27_000, xp: 27_000, goalsMet: 3, unread: null });
+    expect(phone.state.away).toEqual({ steps: 27_000, xp: 27_000, goalsMet: 3 });
     expect(phone.celebrating).toBe(16);
     phone.engine.celebrations.dismiss(16);
     expect(phone.celebrating).toBeNull();
@@ -39,30 +38,23 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     expect(phone.days.map((day) => day.steps)).toEqual([1500, 0]);
   });
 
-  test('Reboot', async () => {
-    const phone = await new TestPhone(kind).onboard();
-    await phone.walk(4120);
-    phone.kill();
-    await phone.walk(100);
-    await phone.open();
-    await phone.walk(200);
-    expect(phone.today.steps).toBe(4420);
-  });
-
-  test.each(['before', 'after'])('Two sources, re-read %s the watch reports', async (order) => {
-    const phone = await new TestPhone(kind).onboard();
-    await phone.walk(500);
-    await phone.relaunch();
-    await phone.walk(10);
-    phone.sensors.walks.push({ from: Date.now(), to: Date.now() + 9 * SECOND, steps: 15 });
-    await runTimers(10 * SECOND);
-    if (order === 'after') phone.sensors.deliver();
-    await runTimers(6 * MINUTE);
-    expect(phone.today.steps).toBe(525);
-    phone.sensors.deliver();
-    phone.sensors.deliver();
-    expect(phone.today.steps).toBe(525);
-  });
+  test.each(['before', 'after'])(
+    'Two sources, re-read %s the live sensor reports',
+    async (order) => {
+      const phone = await new TestPhone(kind).onboard();
+      await phone.walk(500);
+      await phone.relaunch();
+      await phone.walk(10);
+      phone.sensors.walks.push({ from: Date.now(), to: Date.now() + 9 * SECOND, steps: 15 });
+      await runTimers(10 * SECOND);
+      if (order === 'after') phone.sensors.deliver();
+      await runTimers(6 * MINUTE);
+      expect(phone.today.steps).toBe(525);
+      phone.sensors.deliver();
+      phone.sensors.deliver();
+      expect(phone.today.steps).toBe(525);
+    },
+  );
 
   test.each([
     ['2026-03-29', '2026-03-28', 2300],
@@ -84,11 +76,11 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     await phone.waitUntil('2026-06-01 14:00');
     await phone.walk(1500, 50 * MINUTE);
     await phone.relaunch('2026-06-01 18:00');
-    const hours = stepsByHour(phone.today, phone.zone);
+    const hours = phone.hours();
     expect([hours[9], hours[14], phone.today.activeMinutes]).toEqual([2000, 1500, 20]);
   });
 
-  test('the watch counts on top of history that has yet to arrive', async () => {
+  test('the live sensor counts on top of history that has yet to arrive', async () => {
     const phone = await new TestPhone(kind).onboard();
     phone.sensors.lag = 10 * MINUTE;
     phone.kill();
@@ -112,10 +104,21 @@ describe.each(EVERY_PHONE)('on %s', (kind) => {
     expect(phone.days.map((day) => day.steps)).toEqual([10_100, 50]);
   });
 
+  test('Reboot', async () => {
+    const phone = await new TestPhone(kind).onboard();
+    await phone.walk(4120);
+    phone.reboot();
+    await phone.walk(100);
+    await phone.open();
+    await phone.walk(200);
+    expect(phone.today.steps).toBe(4420);
+  });
+
   test('Counter reset', async () => {
     const phone = await new TestPhone(kind).onboard();
     await phone.walk(600);
     phone.sensors.glitchTo(0);
+    await settle();
     await phone.walk(25);
     expect(phone.today.steps).toBe(625);
   });
@@ -168,7 +171,7 @@ describe('a recorded point across midnight', () => {
 
   test.each([
     ['is split by time when the app was closed', true, [100, 600]],
-    ['stays where the watch placed it', false, [20, 680]],
+    ['stays where the live sensor placed it', false, [20, 680]],
   ])('%s', async (_, isClosed, expected) => {
     const phone = await new TestPhone('android', '2026-06-01 23:50').onboard();
     oneLongPoint(phone);
@@ -183,22 +186,23 @@ describe('a recorded point across midnight', () => {
   });
 });
 
-describe('with the watch alone', () => {
+describe.each(['android-no-recorder', 'expo-go'])('with no history, on %s', (kind) => {
   test('Spike', async () => {
-    const phone = await new TestPhone('android-watch-only').onboard();
+    const phone = await new TestPhone(kind).onboard();
     await phone.waitUntil(Date.now() + MINUTE);
     phone.sensors.glitchTo(30_000);
+    await settle();
     expect(phone.today.steps).toBe(0);
 
     phone.background();
     await phone.walk(12_000, 3 * HOUR);
     await phone.open();
     expect(phone.today).toMatchObject({ steps: 12_000, activeMinutes: 180 });
-    expect(Math.max(...phone.today.minutes)).toBe(67);
+    expect([phone.hours()[9], phone.today.isEstimated]).toEqual([4000, true]);
   });
 
   test('a lump is shared between the days that it spans', async () => {
-    const phone = await new TestPhone('android-watch-only', '2026-06-01 23:00').onboard();
+    const phone = await new TestPhone(kind, '2026-06-01 23:00').onboard();
     phone.background();
     await phone.walk(4000, 4 * HOUR);
     await phone.open();
@@ -206,7 +210,7 @@ describe('with the watch alone', () => {
   });
 
   test('counting goes on after Android destroys and remakes the activity', async () => {
-    const phone = await new TestPhone('android-watch-only').onboard();
+    const phone = await new TestPhone(kind).onboard();
     await phone.walk(100);
     phone.sensors.listeners.clear();
     phone.stop();
@@ -217,7 +221,7 @@ describe('with the watch alone', () => {
   });
 
   test('the first live steps after hours closed are not shown as counted while away', async () => {
-    const phone = await new TestPhone('android-watch-only').onboard();
+    const phone = await new TestPhone(kind).onboard();
     await phone.relaunch('2026-06-01 18:00');
     await phone.walk(40);
     expect([phone.today.steps, phone.state.away]).toEqual([40, null]);

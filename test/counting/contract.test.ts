@@ -1,3 +1,4 @@
+import { minutesOf } from '@/game/counting/minutes';
 import { DAY, HOUR, MINUTE } from '@/game/time/calendar';
 import { createPedometerSource } from '@/services/steps/pedometerSource';
 import { sum } from '@/utils/numbers';
@@ -8,6 +9,8 @@ import { createStepStandIn } from '../standins/stepSource';
 import { TestPhone, settle } from '../support/TestPhone';
 
 const START = Date.parse('2026-06-01T06:00:00Z');
+
+const hours = (from, to) => ({ from: START + from * HOUR, to: START + to * HOUR, steps: 0 });
 
 function shipped(kind) {
   const phone = new TestPhone(kind, START);
@@ -38,7 +41,7 @@ function standIn() {
 describe.each([
   ['iOS', () => shipped('ios'), 7],
   ['Android with the recorder', () => shipped('android'), 10],
-  ['Android with the watch alone', () => shipped('android-watch-only'), 0],
+  ['Android without the recorder', () => shipped('android-no-recorder'), 0],
   ['the demo’s stand-in', standIn, 7],
 ])('the step source on %s', (_, create, historyDays) => {
   let phone;
@@ -47,7 +50,7 @@ describe.each([
   beforeEach(async () => {
     phone = create();
     source = phone.source;
-    await source.startRecording();
+    if (historyDays > 0) await source.recorder?.start();
   });
 
   function walk(steps, duration = MINUTE) {
@@ -65,10 +68,11 @@ describe.each([
   });
 
   test('says how far back it remembers', async () => {
-    expect(await source.historyDays()).toBe(historyDays);
+    const keepsHistory = (await source.recorder?.isAvailable()) ?? true;
+    expect(keepsHistory ? source.history.days : 0).toBe(historyDays);
   });
 
-  test('watches exactly the steps since subscribing, until stopped', async () => {
+  test('reports exactly the steps since subscribing, until stopped', async () => {
     for (let subscription = 0; subscription < 2; subscription++) {
       walk(500);
       const totals = [];
@@ -85,7 +89,7 @@ describe.each([
   test('rejects a read that it cannot make, and never answers zero', async () => {
     walk(100);
     if (historyDays > 0) phone.deny();
-    await expect(source.readRange([START, Date.now()])).rejects.toThrow();
+    await expect(source.history.readRanges([hours(0, 1)])).rejects.toThrow();
     await expect(source.getToday(START, Date.now())).rejects.toThrow();
   });
 
@@ -95,7 +99,7 @@ describe.each([
     walk(777, HOUR);
     walk(6000, 2 * HOUR);
     walk(555, HOUR);
-    const points = await source.readRange([1, 1.5, 2, 3].map((hours) => START + hours * HOUR));
+    const points = await source.history.readRanges([hours(1, 1.5), hours(1.5, 2), hours(2, 3)]);
     expect(sum(points.map((point) => point.steps))).toBe(6000);
     expect(points.slice(1).every((point, index) => point.from >= points[index].to)).toBe(true);
     expect(await source.getToday(START, Date.now())).toBe(7332);
@@ -105,9 +109,11 @@ describe.each([
     walk(0, 2 * MINUTE);
     walk(270, 3 * MINUTE);
     walk(0);
-    const query = { from: START, to: Date.now(), known: [] };
-    const minutes = await source.readMinutes(query, new AbortController().signal);
-    expect(minutes).toEqual([0, 0, 90, 90, 90, 0]);
+    const query = { from: START, to: Date.now() };
+    const points = await source.history.readMinutes(query, new AbortController().signal);
+    expect([...minutesOf(points)]).toEqual(
+      [2, 3, 4].map((minute) => [START / MINUTE + minute, 90]),
+    );
   });
 
   test('forgets older steps without an error', async () => {

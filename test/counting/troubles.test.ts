@@ -34,8 +34,9 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     await phone.relaunch('2026-06-30 12:00');
     expect([phone.day('2026-06-01').steps, phone.game.lifetime.steps]).toEqual([700, 9700]);
     const unread = { first: '2026-06-01', last: kind === 'ios' ? '2026-06-23' : '2026-06-20' };
-    expect(phone.state.walker.progress.unread).toEqual([unread]);
-    expect(phone.state.away.unread).toEqual(unread);
+    expect(phone.state.walker.gaps).toMatchObject([
+      { ...unread, cause: 'forgotten', isTold: false },
+    ]);
     expect(phone.game.streak).toBe(1);
   });
 
@@ -151,8 +152,8 @@ describe('the Android recorder', () => {
     expect(phone.today.steps).toBe(3726);
   });
 
-  test('when missing, is reported as counting only while open', async () => {
-    const phone = await new TestPhone('android-watch-only').onboard();
+  test('is reported as counting only while open where the whole module is missing', async () => {
+    const phone = await new TestPhone('expo-go').onboard();
     expect(countingProblemOf(phone.state)).toBe('openOnly');
   });
 });

@@ -1,45 +1,85 @@
 import { DAY, MINUTE } from '@/game/time/calendar';
+import { sum } from '@/utils/numbers';
 
 import { stepsBetween } from '../standins/stepLog';
 
-export type PhoneKind = 'ios' | 'android' | 'android-watch-only';
+/** Expo Go lacks the Android module, and has the live sensor alone. */
+export type PhoneKind = 'ios' | 'android' | 'android-no-recorder' | 'expo-go';
 
-/** The native side of the pedometer and the recorder, with each platform's quirks. */
+const rejection = (code) => Object.assign(new Error(code), { code });
+
+/** The native side of the pedometer, the recorder and the counter, with each platform's quirks. */
 export class FakeSensors {
+  /** Under the times that the clock showed. `drift` is how far it has been set since. */
   walks = [];
   hasHardware = true;
   permission = { status: 'granted', canAskAgain: true };
   /** History leaves out this much of the latest time. */
   lag = 0;
-  /** Recorded points lie on this grid, which is deliberately out of step with midnight. */
+  /** Recorded points lie on this grid, which is deliberately out of step with the hours. */
   pointGrid = { length: 7 * MINUTE, offset: 13_000 };
+  /** Of whichever this phone reads its past steps from. */
   fault: 'fail' | 'hang' | null = null;
+  playServices: 'ready' | 'updating' | 'missing';
   queries = 0;
   recordingSince = null;
   recorderStarts = 0;
+  refusedCalls = 0;
+  installId = 'first';
+  boot = { count: 1, at: null, steps: 0 };
   inForeground = true;
   listeners = new Set<(event) => void>();
-  watchFrom = 0;
-  watchShift = 0;
+  subscriptions = 0;
+  liveBase = 0;
 
   kind: PhoneKind;
 
   constructor(kind: PhoneKind) {
     this.kind = kind;
+    this.playServices = kind === 'android' ? 'ready' : 'missing';
   }
 
-  /** Sends the watch's value, unless the app is in the background. */
+  /** The present, on the clock that a walk was filed under. */
+  nowFor = (walk) => Date.now() - (walk.drift ?? 0);
+
+  get walked() {
+    return sum(this.walks.map((walk) => stepsBetween([walk], 0, this.nowFor(walk))));
+  }
+
+  /** Call this just before the clock is set. Steps so far stay filed under the old one. */
+  moveClock(by) {
+    this.walks = this.walks.flatMap((walk) => {
+      const now = this.nowFor(walk);
+      const steps = stepsBetween([walk], 0, now);
+      const done = { ...walk, to: Math.min(walk.to, now), steps, drift: (walk.drift ?? 0) + by };
+      const rest = {
+        from: Math.max(walk.from, now) + by,
+        to: walk.to + by,
+        steps: walk.steps - steps,
+      };
+      return [done, rest].filter((part) => part.steps > 0);
+    });
+    if (this.recordingSince !== null) this.recordingSince += by;
+    if (this.boot.at !== null) this.boot.at += by;
+  }
+
+  /** The hardware counts from 0 again, and every listener is gone. History and the recorder last. */
+  reboot() {
+    this.boot = { count: this.boot.count + 1, at: Date.now(), steps: this.walked };
+    this.listeners.clear();
+  }
+
+  /** Sends the live value, unless the app is in the background. */
   deliver() {
     if (!this.inForeground || this.permission.status !== 'granted') return;
     const phantom = this.kind === 'ios' ? 0 : 1;
-    const steps = stepsBetween(this.walks, this.watchFrom, Date.now()) + phantom + this.watchShift;
+    const steps = this.walked - this.liveBase + phantom;
     [...this.listeners].forEach((listener) => listener({ steps }));
   }
 
-  /** Makes the watch jump to a value that has nothing to do with walking. */
+  /** Makes the live value jump to one that has nothing to do with walking. */
   glitchTo(value) {
-    this.watchFrom = Date.now();
-    this.watchShift = value - (this.kind === 'ios' ? 0 : 1);
+    this.liveBase = this.walked - value;
     this.deliver();
   }
 
@@ -57,57 +97,77 @@ export class FakeSensors {
       if (this.permission.status === 'undetermined') this.permission.status = 'granted';
       return this.permission;
     },
-    getStepCountAsync: async (from, to) => {
+    getStepCountAsync: async (start, end) => {
       if (this.kind !== 'ios') throw new Error('Not supported on Android');
       await this.query();
-      const now = Date.now();
-      const steps = stepsBetween(
-        this.walks,
-        Math.max(from, now - 7 * DAY),
-        Math.min(to, now - this.lag),
-      );
-      return { steps };
+      const remembered = (walk, now = this.nowFor(walk)) =>
+        stepsBetween([walk], Math.max(start, now - 7 * DAY), Math.min(end, now - this.lag));
+      const touched = this.walks.filter((walk) => walk.to > start && walk.from < end);
+      return { steps: sum(touched.map((walk) => remembered(walk))) };
     },
     addListener: (_name, listener) => {
       // Listeners share one baseline, which resets only when the last is gone.
-      if (this.listeners.size === 0) {
-        this.watchFrom = Date.now();
-        this.watchShift = 0;
-      }
+      if (this.listeners.size === 0) this.liveBase = this.walked;
       this.listeners.add(listener);
+      this.subscriptions++;
       if (this.kind !== 'ios') queueMicrotask(() => this.deliver());
       return { remove: () => this.listeners.delete(listener) };
     },
   };
 
+  requirePlayServices() {
+    if (this.playServices === 'ready') return;
+    this.refusedCalls++;
+    throw rejection('ERR_STEP_RECORDER');
+  }
+
   recorder = {
-    isAvailable: async () => (this.fault === 'hang' ? new Promise(() => {}) : true),
+    status: async () =>
+      this.fault === 'hang' && this.kind === 'android' ? new Promise(() => {}) : this.playServices,
     start: async () => {
+      this.requirePlayServices();
       await this.query();
       this.recorderStarts++;
       // A renewal loses every point already handed over. Those still on their way arrive.
-      this.recordingSince = Date.now() - (this.recordingSince === null ? 0 : this.lag);
+      const onTheirWay = this.recordingSince === null ? 0 : this.lag + this.pointGrid.length;
+      this.recordingSince = Math.max(this.recordingSince ?? 0, Date.now() - onTheirWay);
     },
     stop: async () => {
+      this.requirePlayServices();
       this.recordingSince = null;
     },
     readPoints: async (from, to) => {
+      this.requirePlayServices();
       await this.query();
-      if (this.recordingSince === null) return [];
-      const oldest = Math.max(this.recordingSince, Date.now() - 10 * DAY);
-      const newest = Date.now() - this.lag;
+      if (this.recordingSince === null) throw rejection('ERR_NOT_SUBSCRIBED');
       // Both ends of the range are inclusive.
       return this.walks
         .filter((walk) => walk.to >= from && walk.from <= to)
-        .flatMap((walk) => this.pointsOf(walk))
-        .filter(({ start, end }) => end > oldest && end <= newest && end >= from && start <= to);
+        .flatMap((walk) => {
+          const now = this.nowFor(walk);
+          return this.pointsOf(walk).filter(
+            ({ end }) => end > now - 10 * DAY && end <= now - this.lag,
+          );
+        })
+        .filter(({ start, end }) => end >= from && start <= to);
     },
+    readCounter: async () => {
+      const isFaulty = this.fault && this.playServices === 'missing';
+      if (isFaulty || !this.inForeground || this.permission.status !== 'granted') return null;
+      this.boot.at ??= Date.now() - DAY;
+      const { count, at, steps } = this.boot;
+      return { steps: this.walked - steps, bootCount: count, sinceBootMs: Date.now() - at };
+    },
+    installId: async () => this.installId,
   };
 
   pointsOf(walk) {
     const { length, offset } = this.pointGrid;
     const points = [];
-    for (let start = walk.from; start < walk.to;) {
+    for (
+      let start = Math.max(walk.from, this.recordingSince - (walk.drift ?? 0));
+      start < walk.to;
+    ) {
       const end = Math.min(walk.to, (Math.floor((start - offset) / length) + 1) * length + offset);
       points.push({ start, end, steps: stepsBetween([walk], start, end) });
       start = end;

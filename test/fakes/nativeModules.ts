@@ -63,7 +63,7 @@ export function installNativeModules() {
   const requireOptionalOthers = core.requireOptionalNativeModule;
   core.requireOptionalNativeModule = (name) => {
     if (name !== 'StepRecorder') return requireOptionalOthers(name);
-    return native.sensors.kind === 'android' ? native.sensors.recorder : null;
+    return native.sensors.kind.startsWith('android') ? native.sensors.recorder : null;
   };
   jest.doMock('expo-notifications', () =>
     forwarding(() => ({ __esModule: true, ...native.notifications.module })),

@@ -2,9 +2,10 @@ import { BADGES } from '@/config/badges';
 import { CHALLENGES } from '@/config/challenges';
 import { DEFAULT_SETTINGS } from '@/config/settings';
 import { challengeStateOf, nextTryIfOutOfReach, tierStatusOf } from '@/game/awards/challengeState';
-import { addSteps, closeDay, openDay } from '@/game/days/day';
+import { countOfSteps } from '@/game/days/count';
+import { blankDay, revise } from '@/game/days/day';
 import { NO_TOTALS } from '@/game/days/totals';
-import { DAY, shiftDate } from '@/game/time/calendar';
+import { shiftDate } from '@/game/time/calendar';
 import { judgeDay, startJudging } from '@/game/walker/judgeDays';
 
 import { TestPhone } from '../support/TestPhone';
@@ -17,10 +18,10 @@ const challenge = (id) => CHALLENGES.find((each) => each.id === id);
 function reckon(stepsByDay, { completions = {}, strideCm = 70 } = {}) {
   return stepsByDay.reduce(
     (judged, steps, index) => {
-      const day = openDay(dayNumber(index + 1), index * DAY, { ...DEFAULT_SETTINGS, strideCm });
+      const day = blankDay(dayNumber(index + 1), { ...DEFAULT_SETTINGS, strideCm });
       return steps === null
         ? judged
-        : judgeDay(judged, closeDay(addSteps(day, steps, steps), day.start + DAY));
+        : judgeDay(judged, revise(day, { counted: countOfSteps(steps), isClosed: true }));
     },
     startJudging(NO_TOTALS, completions, {}),
   );
@@ -138,6 +139,7 @@ test('what was earned under a clock set ahead moves to the true date', async () 
   await phone.relaunch('2031-01-01 09:00');
   await phone.walk(10_000);
   await phone.relaunch('2026-06-01 12:00');
+  await phone.confirmClock();
   expect(phone.state.walker).toMatchObject({
     badges: { 'steps-10k': '2026-06-01' },
     completions: { 'bronze-day': '2026-06-01' },

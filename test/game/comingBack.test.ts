@@ -1,10 +1,10 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
 import { tallyAtVisit, walkBetween } from '@/game/climb/comingBack';
-import { openDay } from '@/game/days/day';
+import { blankDay } from '@/game/days/day';
 
 describe('the figures count up from', () => {
   const day = {
-    ...openDay('2026-06-02', 0, DEFAULT_SETTINGS),
+    ...blankDay('2026-06-02', DEFAULT_SETTINGS),
     steps: 4000,
     xpEarned: 5000,
     activeMinutes: 40,

@@ -2,6 +2,7 @@ import { stoneLayers } from '@/components/stones/stoneLayers';
 import { RANKS } from '@/config/ranks';
 import { celebrationOf } from '@/game/climb/celebration';
 import { climbAt, levelAt, starsAt } from '@/game/climb/levels';
+import { milestoneAt } from '@/game/climb/milestones';
 import { daysToEarn, recentPace } from '@/game/climb/pace';
 import { indices } from '@/utils/numbers';
 
@@ -49,7 +50,7 @@ test('ranks carry the day that earned them, and the pace comes from whole days',
   expect(recentPace(phone.state.walker, '2026-06-01')).toBe(8000);
   phone.walkDays({ '2026-06-01': 499, '2026-06-02': 1001, '2026-06-03': 2999 });
   await phone.relaunch('2026-06-04 12:00');
-  const dates = phone.game.lifetime.milestones.map(({ date }) => date.slice(8));
+  const dates = [0, 500, 1500, 3000].map((xp) => milestoneAt(phone.state.walker, xp).date.slice(8));
   expect(dates).toEqual(['01', '02', '02', '03']);
   expect(recentPace(phone.state.walker, '2026-06-01')).toBe(2000);
   expect([daysToEarn(2001, 2000), daysToEarn(1, 0)]).toEqual([2, null]);

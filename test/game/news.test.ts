@@ -14,11 +14,11 @@ test.each(EVERY_PHONE)('on %s an unseen cheer for the goal ends with its day', a
 
 test.each([
   ['the app is left', (phone) => phone.background()],
-  ['the day ends', (phone) => phone.waitUntil('2026-06-02 00:01')],
+  ['the day ends', (phone) => phone.waitUntil('2026-06-04 00:01')],
 ])('the card about an absence goes when %s', async (_, moveOn) => {
   const phone = await new TestPhone().onboard();
   phone.walkDays({ '2026-06-01': 3000 });
-  await phone.relaunch('2026-06-01 23:50');
+  await phone.relaunch('2026-06-03 23:50');
   expect(phone.state.away.steps).toBe(3000);
   await moveOn(phone);
   expect(phone.state.away).toBeNull();

@@ -1,5 +1,5 @@
 import { sampleWalker } from '@/dev/samples/sampleWalker';
-import { allClosedDays } from '@/game/days/pastDays';
+import { allDays } from '@/game/days/pastDays';
 import {
   inWeeks,
   lengthOf,
@@ -32,7 +32,7 @@ test('averages divide by the days since install, and a tie for best goes to the 
 
 test('the weeks page back through every day, the first page ending today', () => {
   const { walker } = sampleWalker(139, { now: Date.parse('2027-01-07T12:00Z'), zone: 'UTC' });
-  const days = [...allClosedDays(walker.pastDays), walker.today];
+  const days = allDays(walker);
   const state = { walker, game: gameStateOf(walker) };
   const paged = indices(20)
     .reverse()

@@ -10,6 +10,10 @@ export function createNotifierStandIn(state: PhoneStore): Notifier {
       void state.setState(({ reminders }) => ({ reminders: [...reminders, time] })),
     cancel: async () => void state.setState({ reminders: [] }),
     permission,
-    requestPermission: permission,
+    requestPermission() {
+      if (state.getState().notifications === 'askable')
+        state.setState({ notifications: 'granted' });
+      return permission();
+    },
   };
 }

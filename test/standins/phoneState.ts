@@ -10,7 +10,8 @@ export interface PhoneState {
   /** The end of the latest undated walk. */
   lastStepAt: number;
   motion: 'granted' | 'denied' | 'unavailable';
-  notifications: 'granted' | 'denied';
+  notifications: 'granted' | 'askable' | 'denied';
+  health: 'askable' | 'granted' | 'denied' | 'unavailable';
   reminders: number[];
   ads: AdResult | 'offline';
   zone: string | null;
@@ -24,6 +25,7 @@ export const NEW_PHONE: PhoneState = {
   lastStepAt: 0,
   motion: 'granted',
   notifications: 'granted',
+  health: 'askable',
   reminders: [],
   ads: 'completed',
   zone: null,

@@ -3,6 +3,7 @@ import type { Phone } from '@/services/phone';
 import type { KeyValueStorage } from '@/services/storage';
 
 import { createAdStandIn } from './adGate';
+import { createHealthStandIn } from './health';
 import { createNotifierStandIn } from './notifier';
 import type { PhoneState, PhoneStore } from './phoneState';
 import { createStepStandIn } from './stepSource';
@@ -44,6 +45,9 @@ export function createSimulatedPhone(host: Host, state: PhoneStore) {
     clock,
     files: host.files,
     steps: steps.source,
+    health: createHealthStandIn(state),
+    // Only a script or the panel wakes this phone's app.
+    wakes: { start: async () => {}, stop: async () => {} },
     notifier: createNotifierStandIn(state),
     ads: createAdStandIn(state, host.playAd),
     storage: failable(host.storage, state),
@@ -83,6 +87,7 @@ export function createSimulatedPhone(host: Host, state: PhoneStore) {
     },
     setMotion: systemSetting('motion'),
     setNotifications: systemSetting('notifications'),
+    setHealth: systemSetting('health'),
     setAds: systemSetting('ads'),
     reminders: () =>
       state

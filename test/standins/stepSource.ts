@@ -1,7 +1,7 @@
 import { DAY } from '@/game/time/calendar';
 import type { Clock } from '@/services/clock';
 import type { StepSource } from '@/services/steps/StepSource';
-import { countBetween } from '@/services/steps/countBetween';
+import { countInside } from '@/services/steps/counts';
 import { totalsHistory } from '@/services/steps/totalsHistory';
 
 import type { PhoneStore } from './phoneState';
@@ -10,7 +10,7 @@ import { stepsBetween } from './stepLog';
 const HISTORY_DAYS = 7;
 
 export function createStepStandIn(state: PhoneStore, clock: Clock) {
-  const watches = new Set<(steps: number) => void>();
+  const listeners = new Set<(steps: number) => void>();
   const access = async () => state.getState().motion;
 
   const history = totalsHistory(HISTORY_DAYS, async ({ from, to }) => {
@@ -20,17 +20,17 @@ export function createStepStandIn(state: PhoneStore, clock: Clock) {
   });
 
   const source: StepSource = {
-    ...history,
+    history,
     access,
     requestAccess: access,
-    getToday: (from, now) => countBetween(history, from, now),
+    getToday: (from, now) => countInside(history, { from, to: now }),
     subscribe(onTotal) {
       let total = 0;
-      const watch = (steps: number) => onTotal((total += steps));
-      watches.add(watch);
-      return () => void watches.delete(watch);
+      const listener = (steps: number) => onTotal((total += steps));
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
     },
   };
 
-  return { source, emit: (steps: number) => [...watches].forEach((watch) => watch(steps)) };
+  return { source, emit: (steps: number) => [...listeners].forEach((listener) => listener(steps)) };
 }

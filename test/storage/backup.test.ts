@@ -35,7 +35,7 @@ test('Restore twice', async () => {
   const { profile, completions, badges, duels, today } = old.state.walker;
   expect(phone.state.walker).toMatchObject({ profile, completions, badges, duels });
   expect(phone.game.lifetime).toEqual(old.game.lifetime);
-  expect(phone.today.minutes.slice(600, 660)).toEqual(today.minutes.slice(600, 660));
+  expect(phone.today.hours).toEqual(today.hours);
 });
 
 test('a phone’s own backup changes nothing on it', async () => {
@@ -91,13 +91,14 @@ test('a morning backup restored days later leaves that day missed', async () => 
   expect(phone.game).toMatchObject({ streak: 0, streakLostYesterday: 3 });
 });
 
-test('a backup from further east keeps its later day open', async () => {
+test('a backup from further east leaves today as it is, and its later day waits for its date', async () => {
   const { backup } = await oldPhone('Pacific/Auckland');
   const phone = await new TestPhone('ios', '2026-06-02 18:00', 'America/Los_Angeles').onboard();
   await phone.restore(backup);
   await phone.walk(100);
+  expect([phone.today.date, phone.today.steps, phone.game.streak]).toEqual(['2026-06-02', 9100, 1]);
   await phone.relaunch('2026-06-03 09:00');
-  expect(stepsOf(phone)).toEqual([9000, 9000, 3100]);
+  expect([phone.today.steps, phone.game.streak]).toEqual([3000, 2]);
 });
 
 test('a backup saved again by an editor restores the same', async () => {
@@ -123,16 +124,16 @@ test.each([
   ['damaged', (text) => text.replace('"xpEarned":9000', '"xpEarned":90000')],
   [
     'damaged',
-    (text) => text.replace('{"date":"2026-06-02","start"', '{"date":"2026-06-01","start"'),
+    (text) => text.replace('{"date":"2026-06-02","steps"', '{"date":"2026-06-01","steps"'),
   ],
   [
     'damaged',
-    (text) => text.replace('{"date":"2026-06-01","start"', '{"date":"2026-02-30","start"'),
+    (text) => text.replace('{"date":"2026-06-01","steps"', '{"date":"2026-02-30","steps"'),
   ],
   ['foreign', () => '{"steps":[1,2,3]}'],
   ['foreign', () => 'date,steps\r\n2026-06-01,9000'],
   ['foreign', () => 'null'],
-  ['newer', (text) => text.replace('"format":1', '"format":2')],
+  ['newer', (text) => text.replace('"format":2', '"format":3')],
   ['tooLarge', (text) => text.padEnd(10_000_001)],
   ['fromTheFuture', (text) => text.replaceAll('2026-06-03', '2026-06-06')],
 ])('a file that is %s is named as that, and changes nothing (%#)', async (problem, spoil) => {
@@ -149,10 +150,10 @@ test('the CSV has a row for each day', async () => {
   await phone.engine.backups.share('days');
   expect(phone.shared.at(-1).name).toBe('cairnstep-days-2026-06-03.csv');
   expect(phone.shared.at(-1).content.split('\r\n')).toEqual([
-    'date,steps,goal,goal_met,streak_saved,xp,distance_km,calories_kcal,active_minutes,stride_cm,weight_kg',
-    '2026-06-01,9000,3500,true,false,9000,7.2,252,60,80,70',
-    '2026-06-02,9000,3500,true,false,9000,7.2,252,60,80,70',
-    '2026-06-03,3000,3500,false,false,4000,2.4,84,0,80,70',
+    'date,steps,goal,goal_met,streak_saved,xp,distance_km,calories_kcal,active_minutes,stride_cm,weight_kg,status,taken_off',
+    '2026-06-01,9000,3500,true,false,9000,7.2,252,60,80,70,counted,0',
+    '2026-06-02,9000,3500,true,false,9000,7.2,252,60,80,70,counted,0',
+    '2026-06-03,3000,3500,false,false,4000,2.4,84,0,80,70,counted,0',
     '',
   ]);
 });

@@ -7,7 +7,18 @@ import { storageProblemOf } from '@/stores/state';
 import { createMemoryStorage } from '../standins/memoryStorage';
 import { EVERY_PHONE, TestPhone, settle } from '../support/TestPhone';
 
-const COLLECTIONS = ['profile', 'progress', 'days', 'today', 'challenges', 'badges', 'duels'];
+const COLLECTIONS = [
+  'profile',
+  'progress',
+  'days',
+  'today',
+  'challenges',
+  'badges',
+  'duels',
+  'gaps',
+  'diary',
+  'hours/2026',
+];
 
 const refuse = (phone, refused) => {
   phone.storage.onCall = (call) =>
@@ -53,7 +64,7 @@ describe('after a failed read', () => {
         phone.today.steps,
         phone.celebrating,
       ]).toEqual(['walking', 'unreadable', 600, null]);
-      expect((await phone.engine.backups.share('backup')).problem).toBe('historyUnread');
+      expect((await phone.engine.backups.share('backup')).problem).toBe('storageUnread');
       expect([contents(phone), phone.notifications.pending.length]).toEqual([stored, 3]);
 
       refuse(phone, null);
@@ -80,7 +91,7 @@ describe('after a failed read', () => {
 });
 
 test('a full disk is shown, and tried again until the steps are saved', async () => {
-  const phone = await new TestPhone('android-watch-only', '2026-06-01 23:58').onboard();
+  const phone = await new TestPhone('android-no-recorder', '2026-06-01 23:58').onboard();
   refuse(phone, 'write');
   await phone.walk(300);
   expect(storageProblemOf(phone.state)).toBe('unsaved');
@@ -94,7 +105,7 @@ test('a full disk is shown, and tried again until the steps are saved', async ()
 describe.each(COLLECTIONS)('the %s value', (name) => {
   test('from a newer format leaves everything untouched', async () => {
     const phone = await seasonedPhone();
-    await damage(phone, name, (text) => text.replace('"format":1', '"format":2'));
+    await damage(phone, name, (text) => text.replace('"format":2', '"format":3'));
     const stored = contents(phone);
     await phone.walk(100);
     expect([storageProblemOf(phone.state), contents(phone)]).toEqual(['newer', stored]);
@@ -117,9 +128,7 @@ describe.each(COLLECTIONS)('the %s value', (name) => {
     await phone.relaunch();
     const isLost = (lost) => name === lost && how !== 'cut short';
     expect(storageProblemOf(phone.state)).toBeNull();
-    expect(phone.game.lifetime.steps).toBe(
-      isLost('days') ? walker.today.steps : game.lifetime.steps,
-    );
+    expect(phone.game.lifetime.steps).toBe(game.lifetime.steps);
     expect(phone.state.walker).toMatchObject({
       badges: walker.badges,
       completions: walker.completions,
@@ -128,11 +137,11 @@ describe.each(COLLECTIONS)('the %s value', (name) => {
   });
 });
 
-test('one damaged day costs only that day', async () => {
+test('a damaged day is rebuilt from its hours', async () => {
   const phone = await seasonedPhone();
-  const others = phone.days.filter((day) => day.date !== '2026-03-05');
+  const { days } = phone;
   await damage(phone, 'days', (text) => text.replace('2026-03-05,', '2026-03-05,#'));
-  expect(phone.days).toEqual(others);
+  expect(phone.days).toEqual(days);
 });
 
 test('damaged data stays where it is while it cannot be set aside', async () => {

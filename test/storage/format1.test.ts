@@ -39,7 +39,6 @@ function expectWholeWalker(phone) {
     progress: {
       lastSaverUsedDate: '2026-06-07',
       boosts: [{ date: '2026-06-30' }],
-      unread: [{}, {}],
     },
     today: { date: '2026-06-30', steps: 12_200, xpEarned: 12_400, activeMinutes: 6 },
     completions: { 'bronze-day': '2026-03-01', 'platinum-distance': '2026-06-20' },

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { allClosedDays, dayOn } from '@/game/days/pastDays';
+import { whyUnread } from '@/game/days/coverage';
+import { allDays, dayOn } from '@/game/days/pastDays';
 import { HOUR, MINUTE, SECOND, instantOf } from '@/game/time/calendar';
+import { defineBackgroundSync } from '@/services/backgroundSync';
 import { createPhone } from '@/services/phone';
 import { celebratingLevel } from '@/stores/celebrations';
 import { createEngine, type Engine } from '@/stores/engine';
@@ -13,7 +15,7 @@ import { plugIn } from '../fakes/nativeModules';
 import { createMemoryStorage } from '../standins/memoryStorage';
 
 export const WITH_HISTORY: PhoneKind[] = ['ios', 'android'];
-export const EVERY_PHONE: PhoneKind[] = [...WITH_HISTORY, 'android-watch-only'];
+export const EVERY_PHONE: PhoneKind[] = [...WITH_HISTORY, 'android-no-recorder'];
 
 /** Lets every promise that does not wait on a timer finish. */
 export const settle = () => new Promise((resolve) => setImmediate(resolve));
@@ -36,6 +38,7 @@ export class TestPhone {
   engine: Engine;
   shared = [];
   picked = null;
+  picksFolder = true;
   newId = () => randomUUID();
   presence = null;
   stop = null;
@@ -56,6 +59,7 @@ export class TestPhone {
   createEngine() {
     plugIn(this);
     this.sensors.inForeground = true;
+    defineBackgroundSync(() => this.engine.wake());
     this.engine = createEngine({
       ...createPhone(),
       ads: this.ads,
@@ -71,6 +75,8 @@ export class TestPhone {
       },
       files: {
         share: async (file) => void this.shared.push(file),
+        canSaveToFolder: this.sensors.kind !== 'ios',
+        saveToFolder: async (file) => this.picksFolder && this.shared.push(file) > 0,
         pick: async () => this.picked,
         removeTemporary: async () => void (this.shared = []),
       },
@@ -110,7 +116,7 @@ export class TestPhone {
   }
 
   async restore(text) {
-    this.picked = { size: text.length, text: async () => text };
+    this.picked = { name: 'backup.json', size: text.length, text: async () => text };
     const picked = await this.engine.backups.pick();
     const outcome = picked.ok ? await this.engine.backups.restore(picked.value) : picked;
     await settle();
@@ -125,6 +131,36 @@ export class TestPhone {
   kill() {
     this.stop?.();
     this.stop = null;
+  }
+
+  reboot() {
+    this.kill();
+    this.sensors.reboot();
+  }
+
+  /** The system runs the background sync, in the app's runtime if that is still alive. */
+  async wake(when = Date.now()) {
+    jest.setSystemTime(this.instant(when));
+    if (!this.stop) {
+      this.createEngine();
+      this.sensors.inForeground = false;
+    }
+    let outcome;
+    void this.wakes.wake().then((result) => (outcome = result));
+    for (await settle(); outcome === undefined;) await runTimers(SECOND);
+    return outcome;
+  }
+
+  /** Sets the phone's clock by so much, or to a time. No time passes. */
+  setClock(change) {
+    const by = typeof change === 'number' ? change : this.instant(change) - Date.now();
+    this.sensors.moveClock(by);
+    jest.setSystemTime(Date.now() + by);
+  }
+
+  async confirmClock() {
+    await this.engine.motion.confirmClock();
+    await settle();
   }
 
   async relaunch(when = Date.now()) {
@@ -180,7 +216,29 @@ export class TestPhone {
   }
 
   get days() {
-    return [...allClosedDays(this.state.walker.pastDays), this.today];
+    return allDays(this.state.walker);
+  }
+
+  /** The days with steps, as in `{ '06-01': 400 }`. */
+  get stepsByDate() {
+    const walked = this.days.filter((day) => day.steps > 0);
+    return Object.fromEntries(walked.map((day) => [day.date.slice(5), day.steps]));
+  }
+
+  get asksAboutClock() {
+    return this.state.walker.ledger.doubt !== null;
+  }
+
+  whyUnread(date) {
+    return whyUnread(this.state.walker, date);
+  }
+
+  /** The hours with steps, as in `{ 10: 400 }`. */
+  hours(date = this.today.date) {
+    const walked = this.day(date).hours.flatMap(({ steps }, hour) =>
+      steps ? [[hour, steps]] : [],
+    );
+    return Object.fromEntries(walked);
   }
 
   day(date) {

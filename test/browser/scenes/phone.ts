@@ -8,5 +8,6 @@ export const PHONE_SCENES = {
   },
   'counting-status': sample(3, '/settings/counting'),
   about: sample(3, '/settings/about'),
+  policy: sample(3, '/settings/about', /Privacy policy/),
   licence: sample(3, '/settings/about', /OFL/),
 };

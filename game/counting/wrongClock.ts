@@ -1,0 +1,159 @@
+import type { Day } from '@/types/day';
+import type { ClockDoubt, Ledger } from '@/types/ledger';
+import type { DateKey, LocalTime } from '@/types/time';
+import type { Walker } from '@/types/walker';
+
+import { advance, layFrom, readBackTo } from './advance';
+import { closeGaps, reachOf } from './gaps';
+import { horizonOf, spansOf } from './ledger';
+import { stepsOf } from './points';
+import { DISRUPTION } from './travel';
+import { addDay, takeFromDay } from '../days/day';
+import { allDays, changeDay, markDays, withAllDays } from '../days/pastDays';
+import {
+  DAY,
+  dateAt,
+  datesIn,
+  daysBetween,
+  earlierDate,
+  nearestDateIn,
+  shiftDate,
+  startOfDate,
+} from '../time/calendar';
+import { lengthOf } from '../time/ranges';
+import { redate, rewindBoosts } from '../walker/redate';
+import { withLedger } from '../walker/walker';
+
+/** A fall of this much is a wrong date, and not a wrong time of day. */
+const WRONG_DATE = DAY - DISRUPTION;
+
+const fallOf = (doubt: ClockDoubt) => doubt.fellFrom - doubt.fellTo;
+
+/** Time passed unseen as well, so the two clocks are at least the fall apart. */
+const daysApart = (doubt: ClockDoubt) => Math.ceil((fallOf(doubt) - DISRUPTION) / DAY);
+
+/** The latest unseen stretch in which the clock could have leapt ahead by as much as it has fallen. */
+const leapBefore = ({ absences }: Ledger, doubt: ClockDoubt) =>
+  absences.findLast((each) => lengthOf(each) >= fallOf(doubt) - DISRUPTION);
+
+const excuseFrom = (walker: Walker, first: DateKey) =>
+  markDays(walker, datesIn({ first, last: walker.today.date }), 'isDisrupted');
+
+const addDays = (walker: Walker, days: readonly Day[], dateOf = (date: DateKey) => date) =>
+  days.reduce(
+    (next, day) => changeDay(next, dateOf(day.date), (held) => addDay(held, day)),
+    walker,
+  );
+
+const withoutDoubtedSteps = (walker: Walker, doubt: ClockDoubt): Walker => ({
+  ...walker,
+  today: doubt.days.reduce(takeFromDay, walker.today),
+});
+
+/** Believes the clock: opens its date, keeps only `days`, and reads the phone's memory anew. */
+function reopen(walker: Walker, days: readonly Day[]): Walker {
+  const { seenAt, zone } = walker.ledger;
+  const date = dateAt(seenAt, zone);
+  const countingSince = Math.min(walker.ledger.countingSince, seenAt);
+  const start = Math.max(countingSince, horizonOf(walker.ledger));
+  // The leap made a gap of time that the phone still holds, and of time yet to come.
+  const leap = walker.gaps.find((gap) => gap.to > seenAt);
+  const cleared = closeGaps(walker, {
+    from: Math.max(reachOf(walker.ledger), leap?.from ?? seenAt),
+    to: Infinity,
+  });
+  const opened = withLedger(withAllDays(cleared, days, date), { countingSince, doubt: null });
+  return readBackTo(layFrom(opened, Math.max(start, startOfDate(date, zone))), start);
+}
+
+function fallBack(before: Walker, { now, zone }: LocalTime): Walker {
+  const { seenAt, readAt } = before.ledger;
+  const date = dateAt(now, zone);
+  const walker = withLedger(rewindBoosts(before, now), {
+    seenAt: now,
+    zone,
+    readAt: Math.min(readAt, now),
+    looksBackUntil: null,
+    move: null,
+  });
+  if (seenAt - now < DISRUPTION || walker.ledger.doubt) return layFrom(walker, now);
+
+  const doubt = { fellFrom: seenAt, fellTo: now, readAt, days: [] };
+  const days = allDays(walker);
+  const kept = days.filter((day) => day.date <= date || day.date > walker.today.date);
+  const leftAt = leapBefore(walker.ledger, doubt)?.from || Infinity;
+  const undoesAnEmptyLeap =
+    (fallOf(doubt) < WRONG_DATE || leftAt <= now + DISRUPTION) &&
+    stepsOf(kept) === stepsOf(days) &&
+    !spansOf(walker.ledger).some((span) => span.from > now && span.steps > 0);
+  return date >= walker.today.date || undoesAnEmptyLeap
+    ? excuseFrom(reopen(walker, kept), date)
+    : layFrom(withLedger(walker, { doubt }), startOfDate(date, zone));
+}
+
+/** The clock has reached the open day again. Steps counted meanwhile go to the dates they were walked on. */
+function comeRight(before: Walker, doubt: ClockDoubt, time: LocalTime): Walker {
+  const walker = advance(withoutDoubtedSteps(before, doubt), time);
+  const wasBehind =
+    fallOf(doubt) >= WRONG_DATE && time.now - before.ledger.seenAt >= fallOf(doubt) - DISRUPTION;
+  const lived = { first: before.today.date, last: walker.today.date };
+  const trueDate = (date: DateKey) =>
+    nearestDateIn(lived, shiftDate(date, wasBehind ? daysApart(doubt) : 0));
+
+  const reached = doubt.fellTo + (time.now - doubt.fellFrom) + DISRUPTION;
+  const past = walker.ledger.past.map((span) => {
+    const wasLived =
+      span.isDoubted && (!wasBehind || span.from < Math.max(reached, walker.ledger.countingSince));
+    return { ...span, isDoubted: false, date: wasLived ? trueDate(span.date) : span.date };
+  });
+  const fellOn = dateAt(doubt.fellTo, time.zone);
+  const settled = addDays(withLedger(walker, { past, doubt: null }), doubt.days, trueDate);
+  return excuseFrom(settled, wasBehind ? trueDate(fellOn) : fellOn);
+}
+
+/** Brings the walker to what the clock says now, forward or back. */
+export function followClock(walker: Walker, time: LocalTime): Walker {
+  const { seenAt, doubt, absences } = walker.ledger;
+  if (time.now < seenAt) return fallBack(walker, time);
+  if (doubt) {
+    const isRight = dateAt(time.now, time.zone) >= walker.today.date;
+    return isRight ? comeRight(walker, doubt, time) : advance(walker, time);
+  }
+  const unseen = { from: seenAt, to: time.now };
+  if (lengthOf(unseen) < WRONG_DATE) return advance(walker, time);
+  const longer = absences.filter((each) => lengthOf(each) > lengthOf(unseen));
+  return advance(withLedger(walker, { absences: [...longer, unseen] }), time);
+}
+
+/** The walker says that the phone's date is right, so the days lived under the old one move back. */
+export function confirmClock(walker: Walker): Walker {
+  const { doubt, zone, seenAt } = walker.ledger;
+  if (!doubt) return walker;
+  const [fellOn, open] = [dateAt(doubt.fellTo, zone), walker.today.date];
+  const atLeast = Math.max(daysBetween(fellOn, open), daysApart(doubt));
+  // A date that is out by about a year is out by exactly that.
+  const byYear = daysBetween(fellOn.slice(0, 4) + open.slice(4), open);
+  const error = byYear > atLeast && byYear < atLeast + 7 ? byYear : atLeast;
+
+  const leap = leapBefore(walker.ledger, doubt);
+  const leaptOn = leap && fallOf(doubt) >= WRONG_DATE ? dateAt(leap.to, zone) : open;
+  const firstWrong = earlierDate(leaptOn, shiftDate(fellOn, 1));
+  const trueDate = (date: DateKey) => (date < firstWrong ? date : shiftDate(date, -error));
+
+  const days = allDays(withoutDoubtedSteps(walker, doubt));
+  const wrong = days.filter((day) => day.date >= firstWrong && day.counted.steps > 0);
+  const redated = redate(walker, trueDate, (at) =>
+    dateAt(at, zone) < firstWrong ? at : Math.min(seenAt, at - error * DAY),
+  );
+  const past = walker.ledger.past.map((span) => ({
+    ...span,
+    isDoubted: false,
+    date: span.isDoubted ? span.date : trueDate(span.date),
+  }));
+  const opened = reopen(
+    withLedger(redated, { past }),
+    days.filter((day) => day.date < firstWrong),
+  );
+  const moved = addDays(addDays(opened, wrong, trueDate), doubt.days);
+  return excuseFrom(moved, earlierDate(fellOn, trueDate(wrong[0]?.date ?? open)));
+}

@@ -1,0 +1,57 @@
+import * as v from 'valibot';
+
+import { tidyGaps } from '@/game/counting/gaps';
+import { countActive, minuteOf } from '@/game/counting/minutes';
+import { NO_HOURS } from '@/game/days/day';
+import { MINUTE, endOfDate, hourAt, startOfDate } from '@/game/time/calendar';
+import type { Day } from '@/types/day';
+import type { Gap } from '@/types/ledger';
+import type { Instant } from '@/types/time';
+import { sum } from '@/utils/numbers';
+
+import { dateKey, shortList } from '../schemas';
+
+/** Travel could stretch a day, but not to three. */
+const MOST_MINUTES = 3 * 24 * 60;
+
+/** Steps by minute from a day's start, with each run of still minutes as one negative number. */
+export const minutesSchema = v.pipe(
+  v.array(v.pipe(v.number(), v.safeInteger())),
+  v.check((packed) => sum(packed.map((value) => Math.max(1, -value))) <= MOST_MINUTES),
+  v.transform((packed) =>
+    packed.flatMap((value) => (value < 0 ? new Array<number>(-value).fill(0) : [value])),
+  ),
+);
+
+/** Gives a day its hours, if its minutes hold all of its steps. */
+export function withHoursFrom(day: Day, start: Instant, minutes: number[], zone: string): Day {
+  if (sum(minutes) !== day.counted.steps || start !== startOfDate(day.date, zone)) return day;
+  const byHour = NO_HOURS.map((): number[] => []);
+  minutes.forEach((steps, index) => {
+    if (steps > 0) byHour[hourAt((minuteOf(start) + index) * MINUTE, zone)]?.push(steps);
+  });
+  const hours = byHour.map((ofHour) => ({
+    steps: sum(ofHour),
+    bonusXp: 0,
+    activeMinutes: countActive(ofHour),
+  }));
+  return { ...day, hours };
+}
+
+const unreadSchema = v.object({ unread: shortList(v.object({ first: dateKey, last: dateKey })) });
+
+/** Format 1 kept, in its progress, only the dates of what the phone had forgotten. */
+export function gapsFrom(progress: unknown, zone: string): Gap[] {
+  const ranges = v.is(unreadSchema, progress) ? progress.unread : [];
+  return tidyGaps(
+    ranges.map(({ first, last }) => ({
+      first,
+      last,
+      from: startOfDate(first, zone),
+      to: endOfDate(last, zone),
+      zones: [zone, zone],
+      cause: 'forgotten',
+      isTold: false,
+    })),
+  );
+}

@@ -1,0 +1,97 @@
+import { NO_COUNT } from '@/game/days/count';
+import { NO_HOURS, blankDay, revise } from '@/game/days/day';
+import type { Count, Day, DayRecord } from '@/types/day';
+import type { DateKey } from '@/types/time';
+
+import { checksumOf } from './checksum';
+
+/** In the order of their bits. */
+export const DAY_FLAGS = [
+  'goalMet',
+  'savedByStreakSaver',
+  'isDisrupted',
+  'isEstimated',
+  'hasInferredHours',
+] as const;
+
+export const packFlags = <Name extends string>(names: readonly Name[], of: Record<Name, boolean>) =>
+  names.reduce((bits, name, bit) => (of[name] ? bits | (1 << bit) : bits), 0);
+
+export function unpackFlags<Name extends string>(names: readonly Name[], bits: number) {
+  const flags: Partial<Record<Name, boolean>> = {};
+  names.forEach((name, bit) => (flags[name] = (bits & (1 << bit)) > 0));
+  return flags;
+}
+
+const numbersIn = (text: string | undefined) => (text ? text.split(':').map(Number) : []);
+
+export function packCount({ steps, activeMinutes, bonusXp }: Count) {
+  if (bonusXp) return `${steps}:${activeMinutes}:${bonusXp}`;
+  return activeMinutes ? `${steps}:${activeMinutes}` : `${steps || ''}`;
+}
+
+export function unpackCount(text: string | undefined): Count {
+  if (!text) return NO_COUNT;
+  const [steps = 0, activeMinutes = 0, bonusXp = 0] = numbersIn(text);
+  return { steps, bonusXp, activeMinutes };
+}
+
+export const packHours = (hours: readonly Count[]) => hours.map(packCount).join();
+export const unpackHours = (text: string | undefined) =>
+  text ? text.split(',').map(unpackCount) : NO_HOURS;
+
+export function packDay(day: DayRecord) {
+  const { date, counted, dailyGoal, strideCm, weightKg, boostHours, corrections } = day;
+  return [
+    date,
+    packCount(counted),
+    packFlags(DAY_FLAGS, day),
+    dailyGoal,
+    strideCm,
+    weightKg,
+    boostHours.join(':'),
+    ...corrections.map((each) =>
+      [each.hour, each.steps, each.activeMinutes, each.madeAt].join(':'),
+    ),
+  ].join();
+}
+
+export function unpackDay(row: string, rest: Partial<Day> = { isClosed: true }): Day {
+  const [date = '', counted, flags, goal, stride, weight, boostHours, ...corrections] =
+    row.split(',');
+  const settings = { dailyGoal: Number(goal), strideCm: Number(stride), weightKg: Number(weight) };
+  return revise(blankDay(date, settings), {
+    counted: unpackCount(counted),
+    boostHours: numbersIn(boostHours),
+    corrections: corrections
+      .map(numbersIn)
+      .map(([hour = 0, steps = 0, activeMinutes = 0, madeAt = 0]) => ({
+        hour,
+        steps,
+        activeMinutes,
+        madeAt,
+      })),
+    ...unpackFlags(DAY_FLAGS, Number(flags)),
+    ...rest,
+  });
+}
+
+// Each row begins with its date and ends in a check of its own, so damage costs only that row.
+const CHECK_LENGTH = 3;
+const CHECKED_ROW = /\d{4}-\d\d-\d\d,[\d,.:]*#\w{3}/g;
+const checked = (row: string) => `${row}#${checksumOf(row).slice(-CHECK_LENGTH)}`;
+const unchecked = (row: string) => row.slice(0, -CHECK_LENGTH - 1);
+
+export const joinRows = (rows: readonly string[]) => rows.map(checked).join(';');
+export const splitRows = (text: string) => (text ? text.split(';').map(unchecked) : []);
+
+/** Every sound row in a damaged text, whatever surrounds it. */
+export const salvageRows = (text: string) =>
+  (text.match(CHECKED_ROW) ?? []).filter((row) => checked(unchecked(row)) === row).map(unchecked);
+
+export const hoursRow = (day: Day) => `${day.date},${packHours(day.hours)}`;
+
+export const hoursByDate = (rows: readonly string[]) =>
+  new Map<DateKey, readonly Count[]>(
+    rows.map((row) => [row.slice(0, 10), unpackHours(row.slice(11))]),
+  );

@@ -1,0 +1,92 @@
+import { applyDayTotals, planDayTotals } from '@/game/counting/dayTotals';
+import { applyLookBack, onFirstDay, planLookBack } from '@/game/counting/earlierSteps';
+import { forgetUnreachable } from '@/game/counting/gaps';
+import { advanceToLastSteps, planLookAhead } from '@/game/counting/lookAhead';
+import { applyMinutes, minuteQueries } from '@/game/counting/minutes';
+import { stepsOf } from '@/game/counting/points';
+import { applyHandover, applyReading, markRead, planReading } from '@/game/counting/reading';
+import { rangeOf } from '@/game/counting/spans';
+import { settleMove } from '@/game/counting/travel';
+import type { StepHistory } from '@/services/steps/StepSource';
+import { countInside } from '@/services/steps/counts';
+
+import { MINUTES_LIMIT, ask } from './ask';
+import type { Records } from '../records';
+
+/** The ways of reading the phone's history. Each rejects when the phone does, or `signal` aborts. */
+export function historyReader(history: StepHistory, records: Records, signal: AbortSignal) {
+  const ledger = () => records.walker().ledger;
+  const read: StepHistory['readRanges'] = (ranges) => ask(history.readRanges(ranges), signal);
+
+  async function readMove() {
+    const { move } = ledger();
+    if (!move) return;
+    const points = await read(planReading(ledger()));
+    if (ledger().move === move) void records.update((walker) => settleMove(walker, points));
+  }
+
+  async function readDayTotals() {
+    const days = planDayTotals(records.walker());
+    if (days.length === 0) return;
+    const points = await read(days);
+    void records.update((walker) => applyDayTotals(walker, points));
+  }
+
+  async function readSpans(): Promise<void> {
+    const { seenAt, zone, handovers } = ledger();
+    const plan = planReading(ledger());
+    const after = await ask(
+      Promise.all(handovers.map((each) => countInside(history, each))),
+      signal,
+    );
+    const points = await read(plan);
+    const isOvertaken =
+      ledger().seenAt < seenAt || ledger().zone !== zone || ledger().handovers !== handovers;
+    if (isOvertaken) return readSteps();
+    void records.update((walker) => {
+      const applied = handovers.reduce(
+        (next, handover, index) => applyHandover(next, handover, after[index] ?? 0),
+        applyReading(walker, points),
+      );
+      return markRead(applied, seenAt);
+    });
+  }
+
+  async function readSteps() {
+    void records.update(forgetUnreachable);
+    await readMove();
+    await readDayTotals();
+    await readSpans();
+  }
+
+  return {
+    readSteps,
+
+    async readActiveMinutes() {
+      for (const query of minuteQueries(ledger())) {
+        const points = await ask(history.readMinutes(query, signal), signal, MINUTES_LIMIT);
+        void records.update((walker) => applyMinutes(walker, query, points));
+      }
+    },
+
+    /** Finishes with the old clock: steps may have been filed under it since it was last seen. */
+    async readUpToFall() {
+      const points = await read(planLookAhead(records.walker()));
+      void records.update((walker) => advanceToLastSteps(walker, points));
+      await readSteps();
+    },
+
+    async readBeforeOnboarding() {
+      const spans = planLookBack(records.walker());
+      if (spans.length === 0) return;
+      const points = await read(spans);
+      const morning = onFirstDay(records.walker(), spans);
+      const isNews = records.walker().earlier.answer === null && stepsOf(points) > stepsOf(spans);
+      const minutes =
+        isNews && morning.length > 0
+          ? await ask(history.readMinutes(rangeOf(morning), signal), signal, MINUTES_LIMIT)
+          : [];
+      void records.update((walker) => applyLookBack(walker, points, minutes));
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { DAY, MINUTE } from '@/game/time/calendar';
+import { inOrder, within } from '@/game/time/ranges';
+import type { Health, HealthAccess } from '@/services/health/Health';
+
+import type { PhoneStore } from './phoneState';
+import { stepsBetween } from './stepLog';
+
+/** Holds every walk, however old. As on an iPhone, a refusal looks like no steps. */
+export function createHealthStandIn(state: PhoneStore): Health {
+  async function access(): Promise<HealthAccess> {
+    const { health } = state.getState();
+    return health === 'granted' || health === 'denied' ? 'asked' : health;
+  }
+
+  return {
+    access,
+    requestAccess() {
+      if (state.getState().health === 'askable') state.setState({ health: 'granted' });
+      return access();
+    },
+    async readSums(range, interval) {
+      if ((await access()) !== 'asked') throw new Error('Health has not been asked for access');
+      const { health, walks } = state.getState();
+      const [length, anchor] = interval === 'day' ? [DAY, range.from] : [MINUTE, 0];
+      const starts = new Set<number>();
+      for (const { from, to } of health === 'granted' ? within(walks, range) : []) {
+        for (let at = from - ((from - anchor) % length); at < to; at += length) starts.add(at);
+      }
+      const intervals = [...starts].map((from) => ({ from, to: from + length }));
+      return within(inOrder(intervals), range)
+        .map((each) => ({ ...each, steps: stepsBetween(walks, each.from, each.to) }))
+        .filter(({ steps }) => steps > 0);
+    },
+  };
+}
