@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -36,7 +37,11 @@ function useOwedCelebration() {
 /** Opens over whichever screen is showing, for as long as a celebration is owed. */
 export function CelebrationHost() {
   const owed = useOwedCelebration();
-  if (!owed) return null;
+  const inForeground = useAppState((state) => state.inForeground);
+  // One earned in the background waits to be seen. One that is open stays, under a share sheet too.
+  const [opened, setOpened] = useState<string>();
+  if (inForeground && opened !== owed?.name) setOpened(owed?.name);
+  if (!owed || opened !== owed.name) return null;
 
   const { name, label, dismiss, content } = owed;
   const wayBack = () => (
