@@ -1,6 +1,6 @@
 import type { Band } from '@/config/ranks';
 
-type Gradient = [string, string];
+type Gradient = [`#${string}`, `#${string}`];
 
 export interface BandStyle {
   /** The stones' hue in full light and in shadow, their saturation and their least lightness. */
@@ -15,7 +15,7 @@ export const BAND_STYLES: Record<Band, BandStyle> = {
     stone: { lit: 72, shaded: 104, saturation: 62 },
     pill: ['#E2F7A8', '#9BD65A'],
     bar: ['#B4E35C', '#4FA62E'],
-    sky: { light: ['#CDEFA0', '#FBFFEF'], dark: ['#27431C', '#141C18'] },
+    sky: { light: ['#CDEFA0', '#FBFFEF'], dark: ['#1E5634', '#10211F'] },
   },
   Woodland: {
     stone: { lit: 156, shaded: 172, saturation: 68 },
@@ -33,7 +33,7 @@ export const BAND_STYLES: Record<Band, BandStyle> = {
     stone: { lit: 36, shaded: 8, saturation: 84 },
     pill: ['#FFDDB0', '#F9A061'],
     bar: ['#FFB454', '#E8622A'],
-    sky: { light: ['#FFC796', '#FFF8EC'], dark: ['#642E16', '#1F1515'] },
+    sky: { light: ['#FFC796', '#FFF8EC'], dark: ['#7E2E22', '#26141F'] },
   },
   Highland: {
     stone: { lit: 290, shaded: 262, saturation: 62 },

@@ -31,6 +31,3 @@ export const HOURS: Record<Theme['scheme'], Record<SkyPhase, Hour>> = {
     night: { sky: [NIGHT.sky[0], NIGHT.sky[1], '#6150BC'], light: '#46508E' },
   },
 };
-
-/** The light on a land that has text over it. In the dark it keeps even snow dim. */
-export const BACKDROP_LIGHT = { light: HOURS.light.day.light, dark: '#586288' };

@@ -8,13 +8,12 @@ import { SceneBox } from '@/components/scene/SceneBox';
 import { SceneCairn } from '@/components/scene/SceneCairn';
 import { Scenery } from '@/components/scene/Scenery';
 import { WalkerFigure } from '@/components/scene/WalkerFigure';
-import { landmarksAt } from '@/components/scene/pieces';
+import { landOf, landmarksAt, steadyLight } from '@/components/scene/pieces';
 import { PAST_THE_LANDMARK, type SceneLayout } from '@/components/scene/sceneLayout';
 import type { Show } from '@/hooks/celebration/useCelebration';
 import { useGlide } from '@/hooks/common/useGlide';
 import { useTheme } from '@/hooks/common/useTheme';
 import { sparkles } from '@/styles/scene/drawing';
-import { BACKDROP_LIGHT } from '@/styles/skies';
 
 const PAN = Easing.inOut(Easing.quad);
 const SPARKLES = sparkles('-62,-62,6 -50,-80,3.5 58,-84,5 70,-66,3');
@@ -38,7 +37,7 @@ export function Journey({
 }: JourneyProps) {
   const { level, band } = rank;
   const { width, across, scale } = layout;
-  const light = BACKDROP_LIGHT[useTheme().scheme];
+  const light = steadyLight(landOf(level), useTheme().scheme);
   const isNewLand = band !== previous.band;
   const walk = isNewLand ? WALKS.intoNewLand : WALKS.inOneLand;
   const stride = { duration: buildUpMs * walk.length, easing: Easing.linear };
@@ -64,10 +63,10 @@ export function Journey({
           style={[styles.oldLand, { left: 1 - width }]}
           testID="celebration-old-land"
         >
-          <Scenery {...layout} level={previous.level} light={light} />
+          <Scenery {...layout} level={previous.level} />
         </SceneBox>
       )}
-      <Scenery {...layout} level={level} light={light} lacksNewest />
+      <Scenery {...layout} level={level} lacksNewest />
       <Animated.View style={[StyleSheet.absoluteFill, foot, rise]}>
         <Layer pieces={[newest, { ...newest, drawing: [['gold', SPARKLES]] }]} />
       </Animated.View>

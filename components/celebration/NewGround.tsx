@@ -18,7 +18,7 @@ import { Journey } from './Journey';
 export function NewGround({ celebration, staging, buildUpMs }: Show) {
   const { rank, scale } = celebration;
   const fit = useSizeForHeight();
-  const layout = sceneLayout(useSafeAreaFrame().width, fit(124, 204));
+  const layout = sceneLayout(useSafeAreaFrame().width, fit(124, 228));
   const backgroundColor = LANDS[rank.band].ground[useTheme().scheme];
   const kit = scale === 'band' ? ` and ${KIT_NAMES[rank.band]}` : '';
   return (

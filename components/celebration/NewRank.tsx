@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Deferred } from '@/components/common/Deferred';
 import type { Show } from '@/hooks/celebration/useCelebration';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 
-import { Drift } from './Drift';
 import { NewGround } from './NewGround';
 import { RankStory } from './RankStory';
 import { StoneArrival } from './StoneArrival';
@@ -20,11 +18,6 @@ export function NewRank({ children, ...show }: NewRankProps) {
   const fit = useSizeForHeight();
   return (
     <>
-      {staging.hasArrived && !staging.isInstant && (
-        <Deferred>
-          <Drift band={celebration.rank.band} />
-        </Deferred>
-      )}
       {children}
       <XpClimb celebration={celebration} duration={buildUpMs} />
       <StoneArrival celebration={celebration} staging={staging} mostSize={fit(96, 170)} />

@@ -22,7 +22,7 @@ export function RisingCairn({ stones, height, staging }: RisingCairnProps) {
   return (
     <View>
       <View style={styles.capstone}>
-        {staging.hasArrived && <Burst kind="top" size={height * 1.5} />}
+        {staging.hasArrived && <Burst kind="top" size={height * 1.3} />}
       </View>
       <View>
         <Cairn level={TOP_LEVEL} last={settled} height={height} />
@@ -44,7 +44,7 @@ export function RisingCairn({ stones, height, staging }: RisingCairnProps) {
 const styles = StyleSheet.create({
   capstone: {
     position: 'absolute',
-    top: '15%',
+    top: '45%',
     left: '50%',
     alignItems: 'center',
     justifyContent: 'center',

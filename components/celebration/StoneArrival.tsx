@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
+import { Deferred } from '@/components/common/Deferred';
 import { Burst } from '@/components/lottie/Burst';
 import { Stone } from '@/components/stones/Stone';
 import type { Celebration } from '@/game/climb/celebration';
@@ -10,6 +11,7 @@ import { useMeasure } from '@/hooks/common/useMeasure';
 import { useTheme } from '@/hooks/common/useTheme';
 import { BAND_MOTIONS } from '@/styles/scene/motions';
 
+import { Drift } from './Drift';
 import { Rays } from './Rays';
 
 /** Keyframes are evenly spaced from 0 to 1. */
@@ -79,6 +81,11 @@ export function StoneArrival({
       <Animated.View style={[styles.centred, waitingStyle]}>
         <Stone level={rank.level} size={size * 0.66} isLocked />
       </Animated.View>
+      {room && staging.hasArrived && !staging.isInstant && (
+        <Deferred>
+          <Drift band={rank.band} height={room.height} />
+        </Deferred>
+      )}
       {staging.hasArrived && <Burst kind={scale} size={mostSize * reach} />}
       <Animated.View style={[styles.centred, stoneStyle]} testID="celebration-stone">
         <Stone level={rank.level} size={size} />

@@ -39,8 +39,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: 4,
+    columnGap: 9,
     maxWidth: '100%',
   },
-  link: { minWidth: 48, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  link: { alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

@@ -4,12 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Deferred } from '@/components/common/Deferred';
-import { landOf } from '@/components/scene/pieces';
 import { useMeasure } from '@/hooks/common/useMeasure';
 import { HeightTaken, useSafeHeight, useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useTheme } from '@/hooks/common/useTheme';
 import { useHour, useRank } from '@/hooks/home/useHome';
-import { TOP_LAND } from '@/styles/scene/lands';
+import { LANDS } from '@/styles/scene/lands';
+import { mixColours } from '@/utils/colours';
 
 /** The least that the scene keeps: its edge, or a small picture on a page that must scroll anyway. */
 const LEAST_SCENE = { squeezed: 6, scrolling: 130 };
@@ -33,8 +33,7 @@ export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutPro
   const insets = useSafeAreaInsets();
   const fit = useSizeForHeight();
   const [zenith, middle, horizon] = useHour().sky;
-  const land = landOf(useRank().rank.level);
-  const groundColour = land.ground[useTheme().scheme];
+  const groundColour = LANDS[useRank().rank.band].ground[useTheme().scheme];
   const [cardsSize, onCardsLayout] = useMeasure();
   const [above, onAboveLayout] = useMeasure();
   const [below, onBelowLayout] = useMeasure();
@@ -58,8 +57,8 @@ export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutPro
           </View>
         </View>
         <LinearGradient
-          colors={[middle, horizon]}
-          locations={land === TOP_LAND ? [0.25, 0.7] : [0, 0.55]}
+          colors={[middle, mixColours(middle, horizon, 0.25), horizon]}
+          locations={[0, 0.27, 0.6]}
           style={[styles.scene, { minHeight: LEAST_SCENE[mustScroll ? 'scrolling' : 'squeezed'] }]}
         >
           <Deferred>{scene}</Deferred>

@@ -17,6 +17,7 @@ import { useTheme } from '@/hooks/common/useTheme';
 import { useHour } from '@/hooks/home/useHome';
 import { useTrailWalk } from '@/hooks/home/useTrailWalk';
 import { describeSky } from '@/hooks/sky/skyWords';
+import { BAND_STYLES } from '@/styles/bands';
 import { formatCount } from '@/utils/format';
 
 import { Horizon } from './Horizon';
@@ -43,37 +44,43 @@ export const Trail = memo(function Trail({ rank, stars, width, height }: TrailPr
   const { level, band } = rank;
 
   return (
-    <SceneBox layout={layout}>
-      <Horizon
-        layout={layout}
-        headroom={height - layout.height}
-        stars={level === TOP_LEVEL ? stars : null}
-      />
-      <Touchable
-        aria-label={describeScene(rank, stars)}
-        accessibilityHint="Opens Levels"
-        onPress={() => navigate('Levels')}
-        style={StyleSheet.absoluteFill}
-        testID="scene"
-      >
-        <Scenery {...layout} level={level} light={light} />
-        <Footprints layout={layout} along={along} colour={scheme === 'dark' ? 'glow' : 'wood'} />
-        <SceneCairn level={level} layout={layout} />
-        <NextPrize level={level} layout={layout} along={along} />
-      </Touchable>
-      <OnTrail layout={layout} along={along}>
+    <>
+      <SceneBox layout={layout}>
+        <Horizon
+          layout={layout}
+          headroom={height - layout.height}
+          stars={level === TOP_LEVEL ? stars : null}
+        />
         <Touchable
-          aria-label="Your walker"
-          accessibilityHint="Offers skin and jacket colours"
-          onPress={() => setIsDressing(true)}
-          style={styles.figure}
-          testID="walker-figure"
+          aria-label={describeScene(rank, stars)}
+          accessibilityHint="Opens Levels"
+          onPress={() => navigate('Levels')}
+          style={StyleSheet.absoluteFill}
+          testID="scene"
         >
-          <WalkerFigure band={band} scale={layout.figureScale} paces={paces} />
+          <Scenery {...layout} level={level} daylight={light} />
+          <Footprints
+            layout={layout}
+            along={along}
+            colour={scheme === 'dark' ? 'glow' : BAND_STYLES[band].bar[1]}
+          />
+          <SceneCairn level={level} layout={layout} />
+          <NextPrize level={level} layout={layout} along={along} />
         </Touchable>
-      </OnTrail>
+        <OnTrail layout={layout} along={along}>
+          <Touchable
+            aria-label="Your walker"
+            accessibilityHint="Offers skin and jacket colours"
+            onPress={() => setIsDressing(true)}
+            style={styles.figure}
+            testID="walker-figure"
+          >
+            <WalkerFigure band={band} scale={layout.figureScale} paces={paces} />
+          </Touchable>
+        </OnTrail>
+      </SceneBox>
       {isDressing && <WalkerSheet band={band} onClose={() => setIsDressing(false)} />}
-    </SceneBox>
+    </>
   );
 });
 

@@ -3,11 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/hooks/common/useTheme';
 import type { Land } from '@/styles/scene/lands';
-import { BACKDROP_LIGHT } from '@/styles/skies';
 
 import { Layer } from './Layer';
 import { SceneBox } from './SceneBox';
-import { groundPiece, landPieces } from './pieces';
+import { groundPiece, landPieces, steadyLight } from './pieces';
 import { sceneLayout } from './sceneLayout';
 
 interface LandscapeProps {
@@ -24,7 +23,7 @@ export const Landscape = memo(function Landscape({ land, width, height }: Landsc
     <SceneBox layout={layout} style={styles.land}>
       <Layer
         pieces={[
-          ...landPieces(land, layout, BACKDROP_LIGHT[scheme]),
+          ...landPieces(land, layout, steadyLight(land, scheme)),
           groundPiece(land.ground[scheme], layout),
         ]}
       />

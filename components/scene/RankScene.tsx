@@ -1,8 +1,6 @@
 import { useSharedValue } from 'react-native-reanimated';
 
 import { rankOf } from '@/game/climb/levels';
-import { useTheme } from '@/hooks/common/useTheme';
-import { BACKDROP_LIGHT } from '@/styles/skies';
 
 import { OnTrail } from './OnTrail';
 import { SceneBox } from './SceneBox';
@@ -23,7 +21,7 @@ export function RankScene({ level, width, height }: RankSceneProps) {
   const along = useSharedValue(PAST_THE_LANDMARK);
   return (
     <SceneBox layout={layout}>
-      <Scenery {...layout} level={level} light={BACKDROP_LIGHT[useTheme().scheme]} />
+      <Scenery {...layout} level={level} />
       <SceneCairn level={level} layout={layout} />
       <OnTrail layout={layout} along={along}>
         <WalkerFigure band={rankOf(level).band} scale={layout.figureScale} />

@@ -3,12 +3,13 @@ import { memo } from 'react';
 import { useTheme } from '@/hooks/common/useTheme';
 
 import { Layer } from './Layer';
-import { groundPiece, landOf, landPieces, landmarksAt } from './pieces';
+import { groundPiece, landOf, landPieces, landmarksAt, steadyLight } from './pieces';
 import type { SceneLayout } from './sceneLayout';
 
 interface SceneryProps extends SceneLayout {
   level: number;
-  light: string;
+  /** The light of the hour, where the scene follows the clock. */
+  daylight?: string;
   /** Leaves the rank's own landmark out, for a celebration to reveal. */
   lacksNewest?: boolean;
 }
@@ -16,11 +17,13 @@ interface SceneryProps extends SceneLayout {
 /** A rank's land, trail and landmarks. */
 export const Scenery = memo(function Scenery({
   level,
-  light,
+  daylight,
   lacksNewest,
   ...layout
 }: SceneryProps) {
+  const { scheme } = useTheme();
   const land = landOf(level);
+  const light = daylight ?? steadyLight(land, scheme);
   const { passed, newest } = landmarksAt(level, layout, light);
   return (
     <Layer
@@ -28,7 +31,7 @@ export const Scenery = memo(function Scenery({
         ...landPieces(land, layout, light),
         ...passed,
         ...(lacksNewest ? [] : [newest]),
-        groundPiece(land.ground[useTheme().scheme], layout),
+        groundPiece(land.ground[scheme], layout),
       ]}
     />
   );

@@ -28,6 +28,10 @@ export function pathPropsOf([paint, d, strokeWidth]: Mark, light = PAINTS.white)
 export const landOf = (level: number) =>
   level === TOP_LEVEL ? TOP_LAND : LANDS[rankOf(level).band];
 
+/** The light on a land where the clock does not set it. */
+export const steadyLight = (land: Land, scheme: Theme['scheme']) =>
+  scheme === 'dark' ? land.dimLight : PAINTS.white;
+
 export function landPieces(land: Land, layout: SceneLayout, light: string): Piece[] {
   const trail: Mark = [land.trail, trailPath(0, LAND_BOX.width), 13];
   return [

@@ -49,7 +49,7 @@ export function trailPlaceAt(along: number) {
 }
 
 /** The foot of the cairn, and its height. */
-export const cairnSpot = (level: number): Spot => [82, 172, 26 + 19 * Math.sqrt(level)];
+export const cairnSpot = (level: number): Spot => [82, 172, 44 + 16 * Math.sqrt(level)];
 
 /** How far along the trail the figure poses, where it hides neither the cairn nor the landmark. */
 export const PAST_THE_LANDMARK = 0.94;

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { RANKS } from '@/config/ranks';
 import { test } from '@/test/browser/DemoApp';
+import { SCENES } from '@/test/browser/scenes';
 import { openAtLevel, reachLevel } from '@/test/browser/scenes/home';
 
 import { look, pathFor, saveSheet } from './shoot';
@@ -55,3 +56,16 @@ for (const [name, level, waits] of [
     await saveSheet(page, pathFor(`sheet-${name}`), pictures);
   });
 }
+
+test('the picture in the README', async ({ app, page }) => {
+  await app.openSample(4);
+  const pictures = [await look(app)];
+  await reachLevel(app, 18);
+  pictures.push(await look(app, 2200));
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.openSample(78, { when: '2027-01-07 21:30' });
+  pictures.push(await look(app));
+  await SCENES['celebration-constellation'](app);
+  pictures.push(await look(app, 6000));
+  await saveSheet(page, pathFor('sheet-readme'), pictures);
+});

@@ -277,8 +277,8 @@ const ropeBridge: Drawing = [
 const sheepHill: Drawing = [
   ['leaf', 'M-66 0C-44 -10 -44 -58 -3 -58S42 -10 66 0Z'],
   ['pine', 'M-3 -58C38 -58 42 -10 66 0H30Q32 -46 -3 -58Z'],
-  ['chalk', 'M-10 -57L-7 -78H1L4 -57Z'],
-  ['slate', 'M-8 -78H2', 2.4],
+  ['bark', 'M-4 -57Q-5 -68 2 -76', 3.6],
+  ['spruce', discs('4,-78,15,7 -2,-84,10,6')],
   ['coal', 'M-28 -4v-8M-18 -4v-8M10 -19v-7M18 -19v-7', 2],
   [
     'white',

@@ -13,6 +13,8 @@ export interface Land {
   trail: Paint;
   /** The nearest strip, which runs on under whatever stands below the scene. */
   ground: Record<Theme['scheme'], `#${string}`>;
+  /** Its light in the dark theme, away from Home. Text can be read even over its snow. */
+  dimLight: string;
   /** Plants and rocks with their spots, behind the landmarks and in front of the trail. */
   behind: [Drawing, string][];
   inFront: [Drawing, string][];
@@ -58,9 +60,10 @@ const rocks: Drawing = [
 const HILLS = 'M0 104Q50 88 120 102T260 102T400 104V200H0Z';
 const FIELD = 'M0 138Q70 122 170 138T400 138V200H0Z';
 
-const SNOWFIELD: Pick<Land, 'trail' | 'ground' | 'inFront'> = {
+const SNOWFIELD: Pick<Land, 'trail' | 'ground' | 'dimLight' | 'inFront'> = {
   trail: '#CDD3F0',
   ground: { light: '#EEF0FC', dark: NIGHT.ground },
+  dimLight: '#6E5C94',
   inFront: [[rocks, '22,194,.9 300,194,.7']],
 };
 
@@ -74,6 +77,7 @@ export const LANDS: Record<Band, Land> = {
     ],
     trail: '#FFF6DC',
     ground: { light: '#EAF7CF', dark: '#17281F' },
+    dimLight: '#547C60',
     behind: [[tree, '52,96,.9 68,98,1.2 112,82,.6 124,82,.7 292,90,.7 392,124,1.3']],
     inFront: [[daisies, '18,188,1 150,156,.7 214,194,.9 292,152,.7 330,192,1 384,194,.9']],
     landmarkSpots: '236,128,1.05 142,108,.44 326,110,.46 24,124,.36 368,106,.34',
@@ -87,6 +91,7 @@ export const LANDS: Record<Band, Land> = {
     ],
     trail: '#F2E2BC',
     ground: { light: '#D9F4E4', dark: '#112726' },
+    dimLight: '#4C7C74',
     behind: [
       [farFirs, '26,92,1 96,86,.8 170,88,.9 290,94,1 366,94,1.1'],
       [fir, '10,140,1.7 52,108,1.1 112,106,.9 296,112,.8 394,128,1.6'],
@@ -112,6 +117,7 @@ export const LANDS: Record<Band, Land> = {
     ],
     trail: '#F7ECCB',
     ground: { light: '#E1F4E6', dark: '#12242F' },
+    dimLight: '#487298',
     behind: [[fir, '14,112,.9 38,104,1.1 112,100,.6 374,102,.8 392,108,1']],
     inFront: [[reeds, '16,194,1 172,146,.7 388,196,1.2']],
     landmarkSpots: '234,130,1 318,142,.34 334,128,.4 160,112,.44 296,104,.3',
@@ -128,6 +134,7 @@ export const LANDS: Record<Band, Land> = {
     ],
     trail: '#FFF3DA',
     ground: { light: '#FDEBCF', dark: '#2B1B1C' },
+    dimLight: '#905E58',
     behind: [[cactus, '112,110,.6 300,146,.8 12,140,.9']],
     inFront: [[cactus, '388,196,1.1']],
     landmarkSpots: '236,128,1.05 148,116,.42 366,106,.48 318,120,.36 30,104,.42',
@@ -144,6 +151,7 @@ export const LANDS: Record<Band, Land> = {
     ],
     trail: '#F7EEDF',
     ground: { light: '#EDE3FA', dark: '#1F1935' },
+    dimLight: '#6E60A0',
     behind: [[heather, '116,112,.6 300,150,.8 176,150,.7 10,146,.9']],
     inFront: [[heather, '18,192,1.1 36,195,.8 226,195,.8 322,193,1 386,195,1.2']],
     landmarkSpots: '236,128,1.05 146,108,.44 322,118,.36 370,106,.46 24,104,.42',
@@ -179,6 +187,7 @@ export const TOP_LAND: Land = {
     ],
     ['#FAFBFF', 'M0 150Q90 130 220 142T400 150V200H0Z'],
   ],
+  dimLight: '#586294',
   behind: [],
   landmarkSpots: '246,146,.68 176,128,.26 20,62,.34 322,126,.32 296,150,.26',
 };

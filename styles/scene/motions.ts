@@ -8,7 +8,7 @@ type Keyframes = [number, number, ...number[]];
 export interface BandMotion {
   /** How its stones arrive. Distances are in stone widths, and turns in degrees. */
   entrance: Partial<Record<'x' | 'y' | 'turn' | 'scale', Keyframes>>;
-  /** What fills the air, how many points it travels, and how it sways and turns on the way. */
+  /** What fills the air, its way across in points and down in heights, its sway and its turn. */
   drift: { drawing: Drawing; x: number; y: number; sway: number; turn: number };
 }
 
@@ -23,7 +23,7 @@ export const BAND_MOTIONS: Record<Band, BandMotion> = {
         ['bark', 'M0 -5V6', 1.8],
       ],
       x: 60,
-      y: -240,
+      y: -0.6,
       sway: 22,
       turn: 30,
     },
@@ -37,7 +37,7 @@ export const BAND_MOTIONS: Record<Band, BandMotion> = {
         ['spruce', 'M-10 10L5 -4', 1.2],
       ],
       x: -40,
-      y: 280,
+      y: 0.75,
       sway: 34,
       turn: 260,
     },
@@ -51,7 +51,7 @@ export const BAND_MOTIONS: Record<Band, BandMotion> = {
         ['white', 'M-5 -1Q-5 -5 -1 -5', 2],
       ],
       x: 0,
-      y: -320,
+      y: -0.8,
       sway: 9,
       turn: 0,
     },
@@ -62,7 +62,7 @@ export const BAND_MOTIONS: Record<Band, BandMotion> = {
     drift: {
       drawing: [['wood', discs('0,0,9 -2,1,5,8 1,-1,8,4'), 1.2]],
       x: -380,
-      y: 40,
+      y: 0.15,
       sway: 0,
       turn: -720,
     },
@@ -73,7 +73,7 @@ export const BAND_MOTIONS: Record<Band, BandMotion> = {
     drift: {
       drawing: [['heather', 'M-11 -2H5a3.5 3.5 0 1 0 -3 -5M-8 3H7a3 3 0 1 1 -2.5 4.5', 1.6]],
       x: 420,
-      y: -70,
+      y: -0.25,
       sway: 0,
       turn: 0,
     },
@@ -87,7 +87,7 @@ export const BAND_MOTIONS: Record<Band, BandMotion> = {
         ['white', discs('0,0,3')],
       ],
       x: 30,
-      y: 190,
+      y: 0.65,
       sway: 14,
       turn: 120,
     },

@@ -1,8 +1,9 @@
+import { steadyLight } from '@/components/scene/pieces';
 import { BANDS } from '@/config/ranks';
 import { BAND_STYLES } from '@/styles/bands';
 import { PAINTS } from '@/styles/scene/drawing';
 import { LANDS } from '@/styles/scene/lands';
-import { BACKDROP_LIGHT, HOURS } from '@/styles/skies';
+import { HOURS } from '@/styles/skies';
 import { DARK, LIGHT } from '@/styles/theme';
 import { channelsOf, underLight } from '@/utils/colours';
 
@@ -35,7 +36,7 @@ test.each([LIGHT, DARK])('text keeps 4.5:1 in the $scheme theme', (theme) => {
   const scenery = BANDS.flatMap((band) => [
     ...BAND_STYLES[band].sky[theme.scheme],
     ...LANDS[band].terrain.map(([paint]) =>
-      underLight(PAINTS[paint] ?? paint, BACKDROP_LIGHT[theme.scheme]),
+      underLight(PAINTS[paint] ?? paint, steadyLight(LANDS[band], theme.scheme)),
     ),
   ]);
   const grounds = {
