@@ -1,45 +1,44 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { NotFound } from '@/components/common/NotFound';
 import { Screen } from '@/components/common/Screen';
+import { DayAwards } from '@/components/day/DayAwards';
 import { DayFigures } from '@/components/day/DayFigures';
+import { DayHours } from '@/components/day/DayHours';
+import { DayNotes } from '@/components/day/DayNotes';
+import { DaySteps } from '@/components/day/DaySteps';
 import { Pager } from '@/components/stats/Pager';
-import { dayOn } from '@/game/days/pastDays';
-import { isRealDate, shiftDate } from '@/game/time/calendar';
-import { useAppState } from '@/hooks/common/useEngine';
+import { daysBetween, shiftDate } from '@/game/time/calendar';
+import { useDay } from '@/hooks/day/useDay';
+import { useShownDates } from '@/hooks/stats/useShownDays';
 import type { DateKey } from '@/types/time';
-import { formatCount, formatDay, formatNumber } from '@/utils/format';
+import { formatDayAmongYears } from '@/utils/formatCalendar';
 
 export function DayScreen({ route }: StaticScreenProps<{ date: DateKey }>) {
-  const { date } = route.params;
   const { navigate } = useNavigation();
-  const { first, last } = useAppState(({ game, walker }) => ({
-    first: game.firstDate,
-    last: walker.today.date,
-  }));
-  const day = useAppState(({ walker }) => (isRealDate(date) ? dayOn(walker, date) : undefined));
-  if (!isRealDate(date)) return <NotFound title="Day" />;
+  const { first, last: today } = useShownDates();
+  const day = useDay(route.params.date);
+  if (!day) return <NotFound title="Day" />;
+  const { date, record } = day;
   const stepBy = (days: number) => () => navigate('Day', { date: shiftDate(date, days) });
 
   return (
-    <Screen title="Day">
+    <Screen title={['Today', 'Yesterday'][daysBetween(date, today)] ?? 'Day'}>
       <Pager
         unit="day"
-        title={formatDay(date)}
+        title={formatDayAmongYears(date, today)}
         onEarlier={date > first ? stepBy(-1) : undefined}
-        onLater={date < last ? stepBy(1) : undefined}
+        onLater={date < today ? stepBy(1) : undefined}
       />
-      <View>
-        <AppText variant="hero" centred testID="day-steps">
-          {formatNumber(day?.steps ?? 0)}
-        </AppText>
-        <AppText tone="quiet" centred>
-          {day ? `of ${formatCount(day.dailyGoal, 'step')}` : 'steps'}
-        </AppText>
-      </View>
-      {day && <DayFigures day={day} />}
+      <DaySteps day={day} />
+      <DayNotes day={day} />
+      {record && (
+        <>
+          <DayFigures day={record} />
+          <DayAwards date={date} />
+          <DayHours key={date} day={record} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { Screen } from '@/components/common/Screen';
+import { EarlierHistory } from '@/components/stats/EarlierHistory';
 import { LifetimeFigures } from '@/components/stats/LifetimeFigures';
 import { MonthCalendar } from '@/components/stats/MonthCalendar';
 import { WeekChart } from '@/components/stats/WeekChart';
@@ -8,6 +9,7 @@ export function StatsScreen() {
     <Screen title="Stats">
       <WeekChart />
       <LifetimeFigures />
+      <EarlierHistory />
       <MonthCalendar />
     </Screen>
   );

@@ -75,6 +75,7 @@ export const QUANTITIES = {
     shownIn: { metric: METRE, imperial: FOOT },
   },
   courseSteps: { noun: 'a whole number', min: 5, max: 100_000, ...STEP_COUNT },
+  hourSteps: { noun: 'a whole number', min: 0, max: Infinity, ...STEP_COUNT },
 } satisfies Record<string, Quantity>;
 
 export type QuantityName = keyof typeof QUANTITIES;

@@ -7,8 +7,10 @@ import { succeeds } from '@/utils/result';
 
 import { createBackups } from './backups';
 import { createCelebrations } from './celebrations';
+import { createCorrections } from './corrections';
 import { createCounting } from './counting/counting';
 import { createDuels } from './duels';
+import { createImports } from './imports';
 import { createMotion } from './motion';
 import { createRecords } from './records';
 import { createReminders } from './reminders';
@@ -71,6 +73,8 @@ export function createEngine(phone: Phone) {
     reminders,
     duels: createDuels(phone, records, counting),
     backups: createBackups(phone, records, counting, reminders),
+    corrections: createCorrections(counting),
+    imports: createImports(phone, records, counting),
     shareFile: phone.files.share,
 
     /** Resolves to false where the system has no settings page to open. */

@@ -1,5 +1,10 @@
 import type { Day } from './day';
-import type { Instant } from './time';
+import type { DateKey, Instant } from './time';
+
+export interface DatedSteps {
+  date: DateKey;
+  steps: number;
+}
 
 export const DIARY_SOURCES = ['phone', 'file', 'health'] as const;
 export type DiarySource = (typeof DIARY_SOURCES)[number];

@@ -1,9 +1,5 @@
+import type { DatedSteps } from './diary';
 import type { DateKey } from './time';
-
-export interface DatedSteps {
-  date: DateKey;
-  steps: number;
-}
 
 export interface Row {
   /** As a spreadsheet numbers it. */

@@ -1,6 +1,7 @@
 import { Feedback } from '@/components/common/Feedback';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
+import { ImportRows } from '@/components/importing/ImportRows';
 import { dateAt } from '@/game/time/calendar';
 import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
 import { useAction } from '@/hooks/common/useAction';
@@ -43,6 +44,7 @@ export function BackupSettings() {
       <Restore>
         {(pick) => <ListRow title="Restore a backup" icon="folder-open-outline" onPress={pick} />}
       </Restore>
+      <ImportRows />
     </Section>
   );
 }

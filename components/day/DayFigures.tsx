@@ -30,7 +30,7 @@ export function DayFigures({ day }: DayFiguresProps) {
           value={`${formatNumber(day.activeMinutes)} min`}
           testID="day-active"
         />
-        <Figure label="Earned" value={formatXp(day.xpEarned)} testID="day-xp" />
+        <Figure label="Experience" value={formatXp(day.xpEarned)} testID="day-xp" />
       </FigureRow>
     </Card>
   );

@@ -1,20 +1,28 @@
 import { AppText } from '@/components/common/AppText';
 import { totalOf, type ShownDay } from '@/game/stats/shownDays';
 import { formatCount } from '@/utils/format';
+import { groupBy } from '@/utils/groupBy';
+import { UNREAD_CAUSES } from '@/utils/unreadCauses';
+
+function describeEarlier(days: readonly ShownDay[]) {
+  const { steps, earlierSteps } = totalOf(days);
+  if (earlierSteps === 0) return [];
+  if (earlierSteps === steps) return ['All from earlier history.'];
+  return [`Includes ${formatCount(earlierSteps, 'step')} of earlier history.`];
+}
+
+const describeUnread = (days: readonly ShownDay[]) =>
+  [...groupBy(days, (day) => day.unread)].flatMap(([cause, { length }]) =>
+    cause ? `${formatCount(length, 'day')} not read in full: ${UNREAD_CAUSES[cause]}.` : [],
+  );
 
 interface PeriodNotesProps {
   days: readonly ShownDay[];
 }
 
-/** Says what in a week's or a month's total Cairnstep did not count itself. */
+/** What a week's or a month's total lacks, and what in it Cairnstep did not count itself. */
 export function PeriodNotes({ days }: PeriodNotesProps) {
-  const { steps, earlierSteps } = totalOf(days);
-  const earlier =
-    earlierSteps === steps
-      ? 'All from earlier history.'
-      : `Includes ${formatCount(earlierSteps, 'step')} of earlier history.`;
-  const notes = earlierSteps > 0 ? [earlier] : [];
-  return notes.map((note) => (
+  return [...describeUnread(days), ...describeEarlier(days)].map((note) => (
     <AppText key={note} variant="caption" tone="quiet" centred>
       {note}
     </AppText>

@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/common/Icon';
 import type { Outcome, ShownDay } from '@/game/stats/shownDays';
 import { formatCount, formatNumber } from '@/utils/format';
+import { UNREAD_CAUSES } from '@/utils/unreadCauses';
 
 interface Look {
   name: string;
@@ -21,12 +22,13 @@ export const OUTCOMES: Record<Outcome, Look> = {
 };
 
 /** What a screen reader says of a day, after its date. */
-export function describeDay({ steps, goal, outcome }: ShownDay) {
+export function describeDay({ steps, goal, outcome, unread }: ShownDay) {
   if (outcome === 'blank') return 'nothing recorded';
   const parts = [
-    formatCount(steps, 'step'),
+    (steps > 0 || !unread) && formatCount(steps, 'step'),
     goal && `goal ${formatNumber(goal)}`,
-    OUTCOMES[outcome].name.toLowerCase(),
+    outcome !== 'unread' && OUTCOMES[outcome].name.toLowerCase(),
+    unread && `not read${steps > 0 ? ' in full' : ''}: ${UNREAD_CAUSES[unread]}`,
   ];
   return parts.filter(Boolean).join(', ');
 }

@@ -1,15 +1,10 @@
-import type { Diary, DiaryBatch, DiarySource } from '@/types/diary';
+import type { DatedSteps, Diary, DiaryBatch, DiarySource } from '@/types/diary';
 import type { DateKey, DateRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { groupBy } from '@/utils/groupBy';
 
 import { recordsIn } from './pastDays';
 import { EVERY_DATE, holdsDate, monthOf } from '../time/calendar';
-
-export interface DatedSteps {
-  date: DateKey;
-  steps: number;
-}
 
 export interface DiaryDay extends DatedSteps {
   source: DiarySource;

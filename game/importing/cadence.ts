@@ -1,4 +1,4 @@
-import type { DatedSteps } from '@/types/importing';
+import type { DatedSteps } from '@/types/diary';
 import type { DateKey } from '@/types/time';
 
 import type { Stamp } from './dateCells';

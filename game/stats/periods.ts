@@ -1,7 +1,7 @@
 import type { DateKey, DateRange } from '@/types/time';
 import { indices } from '@/utils/numbers';
 
-import { daysBetween, shiftDate } from '../time/calendar';
+import { shiftDate } from '../time/calendar';
 
 /** Names a date's month or year in the calendar that the phone shows: Gregorian, Persian or other. */
 export type PeriodName = (date: DateKey) => string;
@@ -31,8 +31,6 @@ export const weekOnPage = (today: DateKey, page: number): DateRange => ({
   first: shiftDate(today, 1 - WEEK * (page + 1)),
   last: shiftDate(today, -WEEK * page),
 });
-
-export const lengthOf = ({ first, last }: DateRange) => daysBetween(first, last) + 1;
 
 export const shareDates = (a: DateRange, b: DateRange) => a.first <= b.last && b.first <= a.last;
 

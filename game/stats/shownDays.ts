@@ -1,13 +1,18 @@
+import type { DayRecord } from '@/types/day';
+import type { DiarySource } from '@/types/diary';
+import type { UnreadCause } from '@/types/ledger';
 import type { DateKey, DateRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
-import { lengthOf } from './periods';
-import { dayOn } from '../days/pastDays';
-import { datesFrom } from '../time/calendar';
+import { earlierHistoryOf } from './earlierHistory';
+import { whyUnread } from '../days/coverage';
+import { diaryIn } from '../days/diary';
+import { recordsIn } from '../days/pastDays';
+import { datesIn, earlierDate, holdsDate } from '../time/calendar';
 import type { GameState } from '../walker/gameState';
 
-export interface Lookback {
+interface Facts {
   walker: Walker;
   game: Pick<GameState, 'firstDate'>;
 }
@@ -20,30 +25,49 @@ export interface ShownDay {
   steps: number;
   goal: number | null;
   outcome: Outcome;
+  /** Set whatever the outcome, since a part of a day that met its goal can be missing too. */
+  unread: UnreadCause | null;
+  source: DiarySource | null;
 }
 
-export function shownDay({ walker, game }: Lookback, date: DateKey): ShownDay {
-  const day = dayOn(walker, date);
-  if (date > walker.today.date || date < game.firstDate)
-    return { date, steps: 0, goal: null, outcome: 'blank' };
-  const unmet = day?.savedByStreakSaver ? 'saved' : 'unmet';
-  return {
-    date,
-    steps: day?.steps ?? 0,
-    goal: day?.dailyGoal ?? null,
-    outcome: day?.goalMet ? 'met' : unmet,
-  };
+const byDate = <Day extends { date: DateKey }>(days: readonly Day[]) =>
+  new Map(days.map((day) => [day.date, day]));
+
+function outcomeOf(record: DayRecord | undefined, unread: UnreadCause | null): Outcome {
+  if (record?.goalMet) return 'met';
+  if (record?.savedByStreakSaver) return 'saved';
+  return unread ? 'unread' : 'unmet';
 }
 
-export const shownDays = (lookback: Lookback, range: DateRange) =>
-  datesFrom(range.first, lengthOf(range)).map((date) => shownDay(lookback, date));
+/** What each date of a range shows, in the chart, the calendar and on its own screen. */
+export function shownDays({ walker, game }: Facts, range: DateRange): ShownDay[] {
+  const records = byDate(recordsIn(walker, range));
+  const diary = byDate(diaryIn(walker, range));
+  const walked = { first: game.firstDate, last: walker.today.date };
+  return datesIn(range).map((date) => {
+    const isWalked = holdsDate(walked, date);
+    const unread = isWalked ? whyUnread(walker, date) : null;
+    const earlier = diary.get(date);
+    if (earlier) return { ...earlier, goal: null, outcome: 'earlier', unread };
+    const record = records.get(date);
+    return {
+      date,
+      steps: record?.steps ?? 0,
+      goal: record?.dailyGoal ?? null,
+      outcome: isWalked ? outcomeOf(record, unread) : 'blank',
+      unread,
+      source: null,
+    };
+  });
+}
 
 /** From the first date that has anything to show until today. */
-export const shownDates = ({ walker, game }: Lookback): DateRange => ({
-  first: game.firstDate,
+export const shownDates = ({ walker, game }: Facts): DateRange => ({
+  first: earlierDate(game.firstDate, earlierHistoryOf(walker).firstDate ?? game.firstDate),
   last: walker.today.date,
 });
 
+/** A day since the first counts towards the average even without steps. A blank one does not. */
 export function totalOf(days: readonly ShownDay[]) {
   const stepsOf = (some: readonly ShownDay[]) => sum(some.map((day) => day.steps));
   const steps = stepsOf(days);

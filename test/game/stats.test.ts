@@ -1,20 +1,16 @@
 import { sampleWalker } from '@/dev/samples/sampleWalker';
 import { allDays } from '@/game/days/pastDays';
-import {
-  inWeeks,
-  lengthOf,
-  periodAround,
-  periodsIn,
-  placeInWeek,
-  weekOnPage,
-} from '@/game/stats/periods';
+import { inWeeks, periodAround, periodsIn, placeInWeek, weekOnPage } from '@/game/stats/periods';
 import { shownDays } from '@/game/stats/shownDays';
 import { averageSteps } from '@/game/stats/stats';
+import { datesIn } from '@/game/time/calendar';
 import { gameStateOf } from '@/game/walker/gameState';
 import { formatMonth, formatThousands, formatYear } from '@/utils/formatCalendar';
 import { indices } from '@/utils/numbers';
 
 import { TestPhone } from '../support/TestPhone';
+
+const lengthOf = (range) => datesIn(range).length;
 
 test('averages divide by the days since install, and a tie for best goes to the earlier', async () => {
   const phone = await new TestPhone().onboard();

@@ -45,7 +45,7 @@ export function createSimulatedPhone(host: Host, state: PhoneStore) {
     clock,
     files: host.files,
     steps: steps.source,
-    health: createHealthStandIn(state),
+    health: createHealthStandIn(state, clock.zone),
     // Only a script or the panel wakes this phone's app.
     wakes: { start: async () => {}, stop: async () => {} },
     notifier: createNotifierStandIn(state),

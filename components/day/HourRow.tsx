@@ -1,0 +1,76 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Touchable } from '@/components/common/Touchable';
+import type { ShownHour } from '@/game/stats/shownHours';
+import { useTheme } from '@/hooks/common/useTheme';
+import { RADIUS } from '@/styles/theme';
+import { formatCount, formatNumber } from '@/utils/format';
+import { formatHour } from '@/utils/formatTime';
+
+interface HourRowProps extends ShownHour {
+  /** The steps that fill the bar. */
+  most: number;
+  onOpen: (hour: number) => void;
+}
+
+export const HourRow = memo(function HourRow({
+  hour,
+  steps,
+  counted,
+  takenOff,
+  isWaiting,
+  most,
+  onOpen,
+}: HourRowProps) {
+  const theme = useTheme();
+  const time = formatHour(hour);
+  const note =
+    takenOff > 0 &&
+    (isWaiting ? `−${formatNumber(takenOff)} waiting` : `was ${formatNumber(counted)}`);
+  return (
+    <Touchable
+      aria-label={`${time}: ${formatCount(steps, 'step')}${note ? `, ${note}` : ''}`}
+      accessibilityHint="Corrects this hour"
+      onPress={() => onOpen(hour)}
+      style={styles.row}
+      testID={`hour-${hour}`}
+    >
+      <View style={styles.words}>
+        <AppText variant="label" tone="quiet">
+          {time}
+        </AppText>
+        <AppText variant={steps > 0 ? 'strong' : 'body'} tone={steps > 0 ? 'ink' : 'quiet'}>
+          {formatNumber(steps)}
+        </AppText>
+      </View>
+      <View style={[styles.bar, { backgroundColor: theme.track }]}>
+        <View
+          style={[
+            styles.bar,
+            { width: `${(100 * steps) / most}%`, backgroundColor: theme[note ? 'gold' : 'green'] },
+          ]}
+        />
+      </View>
+      {note && (
+        <AppText variant="caption" tone="quiet" style={styles.note}>
+          {note}
+        </AppText>
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: 2 },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 6,
+  },
+  bar: { height: 6, borderRadius: RADIUS.round },
+  note: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,19 @@
+import type { Day } from '@/types/day';
+
+import { stepsTakenOff } from '../days/corrections';
+
+export interface ShownHour {
+  hour: number;
+  counted: number;
+  takenOff: number;
+  /** Today's correction waits for midnight, so until then this is all that was counted. */
+  steps: number;
+  isWaiting: boolean;
+}
+
+export const shownHours = (day: Day): ShownHour[] =>
+  day.hours.map(({ steps: counted }, hour) => {
+    const takenOff = stepsTakenOff(day, hour);
+    const steps = day.isClosed ? Math.max(0, counted - takenOff) : counted;
+    return { hour, counted, takenOff, steps, isWaiting: takenOff > 0 && !day.isClosed };
+  });

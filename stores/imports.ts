@@ -1,0 +1,113 @@
+import { addToDiary, removeImportedDays } from '@/game/days/diary';
+import { daysOfSums, timeBeforeFirstDay } from '@/game/importing/healthDays';
+import { planImport, type ImportPlan } from '@/game/importing/planImport';
+import { readDaysFile, type TextFile } from '@/game/importing/readDaysFile';
+import { earlierHistoryOf } from '@/game/stats/earlierHistory';
+import { MINUTE } from '@/game/time/calendar';
+import { fitsInStorage } from '@/repositories/collections';
+import type { Phone } from '@/services/phone';
+import type { DiarySource } from '@/types/diary';
+import type { Answers, FileRefusal, FoundDays, Question } from '@/types/importing';
+import type { Walker } from '@/types/walker';
+import { withDeadline } from '@/utils/deadline';
+
+import type { Counting } from './counting/counting';
+import type { Records } from './records';
+
+export const LARGEST_IMPORT_MB = 10;
+/** Health takes a while to add up years of samples. */
+const HEALTH_PATIENCE = 2 * MINUTE;
+
+type PhoneRefusal =
+  | 'tooLarge'
+  | 'fileFailed'
+  | 'healthFailed'
+  | 'healthEmpty'
+  | 'historyUnread'
+  | 'tooMuch'
+  | 'unsaved';
+
+export type ImportRefusal = { kind: 'refused' } & (FileRefusal | { cause: PhoneRefusal });
+
+/** Days that are found, and not yet added. */
+export interface ImportOffer extends FoundDays {
+  kind: 'offer';
+  source: DiarySource;
+  plan: ImportPlan;
+}
+
+export type ImportStage =
+  | ImportOffer
+  | ImportRefusal
+  | { kind: 'question'; question: Question; answer: (answer: Answers) => ImportStage }
+  | { kind: 'added'; days: number }
+  /** Health had nothing earlier, but it had days that the phone could not read. */
+  | { kind: 'gapsFilled' };
+
+const refuse = (cause: PhoneRefusal): ImportRefusal => ({ kind: 'refused', cause });
+
+export function createImports({ files, health }: Phone, records: Records, counting: Counting) {
+  const { store } = records;
+
+  function offer(source: DiarySource, { days, leftOut }: FoundDays): ImportOffer {
+    return { kind: 'offer', source, days, leftOut, plan: planImport(records.walker(), days) };
+  }
+
+  function readFile(file: TextFile, answers: Answers): ImportStage {
+    const reading = readDaysFile(file, records.time(), answers);
+    if (reading.kind === 'days') return offer('file', reading);
+    if (reading.kind === 'refused') return reading;
+    return { ...reading, answer: (answer) => readFile(file, { ...answers, ...answer }) };
+  }
+
+  async function pickFile() {
+    const file = await files.pick();
+    if (!file) return null;
+    if (file.size > LARGEST_IMPORT_MB * 1_000_000) return refuse('tooLarge');
+    return readFile({ name: file.name, text: await file.text() }, {});
+  }
+
+  async function readHealth(): Promise<ImportStage> {
+    const { gaps } = records.walker();
+    await health.requestAccess();
+    // Health's days since the first are walked days, so counting takes them and the diary does not.
+    await counting.syncAfresh();
+    const { zone } = records.time();
+    const range = timeBeforeFirstDay(store.getState().game.firstDate, zone);
+    const sums = health.readSums(range, 'day');
+    const days = daysOfSums(
+      await withDeadline(sums, HEALTH_PATIENCE, new AbortController().signal),
+      zone,
+    );
+    if (days.length > 0) return offer('health', { days, leftOut: [] });
+    return records.walker().gaps.length < gaps.length
+      ? { kind: 'gapsFilled' }
+      : refuse('healthEmpty');
+  }
+
+  const looking = (look: () => Promise<ImportStage | null>, failure: PhoneRefusal) => async () =>
+    store.getState().readProblem ? refuse('historyUnread') : look().catch(() => refuse(failure));
+
+  return {
+    /** Changes nothing. Null if the walker backs out. */
+    pickFile: looking(pickFile, 'fileFailed'),
+    readHealth: looking(readHealth, 'healthFailed'),
+    hasHealth: () =>
+      health.access().then(
+        (access) => access !== 'unavailable',
+        () => false,
+      ),
+
+    async add({ source, days }: ImportOffer): Promise<ImportStage> {
+      const withDays = (walker: Walker) => addToDiary(walker, source, days);
+      const daysHeld = () => earlierHistoryOf(records.walker()).days;
+      const before = daysHeld();
+      if (!fitsInStorage(withDays(records.walker()))) return refuse('tooMuch');
+      const isSaved = await counting.changeOrRefuse(withDays);
+      return isSaved ? { kind: 'added', days: daysHeld() - before } : refuse('unsaved');
+    },
+
+    /** Resolves to false, with nothing changed, if storage refuses. */
+    remove: () => counting.changeOrRefuse(removeImportedDays),
+  };
+}

@@ -1,0 +1,171 @@
+import { myStepsIn } from '@/game/duels/duel';
+import { earlierHistoryOf } from '@/game/stats/earlierHistory';
+import { shownDates, shownDays } from '@/game/stats/shownDays';
+import { averageSteps } from '@/game/stats/stats';
+
+import { TestPhone, settle } from '../support/TestPhone';
+
+const sheet = (stepsByDate) => ['Date,Steps', ...Object.entries(stepsByDate)].join('\n');
+
+function pick(phone, text, size = text.length) {
+  phone.picked = { name: 'export.csv', size, text: jest.fn(async () => text) };
+  return phone.engine.imports.pickFile();
+}
+
+const bringIn = async (phone, stepsByDate) =>
+  phone.engine.imports.add(await pick(phone, sheet(stepsByDate)));
+const shown = (phone, date) => shownDays(phone.state, { first: date, last: date })[0];
+const earlier = (phone) => earlierHistoryOf(phone.state.walker);
+
+/** Began on 1 June and walked that day, left the phone at home on the 2nd, and looks on the 3rd. */
+async function thirdDay() {
+  const phone = await new TestPhone().onboard();
+  await phone.engine.duels.create('Mira', 7);
+  phone.walkDays({ '2026-06-01': 4000 });
+  await phone.relaunch('2026-06-03 12:00');
+  return phone;
+}
+
+const FILE = {
+  '2019-03-14': 30_000,
+  '2026-05-31': 20_000,
+  '2026-06-01': 9000,
+  '2026-06-02': 21_000,
+  '2026-06-03': 9000,
+  '2026-06-04': 9000,
+};
+
+test('an import fills only past dates without steps, and only once it is confirmed', async () => {
+  const phone = await thirdDay();
+  const offer = await pick(phone, sheet(FILE));
+  expect(offer.plan).toEqual({ added: 3, counted: 1, imported: 0, notOver: 2 });
+  expect(earlier(phone).days).toBe(0);
+
+  expect(await phone.engine.imports.add(offer)).toEqual({ kind: 'added', days: 3 });
+  await phone.relaunch('2026-06-06 12:00');
+  expect(Object.keys(FILE).map((date) => shown(phone, date).steps)).toEqual([
+    30_000, 20_000, 4000, 21_000, 0, 0,
+  ]);
+  expect(earlier(phone)).toEqual({ days: 3, steps: 71_000, firstDate: '2019-03-14' });
+  expect(shownDates(phone.state).first).toBe('2019-03-14');
+});
+
+test('earlier history earns nothing, and moves nothing', async () => {
+  const phone = await thirdDay();
+  const climb = ({ game, walker } = phone.state) => [
+    game,
+    walker.badges,
+    walker.completions,
+    averageSteps(walker, game.firstDate, 30),
+    myStepsIn(walker.duels[0], walker),
+  ];
+  const before = climb();
+  await bringIn(phone, FILE);
+  await phone.relaunch();
+  expect(climb()).toEqual(before);
+});
+
+test('a second import changes nothing, and another app’s adds only its new dates', async () => {
+  const phone = await thirdDay();
+  await bringIn(phone, FILE);
+  const { diary } = phone.state.walker;
+  const again = await pick(phone, sheet(FILE));
+  expect(again.plan).toEqual({ added: 0, counted: 1, imported: 3, notOver: 2 });
+  await phone.engine.imports.add(again);
+  expect(phone.state.walker.diary).toBe(diary);
+
+  await bringIn(phone, { '2019-03-13': 500, '2019-03-14': 40_000 });
+  expect(earlier(phone)).toEqual({ days: 4, steps: 71_500, firstDate: '2019-03-13' });
+});
+
+test('a day corrected to nothing is still a counted day', async () => {
+  const phone = await thirdDay();
+  await phone.engine.corrections.save({ date: '2026-06-01', hour: 10 }, 0);
+  await bringIn(phone, FILE);
+  expect(shown(phone, '2026-06-01')).toMatchObject({ steps: 0, outcome: 'unmet' });
+});
+
+test('backups carry imported days, but do not bring removed ones back', async () => {
+  const old = await thirdDay();
+  await bringIn(old, FILE);
+  const backup = await old.backUp();
+  old.kill();
+
+  const phone = await new TestPhone('android', '2026-06-03 13:00').onboard();
+  await phone.restore(backup);
+  expect(earlier(phone).steps).toBe(71_000);
+  await phone.engine.imports.remove();
+  await phone.restore(backup);
+  await phone.relaunch();
+  expect([earlier(phone).steps, phone.game.lifetime.steps]).toEqual([0, 4000]);
+  expect(await bringIn(phone, FILE)).toEqual({ kind: 'added', days: 3 });
+});
+
+test('our own CSV imports, with its earlier history', async () => {
+  const old = await thirdDay();
+  await bringIn(old, FILE);
+  await old.engine.backups.share('days');
+  old.kill();
+  const phone = await new TestPhone('android', '2026-07-01 08:00').onboard();
+  await phone.engine.imports.add(await pick(phone, old.shared.at(-1).content));
+  expect(earlier(phone)).toEqual({ days: 4, steps: 75_000, firstDate: '2019-03-14' });
+});
+
+test('a file over 10 MB is refused unread', async () => {
+  const phone = await thirdDay();
+  expect(await pick(phone, sheet(FILE), 10_000_001)).toEqual({
+    kind: 'refused',
+    cause: 'tooLarge',
+  });
+  expect(phone.picked.text).not.toHaveBeenCalled();
+  expect((await pick(phone, sheet(FILE), 10_000_000)).kind).toBe('offer');
+});
+
+test('one answer is kept while the next question is asked', async () => {
+  const first = await pick(await thirdDay(), '03/04/2024,12,6543');
+  const offer = first.answer({ stepColumn: 2 }).answer({ dateOrder: 'monthFirst' });
+  expect(offer.days).toEqual([{ date: '2024-03-04', steps: 6543 }]);
+});
+
+describe('Apple Health', () => {
+  async function afterAbsence(walks) {
+    const phone = await new TestPhone().onboard();
+    phone.walkDays(walks);
+    await phone.relaunch('2026-06-20 12:00');
+    return phone;
+  }
+
+  test('its days before the first go to the diary, and later ones count, even over an import', async () => {
+    const phone = await afterAbsence({
+      '2016-01-15': 7000,
+      '2026-05-31': 3000,
+      '2026-06-04': 9000,
+    });
+    const lateEvening = phone.instant('2020-07-01 23:30');
+    phone.sensors.walks.push({ from: lateEvening, to: lateEvening + 600_000, steps: 800 });
+    await bringIn(phone, { '2026-06-04': 5000 });
+    expect(shown(phone, '2026-06-04')).toMatchObject({
+      steps: 5000,
+      outcome: 'earlier',
+      unread: 'forgotten',
+    });
+
+    const offer = await phone.engine.imports.readHealth();
+    expect(offer.days).toEqual([
+      { date: '2016-01-15', steps: 7000 },
+      { date: '2020-07-01', steps: 800 },
+      { date: '2026-05-31', steps: 3000 },
+    ]);
+    await phone.engine.imports.add(offer);
+    await settle();
+    expect(shown(phone, '2026-06-04')).toMatchObject({ steps: 9000, outcome: 'met', unread: null });
+    expect(shown(phone, '2016-01-15').source).toBe('health');
+    expect([earlier(phone).steps, phone.game.lifetime.totalXp]).toEqual([10_800, 9000]);
+  });
+
+  test('with nothing earlier, it says whether it filled anything', async () => {
+    const phone = await afterAbsence({ '2026-06-04': 9000 });
+    expect(await phone.engine.imports.readHealth()).toEqual({ kind: 'gapsFilled' });
+    expect((await phone.engine.imports.readHealth()).cause).toBe('healthEmpty');
+  });
+});
