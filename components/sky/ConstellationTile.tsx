@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import type { Constellation } from '@/game/sky/constellations';
+import { xpOfStar } from '@/game/climb/levels';
+import { lastStarOf, type Constellation } from '@/game/sky/constellations';
 import { useEngine } from '@/hooks/common/useEngine';
-import { useFinishDate } from '@/hooks/sky/useAtlas';
+import { useDateReached } from '@/hooks/levels/useDateReached';
 import { RADIUS } from '@/styles/theme';
+import { formatDate } from '@/utils/format';
 
 import { ConstellationFigure } from './ConstellationFigure';
 import { NightCard } from './NightCard';
@@ -19,7 +21,8 @@ interface ConstellationTileProps {
 export function ConstellationTile({ constellation, width }: ConstellationTileProps) {
   const { number, name, size } = constellation;
   const { celebrations } = useEngine();
-  const date = useFinishDate(constellation);
+  const finishedOn = useDateReached(xpOfStar(lastStarOf(constellation)));
+  const date = finishedOn && formatDate(finishedOn);
   return (
     <Touchable
       aria-label={`${name}, finished ${date}`}

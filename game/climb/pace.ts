@@ -2,8 +2,8 @@ import type { DateKey } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { clamp, sum } from '@/utils/numbers';
 
-import { dayOn } from '../days/pastDays';
-import { datesFrom, daysBetween, shiftDate } from '../time/calendar';
+import { recordsIn } from '../days/pastDays';
+import { daysBetween, shiftDate } from '../time/calendar';
 
 const PACE_DAYS = 7;
 
@@ -12,8 +12,8 @@ export function recentPace(walker: Walker, firstDate: DateKey): number {
   const { date, dailyGoal, xpEarned } = walker.today;
   const wholeDays = clamp(daysBetween(firstDate, date) - 1, 0, PACE_DAYS);
   if (wholeDays === 0) return Math.max(dailyGoal, xpEarned);
-  const dates = datesFrom(shiftDate(date, -wholeDays), wholeDays);
-  return sum(dates.map((day) => dayOn(walker, day)?.xpEarned ?? 0)) / wholeDays;
+  const days = recordsIn(walker, { first: shiftDate(date, -wholeDays), last: shiftDate(date, -1) });
+  return sum(days.map((day) => day.xpEarned)) / wholeDays;
 }
 
 /** Null when there is no pace to go by. */

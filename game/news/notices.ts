@@ -51,6 +51,17 @@ const bestDayBeaten: Finder = ({ today, progress }, game, before) => {
   };
 };
 
+const streakBeaten: Finder = ({ today, pastDays, progress }, game, before) => {
+  const { currentStreak: days, longestEndedStreak: record } = game.lifetime;
+  if (days <= record || record <= progress.beatenStreak) return false;
+  // With no day changed, the record fell before an upgrade.
+  const isFresh = pastDays !== before.pastDays;
+  return {
+    mark: { beatenStreak: record },
+    notice: isFresh && countsForRecords(today.date, game) && { kind: 'streak', days },
+  };
+};
+
 function awardsWon(kind: 'challenge' | 'badge', before: Awards, after: Awards): Finding | false {
   if (before === after) return false;
   const ids = Object.keys(after).filter((id) => !before[id]);
@@ -61,6 +72,7 @@ const FINDERS: Finder[] = [
   goalMet,
   starLit,
   bestDayBeaten,
+  streakBeaten,
   (walker, _, before) => awardsWon('challenge', before.completions, walker.completions),
   (walker, _, before) => awardsWon('badge', before.badges, walker.badges),
 ];

@@ -1,17 +1,19 @@
 import type { Rank } from '@/config/ranks';
-import { milestoneAt } from '@/game/climb/milestones';
 import { formatDate } from '@/utils/format';
 
 import { describeWayTo } from './estimates';
+import { useDateReached } from './useDateReached';
 import { useAppState } from '../common/useEngine';
 
-export const useRankRow = ({ level, xpRequired }: Rank) =>
-  useAppState((state) => {
-    const isCurrent = level === state.game.level;
-    const reachedOn =
-      level <= state.game.level ? milestoneAt(state.walker, xpRequired)?.date : undefined;
-    const detail = reachedOn
-      ? `${isCurrent ? 'You are here ·' : 'Reached'} ${formatDate(reachedOn, state.walker.today.date)}`
-      : describeWayTo(xpRequired, state);
-    return { isCurrent, isReached: reachedOn !== undefined, detail };
-  });
+export function useRankRow({ level, xpRequired }: Rank) {
+  const reachedOn = useDateReached(xpRequired);
+  const { isCurrent, today, way } = useAppState((state) => ({
+    isCurrent: level === state.game.level,
+    today: state.walker.today.date,
+    way: level > state.game.level && describeWayTo(xpRequired, state),
+  }));
+  const detail = reachedOn
+    ? `${isCurrent ? 'You are here ·' : 'Reached'} ${formatDate(reachedOn, today)}`
+    : way;
+  return { isCurrent, isReached: reachedOn !== undefined, detail };
+}

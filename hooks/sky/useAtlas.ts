@@ -4,8 +4,7 @@ import { TOP_LEVEL } from '@/config/ranks';
 import { climbAt, xpOfStar } from '@/game/climb/levels';
 import { CONSTELLATIONS, lastStarOf, type Constellation } from '@/game/sky/constellations';
 import { constellationsAt, skyAt } from '@/game/sky/nightSky';
-import { dateOfStar, datesOfStars } from '@/game/sky/starDates';
-import { formatDate } from '@/utils/format';
+import { datesOfStars } from '@/game/sky/starDates';
 
 import { formatStarDate } from './skyWords';
 import { useAppState, useEngine } from '../common/useEngine';
@@ -33,8 +32,7 @@ export const useNextStar = () =>
 export const useWaitToFinish = (constellation: Constellation) =>
   useAppState((state) => waitFor(xpOfStar(lastStarOf(constellation)), state));
 
-// Dates come from the stored days, so they are looked up once and not on every step.
-
+/** They come from the stored days, so they are looked up once and not at each step. */
 export function useStarDates(constellation: Constellation, lit: number) {
   const { store } = useEngine();
   return useMemo(
@@ -42,12 +40,4 @@ export function useStarDates(constellation: Constellation, lit: number) {
       datesOfStars(store.getState().walker, constellation, lit).map((date) => formatStarDate(date)),
     [store, constellation, lit],
   );
-}
-
-export function useFinishDate(constellation: Constellation) {
-  const { store } = useEngine();
-  return useMemo(() => {
-    const date = dateOfStar(store.getState().walker, lastStarOf(constellation));
-    return date ? formatDate(date) : '';
-  }, [store, constellation]);
 }
