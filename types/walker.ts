@@ -3,7 +3,7 @@ import type { Diary, EarlierSteps } from './diary';
 import type { Duel } from './duel';
 import type { Gap, Ledger } from './ledger';
 import type { News } from './news';
-import type { DateKey, Instant, TimeRange } from './time';
+import type { DateKey, DateRange, Instant, TimeRange } from './time';
 import type { Totals } from './totals';
 
 export type Units = 'metric' | 'imperial';
@@ -31,10 +31,14 @@ export interface Boost extends TimeRange {
   date: DateKey;
 }
 
+/** The days that won each completed challenge, by id. */
+export type WinningDays = Record<string, DateRange>;
+
 export interface Progress extends News {
   lastSaverUsedDate: DateKey | null;
   saverDismissedOn: DateKey | null;
   boosts: Boost[];
+  winningDays: WinningDays;
   lastBackupAt: Instant | null;
   /** Home has said that the last backup is old. */
   wasBackupMentioned: boolean;

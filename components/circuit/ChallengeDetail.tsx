@@ -1,6 +1,5 @@
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { DayList } from '@/components/common/DayList';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Section } from '@/components/common/Section';
 import { TIER_NAMES, type Challenge } from '@/config/challenges';
@@ -11,6 +10,8 @@ import {
   useChallengeDays,
 } from '@/hooks/circuit/useChallenge';
 import { METALS } from '@/styles/metals';
+
+import { DayList } from './DayList';
 
 interface ChallengeDetailProps {
   challenge: Challenge;

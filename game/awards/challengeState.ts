@@ -1,9 +1,10 @@
 import type { Challenge, Tier } from '@/config/challenges';
 import type { DayRecord } from '@/types/day';
 import type { DateKey } from '@/types/time';
+import type { Progress } from '@/types/walker';
 
-import { challengesIn, contributionOf, isInARow, tierStarts, windowAround } from './circuit';
-import { daysBetween, shiftDate } from '../time/calendar';
+import { challengesIn, contributionOf, joinWinningDays, tierStarts } from './circuit';
+import { daysBetween, laterDate, shiftDate } from '../time/calendar';
 import type { GameState } from '../walker/gameState';
 
 export type ChallengeStatus = 'locked' | 'active' | 'completed';
@@ -21,14 +22,14 @@ export interface ChallengeState {
 export function challengeStateOf(
   challenge: Challenge,
   { circuit, firstDate }: GameState,
+  { winningDays }: Progress,
 ): ChallengeState {
-  const { id: challengeId, tier, target } = challenge;
+  const { id: challengeId, target, windowDays } = challenge;
   const completedAt = circuit.completions[challengeId];
   if (completedAt) {
-    const start = isInARow(challenge)
-      ? shiftDate(completedAt, 1 - target)
-      : (tierStarts(circuit.completions, firstDate)[tier] ?? completedAt);
-    const startDate = windowAround(challenge, start, completedAt).first;
+    const won = joinWinningDays(winningDays, circuit.winningDays, circuit.completions)[challengeId];
+    const earliest = laterDate(firstDate, shiftDate(completedAt, 1 - windowDays));
+    const startDate = won?.last === completedAt ? won.first : earliest;
     return {
       challengeId,
       status: 'completed',

@@ -7,7 +7,7 @@ import {
 } from '@/config/challenges';
 import type { DayRecord } from '@/types/day';
 import type { DateKey, DateRange } from '@/types/time';
-import type { Awards } from '@/types/walker';
+import type { Awards, WinningDays } from '@/types/walker';
 import { memoizeLast } from '@/utils/memoizeLast';
 
 import { award } from './awards';
@@ -22,6 +22,8 @@ export interface Attempt extends DateRange {
 export interface Circuit {
   completions: Awards;
   attempts: Record<string, Attempt>;
+  /** Only of those completed on the days judged. */
+  winningDays: WinningDays;
 }
 
 export const challengesIn = (tier: Tier) =>
@@ -42,13 +44,17 @@ export const tierStarts = memoizeLast((completions: Awards, firstDate: DateKey) 
 export const isInARow = ({ type, target, windowDays }: Challenge) =>
   type === 'consistency' && target === windowDays;
 
+/** A lowered goal may be a slip of the thumb, so it wins nothing before midnight. */
+const hasMetForGood = (day: DayRecord) =>
+  day.goalMet && (day.isClosed || day.steps >= day.startingGoal);
+
 export function contributionOf({ type }: Challenge, day: DayRecord) {
-  if (type === 'consistency') return Number(day.goalMet);
+  if (type === 'consistency') return Number(hasMetForGood(day));
   return type === 'distance' ? distanceCmOf(day) : day.steps;
 }
 
 /** Of the back-to-back windows that run from `start`, the one that holds `date`. */
-export function windowAround({ windowDays }: Challenge, start: DateKey, date: DateKey): Attempt {
+function windowAround({ windowDays }: Challenge, start: DateKey, date: DateKey): Attempt {
   if (windowDays === 1) return { first: date, last: date, progress: 0 };
   const first = shiftDate(date, -(daysBetween(start, date) % windowDays));
   return { first, last: shiftDate(first, windowDays - 1), progress: 0 };
@@ -79,7 +85,7 @@ export function circuitAfter(
   day: DayRecord,
   followsOn: boolean,
 ): Circuit {
-  let { completions } = circuit;
+  let { completions, winningDays } = circuit;
   const attempts: Circuit['attempts'] = {};
   // Tiers come in order, so a day that unlocks a tier goes on to count for it.
   for (const challenge of CHALLENGES) {
@@ -89,7 +95,19 @@ export function circuitAfter(
     if (start === undefined || start > day.date) break;
     const attempt = attemptAfter(challenge, circuit.attempts[id], start, day, followsOn);
     attempts[id] = attempt;
-    if (attempt.progress >= target) completions = award(completions, id, day.date);
+    if (attempt.progress < target) continue;
+    completions = award(completions, id, day.date);
+    winningDays = { ...winningDays, [id]: { first: attempt.first, last: day.date } };
   }
-  return { completions, attempts };
+  return { completions, attempts, winningDays };
 }
+
+/**
+ * A restore can move a tier's windows, so the days first found for a completion stand for as long as
+ * its date does. With nothing to add, `held` comes back as it is.
+ */
+export const joinWinningDays = (held: WinningDays, found: WinningDays, completions: Awards) =>
+  Object.entries(found).reduce((joined, [id, days]) => {
+    const isNew = days.last === completions[id] && days.last !== joined[id]?.last;
+    return isNew ? { ...joined, [id]: days } : joined;
+  }, held);

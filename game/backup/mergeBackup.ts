@@ -6,6 +6,7 @@ import { summariseBackup } from './makeBackup';
 import { mergeDays } from './mergeDays';
 import { mergeLedger } from './mergeLedger';
 import { joinAwards } from '../awards/awards';
+import { joinWinningDays } from '../awards/circuit';
 import { cutSpan } from '../counting/advance';
 import { stepsOf } from '../counting/points';
 import { settleMove } from '../counting/travel';
@@ -51,7 +52,7 @@ function takeSettings(walker: Walker, saved: Profile, defaults: WalkSettings) {
   return { profile: { ...profile, ...untouched, id: saved.id, createdAt }, days };
 }
 
-function mergeProgress({ progress: held, ledger }: Walker, backup: Backup): Progress {
+function mergeProgress({ progress: held, ledger, completions }: Walker, backup: Backup): Progress {
   const saved = backup.progress;
   const isNewBoost = ({ from }: Boost) =>
     from <= ledger.seenAt && !held.boosts.some((boost) => boost.from === from);
@@ -62,6 +63,11 @@ function mergeProgress({ progress: held, ledger }: Walker, backup: Backup): Prog
     lastSaverUsedDate: later(held.lastSaverUsedDate, saved.lastSaverUsedDate),
     lastReminderAt: later(held.lastReminderAt, saved.lastReminderAt),
     lastBackupAt: later(held.lastBackupAt, Math.min(backup.savedAt, ledger.seenAt)),
+    winningDays: joinWinningDays(
+      held.winningDays,
+      saved.winningDays,
+      joinAwards(completions, backup.completions),
+    ),
     boosts: [
       ...saved.boosts.filter(isNewBoost).slice(-BOOSTS_PER_DAY),
       ...held.boosts.slice(-2 * BOOSTS_PER_DAY),

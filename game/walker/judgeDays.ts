@@ -3,8 +3,9 @@ import type { DateKey } from '@/types/time';
 import type { Totals } from '@/types/totals';
 import type { Awards, PastDays, Walker } from '@/types/walker';
 
+import { withProgress } from './walker';
 import { awardBadges } from '../awards/awards';
-import { circuitAfter, type Circuit } from '../awards/circuit';
+import { circuitAfter, joinWinningDays, type Circuit } from '../awards/circuit';
 import { firstWaitingDate } from '../counting/ledger';
 import { splitPastDays } from '../days/pastDays';
 import { followsOn, joinTotals, totalsOfDay } from '../days/totals';
@@ -25,7 +26,7 @@ export interface JudgedDays {
 
 export const startJudging = (totals: Totals, completions: Awards, badges: Awards): JudgedDays => ({
   totals,
-  circuit: { completions, attempts: {} },
+  circuit: { completions, attempts: {}, winningDays: {} },
   badges,
   streakLost: 0,
 });
@@ -61,12 +62,13 @@ export function judgePastDays(
   };
 }
 
-export function keepAwards(
-  walker: Walker,
-  { circuit: { completions }, badges }: JudgedDays,
-): Walker {
+export function keepAwards(walker: Walker, { circuit, badges }: JudgedDays): Walker {
+  const { completions } = circuit;
+  const held = walker.progress.winningDays;
+  const winningDays = joinWinningDays(held, circuit.winningDays, completions);
+  const noted = winningDays === held ? walker : withProgress(walker, { winningDays });
   const isUnchanged = completions === walker.completions && badges === walker.badges;
-  return isUnchanged ? walker : { ...walker, completions, badges };
+  return isUnchanged ? noted : { ...noted, completions, badges };
 }
 
 /** Gives what the closed days from `from` on have earned, after they have changed. */

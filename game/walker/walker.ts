@@ -13,6 +13,7 @@ export const NEW_PROGRESS: Progress = {
   lastSaverUsedDate: null,
   saverDismissedOn: null,
   boosts: [],
+  winningDays: {},
   lastBackupAt: null,
   wasBackupMentioned: false,
   lastReminderAt: null,

@@ -12,8 +12,10 @@ import {
   type ChallengeState,
 } from '@/game/awards/challengeState';
 import { contributionOf, isInARow } from '@/game/awards/circuit';
+import { whyUnread } from '@/game/days/coverage';
+import { isExcused } from '@/game/days/day';
 import { dayOn } from '@/game/days/pastDays';
-import { datesFrom, daysBetween } from '@/game/time/calendar';
+import { datesIn } from '@/game/time/calendar';
 import type { Units } from '@/types/walker';
 import {
   formatCount,
@@ -23,6 +25,7 @@ import {
   formatNumber,
   formatTargetDistance,
 } from '@/utils/format';
+import { UNREAD_CAUSES } from '@/utils/unreadCauses';
 
 import { useAppState } from '../common/useEngine';
 
@@ -55,8 +58,8 @@ export function describeUnlock(tier: Tier) {
 export const useTierStatus = (tier: Tier) => useAppState(({ game }) => tierStatusOf(tier, game));
 
 export const useChallenge = (challenge: Challenge) =>
-  useAppState(({ game, walker: { profile, today } }) => {
-    const state = challengeStateOf(challenge, game);
+  useAppState(({ game, walker: { profile, today, progress } }) => {
+    const state = challengeStateOf(challenge, game, progress);
     const nextTry = nextTryIfOutOfReach(challenge, state, today);
     const show = (date: string | null) => date && formatDate(date, today.date);
     return {
@@ -77,6 +80,7 @@ export function useChallengeDays(challenge: Challenge, { startDate, endDate }: C
   function describe(date: string) {
     const day = dayOn(walker, date);
     if (date > walker.today.date) return 'To come';
+    if (!day?.steps && whyUnread(walker, date)) return 'Not read';
     if (challenge.type !== 'consistency') {
       return formatAmount(
         challenge,
@@ -85,12 +89,16 @@ export function useChallengeDays(challenge: Challenge, { startDate, endDate }: C
       );
     }
     if (!day) return 'No steps';
-    return day.goalMet
-      ? 'Goal met'
-      : `${formatNumber(day.steps)} of ${formatNumber(day.dailyGoal)}`;
+    if (day.goalMet) return contributionOf(challenge, day) > 0 ? 'Goal met' : 'Counts at midnight';
+    if (isInARow(challenge) && day.isClosed && isExcused(day)) return 'Passed over';
+    return `${formatNumber(day.steps)} of ${formatNumber(day.dailyGoal)}`;
   }
-  return datesFrom(startDate, daysBetween(startDate, endDate) + 1).map((date) => ({
-    date,
-    value: describe(date),
-  }));
+  return datesIn({ first: startDate, last: endDate }).map((date) => {
+    const cause = whyUnread(walker, date);
+    return {
+      date,
+      value: describe(date),
+      note: cause && `Not read in full: ${UNREAD_CAUSES[cause]}.`,
+    };
+  });
 }

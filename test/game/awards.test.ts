@@ -9,13 +9,17 @@ import { shiftDate } from '@/game/time/calendar';
 import { judgeDay, startJudging } from '@/game/walker/judgeDays';
 
 import { TestPhone } from '../support/TestPhone';
+import { walkNightly } from '../support/walkers';
 
 const dayNumber = (number) => shiftDate('2026-06-01', number - 1);
 const times = (count, steps) => new Array(count).fill(steps);
 const challenge = (id) => CHALLENGES.find((each) => each.id === id);
 
-/** Reckons closed days from 1 June. A null is a date with no record. */
-function reckon(stepsByDay, { completions = {}, strideCm = 70 } = {}) {
+const stateOn = ({ game, state }, id) =>
+  challengeStateOf(challenge(id), game, state.walker.progress);
+
+/** Judges closed days from 1 June. A null is a date with no record. */
+function judge(stepsByDay, { completions = {}, strideCm = 70 } = {}) {
   return stepsByDay.reduce(
     (judged, steps, index) => {
       const day = blankDay(dayNumber(index + 1), { ...DEFAULT_SETTINGS, strideCm });
@@ -53,8 +57,8 @@ test.each(CHALLENGES.map(({ id }) => id))(
       dayNumber(1),
     ]);
     const options = { completions: Object.fromEntries(others), strideCm: 100 };
-    expect(reckon(oneStepShort(days), options).circuit.completions[id]).toBeUndefined();
-    expect(reckon(days, options).circuit.completions[id]).toBe(dayNumber(days.length));
+    expect(judge(oneStepShort(days), options).circuit.completions[id]).toBeUndefined();
+    expect(judge(days, options).circuit.completions[id]).toBe(dayNumber(days.length));
   },
 );
 
@@ -76,13 +80,13 @@ test.each(BADGES.filter(({ category }) => category !== 'duel').map(({ id }) => i
   '%s is earned at its target, and not a step under',
   (id) => {
     const days = AT_BADGE_TARGET[id];
-    expect(reckon(oneStepShort(days), { strideCm: 100 }).badges[id]).toBeUndefined();
-    expect(reckon([...days, 9000], { strideCm: 100 }).badges[id]).toBe(dayNumber(days.length));
+    expect(judge(oneStepShort(days), { strideCm: 100 }).badges[id]).toBeUndefined();
+    expect(judge([...days, 9000], { strideCm: 100 }).badges[id]).toBe(dayNumber(days.length));
   },
 );
 
 test('windows are fixed and back to back, with or without records', () => {
-  const { circuit } = reckon([0, 0, 12_000, 12_000, null, null, null, 4000]);
+  const { circuit } = judge([0, 0, 12_000, 12_000, null, null, null, 4000]);
   expect(circuit.completions['bronze-total']).toBeUndefined();
   expect(circuit.attempts['bronze-total']).toEqual({
     first: dayNumber(7),
@@ -92,13 +96,13 @@ test('windows are fixed and back to back, with or without records', () => {
 });
 
 test.each([0, null])('a day of %s steps ends a run, and the next day starts one', (missed) => {
-  expect(reckon([8000, missed, 8000, 8000, 8000]).circuit.completions['bronze-goals']).toBe(
+  expect(judge([8000, missed, 8000, 8000, 8000]).circuit.completions['bronze-goals']).toBe(
     dayNumber(5),
   );
 });
 
 test('a tier starts on the day that unlocked it, and that whole day counts', () => {
-  const { circuit } = reckon([9000, 11_000]);
+  const { circuit } = judge([9000, 11_000]);
   expect(circuit.completions).toEqual({
     'bronze-day': dayNumber(1),
     'bronze-total': dayNumber(2),
@@ -124,11 +128,11 @@ test('today counts once its goal is met, and raising the goal takes nothing back
 
   await phone.changeSettings({ dailyGoal: 9000 });
   await phone.relaunch('2026-09-10 09:00');
-  expect(challengeStateOf(challenge('bronze-goals'), phone.game)).toMatchObject({
+  expect(stateOn(phone, 'bronze-goals')).toMatchObject({
     startDate: '2026-06-01',
     completedAt: '2026-06-03',
   });
-  expect(challengeStateOf(challenge('silver-total'), phone.game)).toMatchObject({
+  expect(stateOn(phone, 'silver-total')).toMatchObject({
     status: 'active',
     startDate: '2026-09-09',
   });
@@ -158,7 +162,59 @@ test.each([
     phone.walkDays({ '2026-06-01': 20_000, [date]: steps });
     await phone.relaunch(`${date} 12:00`);
     const mostDays = challenge('silver-goals');
-    const state = challengeStateOf(mostDays, phone.game);
+    const state = stateOn(phone, mostDays.id);
     expect(nextTryIfOutOfReach(mostDays, state, phone.today)).toBe(next);
   },
 );
+
+describe('with two met days and 1,200 steps today, a goal lowered to 1,000', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await walkNightly(await new TestPhone().onboard(), ['2026-06-01', '2026-06-02']);
+    await walkNightly(phone, ['2026-06-03'], 1200);
+    await phone.changeSettings({ dailyGoal: 1000 });
+  });
+
+  test('meets the day at once, and completes Hat-Trick at midnight', async () => {
+    expect([phone.today.goalMet, stateOn(phone, 'bronze-goals').progress]).toEqual([true, 2]);
+    await phone.relaunch('2026-06-04 00:00');
+    expect(phone.state.walker.completions['bronze-goals']).toBe('2026-06-03');
+  });
+
+  test('completes nothing if it is put right', async () => {
+    await phone.changeSettings({ dailyGoal: 10_000 });
+    await phone.relaunch('2026-06-04 00:00');
+    expect(phone.state.walker.completions['bronze-goals']).toBeUndefined();
+  });
+});
+
+describe('a completed challenge lists the days that won it', () => {
+  test('after an earlier backup has moved its windows, and on the next phone too', async () => {
+    const earlier = await (await new TestPhone().onboard()).backUp();
+    const phone = await new TestPhone('ios', '2026-06-05 08:00').onboard();
+    await walkNightly(phone, ['2026-06-05', '2026-06-06', '2026-06-07'], 7000);
+    const won = { startDate: '2026-06-05', endDate: '2026-06-07' };
+    await phone.restore(earlier);
+    await phone.relaunch('2026-10-01 08:00');
+    expect(phone.game.firstDate).toBe('2026-06-01');
+    expect(stateOn(phone, 'bronze-total')).toMatchObject(won);
+
+    const later = await phone.backUp();
+    phone.kill();
+    const next = await new TestPhone('ios', '2026-10-02 08:00').onboard();
+    await next.restore(later);
+    expect(stateOn(next, 'bronze-total')).toMatchObject(won);
+  });
+
+  test('across a date that a flight skipped', async () => {
+    const phone = await new TestPhone('ios', '2026-06-02 08:00', 'America/Los_Angeles').onboard();
+    await walkNightly(phone, ['2026-06-02', '2026-06-03']);
+    phone.zone = 'Australia/Sydney';
+    await phone.relaunch('2026-06-05 06:00');
+    await walkNightly(phone, ['2026-06-05']);
+    expect(stateOn(phone, 'bronze-goals')).toMatchObject({
+      startDate: '2026-06-02',
+      completedAt: '2026-06-05',
+    });
+  });
+});

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { useTheme } from '@/hooks/common/useTheme';
 import type { DateKey } from '@/types/time';
 import { formatDay } from '@/utils/format';
 
-import { AppText } from './AppText';
-
 interface DayListProps {
-  days: readonly { date: DateKey; value: string; note?: string }[];
+  days: readonly { date: DateKey; value: string; note: string | null }[];
 }
 
 export function DayList({ days }: DayListProps) {
@@ -17,12 +16,12 @@ export function DayList({ days }: DayListProps) {
       {days.map(({ date, value, note }) => (
         <View key={date} accessible style={[styles.row, { borderColor }]}>
           <AppText style={styles.date}>{formatDay(date)}</AppText>
+          <AppText variant="strong">{value}</AppText>
           {note && (
-            <AppText variant="label" tone="success">
+            <AppText variant="label" tone="quiet" style={styles.note}>
               {note}
             </AppText>
           )}
-          <AppText variant="strong">{value}</AppText>
         </View>
       ))}
     </View>
@@ -39,4 +38,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   date: { flexGrow: 1 },
+  note: { width: '100%' },
 });
