@@ -2,9 +2,10 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
 import type { IconName } from '@/components/common/Icon';
+import { StorageRefusal } from '@/components/common/StorageRefusal';
 import { useAction } from '@/hooks/common/useAction';
 import { useAdsOnline } from '@/hooks/rewards/useRewards';
-import type { AdResult } from '@/services/adGate';
+import type { RewardOutcome } from '@/stores/rewards';
 
 import { OfflineAdButton } from './OfflineAdButton';
 
@@ -20,7 +21,7 @@ interface AdButtonProps {
   note?: string;
   /** Why the reward is not on offer, if it is not. */
   obstacle?: string;
-  earn: () => Promise<AdResult | null>;
+  earn: () => Promise<RewardOutcome | null>;
   compact?: boolean;
   testID: string;
 }
@@ -39,7 +40,11 @@ export function AdButton({ note, obstacle, earn, compact, ...button }: AdButtonP
         disabled={isBusy || obstacle !== undefined}
         onPress={run}
       />
-      <Feedback centred text={outcome && UNEARNED[outcome]} />
+      {outcome === 'unsaved' ? (
+        <StorageRefusal />
+      ) : (
+        <Feedback centred text={outcome && UNEARNED[outcome]} />
+      )}
       {caption && (
         <AppText variant="caption" tone="quiet" centred>
           {caption}

@@ -6,14 +6,18 @@ import { AdButton } from './AdButton';
 
 export function BoostButton() {
   const { rewards } = useEngine();
-  const { minutesLeft, leftToday } = useBoost();
-  const usedUp = leftToday === 0 ? 'Both of today’s boosts are used' : undefined;
+  const { minutesLeft, leftToday, cannotCount } = useBoost();
+  const obstacle =
+    (minutesLeft > 0 && `Boost on for ${minutesLeft} min more`) ||
+    (leftToday === 0 && 'Both of today’s boosts are used') ||
+    (cannotCount && 'Needs motion access, to count the steps that it doubles') ||
+    undefined;
   return (
     <AdButton
       label="2× XP Boost"
       icon="flash"
       note={`One ad for ${BOOST_MINUTES} minutes · ${leftToday} left today`}
-      obstacle={minutesLeft > 0 ? `Boost on for ${minutesLeft} min more` : usedUp}
+      obstacle={obstacle}
       earn={rewards.boost}
       testID="boost-button"
     />

@@ -9,7 +9,7 @@ import { AdButton } from './AdButton';
 
 export function SaverCard() {
   const { rewards } = useEngine();
-  const { streak, missedDay, wasUsedToday, isDismissed } = useSaver();
+  const { streak, shortfall, wasUsedToday, isDismissed } = useSaver();
   if (isDismissed) return null;
 
   const dismiss = (
@@ -25,14 +25,13 @@ export function SaverCard() {
         trailing={dismiss}
       />
     );
-  if (!missedDay) return null;
+  if (!shortfall) return null;
 
-  const shortfall = formatCount(missedDay.dailyGoal - missedDay.steps, 'step');
   return (
     <Banner
       icon="flame"
       title={`Streak Saver · ${formatCount(streak, 'day')}`}
-      text={`${shortfall} short yesterday. An ad saves it, once in ${DAYS_BETWEEN_SAVERS} days.`}
+      text={`${shortfall} An ad saves it, once in ${DAYS_BETWEEN_SAVERS} days.`}
       trailing={dismiss}
       testID="saver-card"
     >

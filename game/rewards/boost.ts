@@ -9,11 +9,13 @@ import { withProgress } from '../walker/walker';
 export const BOOST_MINUTES = 60;
 export const BOOSTS_PER_DAY = 2;
 
-const boostsToday = ({ progress, today }: Walker) =>
-  progress.boosts.filter((boost) => boost.date === today.date);
+/** Enough that a clock moved over several dates and back finds each date's boosts still used. */
+const BOOSTS_KEPT = 4 * BOOSTS_PER_DAY;
 
-export const boostsLeft = (walker: Walker) =>
-  Math.max(0, BOOSTS_PER_DAY - boostsToday(walker).length);
+export function boostsLeft({ progress, today }: Walker) {
+  const used = progress.boosts.filter((boost) => boost.date === today.date).length;
+  return Math.max(0, BOOSTS_PER_DAY - used);
+}
 
 export function boostMinutesLeft({ progress, ledger }: Walker, now: Instant) {
   const at = Math.max(now, ledger.seenAt);
@@ -29,5 +31,7 @@ export function startBoost(walker: Walker): Walker {
   const boost = { date: walker.today.date, from, to: from + BOOST_MINUTES * MINUTE };
   const boostHours = [...walker.today.boostHours, walker.ledger.current.hour];
   const marked = { ...walker, today: { ...walker.today, boostHours } };
-  return cutSpan(withProgress(marked, { boosts: [...boostsToday(walker), boost] }));
+  return cutSpan(
+    withProgress(marked, { boosts: [...walker.progress.boosts, boost].slice(-BOOSTS_KEPT) }),
+  );
 }

@@ -1,29 +1,30 @@
 import type { DateKey } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { changeDay } from '../days/pastDays';
+import { isExcused, revise } from '../days/day';
+import { changeDay, dayOn } from '../days/pastDays';
 import { daysBetween, shiftDate } from '../time/calendar';
 import type { GameState } from '../walker/gameState';
 import { withProgress } from '../walker/walker';
 
 export const DAYS_BETWEEN_SAVERS = 7;
 
-/** The streak that a Streak Saver would keep, or 0 when none is on offer. */
-export function savableStreak({ progress, today }: Walker, { streakLostYesterday }: GameState) {
-  const used = progress.lastSaverUsedDate;
-  if (streakLostYesterday === 0 || used === null) return streakLostYesterday;
-  return daysBetween(used, today.date) >= DAYS_BETWEEN_SAVERS ? streakLostYesterday : 0;
+/** When the last Saver was used, if that still bars another. One that proved needless does not. */
+export function saverSpentOn(walker: Walker): DateKey | null {
+  const used = walker.progress.lastSaverUsedDate;
+  if (used === null || daysBetween(used, walker.today.date) >= DAYS_BETWEEN_SAVERS) return null;
+  const saved = dayOn(walker, shiftDate(used, -1));
+  return saved && (saved.goalMet || isExcused(saved)) ? null : used;
 }
+
+/** The streak that a Streak Saver would keep, or 0 when none is on offer. */
+export const savableStreak = (walker: Walker, { streakLostYesterday }: GameState) =>
+  streakLostYesterday > 0 && saverSpentOn(walker) === null ? streakLostYesterday : 0;
 
 /** Saves the day before `tappedOn`, even if midnight has passed since the tap. */
 export const saveStreak = (walker: Walker, tappedOn: DateKey): Walker =>
-  changeDay(
-    withProgress(walker, { lastSaverUsedDate: tappedOn }),
-    shiftDate(tappedOn, -1),
-    (day) => ({
-      ...day,
-      savedByStreakSaver: true,
-    }),
+  changeDay(withProgress(walker, { lastSaverUsedDate: tappedOn }), shiftDate(tappedOn, -1), (day) =>
+    revise(day, { savedByStreakSaver: true }),
   );
 
 /** Puts the card away for the rest of the day. */

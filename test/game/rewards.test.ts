@@ -1,6 +1,6 @@
 import { boostMinutesLeft, boostsLeft } from '@/game/rewards/boost';
 import { savableStreak } from '@/game/rewards/saver';
-import { MINUTE } from '@/game/time/calendar';
+import { DAY, HOUR, MINUTE } from '@/game/time/calendar';
 import { adGate } from '@/services/adGate';
 
 import { EVERY_PHONE, TestPhone, runTimers, settle } from '../support/TestPhone';
@@ -50,6 +50,32 @@ describe('a boost', () => {
     expect(await boost()).toBeNull();
   });
 
+  test('is not spent while motion is denied', async () => {
+    const phone = await new TestPhone().onboard();
+    phone.sensors.permission = { status: 'denied', canAskAgain: false };
+    await phone.relaunch();
+    expect([await phone.engine.rewards.boost(), boostsLeft(phone.state.walker)]).toEqual([null, 2]);
+  });
+
+  test.each([-10 * MINUTE, -5 * HOUR, -DAY, -40 * DAY, 5 * HOUR, DAY, 400 * DAY])(
+    'is not regained by moving the clock %i ms and putting it right',
+    async (error) => {
+      const phone = await new TestPhone().onboard();
+      for (const time of ['10:00', '11:00']) {
+        await phone.relaunch(`2026-06-03 ${time}`);
+        await phone.engine.rewards.boost();
+      }
+      await phone.relaunch('2026-06-03 12:05');
+      phone.setClock(error);
+      await phone.relaunch();
+      expect(boostMinutesLeft(phone.state.walker, Date.now())).toBe(0);
+      await phone.engine.rewards.boost();
+      phone.setClock(-error);
+      await phone.relaunch();
+      expect([phone.today.date, boostsLeft(phone.state.walker)]).toEqual(['2026-06-03', 0]);
+    },
+  );
+
   test('taken under a clock set ahead is not stuck there', async () => {
     const phone = await new TestPhone().onboard();
     await phone.relaunch('2030-01-01 09:00');
@@ -84,6 +110,28 @@ describe('the Streak Saver', () => {
     for (let met = 4; met < day - 1; met++) phone.walkDays({ [`2026-06-0${met}`]: 8000 });
     await phone.relaunch(`2026-06-${day} 08:00`);
     expect(offer(phone)).toBe(streak);
+  });
+
+  test.each([
+    [7999, true, 0],
+    [8000, false, 3],
+  ])('with %i late steps on the saved day, stays spent: %s', async (steps, isSaved, offered) => {
+    const phone = await missedTheThird();
+    await phone.engine.rewards.saveStreak();
+    phone.walkDays({ '2026-06-03': steps });
+    await phone.relaunch('2026-06-04 09:00');
+    await phone.relaunch('2026-06-05 09:00');
+    expect([phone.day('2026-06-03').savedByStreakSaver, offer(phone)]).toEqual([isSaved, offered]);
+  });
+
+  test('like a boost, is refused before an ad plays if it could not be saved', async () => {
+    const phone = await missedTheThird();
+    const { rewards } = phone.engine;
+    phone.ads.showRewarded = jest.fn();
+    jest.spyOn(phone.storage, 'set').mockRejectedValue(new Error('Full'));
+    expect([await rewards.saveStreak(), await rewards.boost()]).toEqual(['unsaved', 'unsaved']);
+    expect(phone.ads.showRewarded).not.toHaveBeenCalled();
+    expect([offer(phone), boostsLeft(phone.state.walker)]).toEqual([2, 2]);
   });
 
   test('is not offered after two missed days, or before yesterday is read', async () => {
