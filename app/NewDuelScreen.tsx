@@ -30,7 +30,10 @@ export function NewDuelScreen({ route }: NewDuelScreenProps) {
       {problem === 'unsaved' && <StorageRefusal />}
       <Feedback
         centred
-        text={problem === 'wrongDate' && 'The phone’s date is wrong. Put it right to start a duel.'}
+        text={
+          problem === 'wrongDate' &&
+          'The phone’s date looks wrong. Put it right, or confirm it on Home.'
+        }
       />
       <Button label="Create the invite" onPress={create} testID="duel-create" />
     </>

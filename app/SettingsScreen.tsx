@@ -8,7 +8,8 @@ import { LeaveGuard } from '@/components/common/LeaveGuard';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
-import { UnsavedWarning } from '@/components/common/UnsavedWarning';
+import { StorageRefusal } from '@/components/common/StorageRefusal';
+import { StorageBanner } from '@/components/counting/StorageBanner';
 import { DeleteData } from '@/components/settings/DeleteData';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
 import { SettingsFields } from '@/components/settings/SettingsFields';
@@ -16,13 +17,14 @@ import { useSettings } from '@/hooks/settings/useSettings';
 
 export function SettingsScreen() {
   const { navigate } = useNavigation();
-  const { form, save, isSaved } = useSettings();
+  const { form, save, isSaved, isRefused, isUnread } = useSettings();
   return (
     <Screen title="Settings">
+      {isUnread && <StorageBanner />}
       <SettingsFields form={form} />
       <Button label="Save" onPress={save} testID="settings-save" />
       <Feedback centred tone="success" text={isSaved && 'Saved.'} />
-      <UnsavedWarning />
+      {isRefused && <StorageRefusal />}
       <AppText variant="label" tone="quiet" centred>
         Changes apply from today. Earlier days keep theirs.
       </AppText>

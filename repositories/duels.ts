@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { KEY_COUNT } from '@/game/duels/codes';
-import { DUEL_LENGTHS, DUEL_ROLES } from '@/types/duel';
+import { DUEL_LENGTHS, DUEL_ROLES, type Duel } from '@/types/duel';
 
 import type { Collection } from './collection';
 import { soundRows } from './rows';
@@ -18,6 +18,7 @@ export const duelSchema = v.object({
   endDate: dateKey,
   mySteps: v.nullable(count),
   opponentSteps: v.nullable(count),
+  countsEarlierSteps: v.optional(v.boolean(), false),
   isRemoved: v.optional(v.boolean(), false),
   listChangedAt: v.optional(instant, 0),
 });
@@ -26,7 +27,9 @@ export const duelsCollection: Collection = {
   name: 'duels',
   holds: ['duels'],
   encode: (walker) => walker.duels,
-  decode(data, text) {
+  decode(data, text, isIntact) {
+    // Checking each row of what this app itself wrote would slow every launch.
+    if (isIntact) return { parts: { duels: data as Duel[] }, damaged: false };
     const { rows, damaged } = soundRows(duelSchema, data, text);
     return { parts: { duels: rows }, damaged };
   },

@@ -1,6 +1,8 @@
+import { followClock } from '@/game/counting/wrongClock';
 import { canStartOn } from '@/game/duels/codes';
-import { createDuel, findDuel, freezeDuel, renameDuel, setRemoved } from '@/game/duels/duel';
+import { changeDuel, createDuel, findDuel, renameDuel, setRemoved } from '@/game/duels/duel';
 import { enterCode } from '@/game/duels/enterCode';
+import { freezeDuel } from '@/game/duels/myTotal';
 import { chooseNickname } from '@/game/duels/nickname';
 import type { Phone } from '@/services/phone';
 import type { DuelLength, DuelNames } from '@/types/duel';
@@ -9,7 +11,10 @@ import { fail, succeed } from '@/utils/result';
 import type { Counting } from './counting/counting';
 import type { Records } from './records';
 
-export function createDuels({ system, clock }: Phone, records: Records, counting: Counting) {
+/** A friend relies on what a duel shows, so no change to one happens unless it is stored. */
+export function createDuels({ system }: Phone, records: Records, counting: Counting) {
+  const { changeOrRefuse } = counting;
+  const walkerNow = () => followClock(records.walker(), records.time());
   const isFrozen = (id: string) => findDuel(records.walker(), id)?.mySteps != null;
 
   return {
@@ -17,32 +22,42 @@ export function createDuels({ system, clock }: Phone, records: Records, counting
     async create(typedName: string, days: DuelLength, opponentNick: string | null = null) {
       const nickname = chooseNickname(typedName);
       if (!nickname.ok) return nickname;
-      void records.updateNow((walker) => walker);
-      if (!canStartOn(records.walker().today.date)) return fail('wrongDate');
+      const { today, ledger } = walkerNow();
+      if (ledger.doubt || !canStartOn(today.date)) return fail('wrongDate');
       const id = system.newId();
       const names = { myNick: nickname.value, opponentNick };
-      const isSaved = await records.update((walker) => createDuel(walker, id, names, days));
+      const isSaved = await changeOrRefuse((walker) => createDuel(walker, id, names, days));
       return isSaved ? succeed(id) : fail('unsaved');
     },
 
     async enter(text: string) {
-      void records.updateNow((walker) => walker);
-      const entry = enterCode(records.walker(), text, system.newId(), clock.now());
-      return entry.ok && !(await records.commit(entry.value.walker)) ? fail('unsaved') : entry;
+      // The duel that it belongs to may be among what could not be read.
+      if (records.store.getState().readProblem) return fail('unsaved');
+      const [before, id] = [walkerNow(), system.newId()];
+      const entry = enterCode(before, text, id);
+      if (!entry.ok || entry.value.walker === before) return entry;
+      const isSaved = await changeOrRefuse((walker) => {
+        const latest = enterCode(walker, text, id);
+        return latest.ok ? latest.value.walker : walker;
+      });
+      return isSaved ? entry : fail('unsaved');
     },
 
     rename: (id: string, names: DuelNames) =>
-      records.update((walker) => renameDuel(walker, id, names)),
+      changeOrRefuse((walker) => renameDuel(walker, id, names)),
 
-    remove: (id: string) => records.update((walker) => setRemoved(walker, id, true, clock.now())),
+    remove: (id: string) => changeOrRefuse((walker) => setRemoved(walker, id, true)),
 
-    /** Reads the phone once more and fixes my total. False if the duel's days could not be read. */
-    async freeze(id: string) {
-      if (isFrozen(id)) return true;
+    countEarlierSteps: (id: string) =>
+      changeOrRefuse((walker) => changeDuel(walker, id, { countsEarlierSteps: true })),
+
+    /** Reads the phone once more and fixes my total. */
+    async freeze(id: string, { acceptsShort = false } = {}) {
+      if (isFrozen(id)) return 'frozen';
       await counting.sync();
-      const { lastDate } = records.store.getState().game.judged.totals;
-      await records.update((walker) => freezeDuel(walker, id, lastDate));
-      return isFrozen(id);
+      const isSaved = await changeOrRefuse((walker) => freezeDuel(walker, id, acceptsShort));
+      if (!isSaved) return 'unsaved';
+      return isFrozen(id) ? 'frozen' : 'hindered';
     },
   };
 }

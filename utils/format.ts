@@ -1,10 +1,9 @@
 import { BADGES } from '@/config/badges';
 import { CHALLENGES } from '@/config/challenges';
 import { CM_PER_KM, CM_PER_MILE } from '@/config/quantities';
-import type { DateKey, DateRange, Instant } from '@/types/time';
+import type { DateKey, DateRange } from '@/types/time';
 import type { Units } from '@/types/walker';
 
-import { clockTime } from './clockTime';
 import { withWesternDigits } from './digits';
 import { memoizeLast } from './memoizeLast';
 
@@ -75,7 +74,6 @@ export const formatTargetDistance = (cm: number, units: Units) =>
 const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
 const fullDate = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
 const yearOf = dateFormat({ year: 'numeric' });
-const timeOfDay = dateFormat({ hour: 'numeric', minute: '2-digit' });
 
 export const formatDay = dateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
 export const formatWeekday = dateFormat({ weekday: 'short' });
@@ -89,17 +87,3 @@ export const formatDateRange = ({ first, last }: DateRange, today?: DateKey) =>
   first === last
     ? formatDate(first, today)
     : `${formatDate(first, last)} – ${formatDate(last, today)}`;
-
-/** Takes "HH:MM". */
-export const formatTime = (time: string) => timeOfDay('2000-01-01', time);
-
-export const formatHour = (hour: number) => formatTime(clockTime(hour));
-
-export const formatInstant = (instant: Instant, timeZone: string) =>
-  new Intl.DateTimeFormat(undefined, {
-    day: 'numeric',
-    month: 'short',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone,
-  }).format(instant);

@@ -13,6 +13,7 @@ import { MyResult } from './MyResult';
 import { NamesSheet } from './NamesSheet';
 import { RemoveSheet } from './RemoveSheet';
 import { Scoreboard } from './Scoreboard';
+import { StepsBeforeSetup } from './StepsBeforeSetup';
 import { inviteMessage } from './duelMessages';
 
 interface DuelDetailProps {
@@ -37,6 +38,7 @@ export function DuelDetail({ duel }: DuelDetailProps) {
           testID="invite-code"
         />
       )}
+      {duel.mySteps === null && <StepsBeforeSetup duel={duel} />}
       {isOver && <MyResult duel={duel} />}
       {isOver && duel.opponentSteps === null && (
         <Button label="Enter their result" kind="second" onPress={() => navigate('EnterCode')} />

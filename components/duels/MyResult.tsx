@@ -1,31 +1,39 @@
+import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { Feedback } from '@/components/common/Feedback';
-import { useDuelResult } from '@/hooks/duels/useDuel';
+import { StorageRefusal } from '@/components/common/StorageRefusal';
+import { ClockCard } from '@/components/counting/ClockCard';
+import { useMyResult } from '@/hooks/duels/useMyResult';
 import type { Duel } from '@/types/duel';
 
 import { CodeCard } from './CodeCard';
+import { ShortTotal } from './ShortTotal';
 import { resultMessage } from './duelMessages';
-import { CountingStatusLink } from '../counting/CountingStatusLink';
 
 interface MyResultProps {
   duel: Duel;
 }
 
 export function MyResult({ duel }: MyResultProps) {
-  const { stepsToShare, couldNotRead, share } = useDuelResult(duel, true);
+  const { stepsToShare, hindrance, finalAt, isRefused, acceptShort, share } = useMyResult(duel);
   if (stepsToShare !== null) {
     const message = resultMessage(duel, stepsToShare);
     return <CodeCard title="Send your result" message={message} testID="result-code" />;
   }
+  if (hindrance === 'clockInDoubt') return <ClockCard />;
+  if (hindrance === 'short') return <ShortTotal duel={duel} onAccept={acceptShort} />;
+  if (hindrance === 'lagging')
+    return (
+      <Banner
+        icon="hourglass"
+        title="Waiting for your last steps"
+        text={`You walked late, and the phone may not have reported it all. Your total is final by ${finalAt}.`}
+        testID="duel-waiting"
+      />
+    );
   return (
     <>
       <Button label="Share my result" onPress={share} testID="share-result" />
-      <Feedback
-        text={
-          couldNotRead && 'The duel’s last steps couldn’t be read, so your total isn’t final yet.'
-        }
-      />
-      {couldNotRead && <CountingStatusLink />}
+      {isRefused && <StorageRefusal />}
     </>
   );
 }

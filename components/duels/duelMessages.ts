@@ -1,4 +1,5 @@
 import { writeInvite, writeResult } from '@/game/duels/codes';
+import { datesOf } from '@/game/duels/duel';
 import { linkTo } from '@/game/duels/link';
 import type { Duel } from '@/types/duel';
 import { formatCount, formatDateRange } from '@/utils/format';
@@ -12,8 +13,6 @@ export interface DuelMessage {
 const INSTRUCTIONS =
   'Tap the link, or paste this whole message into Cairnstep under Duels, Enter code.';
 
-const datesOf = (duel: Duel) => formatDateRange({ first: duel.startDate, last: duel.endDate });
-
 // The bare code comes first, as a reader that knows no links takes the name from the first it finds.
 function messageWith(greeting: string, code: string): DuelMessage {
   const link = linkTo(code);
@@ -22,12 +21,12 @@ function messageWith(greeting: string, code: string): DuelMessage {
 
 export const inviteMessage = (duel: Duel, nickname: string) =>
   messageWith(
-    `Who can walk more in ${formatCount(duel.days, 'day')} (${datesOf(duel)}), you or me?`,
+    `Who can walk more in ${formatCount(duel.days, 'day')} (${formatDateRange(datesOf(duel))}), you or me?`,
     writeInvite({ ...duel, nickname }),
   );
 
 export const resultMessage = (duel: Duel, steps: number) =>
   messageWith(
-    `Here is my result for our duel (${datesOf(duel)}).`,
+    `Here is my result for our duel (${formatDateRange(datesOf(duel))}).`,
     writeResult({ ...duel, steps }),
   );

@@ -1,4 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -7,6 +8,7 @@ import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
+import { StorageRefusal } from '@/components/common/StorageRefusal';
 import { DAYS_BETWEEN_REMINDERS } from '@/game/reminders/plan';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
 import { useTheme } from '@/hooks/common/useTheme';
@@ -31,6 +33,9 @@ export function ReminderSettings() {
       hasFailed: remindersFailed,
     }),
   );
+  const [isRefused, setIsRefused] = useState(false);
+  const report = (saving: Promise<boolean>) =>
+    void saving.then((isSaved) => setIsRefused(!isSaved));
 
   return (
     <Section title="Reminders">
@@ -42,7 +47,7 @@ export function ReminderSettings() {
             <Switch
               accessibilityLabel="Remind me to walk"
               value={isOn}
-              onValueChange={(value) => void reminders.setOn(value)}
+              onValueChange={(value) => report(reminders.setOn(value))}
               trackColor={{ true: theme.green, false: theme.outline }}
               style={styles.switch}
               testID="reminders-switch"
@@ -65,7 +70,7 @@ export function ReminderSettings() {
               aria-label="Reminder time"
               accessibilityLabel="Reminder time"
               selectedValue={time}
-              onValueChange={(value) => void reminders.setTime(value)}
+              onValueChange={(value) => report(reminders.setTime(value))}
               dropdownIconColor={theme.ink}
               itemStyle={{ color: theme.ink }}
               style={[styles.picker, { color: theme.ink, backgroundColor: theme.card }]}
@@ -76,6 +81,7 @@ export function ReminderSettings() {
             </Picker>
           </>
         )}
+        {isRefused && <StorageRefusal />}
         <Feedback
           text={
             hasFailed &&

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { KEY_COUNT, writeInvite, writeResult } from '@/game/duels/codes';
-import { myStepsIn } from '@/game/duels/duel';
+import { myStepsIn } from '@/game/duels/myTotal';
 import { copyText } from '@/services/messages';
 import type { Engine } from '@/stores/engine';
 import type { Duel } from '@/types/duel';
@@ -41,7 +41,7 @@ export function FriendControls({ engine }: FriendControlsProps) {
         <output data-testid="friend-code">{code}</output>
       </div>
       {walker.duels
-        .filter((duel) => duel.opponentSteps === null)
+        .filter((duel) => duel.opponentSteps === null && !duel.isRemoved)
         .map((duel) => (
           <div key={duel.id} className="row">
             <span>Ends {formatDate(duel.endDate, walker.today.date)}</span>

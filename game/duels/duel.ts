@@ -1,18 +1,18 @@
 import type { Duel, DuelLength, DuelNames, DuelOutcome, DuelState } from '@/types/duel';
-import type { DateKey, Instant } from '@/types/time';
+import type { DateKey, DateRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { memoizeLast } from '@/utils/memoizeLast';
-import { sum } from '@/utils/numbers';
 
-import { KEY_COUNT, MOST_STEPS } from './codes';
+import { KEY_COUNT } from './codes';
 import { awardBadges } from '../awards/awards';
-import { dayOn } from '../days/pastDays';
-import { datesFrom, daysBetween, shiftDate } from '../time/calendar';
+import { daysBetween, shiftDate } from '../time/calendar';
 import { withProfile } from '../walker/walker';
 
 const DAYS_TO_ANSWER = 14;
 
 export const findDuel = ({ duels }: Walker, id: string) => duels.findLast((duel) => duel.id === id);
+
+export const datesOf = (duel: Duel): DateRange => ({ first: duel.startDate, last: duel.endDate });
 
 export function outcomeOf({ mySteps, opponentSteps }: Duel): DuelOutcome | null {
   if (mySteps === null || opponentSteps === null) return null;
@@ -37,13 +37,6 @@ export const isAnyResultDue = memoizeLast((duels: readonly Duel[], today: DateKe
   duels.some((duel) => duel.mySteps === null && duel.endDate < today && isInPlay(duel, today)),
 );
 
-export const myStepsIn = (duel: Duel, walker: Walker) =>
-  duel.mySteps ??
-  Math.min(
-    MOST_STEPS,
-    sum(datesFrom(duel.startDate, duel.days).map((date) => dayOn(walker, date)?.steps ?? 0)),
-  );
-
 export const winDates = memoizeLast((duels: readonly Duel[]) =>
   duels.flatMap((duel) => (outcomeOf(duel) === 'won' ? [duel.endDate] : [])).sort(),
 );
@@ -64,6 +57,7 @@ export const newDuel = (terms: DuelTerms): Duel => ({
   endDate: shiftDate(terms.startDate, terms.days - 1),
   mySteps: null,
   opponentSteps: null,
+  countsEarlierSteps: false,
   isRemoved: false,
   listChangedAt: 0,
 });
@@ -99,16 +93,9 @@ export function createDuel(walker: Walker, id: string, names: DuelNames, days: D
 export const renameDuel = (walker: Walker, id: string, names: DuelNames) =>
   changeDuel(rememberName(walker, names), id, names);
 
-export function setRemoved(walker: Walker, id: string, isRemoved: boolean, now: Instant): Walker {
+export function setRemoved(walker: Walker, id: string, isRemoved: boolean): Walker {
   const duel = findDuel(walker, id);
   if (!duel || duel.isRemoved === isRemoved) return walker;
-  const listChangedAt = Math.max(now, duel.listChangedAt + 1);
+  const listChangedAt = Math.max(walker.ledger.seenAt, duel.listChangedAt + 1);
   return changeDuel(walker, id, { isRemoved, listChangedAt });
-}
-
-/** Fixes my total for good, provided that every day of the duel is among those read. */
-export function freezeDuel(walker: Walker, id: string, readThrough: DateKey | null): Walker {
-  const duel = findDuel(walker, id);
-  const isReady = duel && duel.endDate < walker.today.date && duel.endDate <= (readThrough ?? '');
-  return isReady ? changeDuel(walker, id, { mySteps: myStepsIn(duel, walker) }) : walker;
 }

@@ -1,5 +1,4 @@
 import type { Duel } from '@/types/duel';
-import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { fail, succeed, type Result } from '@/utils/result';
 
@@ -70,7 +69,7 @@ const MOST_TELLING: ReturnType<typeof kindOf>[] = [
 ];
 
 /** Acts on the code in a pasted text. `newId` is for the duel that an invite creates. */
-export function enterCode(walker: Walker, text: string, newId: string, now: Instant): Entry {
+export function enterCode(walker: Walker, text: string, newId: string): Entry {
   if (text.length > LONGEST_MESSAGE) return fail('tooLong');
   const entries = findCodes(text)
     .filter(
@@ -88,5 +87,5 @@ export function enterCode(walker: Walker, text: string, newId: string, now: Inst
   const [entry = fail('unrecognised')] = MOST_TELLING.flatMap(ofKind);
   if (!entry.ok) return entry;
   const { value } = entry;
-  return succeed({ ...value, walker: setRemoved(value.walker, value.duelId, false, now) });
+  return succeed({ ...value, walker: setRemoved(value.walker, value.duelId, false) });
 }

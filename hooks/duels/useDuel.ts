@@ -1,11 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-
-import { findDuel, myStepsIn, outcomeOf, stateOf } from '@/game/duels/duel';
+import { datesOf, findDuel, outcomeOf, stateOf } from '@/game/duels/duel';
+import { myStepsIn } from '@/game/duels/myTotal';
 import type { Duel } from '@/types/duel';
 import { formatCount, formatDateRange, formatDay, isolate } from '@/utils/format';
 
-import { useAction } from '../common/useAction';
-import { useAppState, useEngine } from '../common/useEngine';
+import { useAppState } from '../common/useEngine';
 
 export const UNNAMED = { me: 'You', friend: 'Friend' };
 
@@ -45,32 +43,10 @@ export const useDuelSummary = (duel: Duel) =>
     return {
       isOver: today.date > duel.endDate || outcome !== null,
       friend: duel.opponentNick ?? UNNAMED.friend,
-      dates: `${formatCount(duel.days, 'day')} · ${formatDateRange({ first: duel.startDate, last: duel.endDate }, today.date)}`,
+      dates: `${formatCount(duel.days, 'day')} · ${formatDateRange(datesOf(duel), today.date)}`,
       outcome: outcome && OUTCOMES[outcome],
       nextStep: nextStepOf(duel, today.date),
     };
   });
 
 export const useMyDuelSteps = (duel: Duel) => useAppState(({ walker }) => myStepsIn(duel, walker));
-
-/** My total is frozen before either my result code or the outcome is shown. */
-export function useDuelResult(duel: Duel, isOver: boolean) {
-  const { duels } = useEngine();
-  const freezing = useAction(() => duels.freeze(duel.id));
-  const [isAsked, setIsAsked] = useState(false);
-
-  const isOutcomeDue = isOver && duel.opponentSteps !== null && duel.mySteps === null;
-  const revealOutcome = useEffectEvent(() => void freezing.run());
-  useEffect(() => {
-    if (isOutcomeDue) revealOutcome();
-  }, [isOutcomeDue]);
-
-  return {
-    stepsToShare: isAsked ? duel.mySteps : null,
-    couldNotRead: freezing.outcome === false,
-    share() {
-      setIsAsked(true);
-      return freezing.run();
-    },
-  };
-}

@@ -12,6 +12,8 @@ export function useSettings() {
   return {
     form,
     save: run,
+    isUnread: useAppState((state) => state.readProblem !== null),
+    isRefused: outcome === false,
     isSaved: outcome === true && !form.isDirty,
   };
 }

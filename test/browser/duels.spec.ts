@@ -3,6 +3,7 @@ import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
 import { DemoApp, test } from './DemoApp';
+import { PLAIN_SCENES } from './scenes/plain';
 
 async function phoneIn(browser, zone, when) {
   const context = await browser.newContext({ timezoneId: zone });
@@ -159,6 +160,35 @@ test('a won duel names its friend, offers a rematch, and keeps its win when remo
   await app.open('/badges');
   await expect(app.id('badge-wins-1')).toContainText('1 Jun 2026');
   await expect(app.id('badge-wins-5')).toContainText('1 so far');
+});
+
+test('steps from before onboarding are offered, and what the phone lacks is said', async ({
+  app,
+}) => {
+  await PLAIN_SCENES['duel-earlier-steps'](app);
+  await expect(app.text('Your steps count from 8 Jan')).toBeVisible();
+  await app.tap('Count them for this duel');
+  await expect(app.text(/^9,000 steps$/)).toBeVisible();
+});
+
+for (const [way, total] of [
+  ['Fill from Apple Health', '400 steps'],
+  ['Go on with 0 steps', '0 steps'],
+]) {
+  test(`an unread day is named before the total is fixed: ${way}`, async ({ app }) => {
+    await PLAIN_SCENES['duel-short'](app);
+    await expect(app.id('duel-short')).toContainText('1 Jun could not be read');
+    await app.tap(way);
+    await expect(app.id('result-code')).toBeVisible();
+    await expect(app.text(new RegExp(`^${total}$`))).toBeVisible();
+  });
+}
+
+test('a result that waits for a late walk comes by itself', async ({ app, page }) => {
+  await page.clock.install();
+  await PLAIN_SCENES['duel-waiting'](app);
+  await page.clock.fastForward('30:00');
+  await expect(app.id('result-code')).toBeVisible();
 });
 
 test('the panel plays the friend', async ({ app, page }) => {

@@ -56,14 +56,20 @@ test('a code entered twice, a refused one and my own change nothing', async () =
 test('my total has the unopened last day, waits for a good reading, and then stands', async () => {
   await enter(invite('2026-06-01'));
   await enter(result(6000));
-  expect([await phone.engine.duels.freeze(duel().id), outcomeOf(duel())]).toEqual([false, null]);
+  expect([await phone.engine.duels.freeze(duel().id), outcomeOf(duel())]).toEqual([
+    'hindered',
+    null,
+  ]);
 
   phone.walkDays({ '2026-06-01': 1000, '2026-06-03': 5000, '2026-06-04': 700 });
   phone.sensors.fault = 'fail';
   await phone.relaunch('2026-06-04 12:00');
-  expect(await phone.engine.duels.freeze(duel().id)).toBe(false);
+  expect(await phone.engine.duels.freeze(duel().id)).toBe('hindered');
   phone.sensors.fault = null;
-  expect([await phone.engine.duels.freeze(duel().id), outcomeOf(duel())]).toEqual([true, 'tied']);
+  expect([await phone.engine.duels.freeze(duel().id), outcomeOf(duel())]).toEqual([
+    'frozen',
+    'tied',
+  ]);
 
   phone.walkDays({ '2026-06-03': 40 });
   await phone.relaunch();

@@ -10,6 +10,12 @@ const afterMissedDay = (date, path, ads) => async (app) => {
   await app.id('celebration-dismiss').click();
 };
 
+async function shareResultAt(app, when) {
+  await app.openAt(when, '/duels');
+  await app.tap(/Against/);
+  await app.id('share-result').click();
+}
+
 export const PLAIN_SCENES = {
   circuit: sample(3, '/circuit'),
   challenge: sample(3, '/circuit/silver-goals'),
@@ -30,6 +36,34 @@ export const PLAIN_SCENES = {
   'duel-names': sample(21, '/duels', /Against/, 'Edit names'),
   'duel-remove': sample(21, '/duels', /Against/, 'Remove duel'),
   'duel-rematch': sample(21, '/duels', /Against/, 'Rematch'),
+  async 'duel-earlier-steps'(app) {
+    await app.walkDays({ '2027-01-08': 9000 });
+    await app.onboard({}, '2027-01-08 18:00');
+    await app.enterCode('8BG49NF6YC-Mira');
+    await app.button('Count them for this duel').waitFor();
+  },
+  async 'duel-short'(app) {
+    await app.onboard();
+    await app.createDuel('Sample walker', 1);
+    await app.walkDays({ '2026-06-01': 400 });
+    await shareResultAt(app, '2026-06-10 08:00');
+    await app.id('duel-short').waitFor();
+  },
+  async 'duel-waiting'(app) {
+    await app.onboard();
+    await app.createDuel('Sample walker', 1);
+    await app.close();
+    await app.walkBetween(400, '2026-06-01 23:55', '2026-06-01 23:59');
+    await shareResultAt(app, '2026-06-02 00:01');
+    await app.id('duel-waiting').waitFor();
+  },
+  async 'duel-unsaved'(app) {
+    await fresh('/duels/new')(app);
+    await app.phone('failStorage', 'write');
+    await app.fill({ nickname: 'Sample walker' });
+    await app.id('duel-create').click();
+    await app.id('storage-refusal').waitFor();
+  },
   async 'duel-bad-code'(app) {
     await app.openSample(3);
     await app.enterCode('8BG49NF7YC-Friend');
