@@ -66,7 +66,7 @@ export function DayNotes({ day: { outcome, unread, source, record } }: DayNotesP
           title={record.isClosed ? 'Corrected' : 'Correction waiting'}
           text={
             record.isClosed
-              ? `You took off ${formatNumber(takenOff)} of the ${formatCount(record.counted.steps, 'step')} counted.`
+              ? `You took off ${formatNumber(takenOff)} of the ${formatCount(record.counted.steps, 'step')} counted. What they earned stays.`
               : `${formatCount(takenOff, 'step')} will come off at midnight.`
           }
         />

@@ -63,7 +63,7 @@ export const HourRow = memo(function HourRow({
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 2 },
+  row: { gap: 2, minHeight: 50 },
   words: {
     flexDirection: 'row',
     flexWrap: 'wrap',

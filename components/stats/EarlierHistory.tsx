@@ -12,7 +12,8 @@ export function EarlierHistory() {
     <Card tint="pinkWash">
       <Figure label="Steps in earlier history" value={formatNumber(steps)} testID="earlier-total" />
       <AppText variant="caption" tone="quiet" centred>
-        {formatCount(days, 'day')} since {formatDate(firstDate)}, kept apart from the figures above.
+        {formatCount(days, 'day')} since {formatDate(firstDate)}
+        {'\n'}Not part of the lifetime figures
       </AppText>
     </Card>
   );
