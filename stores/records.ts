@@ -119,7 +119,7 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
         const inMemory = isFirstTry ? freshState('walking', blank, time()) : {};
         return store.setState({ ...inMemory, readProblem: result.problem });
       }
-      const { parts, damaged } = result.value;
+      const { parts, damaged, isCurrent } = result.value;
       writer = createWriter(storage, result.value, clock.now());
       if (Object.keys(parts).length === 0) {
         store.setState(freshState('onboarding', blank, time()));
@@ -130,7 +130,8 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
         parts,
         withLedger(blank, { historyDays: steps.history?.days ?? 0 }),
       );
-      const walker = adopt(wasRepaired ? asOldNews(rebuildAwards(whole)) : whole);
+      const judged = isCurrent ? whole : rebuildAwards(whole);
+      const walker = adopt(wasRepaired ? asOldNews(judged) : judged);
       store.setState({ ...freshState('walking', walker, time()), wasRepaired });
       void commit(walker);
     },

@@ -5,7 +5,7 @@ import { groupBy } from '@/utils/groupBy';
 import { stepsInside, stepsOf } from './points';
 import { rangeOf } from './spans';
 import { countOfSteps, larger } from '../days/count';
-import { revise } from '../days/day';
+import { hasExactHours, revise } from '../days/day';
 import { changeDay, dayOn } from '../days/pastDays';
 import { DAY } from '../time/calendar';
 import { withLedger } from '../walker/walker';
@@ -24,7 +24,8 @@ export function planDayTotals(walker: Walker) {
       (span, index) => span.from === (spans[index - 1]?.to ?? span.from),
     );
     const steps = stepsOf(spans);
-    return isWaiting && isUnbroken && steps === dayOn(walker, date)?.counted.steps
+    const day = dayOn(walker, date);
+    return isWaiting && isUnbroken && day?.counted.steps === steps && hasExactHours(day)
       ? [{ ...range, steps, date }]
       : [];
   });

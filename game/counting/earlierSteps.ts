@@ -10,12 +10,10 @@ import { sharePoints, stepsOf } from './points';
 import { layOut } from './spans';
 import { addDay } from '../days/day';
 import { addToDiary } from '../days/diary';
-import { allDays, changeDay, withAllDays } from '../days/pastDays';
+import { allDays, changeDay, firstDateOf, withAllDays } from '../days/pastDays';
 import { EVERY_DATE, holdsDate, startOfDate } from '../time/calendar';
 import { rebuildAwards } from '../walker/judgeDays';
 import { withLedger, withProfile } from '../walker/walker';
-
-const firstDateOf = ({ pastDays, today }: Walker) => pastDays[0]?.totals().firstDate ?? today.date;
 
 /** The hours before onboarding that the phone still remembers, while they are worth asking for. */
 export function planLookBack(walker: Walker): Span[] {

@@ -48,17 +48,25 @@ export function unreadBefore({ ledger, gaps, today }: Walker, until: Instant, ca
   if (from >= until) return [];
   const spans = spansOf(ledger);
   const lastRead = spans.findLast((span) => span.from < from && !span.isDoubted);
+  const { move } = ledger;
+  const zone = move?.zones[0] ?? ledger.zone;
   const gap: Gap = {
     from,
     to: until,
-    first: lastRead?.date ?? ledger.move?.first ?? dateAt(from, ledger.zone),
-    last: laterDate(today.date, dateAt(ledger.seenAt, ledger.zone)),
-    zones: ledger.move?.zones ?? [ledger.zone, ledger.zone],
+    first: lastRead?.date ?? dateAt(from, zone),
+    last: move?.first ?? laterDate(today.date, dateAt(until, zone)),
+    zones: [zone, zone],
     cause,
     isTold: false,
   };
+  const moved = move
+    ? within(
+        [{ ...gap, ...move, to: until, last: laterDate(move.last, dateAt(until, ledger.zone)) }],
+        gap,
+      )
+    : [];
   const known = within(spans, gap).filter((span) => span.steps > 0 || span.isShared);
-  return tidyGaps(without([gap], [...known, ...within(gaps, gap)]));
+  return tidyGaps(without([...without([gap], moved), ...moved], [...known, ...within(gaps, gap)]));
 }
 
 /** Gives up on the unread time before `until`, which becomes a gap. */

@@ -1,5 +1,5 @@
 import type { CounterReading, StepPoint } from '@/types/ledger';
-import type { LocalTime } from '@/types/time';
+import type { LocalTime, TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { apportion, sum } from '@/utils/numbers';
 
@@ -7,7 +7,7 @@ import { cutSpan } from './advance';
 import { raiseSpans } from './credit';
 import { giveUpBefore } from './gaps';
 import { asLedgerSpans, firstWaitingDate, spansOf } from './ledger';
-import { hasSecondSource, isPossible } from './live';
+import { LARGEST_BATCH, hasSecondSource, isPossible } from './live';
 import { withActiveMinutes } from './minutes';
 import { stepsOf } from './points';
 import { markRead } from './reading';
@@ -38,7 +38,7 @@ export function spreadLump(walker: Walker, lump: StepPoint): Walker {
   return cutSpan(withLedger(spread, asLedgerSpans(walker.ledger, raised.spans)));
 }
 
-function markEstimated(walker: Walker, lump: StepPoint): Walker {
+function markEstimated(walker: Walker, lump: TimeRange): Walker {
   if (lengthOf(lump) <= LONGEST_TIMED_LUMP) return walker;
   const touched = within(spansOf(walker.ledger), lump).filter((span) => !span.isDoubted);
   return markDays(walker, [...new Set(touched.map((span) => span.date))], 'isEstimated');
@@ -46,24 +46,22 @@ function markEstimated(walker: Walker, lump: StepPoint): Walker {
 
 /** Counts what the hardware has counted since it was last read, less the steps seen live. */
 function countSince(walker: Walker, counter: CounterReading, reading: CounterReading): Walker {
-  const { seenAt, readAt, current } = walker.ledger;
-  const elapsed = reading.sinceBootMs - counter.sinceBootMs;
+  const { seenAt, readAt } = walker.ledger;
   const hasRestarted =
     reading.bootCount !== counter.bootCount ||
-    elapsed < 0 ||
-    !isPossible(counter.steps - reading.steps, 0);
-  // A restart loses the steps before it, so every day since the last reading is in doubt.
-  const lump = hasRestarted
-    ? { from: readAt, to: seenAt, steps: reading.steps - current.steps }
-    : { from: seenAt - elapsed, to: seenAt, steps: reading.steps - counter.steps };
-  const steps = hasRestarted ? reading.steps : Math.max(reading.steps, counter.steps);
-  const read = withLedger(hasRestarted ? markEstimated(walker, lump) : walker, {
-    counter: { ...reading, steps },
-  });
+    reading.sinceBootMs < counter.sinceBootMs ||
+    reading.steps < counter.steps - LARGEST_BATCH;
+  const from = seenAt - reading.sinceBootMs + (hasRestarted ? 0 : counter.sinceBootMs);
+  const seenLive = () => stepsOf(within(spansOf(walker.ledger), { from, to: Infinity }));
+  const known = hasRestarted ? seenLive() : counter.steps;
+  const lump = { from, to: seenAt, steps: reading.steps - known };
 
-  const sinceBoot = { ...lump, from: Math.max(lump.from, seenAt - reading.sinceBootMs) };
-  const isSound = lump.steps > 0 && isPossible(lump.steps, lengthOf(sinceBoot));
-  return isSound ? spreadLump(read, sinceBoot) : read;
+  // A restart loses the steps before it, so every day since the last reading is an estimate.
+  const marked = hasRestarted ? markEstimated(walker, { from: readAt, to: seenAt }) : walker;
+  const read = withLedger(marked, {
+    counter: { ...reading, steps: Math.max(reading.steps, known) },
+  });
+  return lump.steps > 0 && isPossible(lump.steps, lengthOf(lump)) ? spreadLump(read, lump) : read;
 }
 
 /** A reading of a phone that keeps no history. Without the hardware's count it adds nothing. */

@@ -9,7 +9,7 @@ import { boostAt, joinSpans, sameHour } from './spans';
 import { countOfSteps, plus, totalOf } from '../days/count';
 import { raiseHour } from '../days/day';
 import { changeDay } from '../days/pastDays';
-import { DAY, MINUTE, dateAt, shiftDate } from '../time/calendar';
+import { DAY, HOUR, MINUTE, dateAt, shiftDate } from '../time/calendar';
 import { lengthOf } from '../time/ranges';
 import { withLedger } from '../walker/walker';
 
@@ -49,8 +49,12 @@ export function markRead(walker: Walker, readAt: Instant): Walker {
   const { ledger } = walker;
   // History can lag, so yesterday is read again all day.
   const yesterday = shiftDate(dateAt(readAt, ledger.zone), -1);
+  // An absence may have been a leap of the clock, so that steps in it are still on their way.
+  const absence = ledger.absences.findLast(({ to }) => Math.abs(readAt - to) < HOUR);
   const isLive = (span: Span) =>
-    span.needsMinutes || span.to > readAt - (span.date >= yesterday ? 2 * DAY : DAY / 2);
+    span.needsMinutes ||
+    span.to > (absence?.from ?? Infinity) - HOUR ||
+    span.to > readAt - (span.date >= yesterday ? 2 * DAY : DAY / 2);
   const first = ledger.past.findIndex(isLive);
   const done = first < 0 ? ledger.past : ledger.past.slice(0, first);
   return withLedger(walker, {

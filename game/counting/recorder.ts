@@ -6,6 +6,7 @@ import { giveUpBefore } from './gaps';
 import { horizonOf, spansOf, startOf } from './ledger';
 import { settleMove } from './travel';
 import { DAY, HOUR } from '../time/calendar';
+import { holdsInstant } from '../time/ranges';
 import { withLedger } from '../walker/walker';
 
 /** About a day of wakes. A recorder that fails for this long is as good as none. */
@@ -33,7 +34,9 @@ export function noteSilence(walker: Walker): Walker {
   const { seenAt, silentSince } = ledger;
   const isSilent = seenAt - startOf(ledger) >= DAY && isSilentFor(ledger, DAY);
   // A clock that leapt finds silence too, so that starts the wait again.
-  const goesOn = silentSince !== null && silentSince > horizonOf(ledger) && silentSince < seenAt;
+  const lastStepsAt = ledger.retired.findLast(({ to }) => to < seenAt)?.to ?? 0;
+  const quiet = { from: Math.max(horizonOf(ledger), lastStepsAt), to: seenAt };
+  const goesOn = silentSince !== null && holdsInstant(quiet, silentSince);
   return withLedger(walker, { silentSince: isSilent ? (goesOn ? silentSince : seenAt) : null });
 }
 

@@ -10,7 +10,7 @@ import { DAY, HOUR, datesIn, hourAt, wallTimeAt } from '../time/calendar';
 import { overlap } from '../time/ranges';
 import { withLedger } from '../walker/walker';
 
-const NIGHT = { from: 22, until: 6 };
+export const NIGHT = { from: 22, until: 6 };
 
 /** A day that loses this much to travel or to a wrong clock cannot break a streak. */
 export const DISRUPTION = 3 * HOUR;

@@ -1,43 +1,48 @@
 import type { Day } from '@/types/day';
-import type { ClockDoubt, Ledger } from '@/types/ledger';
+import type { ClockDoubt } from '@/types/ledger';
 import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
+import { WRONG_DATE, leapBefore, noteAbsence } from './absences';
 import { advance, layFrom, readBackTo } from './advance';
 import { closeGaps, reachOf } from './gaps';
 import { horizonOf, spansOf } from './ledger';
 import { stepsOf } from './points';
-import { DISRUPTION } from './travel';
+import { DISRUPTION, NIGHT } from './travel';
 import { addDay, takeFromDay } from '../days/day';
-import { allDays, changeDay, markDays, withAllDays } from '../days/pastDays';
+import { allDays, changeDay, firstDateOf, markDays, withAllDays } from '../days/pastDays';
 import {
   DAY,
   dateAt,
   datesIn,
   daysBetween,
   earlierDate,
+  laterDate,
   nearestDateIn,
   shiftDate,
   startOfDate,
 } from '../time/calendar';
-import { lengthOf } from '../time/ranges';
 import { redate, rewindBoosts } from '../walker/redate';
 import { withLedger } from '../walker/walker';
-
-/** A fall of this much is a wrong date, and not a wrong time of day. */
-const WRONG_DATE = DAY - DISRUPTION;
 
 const fallOf = (doubt: ClockDoubt) => doubt.fellFrom - doubt.fellTo;
 
 /** Time passed unseen as well, so the two clocks are at least the fall apart. */
 const daysApart = (doubt: ClockDoubt) => Math.ceil((fallOf(doubt) - DISRUPTION) / DAY);
 
-/** The latest unseen stretch in which the clock could have leapt ahead by as much as it has fallen. */
-const leapBefore = ({ absences }: Ledger, doubt: ClockDoubt) =>
-  absences.findLast((each) => lengthOf(each) >= fallOf(doubt) - DISRUPTION);
+export const hasComeRight = ({ today }: Walker, { now, zone }: LocalTime) =>
+  dateAt(now, zone) >= today.date;
+
+/** A clock that was behind ran for no longer than the right one was away. */
+export const furthestReached = (doubt: ClockDoubt, { now }: LocalTime) =>
+  now - fallOf(doubt) + DISRUPTION;
 
 const excuseFrom = (walker: Walker, first: DateKey) =>
-  markDays(walker, datesIn({ first, last: walker.today.date }), 'isDisrupted');
+  markDays(
+    walker,
+    datesIn({ first: laterDate(first, firstDateOf(walker)), last: walker.today.date }),
+    'isDisrupted',
+  );
 
 const addDays = (walker: Walker, days: readonly Day[], dateOf = (date: DateKey) => date) =>
   days.reduce(
@@ -81,14 +86,17 @@ function fallBack(before: Walker, { now, zone }: LocalTime): Walker {
   const doubt = { fellFrom: seenAt, fellTo: now, readAt, days: [] };
   const days = allDays(walker);
   const kept = days.filter((day) => day.date <= date || day.date > walker.today.date);
-  const leftAt = leapBefore(walker.ledger, doubt)?.from || Infinity;
+  const leftAt = leapBefore(walker.ledger, fallOf(doubt))?.from || Infinity;
   const undoesAnEmptyLeap =
     (fallOf(doubt) < WRONG_DATE || leftAt <= now + DISRUPTION) &&
     stepsOf(kept) === stepsOf(days) &&
     !spansOf(walker.ledger).some((span) => span.from > now && span.steps > 0);
-  return date >= walker.today.date || undoesAnEmptyLeap
-    ? excuseFrom(reopen(walker, kept), date)
-    : layFrom(withLedger(walker, { doubt }), startOfDate(date, zone));
+  if (date < walker.today.date && !undoesAnEmptyLeap) {
+    return layFrom(withLedger(walker, { doubt }), startOfDate(date, zone));
+  }
+  // Under a clock that ran ahead, steps in the small hours were the evening's before.
+  const tookAnEvening = stepsOf(walker.today.hours.slice(0, NIGHT.until)) > 0;
+  return excuseFrom(reopen(walker, kept), tookAnEvening ? shiftDate(date, -1) : date);
 }
 
 /** The clock has reached the open day again. Steps counted meanwhile go to the dates they were walked on. */
@@ -100,7 +108,7 @@ function comeRight(before: Walker, doubt: ClockDoubt, time: LocalTime): Walker {
   const trueDate = (date: DateKey) =>
     nearestDateIn(lived, shiftDate(date, wasBehind ? daysApart(doubt) : 0));
 
-  const reached = doubt.fellTo + (time.now - doubt.fellFrom) + DISRUPTION;
+  const reached = furthestReached(doubt, time);
   const past = walker.ledger.past.map((span) => {
     const wasLived =
       span.isDoubted && (!wasBehind || span.from < Math.max(reached, walker.ledger.countingSince));
@@ -113,16 +121,11 @@ function comeRight(before: Walker, doubt: ClockDoubt, time: LocalTime): Walker {
 
 /** Brings the walker to what the clock says now, forward or back. */
 export function followClock(walker: Walker, time: LocalTime): Walker {
-  const { seenAt, doubt, absences } = walker.ledger;
+  const { seenAt, doubt } = walker.ledger;
   if (time.now < seenAt) return fallBack(walker, time);
-  if (doubt) {
-    const isRight = dateAt(time.now, time.zone) >= walker.today.date;
-    return isRight ? comeRight(walker, doubt, time) : advance(walker, time);
-  }
-  const unseen = { from: seenAt, to: time.now };
-  if (lengthOf(unseen) < WRONG_DATE) return advance(walker, time);
-  const longer = absences.filter((each) => lengthOf(each) > lengthOf(unseen));
-  return advance(withLedger(walker, { absences: [...longer, unseen] }), time);
+  if (doubt && !hasComeRight(walker, time)) return advance(walker, time);
+  const noted = noteAbsence(walker, { from: seenAt, to: time.now });
+  return doubt ? comeRight(noted, doubt, time) : advance(noted, time);
 }
 
 /** The walker says that the phone's date is right, so the days lived under the old one move back. */
@@ -135,7 +138,7 @@ export function confirmClock(walker: Walker): Walker {
   const byYear = daysBetween(fellOn.slice(0, 4) + open.slice(4), open);
   const error = byYear > atLeast && byYear < atLeast + 7 ? byYear : atLeast;
 
-  const leap = leapBefore(walker.ledger, doubt);
+  const leap = leapBefore(walker.ledger, fallOf(doubt));
   const leaptOn = leap && fallOf(doubt) >= WRONG_DATE ? dateAt(leap.to, zone) : open;
   const firstWrong = earlierDate(leaptOn, shiftDate(fellOn, 1));
   const trueDate = (date: DateKey) => (date < firstWrong ? date : shiftDate(date, -error));

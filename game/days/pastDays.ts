@@ -67,6 +67,9 @@ export function withAllDays(walker: Walker, days: readonly Day[], date: DateKey)
   };
 }
 
+export const firstDateOf = ({ pastDays, today }: Days) =>
+  pastDays[0]?.totals().firstDate ?? today.date;
+
 export function dayOn({ pastDays, today }: Days, date: DateKey): Day | undefined {
   if (date >= today.date) return date === today.date ? today : undefined;
   const key = monthOf(date);

@@ -70,9 +70,11 @@ export function historyReader(history: StepHistory, records: Records, signal: Ab
     },
 
     /** Finishes with the old clock: steps may have been filed under it since it was last seen. */
-    async readUpToFall() {
-      const points = await read(planLookAhead(records.walker()));
-      void records.update((walker) => advanceToLastSteps(walker, points));
+    async finishOldClock() {
+      const spans = planLookAhead(records.walker(), records.time());
+      if (spans.length === 0) return;
+      const points = await read(spans);
+      void records.update((walker) => advanceToLastSteps(walker, spans, points));
       await readSteps();
     },
 

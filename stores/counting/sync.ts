@@ -1,6 +1,5 @@
 import { closeGapBetweenPhones } from '@/game/backup/mergeLedger';
 import { keepsHistory } from '@/game/counting/ledger';
-import { hasFallenFar } from '@/game/counting/lookAhead';
 import { withLedger } from '@/game/walker/walker';
 import type { Phone } from '@/services/phone';
 import { builtInHistoryOf } from '@/services/steps/StepSource';
@@ -32,8 +31,8 @@ export function createSync({ steps: source, health }: Phone, records: Records, p
       : undefined;
 
   async function followClock(signal: AbortSignal) {
-    const history = hasFallenFar(records.walker(), records.time()) && historyFor(signal);
-    if (history) await succeeds(history.readUpToFall());
+    const history = historyFor(signal);
+    if (history) await succeeds(history.finishOldClock());
     void records.updateNow((walker) =>
       source.recorder ? walker : withLedger(walker, { historyDays: builtIn?.days ?? 0 }),
     );

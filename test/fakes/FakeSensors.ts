@@ -101,7 +101,11 @@ export class FakeSensors {
       if (this.kind !== 'ios') throw new Error('Not supported on Android');
       await this.query();
       const remembered = (walk, now = this.nowFor(walk)) =>
-        stepsBetween([walk], Math.max(start, now - 7 * DAY), Math.min(end, now - this.lag));
+        stepsBetween(
+          [walk],
+          Math.max(start, Math.min(now, Date.now()) - 7 * DAY),
+          Math.min(end, now - this.lag),
+        );
       const touched = this.walks.filter((walk) => walk.to > start && walk.from < end);
       return { steps: sum(touched.map((walk) => remembered(walk))) };
     },
@@ -146,7 +150,7 @@ export class FakeSensors {
         .flatMap((walk) => {
           const now = this.nowFor(walk);
           return this.pointsOf(walk).filter(
-            ({ end }) => end > now - 10 * DAY && end <= now - this.lag,
+            ({ end }) => end > Math.min(now, Date.now()) - 10 * DAY && end <= now - this.lag,
           );
         })
         .filter(({ start, end }) => end >= from && start <= to);

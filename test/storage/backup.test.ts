@@ -1,3 +1,6 @@
+import { isBackupWorthMentioning } from '@/game/backup/makeBackup';
+import { datesFrom } from '@/game/time/calendar';
+
 import { EVERY_PHONE, TestPhone, settle } from '../support/TestPhone';
 
 /** Two full days, and 3,000 steps by noon on the third, of which 1,000 were boosted. */
@@ -157,3 +160,75 @@ test('the CSV has a row for each day', async () => {
     '',
   ]);
 });
+
+test('after five weeks away the CSV has every date, and says which were not read', async () => {
+  const { phone } = await oldPhone();
+  await phone.relaunch('2026-07-08 12:00');
+  await phone.engine.backups.share('days');
+  const rows = phone.shared.at(-1).content.trim().split('\r\n').slice(1);
+  expect(rows.map((row) => row.slice(0, 10))).toEqual(datesFrom('2026-06-01', 38));
+  expect(rows[9]).toBe('2026-06-10,0,3500,false,false,0,0,0,0,80,70,not_read,0');
+});
+
+test('a backup made while the phone does not answer names the days that it lacks', async () => {
+  const { phone } = await oldPhone();
+  phone.sensors.fault = 'fail';
+  await phone.relaunch('2026-06-06 09:00');
+  const lacks = async () => (await phone.engine.backups.share('backup')).value.lacks;
+  expect(await lacks()).toEqual([{ first: '2026-06-03', last: '2026-06-06' }]);
+  phone.sensors.fault = null;
+  expect(await lacks()).toEqual([]);
+});
+
+test.each([
+  ['foreign', () => '['.repeat(4_900_000) + ']'.repeat(4_900_000)],
+  ['foreign', () => `[${'{},'.repeat(3_000_000)}{}]`],
+  [
+    'damaged',
+    (text) => text.replace('"nickname":"Bo"', `"nickname":"${'\u0301'.repeat(400_000)}"`),
+  ],
+])('an overgrown file is %s (%#)', async (problem, spoil) => {
+  const { phone, backup } = await oldPhone();
+  await phone.open();
+  expect((await phone.restore(spoil(backup))).problem).toBe(problem);
+});
+
+test('a month without a backup is mentioned once, and a saved one starts the month again', async () => {
+  const phone = await new TestPhone('android').onboard();
+  async function isDueAt(when) {
+    await phone.relaunch(when);
+    return isBackupWorthMentioning(phone.state.walker);
+  }
+  expect([await isDueAt('2026-07-01 07:59'), await isDueAt('2026-07-01 08:00')]).toEqual([
+    false,
+    true,
+  ]);
+  await phone.engine.backups.noteMention();
+  expect(await isDueAt('2026-09-01 08:00')).toBe(false);
+
+  phone.picksFolder = false;
+  await phone.engine.backups.share('backup', 'folder');
+  expect(phone.state.walker.progress.lastBackupAt).toBeNull();
+  phone.picksFolder = true;
+  await phone.engine.backups.share('backup', 'folder');
+  await settle();
+  expect([await isDueAt('2026-09-30 08:00'), await isDueAt('2026-10-01 08:00')]).toEqual([
+    false,
+    true,
+  ]);
+});
+
+test.each([true, false])(
+  'a restore that storage refuses changes nothing (onboarded: %s)',
+  async (isOnboarded) => {
+    const { backup } = await oldPhone();
+    const phone = new TestPhone('ios', '2026-06-03 13:00');
+    await (isOnboarded ? phone.onboard() : phone.open());
+    phone.storage.onCall = (call) => call === 'write' && Promise.reject(new Error('Disk full'));
+    expect((await phone.restore(backup)).problem).toBe('unsaved');
+    phone.storage.onCall = undefined;
+    await phone.engine.retryStorage();
+    await phone.relaunch();
+    expect(phone.game.lifetime.steps).toBe(0);
+  },
+);

@@ -1,6 +1,9 @@
 import { withFinishedDuels } from '@/dev/samples/sampleDuels';
 import { sampleWalker } from '@/dev/samples/sampleWalker';
+import { makeBackup } from '@/game/backup/makeBackup';
+import { dayOn } from '@/game/days/pastDays';
 import { MINUTE } from '@/game/time/calendar';
+import { writeBackupFile } from '@/repositories/backupFile';
 import { storedValuesOf } from '@/repositories/collections';
 import { storageProblemOf } from '@/stores/state';
 
@@ -228,4 +231,79 @@ describe('Delete all my data', () => {
     await phone.relaunch();
     expect(phone.today.steps).toBe(120);
   });
+});
+
+test('Retry after failed reads of an empty install leads to Onboarding', async () => {
+  const phone = new TestPhone();
+  refuse(phone, 'read');
+  await phone.open();
+  refuse(phone, null);
+  await phone.engine.retryStorage();
+  expect([phone.state.phase, storageProblemOf(phone.state)]).toEqual(['onboarding', null]);
+});
+
+test.each(['read', 'write'])('while storage cannot %s, new settings are refused', async (call) => {
+  const phone = await new TestPhone().onboard();
+  refuse(phone, call);
+  await phone.relaunch();
+  await phone.changeSettings({ weightKg: 90 });
+  expect([phone.today.weightKg, storageProblemOf(phone.state)]).toEqual([70, expect.any(String)]);
+});
+
+test('while writes fail, reminders stay planned, but for the day whose goal is met', async () => {
+  const phone = await new TestPhone().onboard({ dailyGoal: 100 });
+  await phone.engine.reminders.setOn(true);
+  await settle();
+  const planned = phone.notifications.pending;
+  refuse(phone, 'write');
+  phone.background();
+  await phone.waitUntil('2026-06-01 09:00');
+  await phone.open();
+  expect([phone.notifications.pending, planned.length]).toEqual([planned, 3]);
+  await phone.walk(100);
+  expect(phone.notifications.pending).toEqual(planned.slice(1));
+});
+
+test('days that read as missing beside other values are a failed read', async () => {
+  const phone = await seasonedPhone();
+  phone.storage.values.delete('cairnstep/days');
+  const stored = contents(phone);
+  await phone.relaunch();
+  expect([storageProblemOf(phone.state), contents(phone)]).toEqual(['unreadable', stored]);
+});
+
+test.each(['days', 'hours/2026'])(
+  'any one character of %s replaced is noticed, and costs no step',
+  async (name) => {
+    const phone = await seasonedPhone();
+    const [stored, { steps }] = [[...phone.storage.values], phone.game.lifetime];
+    for (let at = 11; at < contents(phone)[`cairnstep/${name}`].length; at += 97) {
+      phone.kill();
+      phone.storage = createMemoryStorage(stored);
+      const damaged = await damage(
+        phone,
+        name,
+        (text) => text.slice(0, at) + (text[at] === '7' ? '1' : '7') + text.slice(at + 1),
+      );
+      expect([
+        at,
+        storageProblemOf(phone.state),
+        setAside(phone),
+        phone.game.lifetime.steps,
+      ]).toEqual([at, 'repaired', [damaged], steps]);
+    }
+  },
+);
+
+test('fifty years restore with no value near the 2 MB that Android can read', async () => {
+  const phone = new TestPhone('android');
+  const { walker } = sampleWalker(18_263, { now: Date.now(), zone: phone.zone });
+  let longest = 0;
+  phone.storage.onCall = (_call, _key, value = '') =>
+    void (longest = Math.max(longest, value.length));
+  await phone.open();
+  await phone.restore(writeBackupFile(makeBackup(walker)));
+  await phone.relaunch();
+  expect(phone.day('1980-01-01')).toEqual(dayOn(walker, '1980-01-01'));
+  expect(longest).toBeLessThan(1_000_000);
 });

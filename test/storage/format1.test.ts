@@ -66,3 +66,71 @@ test('a backup in format 1 restores whole', async () => {
   await phone.restore(JSON.stringify(backup));
   expectWholeWalker(phone);
 });
+
+function upgraded(when) {
+  const phone = new TestPhone('ios', when);
+  phone.storage = createMemoryStorage(Object.entries(stored));
+  return phone;
+}
+
+test('a kill at any write of the migration loses nothing', async () => {
+  for (let writes = 0, wasKilled = true; wasKilled; writes++) {
+    const phone = upgraded('2026-06-30 22:30');
+    let left = writes;
+    phone.storage.onCall = (call) => call === 'write' && left-- <= 0 && new Promise(() => {});
+    await phone.open();
+    wasKilled = left < 0;
+    phone.storage.onCall = undefined;
+    await phone.relaunch();
+    expectWholeWalker(phone);
+    expect(
+      new Set([...phone.storage.values.values()].map((text) => JSON.parse(text).format)),
+    ).toEqual(new Set([2]));
+    phone.kill();
+  }
+});
+
+test('a change that format 1 left in its journal is finished', async () => {
+  const phone = upgraded('2026-06-30 22:30');
+  const key = 'cairnstep/duels';
+  phone.storage.values.set(key, '{"format":1,"data":[]}');
+  phone.storage.values.set(
+    'cairnstep/journal',
+    JSON.stringify({ format: 1, data: { [key]: stored[key] } }),
+  );
+  await phone.open();
+  expectWholeWalker(phone);
+});
+
+test('the days that the phone remembers gain their hours and no step, and counting goes on', async () => {
+  const phone = upgraded('2026-06-30 22:30');
+  phone.walkDays({ '2026-06-27': 11_700 });
+  const from = phone.instant('2026-06-30 10:28');
+  phone.sensors.walks.push({ from, to: from + 240_000, steps: 12_000 });
+  await phone.open();
+  expectWholeWalker(phone);
+  expect(phone.hours('2026-06-27')).toEqual({ 10: 11_700 });
+  await phone.walk(100);
+  expect(phone.today).toMatchObject({ steps: 12_300, xpEarned: 12_600 });
+});
+
+test('Health fills the days that 1.0 lost, and does not add again what they held', async () => {
+  const phone = upgraded('2026-06-30 22:30');
+  const progress = stored['cairnstep/progress'].replace(
+    '"first":"2026-03-02"',
+    '"first":"2026-03-01"',
+  );
+  phone.storage.values.set('cairnstep/progress', progress);
+  phone.walkDays({ '2026-03-01': 7500, '2026-03-04': 9000 });
+  await phone.open();
+  expect(phone.whyUnread('2026-03-04')).toBe('forgotten');
+  await phone.engine.motion.fillFromHealth();
+  expect(phone.stepsByDate).toMatchObject({ '03-01': 7500, '03-04': 9000 });
+});
+
+test('a changed figure in format 1’s archive is noticed', async () => {
+  const phone = upgraded('2026-06-30 22:30');
+  phone.storage.values.set('cairnstep/days', stored['cairnstep/days'].replace(',7000,', ',1000,'));
+  await phone.open();
+  expect(storageProblemOf(phone.state)).toBe('repaired');
+});

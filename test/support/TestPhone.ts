@@ -147,7 +147,8 @@ export class TestPhone {
     }
     let outcome;
     void this.wakes.wake().then((result) => (outcome = result));
-    for (await settle(); outcome === undefined;) await runTimers(SECOND);
+    await settle();
+    while (outcome === undefined && jest.getTimerCount() > 0) await runTimers(SECOND);
     return outcome;
   }
 

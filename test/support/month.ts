@@ -2,6 +2,8 @@ import { writeInvite, writeResult } from '@/game/duels/codes';
 import { MINUTE } from '@/game/time/calendar';
 
 import { TestPhone, settle } from './TestPhone';
+import onboardedIn1 from '../fixtures/format-1/first-day.json';
+import { createMemoryStorage } from '../standins/memoryStorage';
 
 const walker = (phone) => phone.state.walker;
 const duel = (phone, index) => walker(phone).duels[index];
@@ -67,7 +69,6 @@ const VISITS = [
     [(phone) => phone.restore(phone.oldPhonesBackup), (phone) => phone.day('2026-03-01')],
     dismiss,
   ],
-  [on(29, '12:00')],
   [on(30, '22:00'), dismiss],
 ];
 
@@ -81,7 +82,8 @@ export async function oldPhonesBackup() {
 }
 
 /**
- * Lives a month that uses every feature. The storage call numbered `faultAt` either kills the app
+ * Lives a month that uses every feature. On an iPhone it begins with a migration from format 1.
+ * The storage call numbered `faultAt` either kills the app
  * or fails. The app is then relaunched at once, and an action that was not saved is done again.
  */
 export async function liveAMonth(kind, backup, { faultAt = -1, fault = null } = {}) {
@@ -97,6 +99,8 @@ export async function liveAMonth(kind, backup, { faultAt = -1, fault = null } = 
       steps: day === 6 ? 0 : 9000 + day * 100,
     });
   }
+
+  if (kind === 'ios') phone.storage = createMemoryStorage(Object.entries(onboardedIn1));
 
   let struck;
   let hasStruck = false;
@@ -118,6 +122,12 @@ export async function liveAMonth(kind, backup, { faultAt = -1, fault = null } = 
   }
 
   for (const [time, ...actions] of VISITS) {
+    if (time === on(30, '22:00')) {
+      for (const day of [27, 29]) {
+        phone.kill();
+        await survive(() => phone.wake(on(day, '12:00')));
+      }
+    }
     await survive(() => phone.relaunch(time));
     for (const [act, isSaved] of actions) {
       for (let tries = 0; tries < 2 && !isSaved(phone); tries++) await survive(() => act(phone));

@@ -1,0 +1,264 @@
+import * as fc from 'fast-check';
+
+import { DAY, HOUR, MINUTE, datesFrom } from '@/game/time/calendar';
+import { sum } from '@/utils/numbers';
+
+import { createMemoryStorage } from '../standins/memoryStorage';
+import { TestPhone, WITH_HISTORY, settle } from '../support/TestPhone';
+import { between, some } from '../support/lives';
+import { walkAt, walkNightly } from '../support/walkers';
+
+async function backUpAt(phone, when) {
+  await phone.relaunch(when);
+  const backup = await phone.backUp();
+  await settle();
+  phone.kill();
+  return backup;
+}
+
+describe.each(WITH_HISTORY)('a new phone on %s', (kind) => {
+  test('set up before the backup keeps the walks of both', async () => {
+    const old = await walkNightly(await new TestPhone().onboard(), ['2026-06-01']);
+    await walkAt(old, '2026-06-02 10:00', 6000);
+    const backup = await backUpAt(old, '2026-06-02 20:00');
+    const phone = await new TestPhone(kind, '2026-06-02 13:00').onboard();
+    await walkAt(phone, '2026-06-02 15:00', 4000);
+    await phone.relaunch('2026-06-02 20:05');
+    await phone.restore(backup);
+    expect(phone.today).toMatchObject({ steps: 10_000, activeMinutes: 100 });
+    await phone.relaunch('2026-06-03 08:00');
+    expect(phone.game.streak).toBe(2);
+  });
+
+  test('carried along for three days counts them once, though it is read only afterwards', async () => {
+    const days = { '2026-06-01': 9000, '2026-06-02': 9000, '2026-06-03': 9000 };
+    const old = await new TestPhone().onboard();
+    old.walkDays(days);
+    const backup = await backUpAt(old, '2026-06-04 08:00');
+    const phone = await new TestPhone(kind, '2026-06-01 09:00').onboard();
+    phone.walkDays(days);
+    phone.sensors.fault = 'fail';
+    await phone.relaunch('2026-06-04 08:05');
+    await phone.restore(backup);
+    phone.sensors.fault = null;
+    await phone.waitUntil(Date.now() + 2 * MINUTE);
+    expect(phone.game).toMatchObject({ caughtUp: true, lifetime: { steps: 27_000 } });
+  });
+
+  test.each(['2026-06-01 10:50', '2026-06-05 09:00'])(
+    'adds its steps from the rest of the backup’s hour, restored at %s',
+    async (when) => {
+      const old = await new TestPhone().onboard();
+      await walkAt(old, '2026-06-01 10:00', 2000);
+      const backup = await backUpAt(old, '2026-06-01 10:30');
+      const phone = await new TestPhone(kind, '2026-06-01 09:00').onboard();
+      phone.sensors.lag = 20 * MINUTE;
+      await walkAt(phone, '2026-06-01 10:10', 1000);
+      await walkAt(phone, '2026-06-01 10:40', 500);
+      await phone.relaunch(when);
+      await phone.restore(backup);
+      await phone.walk(30);
+      await phone.relaunch('2026-06-05 12:00');
+      await phone.restore(backup);
+      expect(phone.game.lifetime.steps).toBe(2530);
+    },
+  );
+
+  test('names the days between the backup and itself', async () => {
+    const backup = await backUpAt(
+      await walkNightly(await new TestPhone().onboard(), ['2026-06-01']),
+    );
+    const phone = new TestPhone(kind, '2026-06-04 09:00');
+    await phone.walk(100);
+    await phone.open();
+    await phone.restore(backup);
+    expect(phone.whyUnread('2026-06-02')).toBe('betweenPhones');
+  });
+
+  test('merges a day of estimated hours by its total', async () => {
+    const old = await new TestPhone('android-no-recorder').onboard();
+    const backup = await backUpAt(await walkNightly(old, ['2026-06-01']));
+    const phone = await walkNightly(
+      await new TestPhone(kind, '2026-06-01 09:00').onboard(),
+      ['2026-06-01'],
+      8000,
+    );
+    await phone.restore(backup);
+    expect(phone.today.steps).toBe(9000);
+  });
+});
+
+test.each([
+  ['from the first screen', (phone) => phone.open()],
+  ['after onboarding', (phone) => phone.onboard()],
+  [
+    'after taking the earlier steps',
+    async (phone) => (await phone.onboard()).engine.motion.acceptEarlierSteps(),
+  ],
+])('the same iPhone, restored %s, is read back to the backup', async (_, begin) => {
+  const phone = await new TestPhone('ios', '2026-06-01 07:00').onboard();
+  await walkAt(phone, '2026-06-01 08:00', 1000);
+  const backup = await backUpAt(phone, '2026-06-01 08:20');
+  await walkAt(phone, '2026-06-01 08:30', 9000);
+  phone.storage = createMemoryStorage();
+  await phone.waitUntil('2026-06-01 20:00');
+  await begin(phone);
+  for (let time = 0; time < 2; time++) {
+    await phone.restore(backup);
+    await phone.engine.motion.acceptEarlierSteps();
+    expect([phone.today.steps, phone.state.walker.gaps]).toEqual([10_000, []]);
+  }
+});
+
+test('each setting that was not typed on the new phone comes from the backup, for its days too', async () => {
+  const saved = { strideCm: 80, weightKg: 93.5, units: 'imperial' };
+  const old = await new TestPhone().onboard({ ...saved, dailyGoal: 5000 });
+  const backup = await backUpAt(await walkNightly(old, ['2026-06-01']));
+
+  const typed = await new TestPhone('ios', '2026-06-02 08:00').onboard({ dailyGoal: 7000 });
+  await typed.restore(backup);
+  expect(typed.state.walker.profile).toMatchObject({ ...saved, dailyGoal: 7000 });
+  typed.kill();
+
+  const untouched = await new TestPhone('ios', '2026-06-02 08:00').onboard();
+  await walkNightly(untouched, ['2026-06-02'], 6000);
+  await untouched.relaunch('2026-06-03 08:00');
+  await untouched.restore(backup);
+  expect([untouched.game.streak, untouched.day('2026-06-02').strideCm]).toEqual([2, 80]);
+});
+
+test('a restore with reminders on asks for notifications', async () => {
+  const old = await new TestPhone().onboard();
+  await old.engine.reminders.setOn(true);
+  const backup = await backUpAt(old);
+  const phone = new TestPhone('android', '2026-06-01 09:00');
+  await phone.open();
+  await phone.restore(backup);
+  expect([phone.state.notifications, phone.notifications.pending.length]).toEqual(['granted', 3]);
+});
+
+test.each([
+  [7, 12_000, { before: 21_000, after: 84_000 }],
+  [6, 12_000, null],
+  [7, 3750, null],
+  [7, 3751, { before: 21_000, after: 26_257 }],
+])(
+  '%i days of 3,000 here and %i in the backup warn of another walker with %j',
+  async (count, steps, doubt) => {
+    const dates = datesFrom('2026-06-01', count);
+    const text = await backUpAt(await walkNightly(await new TestPhone().onboard(), dates, steps));
+    const phone = await walkNightly(
+      await new TestPhone('ios', '2026-06-01 09:00').onboard(),
+      dates,
+      3000,
+    );
+    phone.picked = { size: text.length, text: async () => text };
+    const { backups } = phone.engine;
+    expect(backups.doubtAbout((await backups.pick()).value)).toEqual(doubt);
+  },
+);
+
+const MOVES = Number(process.env.LIVES ?? 150);
+const START = Date.parse('2026-06-01T06:00Z');
+const HOURS = 4 * 24;
+
+const time = between(HOUR, HOURS * HOUR).map((offset) => START + offset);
+const model = fc.record({
+  kind: fc.constantFrom(...WITH_HISTORY),
+  lag: fc.oneof(fc.constant(0), between(0, 20 * MINUTE)),
+});
+
+/** At most one in an hour, with the first phone, the second or both. */
+const walks = fc.uniqueArray(
+  fc.record({
+    hour: between(0, HOURS),
+    minute: between(0, 30),
+    minutes: between(1, 29),
+    with: fc.constantFrom([0], [1], [0, 1]),
+  }),
+  { selector: ({ hour }) => hour, maxLength: 60, size: 'max' },
+);
+
+const transfers = some(
+  fc.record({
+    at: time,
+    from: between(0, 1),
+    delay: fc.oneof(between(0, 20 * MINUTE), between(0, 2 * DAY)),
+    again: between(0, DAY),
+    fails: fc.tuple(fc.boolean(), fc.boolean()),
+  }),
+  3,
+);
+
+test(
+  `in ${MOVES} lives on two phones, each walk counts once`,
+  async () => {
+    const lives = fc.asyncProperty(
+      fc.tuple(model, model),
+      between(0, 48),
+      walks,
+      transfers,
+      async (models, setUpIn, drawn, moves) => {
+        jest.clearAllTimers();
+        const starts = [START, START + setUpIn * HOUR + 1];
+        const walked = drawn
+          .map(({ hour, minute, minutes, ...rest }) => {
+            const from = START + hour * HOUR + minute * MINUTE + 1;
+            return {
+              from,
+              to: from + minutes * MINUTE,
+              steps: minutes * 100,
+              with: hour < setUpIn ? [0] : rest.with,
+            };
+          })
+          .sort((a, b) => a.from - b.from);
+        const phones = [];
+        for (const [index, { kind, lag }] of models.entries()) {
+          const phone = await new TestPhone(kind, starts[index]).onboard();
+          Object.assign(phone.sensors, {
+            lag,
+            walks: walked.filter((walk) => walk.with.includes(index)),
+          });
+          phone.kill();
+          phones.push(phone);
+        }
+
+        const end = START + 7 * DAY - HOUR;
+        const last = [0, 1].map((from) => ({
+          at: end + from * MINUTE,
+          from,
+          delay: 0,
+          again: 0,
+          fails: [],
+        }));
+        const steps = [...moves.filter(({ at }) => at > starts[1]), ...last].flatMap(
+          ({ at, from, delay, again, fails }) => {
+            let file;
+            const restore = (phone) => phone.restore(file);
+            return [
+              {
+                at,
+                on: from,
+                fails: fails[0],
+                act: async (phone) => (file = await phone.backUp()),
+              },
+              { at: at + delay, on: 1 - from, fails: fails[1], act: restore },
+              { at: at + delay + again, on: 1 - from, act: restore },
+            ];
+          },
+        );
+        for (const { at, on, fails, act } of steps.sort((a, b) => a.at - b.at)) {
+          phones[on].sensors.fault = fails ? 'fail' : null;
+          await phones[on].relaunch(at);
+          await act(phones[on]);
+          await settle();
+          phones[on].kill();
+        }
+        const total = sum(walked.map((walk) => walk.steps));
+        expect(phones.map((phone) => phone.game.lifetime.steps)).toEqual([total, total]);
+      },
+    );
+    await fc.assert(lives, { numRuns: MOVES, seed: Number(process.env.SEED ?? 30) });
+  },
+  HOUR,
+);
