@@ -50,7 +50,7 @@ export const DARK: Theme = {
   outline: '#747987',
   track: 'rgba(255, 255, 255, 0.14)',
   mintWash: '#12332A',
-  lemonWash: '#383417',
+  lemonWash: '#44301A',
   pinkWash: '#3D2340',
   ringFace: 'rgba(8, 8, 30, 0.35)',
   groove: 'rgba(255, 255, 255, 0.16)',

@@ -44,7 +44,7 @@ export function RisingCairn({ stones, height, staging }: RisingCairnProps) {
 const styles = StyleSheet.create({
   capstone: {
     position: 'absolute',
-    top: '45%',
+    top: '55%',
     left: '50%',
     alignItems: 'center',
     justifyContent: 'center',

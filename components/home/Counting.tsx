@@ -1,7 +1,7 @@
-import { useCountedFigure, type TallyFigure } from '@/hooks/home/useTally';
+import { useCountedFigure, type LiveFigure } from '@/hooks/home/useLiveFigure';
 
 interface CountingProps {
-  figure: TallyFigure;
+  figure: LiveFigure;
   format: (value: number) => string;
 }
 

@@ -11,15 +11,15 @@ import { percentOf } from '@/game/days/day';
 import { useMeasure } from '@/hooks/common/useMeasure';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useGoal, useTodayInWords } from '@/hooks/home/useHome';
-import type { TallyFigure } from '@/hooks/home/useTally';
+import type { LiveFigure } from '@/hooks/home/useLiveFigure';
 import { formatCount, formatNumber, formatPercent } from '@/utils/format';
 
 import { Counting } from './Counting';
 import { RingArc } from './RingArc';
 import { Sky } from './Sky';
 
-const steps: TallyFigure = ({ day }) => day.steps;
-const percent: TallyFigure = ({ day }) => percentOf(day);
+const steps: LiveFigure = ({ day }) => day.steps;
+const percent: LiveFigure = ({ day }) => percentOf(day);
 
 /** Two lines of text take this many times their font size, with a little to spare. */
 const CAPTION_LINES = 3.2;

@@ -18,7 +18,12 @@ export function HomeHeader() {
   const navigation = useNavigation();
   const fit = useSizeForHeight();
   return (
-    <View style={[styles.header, { paddingTop: fit(4, 12), paddingBottom: fit(8, 12) }]}>
+    <View
+      style={[
+        styles.header,
+        { paddingTop: fit(4, 12), paddingBottom: fit(8, 12), paddingHorizontal: fit(10, 16) },
+      ]}
+    >
       <StreakPill />
       <View style={styles.links}>
         {LINKS.map(({ screen, icon }) => (
@@ -33,7 +38,7 @@ export function HomeHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 14 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   links: {
     flexGrow: 1,
     flexDirection: 'row',

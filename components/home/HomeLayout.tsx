@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Deferred } from '@/components/common/Deferred';
+import { TOP_LEVEL } from '@/config/ranks';
 import { useMeasure } from '@/hooks/common/useMeasure';
 import { HeightTaken, useSafeHeight, useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useTheme } from '@/hooks/common/useTheme';
@@ -15,6 +16,8 @@ import { mixColours } from '@/utils/colours';
 const LEAST_SCENE = { squeezed: 6, scrolling: 130 };
 /** A page that is too tall by less than this still shows its buttons. */
 const SLACK = 30;
+/** How far down the scene the sky turns to the horizon's colour. */
+const GLOW = { overHills: [0, 0.27, 0.6], underStars: [0, 0.48, 0.74] } as const;
 
 interface HomeLayoutProps {
   sky: ReactNode;
@@ -33,7 +36,8 @@ export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutPro
   const insets = useSafeAreaInsets();
   const fit = useSizeForHeight();
   const [zenith, middle, horizon] = useHour().sky;
-  const groundColour = LANDS[useRank().rank.band].ground[useTheme().scheme];
+  const { level, band } = useRank().rank;
+  const groundColour = LANDS[band].ground[useTheme().scheme];
   const [cardsSize, onCardsLayout] = useMeasure();
   const [above, onAboveLayout] = useMeasure();
   const [below, onBelowLayout] = useMeasure();
@@ -58,7 +62,7 @@ export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutPro
         </View>
         <LinearGradient
           colors={[middle, mixColours(middle, horizon, 0.25), horizon]}
-          locations={[0, 0.27, 0.6]}
+          locations={GLOW[level === TOP_LEVEL ? 'underStars' : 'overHills']}
           style={[styles.scene, { minHeight: LEAST_SCENE[mustScroll ? 'scrolling' : 'squeezed'] }]}
         >
           <Deferred>{scene}</Deferred>

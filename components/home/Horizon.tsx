@@ -26,7 +26,7 @@ export function Horizon({ layout: { across, scale }, headroom, stars }: HorizonP
   const { phase } = useHour();
   const { scheme } = useTheme();
   const sunPlace = LOW_SUN[phase];
-  const sunHeight = stars === null ? 62 : 112;
+  const sunHeight = stars === null ? 50 : 112;
   return (
     <>
       {phase === 'night' && <StarField />}

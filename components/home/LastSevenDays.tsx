@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Deferred } from '@/components/common/Deferred';
 import { useTheme } from '@/hooks/common/useTheme';
-import { useLastSevenDates } from '@/hooks/home/useHome';
+import { useLastSevenDates } from '@/hooks/home/useLastSevenDays';
 import { RADIUS, TOUCH } from '@/styles/theme';
 
 import { DayRing } from './DayRing';

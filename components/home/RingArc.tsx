@@ -4,7 +4,7 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/common/useTheme';
-import { useGlidingFigure, type TallyFigure } from '@/hooks/home/useTally';
+import { useGlidingFigure, type LiveFigure } from '@/hooks/home/useLiveFigure';
 import { sparkles } from '@/styles/scene/drawing';
 import { roundTo } from '@/utils/numbers';
 
@@ -19,7 +19,7 @@ const REACH = 1.12;
 const SPARKLES = sparkles('-43,-37,4 -36,-45,2.4 43,38,4 49,29,2.4');
 
 /** 1 is the goal. A second lap runs in gold, and every later one in pink. */
-const laps: TallyFigure = ({ day }) => {
+const laps: LiveFigure = ({ day }) => {
   const part = roundTo(day.steps / day.dailyGoal, 3);
   return day.steps < day.dailyGoal ? Math.min(0.999, part) : part;
 };

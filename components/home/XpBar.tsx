@@ -2,11 +2,11 @@ import { Bar } from '@/components/common/ProgressBar';
 import { TOP_LEVEL, type Rank } from '@/config/ranks';
 import { climbAt } from '@/game/climb/levels';
 import { usePercentToPrize } from '@/hooks/home/useHome';
-import { useGlidingFigure, type TallyFigure } from '@/hooks/home/useTally';
+import { useGlidingFigure, type LiveFigure } from '@/hooks/home/useLiveFigure';
 import { BAND_STYLES, STAR_BAR } from '@/styles/bands';
 import { roundTo } from '@/utils/numbers';
 
-const percentToPrize: TallyFigure = ({ totalXp }) => roundTo(climbAt(totalXp).fraction * 100, 1);
+const percentToPrize: LiveFigure = ({ totalXp }) => roundTo(climbAt(totalXp).fraction * 100, 1);
 
 interface XpBarProps {
   rank: Rank;

@@ -5,13 +5,13 @@ import { clamp } from '@/utils/numbers';
 import { climbAt } from './levels';
 
 /** What Home's figures are worked out from. */
-export interface Tally {
+export interface DayAndXp {
   day: DayRecord;
   totalXp: number;
 }
 
 /** Today as the walker last saw it. A day that they have yet to see starts from nothing. */
-export function tallyAtVisit({ day, totalXp }: Tally, visit: Visit): Tally {
+export function asLastSeen({ day, totalXp }: DayAndXp, visit: Visit): DayAndXp {
   const steps = visit.date === day.date ? Math.min(visit.steps, day.steps) : 0;
   const xpSince = Math.max(0, totalXp - visit.totalXp);
   return {

@@ -30,11 +30,12 @@ function describe(state: AppState, level: number) {
     replayedLevel === null
       ? celebrationOf(walker.progress.celebratedLevel, level, game.lifetime)
       : replayOf(level, walker);
-  const distance = formatDistance(celebration.distanceCm, units);
+  const climb = celebration.scale === 'top' ? wholeClimb(walker, game.firstDate) : undefined;
+  const { steps, distanceCm } = climb ?? celebration;
   return {
     celebration,
-    climb: celebration.scale === 'top' ? wholeClimb(walker, game.firstDate) : undefined,
-    walked: `${formatCount(celebration.steps, 'step')} and ${distance}`,
+    climb,
+    walked: `${formatCount(steps, 'step')} and ${formatDistance(distanceCm, units)}`,
     next: describeNext(level, state),
     stars: game.stars,
     units,

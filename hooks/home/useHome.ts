@@ -1,14 +1,10 @@
 import { nextPrizeAt } from '@/game/climb/comingBack';
 import { climbAt, rankOf } from '@/game/climb/levels';
 import { percentOf } from '@/game/days/day';
-import { dayOn } from '@/game/days/pastDays';
-import { datesFrom, shiftDate } from '@/game/time/calendar';
 import { skyPhaseAt } from '@/game/time/skyPhase';
 import { currentNotice } from '@/stores/celebrations';
 import { HOURS } from '@/styles/skies';
 import type { DayRecord } from '@/types/day';
-import type { DateKey } from '@/types/time';
-import type { Walker } from '@/types/walker';
 import { formatCount, formatNumber, formatPercent } from '@/utils/format';
 import { memoizeLast } from '@/utils/memoizeLast';
 
@@ -20,7 +16,6 @@ import { nextStarName } from '../sky/skyWords';
 
 const skyPhase = memoizeLast(skyPhaseAt);
 const starAfter = memoizeLast(nextStarName);
-const weekUpTo = memoizeLast((today: DateKey) => datesFrom(shiftDate(today, -6), 7));
 
 /** The sky and the light of this time of day. */
 export function useHour() {
@@ -43,26 +38,6 @@ function describeToday(day: DayRecord) {
 
 export const useTodayInWords = () =>
   useAppState(({ walker: { today } }) => ({ date: today.date, words: describeToday(today) }));
-
-export const useLastSevenDates = () => useAppState(({ walker }) => weekUpTo(walker.today.date));
-
-function percentOn(walker: Walker, date: DateKey) {
-  const day = dayOn(walker, date);
-  return day ? percentOf(day) : 0;
-}
-
-export const useDayPercent = (date: DateKey) =>
-  useAppState(({ walker }) => percentOn(walker, date));
-
-export const useDayOutcome = (date: DateKey) =>
-  useAppState(({ walker }) => {
-    const day = dayOn(walker, date);
-    return {
-      goalMet: day?.goalMet ?? false,
-      finalPercent: date === walker.today.date ? null : percentOn(walker, date),
-      wasSaved: day?.savedByStreakSaver ?? false,
-    };
-  });
 
 export const useStreak = () =>
   useAppState(({ game, walker }) => ({ days: game.streak, isGrowing: walker.today.goalMet }));

@@ -6,7 +6,7 @@ import { climbAt } from '@/game/climb/levels';
 import { isCelebrating } from '@/stores/celebrations';
 import type { AppState } from '@/stores/state';
 
-import { useLastSeen } from './useTally';
+import { useLastSeen } from './useLiveFigure';
 import { useFollow } from '../common/useFollow';
 
 const PACE_MS = 280;

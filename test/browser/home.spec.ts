@@ -68,6 +68,38 @@ test('coming back counts up and walks on from what was last seen', async ({ app,
   expect(await placeOf(app.id('walker-figure'))).toBeGreaterThan(midway + 10);
 });
 
+test('a launch counts up from the last visit, though a background sync stored the steps', async ({
+  app,
+  page,
+}) => {
+  await app.onboard();
+  await app.phone('walk', 5);
+  await expect(app.id('today-steps')).toHaveText('5');
+  await app.walkDays({ '2026-06-01': 395 });
+  await app.setTime('2026-06-01 12:00');
+  await app.phone('wake');
+  await page.addInitScript(() => {
+    window.shown = new Set();
+    new MutationObserver(() =>
+      window.shown.add(document.querySelector('[data-testid="today-steps"]')?.textContent),
+    ).observe(document, { childList: true, characterData: true, subtree: true });
+  });
+  await app.open();
+  await expect(app.id('today-steps')).toHaveText('400');
+  expect(await page.evaluate(() => [...window.shown].find(Boolean))).toBe('5');
+});
+
+test('a small ring tells a short day from a saved one, and from one not read', async ({ app }) => {
+  await HOME_SCENES['home-saver'](app);
+  await expect(app.id('ring-2027-01-07')).toHaveAccessibleName(
+    'Thu 7 Jan: short of the goal, at 65%',
+  );
+  await app.id('saver-button').click();
+  await expect(app.id('ring-2027-01-07')).toHaveAccessibleName('Thu 7 Jan: streak saved, at 65%');
+  await HOME_SCENES['home-lost-days'](app);
+  await expect(app.id('ring-2027-01-09')).toHaveAccessibleName('Sat 9 Jan: not read');
+});
+
 test('with reduced motion the figures and the walker are in place at once', async ({
   app,
   page,

@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { tallyAtVisit, walkBetween } from '@/game/climb/comingBack';
+import { asLastSeen, walkBetween } from '@/game/climb/comingBack';
 import { blankDay } from '@/game/days/day';
 
 describe('the figures count up from', () => {
@@ -10,7 +10,7 @@ describe('the figures count up from', () => {
     activeMinutes: 40,
   };
   const seen = (date, steps, totalXp) =>
-    tallyAtVisit({ day, totalXp: 20_000 }, { at: 0, date, steps, totalXp });
+    asLastSeen({ day, totalXp: 20_000 }, { at: 0, date, steps, totalXp });
 
   test('what was last seen of today', () => {
     expect(seen('2026-06-02', 1000, 16_000)).toMatchObject({

@@ -2,6 +2,7 @@ import { arcOf } from '@/components/home/ringShape';
 import { landmarksAt } from '@/components/scene/pieces';
 import { sceneLayout } from '@/components/scene/sceneLayout';
 import { BANDS, RANKS } from '@/config/ranks';
+import { ringOutcomeOf } from '@/game/days/ringOutcome';
 import { figureParts } from '@/styles/scene/figure';
 
 test('each rank adds a landmark of its own to those of its band', () => {
@@ -30,4 +31,14 @@ test('a ring’s round ends stay apart until the goal is met', () => {
   const ring = { r: 45, strokeWidth: 9 };
   expect(arcOf(0.999, ring).strokeDashoffset).toBeGreaterThan(2 * ring.strokeWidth);
   expect(arcOf(1, ring).strokeDashoffset).toBe(0);
+});
+
+test.each([
+  [{}, 'short'],
+  [{ isDisrupted: true }, 'excused'],
+  [{ isEstimated: true }, 'excused'],
+  [{ isEstimated: true, isClosed: false }, 'open'],
+  [{ isEstimated: true, goalMet: true }, 'met'],
+])('the small ring of a day with %j is %s', (day, outcome) => {
+  expect(ringOutcomeOf({ isClosed: true, ...day }, false)).toBe(outcome);
 });

@@ -45,6 +45,11 @@ export const HOME_SCENES = {
     await app.id('boost-button').click();
     await app.tap('Back');
   },
+  async 'home-lost-days'(app) {
+    await app.openSample(3);
+    await app.phone('setMotion', 'denied');
+    await app.openAt('2027-01-10 12:00');
+  },
   async 'home-banners'(app) {
     await fresh('/')(app);
     await app.phone('failStorage', 'write');

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { tallyAtVisit, type Tally } from '@/game/climb/comingBack';
+import { asLastSeen, type DayAndXp } from '@/game/climb/comingBack';
 import type { AppState } from '@/stores/state';
 
 import { useCountUp } from '../common/useCountUp';
@@ -9,34 +9,34 @@ import { useAppState, useEngine } from '../common/useEngine';
 import { useFollow } from '../common/useFollow';
 import { GLIDE } from '../common/useGlide';
 
-export type TallyFigure = (tally: Tally) => number;
+export type LiveFigure = (now: DayAndXp) => number;
 
-const tallyOf = ({ walker, game }: AppState): Tally => ({
+const dayAndXpOf = ({ walker, game }: AppState): DayAndXp => ({
   day: walker.today,
   totalXp: game.lifetime.totalXp,
 });
 
 /** A figure as it stood when the walker last looked, before this launch. */
-export function useLastSeen(figure: TallyFigure) {
+export function useLastSeen(figure: LiveFigure) {
   const { store } = useEngine();
   return useState(() => {
     const state = store.getState();
-    return figure(tallyAtVisit(tallyOf(state), state.lastVisit));
+    return figure(asLastSeen(dayAndXpOf(state), state.lastVisit));
   })[0];
 }
 
 /** A whole number that counts up from where it was last seen. */
-export function useCountedFigure(figure: TallyFigure) {
-  const value = useAppState((state) => figure(tallyOf(state)));
+export function useCountedFigure(figure: LiveFigure) {
+  const value = useAppState((state) => figure(dayAndXpOf(state)));
   return useCountUp(value, { from: useLastSeen(figure) });
 }
 
 /** An animated value that glides on from where it was last seen, and redraws no component. */
-export function useGlidingFigure(figure: TallyFigure) {
+export function useGlidingFigure(figure: LiveFigure) {
   const from = useLastSeen(figure);
   const shown = useSharedValue(from);
   useFollow(
-    useCallback((state) => figure(tallyOf(state)), [figure]),
+    useCallback((state) => figure(dayAndXpOf(state)), [figure]),
     from,
     useCallback((value) => shown.set(withTiming(value, GLIDE)), [shown]),
   );

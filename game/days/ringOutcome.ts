@@ -1,0 +1,15 @@
+import type { DayRecord } from '@/types/day';
+
+import { isExcused } from './day';
+
+export type RingOutcome = 'met' | 'saved' | 'unread' | 'excused' | 'open' | 'short' | 'blank';
+
+/** What a day's small ring on Home says. Only a day that was read and fair can fall short. */
+export function ringOutcomeOf(day: DayRecord | undefined, isUnread: boolean): RingOutcome {
+  if (day?.goalMet) return 'met';
+  if (day?.savedByStreakSaver) return 'saved';
+  if (isUnread) return 'unread';
+  if (!day) return 'blank';
+  if (!day.isClosed) return 'open';
+  return isExcused(day) ? 'excused' : 'short';
+}
