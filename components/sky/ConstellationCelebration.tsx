@@ -16,6 +16,8 @@ import { FinishedChart } from './FinishedChart';
 import { ShootingStar } from './ShootingStar';
 
 const EXTRA_LINE = 20;
+/** Of the display face, as a share of its size. */
+const LETTER_WIDTH = 0.4;
 
 interface ConstellationCelebrationProps {
   number: number;
@@ -28,6 +30,7 @@ export function ConstellationCelebration({ number }: ConstellationCelebrationPro
   const { top, bottom } = useSafeAreaInsets();
   const fit = useSizeForHeight();
   const wordsAndButtons = fit(324, 456) + (others ? EXTRA_LINE : 0);
+  const oneLineSize = (width - 2 * GUTTER) / (constellation.name.length * LETTER_WIDTH);
   const line = { centred: true, style: { fontSize: fit(14, 16) } };
 
   return (
@@ -67,7 +70,7 @@ export function ConstellationCelebration({ number }: ConstellationCelebrationPro
           role="heading"
           centred
           maxFontSizeMultiplier={1.3}
-          style={[styles.name, { fontSize: fit(40, 60) }]}
+          style={[styles.name, { fontSize: Math.min(fit(40, 60), oneLineSize) }]}
           testID="celebration-constellation"
         >
           {constellation.name}

@@ -21,7 +21,7 @@ const GAP = 2;
 /** Room at a chart's edges for the labels of its outermost stars. */
 export const LABEL_MARGIN = { x: 48, y: 36 };
 
-/** In a larger figure only the first and the latest star are dated, or text would hide its shape. */
+/** In a larger figure only the latest star is dated, or text would hide its shape. */
 const MOST_DATES = 12;
 
 /** The sides of a square around a star, and places between them. */
@@ -111,7 +111,7 @@ export function placeLabels(chart: PlacedChart, dates: readonly string[], fontSc
     ([, a], [, b]) => Number(!a.name) - Number(!b.name) || b.radius - a.radius,
   );
   for (const [place, star] of inTurn) {
-    const isDated = chart.stars.length <= MOST_DATES || place === 0 || place === dates.length - 1;
+    const isDated = chart.stars.length <= MOST_DATES || place === dates.length - 1;
     const label = (isDated && tryLabel(star, place, dates[place])) || tryLabel(star, place);
     if (label) labels.push(label);
   }
