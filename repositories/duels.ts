@@ -23,14 +23,59 @@ export const duelSchema = v.object({
   listChangedAt: v.optional(instant, 0),
 });
 
+// A launch pays for every stored character, and the names of the fields would be most of them. The
+// braces stay, as they are how a row is found in damaged text.
+const pack = (duel: Duel) => ({
+  row: [
+    duel.id,
+    duel.key,
+    DUEL_ROLES.indexOf(duel.role),
+    duel.myNick,
+    duel.opponentNick,
+    duel.startDate,
+    duel.days,
+    duel.endDate,
+    duel.mySteps,
+    duel.opponentSteps,
+    Number(duel.countsEarlierSteps),
+    Number(duel.isRemoved),
+    duel.listChangedAt,
+  ],
+});
+
+const packedSchema = v.object({ row: v.array(v.unknown()) });
+type Packed = v.InferOutput<typeof packedSchema>;
+
+const unpack = ({ row }: Packed) =>
+  ({
+    id: row[0],
+    key: row[1],
+    role: DUEL_ROLES[Number(row[2])],
+    myNick: row[3],
+    opponentNick: row[4],
+    startDate: row[5],
+    days: row[6],
+    endDate: row[7],
+    mySteps: row[8],
+    opponentSteps: row[9],
+    countsEarlierSteps: row[10] === 1,
+    isRemoved: row[11] === 1,
+    listChangedAt: row[12],
+  }) as Duel;
+
+/** Format 1 names every field. */
+const storedSchema = v.union([
+  v.pipe(packedSchema, v.transform<Packed, unknown>(unpack), duelSchema),
+  duelSchema,
+]);
+
 export const duelsCollection: Collection = {
   name: 'duels',
   holds: ['duels'],
-  encode: (walker) => walker.duels,
+  encode: (walker) => walker.duels.map(pack),
   decode(data, text, isIntact) {
-    // Checking each row of what this app itself wrote would slow every launch.
-    if (isIntact) return { parts: { duels: data as Duel[] }, damaged: false };
-    const { rows, damaged } = soundRows(duelSchema, data, text);
+    if (isIntact) return { parts: { duels: (data as Packed[]).map(unpack) }, damaged: false };
+    const { rows, damaged } = soundRows(storedSchema, data, text);
     return { parts: { duels: rows }, damaged };
   },
 };

@@ -74,6 +74,7 @@ export const formatTargetDistance = (cm: number, units: Units) =>
 const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
 const fullDate = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
 const yearOf = dateFormat({ year: 'numeric' });
+const yearOfToday = memoizeLast((today: DateKey) => yearOf(today));
 
 export const formatDay = dateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
 export const formatWeekday = dateFormat({ weekday: 'short' });
@@ -81,7 +82,7 @@ export const formatWeekdayInitial = dateFormat({ weekday: 'narrow' });
 
 /** The year is left out when it is that of `today`, in the calendar that the phone shows. */
 export const formatDate = (date: DateKey, today?: DateKey) =>
-  today && yearOf(date) === yearOf(today) ? dayAndMonth(date) : fullDate(date);
+  today && yearOf(date) === yearOfToday(today) ? dayAndMonth(date) : fullDate(date);
 
 export const formatDateRange = ({ first, last }: DateRange, today?: DateKey) =>
   first === last

@@ -99,3 +99,11 @@ export function setRemoved(walker: Walker, id: string, isRemoved: boolean): Walk
   const listChangedAt = Math.max(walker.ledger.seenAt, duel.listChangedAt + 1);
   return changeDuel(walker, id, { isRemoved, listChangedAt });
 }
+
+/** A total that was fixed under a clock set ahead is open again once that clock is put right. */
+export const reopenUnfinishedDuels = (walker: Walker): Walker => ({
+  ...walker,
+  duels: walker.duels.map((duel) =>
+    duel.endDate >= walker.today.date ? { ...duel, mySteps: null } : duel,
+  ),
+});

@@ -37,3 +37,12 @@ test.describe('in Egypt', () => {
     }
   });
 });
+
+test('on a mirrored page, Back stands on the right and points to it', async ({ app, page }) => {
+  await app.onboard();
+  await page.evaluate(() => (document.dir = 'rtl'));
+  await app.tap('Settings');
+  expect((await app.button('Back').boundingBox()).x).toBeGreaterThan(300);
+  const arrow = app.button('Back').locator('[aria-hidden]');
+  await expect(arrow).toHaveCSS('transform', 'matrix(-1, 0, 0, 1, 0, 0)');
+});

@@ -137,3 +137,18 @@ test('a removed duel keeps its one win, outlasts a restore, and returns with its
   await phone.restore(removed);
   expect([duel().isRemoved, winDates(phone.state.walker.duels)]).toEqual([false, ['2026-06-03']]);
 });
+
+test('every field of a duel outlasts a launch, and damage costs only the row that it hit', async () => {
+  await phone.engine.duels.create('Bo', 7, '{"Al"}');
+  await phone.engine.duels.countEarlierSteps(duel().id);
+  await winOn('2026-06-04');
+  await phone.engine.duels.remove(duel().id);
+  const { duels } = phone.state.walker;
+  await phone.relaunch();
+  expect(phone.state.walker.duels).toEqual(duels);
+
+  const stored = await phone.storage.get('cairnstep/duels');
+  await phone.storage.set('cairnstep/duels', stored.slice(0, -10));
+  await phone.relaunch();
+  expect([phone.state.wasRepaired, phone.state.walker.duels]).toEqual([true, [duels[0]]]);
+});
