@@ -50,3 +50,24 @@ test('notices cover no button, take their own taps, and outlive a kill', async (
   await expect(app.id('notice')).toContainText('Kindling');
   await expect(app.id('notice')).toBeHidden();
 });
+
+test('a celebration earned in the background opens only when the walker is back', async ({
+  app,
+  page,
+}) => {
+  const setVisibility = (value) =>
+    page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  await app.onboard();
+  await setVisibility('hidden');
+  await app.setTime('2026-06-01 10:00');
+  await app.walkBetween(600, '2026-06-01 09:00', '2026-06-01 09:10');
+  await app.phone('wake');
+  await expect(app.id('level')).toHaveText('Level 2');
+  await page.waitForTimeout(500);
+  await expect(app.id('celebration-dismiss')).toBeHidden();
+  await setVisibility('visible');
+  await expect(app.id('celebration-level')).toHaveText('Level 2');
+});
