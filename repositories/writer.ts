@@ -10,11 +10,10 @@ import type { Stored } from './reader';
 
 /** The one queue that all writes go through. Each call resolves to whether it reached storage. */
 export interface Writer {
-  save(walker: Walker): Promise<boolean>;
-  /** Like `save`, but it writes even if nothing has changed. */
+  /** Takes the walker that the next `flush` is to save. */
+  hold(walker: Walker | undefined): void;
+  /** Saves a walker now, and writes even if nothing has changed. */
   prove(walker: Walker): Promise<boolean>;
-  /** Drops a save that failed. */
-  forget(): void;
   /** True once the order is stored. If removal then fails, `flush` or a launch finishes it. */
   erase(): Promise<boolean>;
   /** Finishes whatever is still unwritten. */
@@ -78,19 +77,14 @@ export function createWriter(
   // Saves that arrive while one is waiting share it, so a slow disk builds no backlog.
   const flush = () => (waitingFlush ??= enqueue(writeLatest));
 
-  function save(walker: Walker) {
-    latest = walker;
-    return flush();
-  }
-
   return {
     flush,
-    save,
+    hold: (walker) => void (latest = walker),
     prove(walker) {
       oweAWrite();
-      return save(walker);
+      latest = walker;
+      return flush();
     },
-    forget: () => void (latest = undefined),
     erase: () =>
       enqueue(async () => {
         await begin('erase');

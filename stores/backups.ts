@@ -1,8 +1,8 @@
 import { makeBackup, stillUnread } from '@/game/backup/makeBackup';
 import { mergeBackup, seemsAnotherWalkers } from '@/game/backup/mergeBackup';
+import { followClock } from '@/game/clock/followClock';
 import { datesOfGaps } from '@/game/counting/gaps';
 import { stepsOf } from '@/game/counting/points';
-import { followClock } from '@/game/counting/wrongClock';
 import { allDays } from '@/game/days/pastDays';
 import { MOST_DATES_APART, daysBetween } from '@/game/time/calendar';
 import { withLedger, withProgress } from '@/game/walker/walker';

@@ -1,4 +1,4 @@
-import { followClock } from '@/game/counting/wrongClock';
+import { followClock } from '@/game/clock/followClock';
 import { canStartOn } from '@/game/duels/codes';
 import { changeDuel, createDuel, findDuel, renameDuel, setRemoved } from '@/game/duels/duel';
 import { enterCode } from '@/game/duels/enterCode';

@@ -1,8 +1,8 @@
+import { confirmClock } from '@/game/clock/doubt';
 import { acceptEarlierSteps, declineEarlierSteps } from '@/game/counting/earlierSteps';
 import { fillableGaps } from '@/game/counting/fillGap';
 import { isWorthTelling, withGapsTold } from '@/game/counting/gaps';
 import { hasSecondSource } from '@/game/counting/live';
-import { confirmClock } from '@/game/counting/wrongClock';
 import { startOfDate } from '@/game/time/calendar';
 import { rebuildAwards } from '@/game/walker/judgeDays';
 import type { Phone } from '@/services/phone';

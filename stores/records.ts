@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { followClock } from '@/game/counting/wrongClock';
+import { followClock } from '@/game/clock/followClock';
 import { visitOf } from '@/game/news/absence';
 import { withNews, withoutNews } from '@/game/news/notices';
 import { gameStateOf } from '@/game/walker/gameState';
@@ -20,7 +20,7 @@ type Change = (walker: Walker) => Walker;
 /** For a restored or repaired walker, none of whose awards is new. */
 export const asOldNews = (walker: Walker) => withoutNews(walker, gameStateOf(walker));
 
-/** The walker's facts in memory and in storage. Every change goes through `commit`. */
+/** The walker's facts in memory and in storage. Every change goes through `show`. */
 export function createRecords({ storage, clock, system, steps }: Phone) {
   const read = createReader(storage);
   /** Absent while storage is unread, so that nothing can be written over it. */
@@ -42,19 +42,36 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
 
   const flush = () => report(writer?.flush());
 
-  /** Judges, saves and shows a changed walker. Resolves to whether the change reached storage. */
-  function commit(changed: Walker): Promise<boolean> {
+  /** Judges and shows a changed walker. The next `flush` saves it. */
+  function show(changed: Walker) {
     const { walker: before, inForeground, away } = store.getState();
     const game = gameStateOf(changed);
     let walker = withNews(changed, game, before);
     if (inForeground && walker !== before) {
       walker = { ...walker, lastVisit: visitOf(walker, game.lifetime.totalXp) };
     }
-    const saved = report(writer?.save(walker));
+    writer?.hold(walker);
     if (walker !== before) {
       store.setState({ walker, game, away: walker.today.date === before.today.date ? away : null });
     }
-    return saved;
+  }
+
+  /** Shows and saves a changed walker. Resolves to whether the change reached storage. */
+  function commit(changed: Walker) {
+    show(changed);
+    return flush();
+  }
+
+  /** Applies a rule to the walker, for a later `flush`. One that arrives after "Delete all" is dropped. */
+  function apply(change: Change) {
+    if (!isWalking()) return;
+    const changed = change(current());
+    if (changed !== current()) show(changed);
+  }
+
+  function update(change: Change) {
+    apply(change);
+    return flush();
   }
 
   /** Puts another walker in place of the present one, with no news of how the two differ. */
@@ -62,10 +79,6 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
     store.setState({ phase: 'walking', walker, game: gameStateOf(walker) });
     return commit(walker);
   }
-
-  /** Applies a rule to the walker. One that arrives after "Delete all" is dropped. */
-  const update = (change: Change) =>
-    isWalking() ? commit(change(current())) : Promise.resolve(false);
 
   /** Stores what a rule makes of the walker, before anything shows. Null if storage refuses. */
   async function saveFirst(change: Change) {
@@ -75,7 +88,7 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
     const isSaved = await report(owner?.prove(changed));
     if (writer !== owner) return null;
     if (isSaved) return current() === before ? changed : change(current());
-    void (isWalking() ? writer?.save(current()) : writer?.forget());
+    writer?.hold(isWalking() ? current() : undefined);
     return null;
   }
 
@@ -86,17 +99,18 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
     blankWalker,
     commit,
     replace,
+    apply,
     update,
     saveFirst,
     flush,
     isWalking,
     walker: current,
 
-    /** Like `update`, for a rule that depends on today's date or the time. */
-    updateNow(change: Change) {
+    /** Like `apply`, for a rule that depends on today's date or the time. */
+    applyNow(change: Change) {
       const now = time();
       store.setState({ time: now });
-      return update((walker) => change(followClock(walker, now)));
+      apply((walker) => change(followClock(walker, now)));
     },
 
     /** Like `update`, but if storage refuses the change, nothing is changed. */

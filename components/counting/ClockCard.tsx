@@ -17,7 +17,7 @@ export function ClockCard() {
     <Banner
       icon="time"
       title={`Is today ${formatDate(dates.shown)}?`}
-      text={`The phone’s date went back from ${formatDate(dates.open)}. Steps still count. If it is wrong now, just put it right.`}
+      text={`The phone’s clock went back from ${formatDate(dates.open)}. Steps still count. If it is wrong now, just put it right.`}
       testID="clock-card"
     >
       <ButtonRow>

@@ -38,7 +38,7 @@ export function layFrom(walker: Walker, from: Instant): Walker {
     zone,
     first: today.date,
     last: laterDate(today.date, dateAt(seenAt, zone)),
-    doubtsEarlier: ledger.doubt !== null,
+    doubtedUntil: ledger.doubt?.fellFrom,
   });
   const last = laid.pop() ?? ledger.current;
   const isBoosted = !!boostAt(walker.progress.boosts, seenAt);

@@ -1,4 +1,4 @@
-import type { CounterReading, StepPoint } from '@/types/ledger';
+import type { CounterReading, Span, StepPoint } from '@/types/ledger';
 import type { LocalTime, TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { apportion, sum } from '@/utils/numbers';
@@ -12,7 +12,7 @@ import { withActiveMinutes } from './minutes';
 import { stepsOf } from './points';
 import { markRead } from './reading';
 import { isNight, settleMove } from './travel';
-import { followClock } from './wrongClock';
+import { followClock } from '../clock/followClock';
 import { allDays, markDays } from '../days/pastDays';
 import { MINUTE } from '../time/calendar';
 import { lengthOf, overlap, within } from '../time/ranges';
@@ -52,8 +52,8 @@ function countSince(walker: Walker, counter: CounterReading, reading: CounterRea
     reading.sinceBootMs < counter.sinceBootMs ||
     reading.steps < counter.steps - LARGEST_BATCH;
   const from = seenAt - reading.sinceBootMs + (hasRestarted ? 0 : counter.sinceBootMs);
-  const seenLive = () => stepsOf(within(spansOf(walker.ledger), { from, to: Infinity }));
-  const known = hasRestarted ? seenLive() : counter.steps;
+  const isSinceBoot = (span: Span) => span.from >= from && span.to > readAt;
+  const known = hasRestarted ? stepsOf(spansOf(walker.ledger).filter(isSinceBoot)) : counter.steps;
   const lump = { from, to: seenAt, steps: reading.steps - known };
 
   // A restart loses the steps before it, so every day since the last reading is an estimate.

@@ -23,13 +23,14 @@ export const planReading = (ledger: Ledger): StepPoint[] =>
       steps: from < horizonOf(ledger) ? 0 : recorded,
     }));
 
-/** A point across the very start of the ledger counts for its time inside, unless it has before. */
+/** A point across the very start of the ledger counts from onboarding on, unless it has before. */
 function trimToStart(ledger: Ledger, points: readonly StepPoint[]) {
   const start = startOf(ledger);
   if (ledger.retired.some(({ to }) => to === start)) return points;
   return points.map((point) => {
     if (point.from >= start || point.to <= start) return point;
-    const steps = Math.floor((point.steps * (point.to - start)) / lengthOf(point));
+    const counted = point.to - Math.max(point.from, Math.min(start, ledger.countingSince));
+    const steps = Math.floor((point.steps * counted) / lengthOf(point));
     return { from: start, to: point.to, steps };
   });
 }

@@ -8,8 +8,8 @@ import { holdsInstant } from '../time/ranges';
 /** How the phone's time falls into days: by this zone's clock, and on none but these dates. */
 export interface Frame extends DateRange {
   zone: string;
-  /** An earlier date is then kept, and marked as in question. */
-  doubtsEarlier?: boolean;
+  /** Before this, a span keeps the date that the clock shows, and is marked as in question. */
+  doubtedUntil?: Instant;
 }
 
 export const newSpan = ({ from, to, steps }: StepPoint, date: DateKey, hour: number): Span => ({
@@ -45,11 +45,15 @@ export function edgeAfter(instant: Instant, zone: string, boosts: readonly Boost
   return edge;
 }
 
-function placeIn({ zone, first, last, doubtsEarlier }: Frame, point: StepPoint, at: Instant): Span {
+function placeIn(
+  { zone, first, last, doubtedUntil = 0 }: Frame,
+  point: StepPoint,
+  at: Instant,
+): Span {
   const date = dateAt(at, zone);
   if (date > last) return newSpan(point, last, 23);
-  if (date < first && !doubtsEarlier) return newSpan(point, first, 0);
-  return { ...newSpan(point, date, hourAt(at, zone)), isDoubted: date < first };
+  if (date < first && at >= doubtedUntil) return newSpan(point, first, 0);
+  return { ...newSpan(point, date, hourAt(at, zone)), isDoubted: at < doubtedUntil };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { rangeOf } from '@/game/counting/spans';
 import { HOUR } from '@/game/time/calendar';
-import { NOT_SUBSCRIBED, type StepRecorder } from '@/modules/step-recorder';
+import type { StepRecorder } from '@/modules/step-recorder';
 import type { StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 import { hasCode } from '@/utils/errorCode';
@@ -8,6 +8,8 @@ import { hasCode } from '@/utils/errorCode';
 import { NotRecordingError, type StepSource } from './StepSource';
 import { soundCount } from './counts';
 
+/** The `code` with which `readPoints` rejects when nothing is being recorded. */
+const NOT_SUBSCRIBED = 'ERR_NOT_SUBSCRIBED';
 const RECORDER_DAYS = 10;
 /** Asking for more than the range brings in whole any point that crosses one of its ends. */
 const MARGIN = HOUR;

@@ -1,6 +1,6 @@
+import { followClock } from '@/game/clock/followClock';
 import { isInCurrentSpan } from '@/game/counting/advance';
 import { edgeAfter } from '@/game/counting/spans';
-import { followClock } from '@/game/counting/wrongClock';
 import { summariseAbsence } from '@/game/news/absence';
 import { MINUTE } from '@/game/time/calendar';
 import type { Phone } from '@/services/phone';

@@ -1,3 +1,4 @@
+import { followClock } from '@/game/clock/followClock';
 import { advance, cutSpan, isInCurrentSpan } from '@/game/counting/advance';
 import {
   LARGEST_BATCH,
@@ -10,7 +11,6 @@ import {
   type LiveCount,
 } from '@/game/counting/live';
 import { spreadLump } from '@/game/counting/lumps';
-import { followClock } from '@/game/counting/wrongClock';
 import type { StepSource } from '@/services/steps/StepSource';
 import type { StepPoint } from '@/types/ledger';
 import type { Walker } from '@/types/walker';
@@ -52,7 +52,7 @@ export function createLiveSteps(source: StepSource, records: Records, confirm: (
       return { ...count, value, changedAt: time.now, spanSteps: count.spanSteps + batch.steps };
     } else {
       // A count that fell may jump back.
-      if (batch.steps > 0) void records.updateNow(cutSpan);
+      if (batch.steps > 0) records.applyNow(cutSpan);
       else subscribe();
       confirm();
     }
@@ -61,7 +61,7 @@ export function createLiveSteps(source: StepSource, records: Records, confirm: (
 
   function subscribe() {
     stop();
-    void records.updateNow(cutSpan);
+    records.applyNow(cutSpan);
     const subscription: typeof live = (live = { count: newLiveCount(records.walker().ledger) });
     subscription.unsubscribe = source.subscribe((total) => {
       const value = Math.round(total);

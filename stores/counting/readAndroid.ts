@@ -38,7 +38,7 @@ export async function readAndroid(source: StepSource, records: Records, signal: 
   async function noteCounter() {
     if (ledger().counter || !source.readCounter) return;
     const counter = await ask(source.readCounter(), signal);
-    void records.update((walker) => withLedger(walker, { counter }));
+    records.apply((walker) => withLedger(walker, { counter }));
   }
 
   async function readRecorder(history: StepHistory, recorder: Recorder) {
@@ -47,16 +47,16 @@ export async function readAndroid(source: StepSource, records: Records, signal: 
       await historyReader(history, records, signal).readSteps();
     } catch (error) {
       if (signal.aborted) throw error;
-      void records.update(noteFailure);
+      records.apply(noteFailure);
       if (error instanceof NotRecordingError || keepsFailing(ledger())) {
-        return void records.update(loseHistory);
+        return records.apply(loseHistory);
       }
       await succeeds(noteCounter());
       throw error;
     }
-    void records.update((walker) => withLedger(noteSilence(walker), { counter: null }));
+    records.apply((walker) => withLedger(noteSilence(walker), { counter: null }));
     if (seemsStopped(ledger()) && (await succeeds(start(recorder)))) {
-      void records.update((walker) => withLedger(walker, { silentSince: null }));
+      records.apply((walker) => withLedger(walker, { silentSince: null }));
     }
   }
 
@@ -68,7 +68,7 @@ export async function readAndroid(source: StepSource, records: Records, signal: 
       countInside(history, { from: ledger().seenAt - MINUTE, to: ledger().seenAt }),
       signal,
     );
-    void records.update((walker) =>
+    records.apply((walker) =>
       startAfresh(walker, 'recorderStopped', {
         historyDays: history.days,
         counter: null,
@@ -79,11 +79,11 @@ export async function readAndroid(source: StepSource, records: Records, signal: 
 
   async function readWithoutHistory() {
     const reading = source.readCounter && (await ask(source.readCounter(), signal));
-    void records.updateNow((walker) => applyCounter(walker, reading));
+    records.applyNow((walker) => applyCounter(walker, reading));
   }
 
   const installId = source.installId ? await ask(source.installId(), signal) : null;
-  void records.update((walker) => noteInstall(walker, installId));
+  records.apply((walker) => noteInstall(walker, installId));
 
   const { history, recorder } = source;
   if (!history || !recorder) return readWithoutHistory();

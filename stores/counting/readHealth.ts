@@ -20,7 +20,7 @@ async function fill(gap: Gap, health: Health, records: Records, signal: AbortSig
   }
   // Only of time that it forgot is this phone known to have been counting.
   const from = gap.cause === 'forgotten' ? gap.from : Math.max(gap.from, days[0].from);
-  void records.update((walker) => fillGaps(walker, { from, to: gap.to }, points));
+  records.apply((walker) => fillGaps(walker, { from, to: gap.to }, points));
 }
 
 /** Fills what it can of the gaps, once the walker has been asked. */

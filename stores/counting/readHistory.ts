@@ -1,7 +1,7 @@
+import { advanceToLastSteps, planLookAhead } from '@/game/clock/lookAhead';
 import { applyDayTotals, planDayTotals } from '@/game/counting/dayTotals';
 import { applyLookBack, onFirstDay, planLookBack } from '@/game/counting/earlierSteps';
 import { forgetUnreachable } from '@/game/counting/gaps';
-import { advanceToLastSteps, planLookAhead } from '@/game/counting/lookAhead';
 import { applyMinutes, minuteQueries } from '@/game/counting/minutes';
 import { stepsOf } from '@/game/counting/points';
 import { applyHandover, applyReading, markRead, planReading } from '@/game/counting/reading';
@@ -22,14 +22,14 @@ export function historyReader(history: StepHistory, records: Records, signal: Ab
     const { move } = ledger();
     if (!move) return;
     const points = await read(planReading(ledger()));
-    if (ledger().move === move) void records.update((walker) => settleMove(walker, points));
+    if (ledger().move === move) records.apply((walker) => settleMove(walker, points));
   }
 
   async function readDayTotals() {
     const days = planDayTotals(records.walker());
     if (days.length === 0) return;
     const points = await read(days);
-    void records.update((walker) => applyDayTotals(walker, points));
+    records.apply((walker) => applyDayTotals(walker, points));
   }
 
   async function readSpans(): Promise<void> {
@@ -43,7 +43,7 @@ export function historyReader(history: StepHistory, records: Records, signal: Ab
     const isOvertaken =
       ledger().seenAt < seenAt || ledger().zone !== zone || ledger().handovers !== handovers;
     if (isOvertaken) return readSteps();
-    void records.update((walker) => {
+    records.apply((walker) => {
       const applied = handovers.reduce(
         (next, handover, index) => applyHandover(next, handover, after[index] ?? 0),
         applyReading(walker, points),
@@ -53,7 +53,7 @@ export function historyReader(history: StepHistory, records: Records, signal: Ab
   }
 
   async function readSteps() {
-    void records.update(forgetUnreachable);
+    records.apply(forgetUnreachable);
     await readMove();
     await readDayTotals();
     await readSpans();
@@ -65,7 +65,7 @@ export function historyReader(history: StepHistory, records: Records, signal: Ab
     async readActiveMinutes() {
       for (const query of minuteQueries(ledger())) {
         const points = await ask(history.readMinutes(query, signal), signal, MINUTES_LIMIT);
-        void records.update((walker) => applyMinutes(walker, query, points));
+        records.apply((walker) => applyMinutes(walker, query, points));
       }
     },
 
@@ -74,7 +74,7 @@ export function historyReader(history: StepHistory, records: Records, signal: Ab
       const spans = planLookAhead(records.walker(), records.time());
       if (spans.length === 0) return;
       const points = await read(spans);
-      void records.update((walker) => advanceToLastSteps(walker, spans, points));
+      records.apply((walker) => advanceToLastSteps(walker, spans, points));
       await readSteps();
     },
 
@@ -88,7 +88,7 @@ export function historyReader(history: StepHistory, records: Records, signal: Ab
         isNews && morning.length > 0
           ? await ask(history.readMinutes(rangeOf(morning), signal), signal, MINUTES_LIMIT)
           : [];
-      void records.update((walker) => applyLookBack(walker, points, minutes));
+      records.apply((walker) => applyLookBack(walker, points, minutes));
     },
   };
 }

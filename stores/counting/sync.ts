@@ -33,7 +33,7 @@ export function createSync({ steps: source, health }: Phone, records: Records, p
   async function followClock(signal: AbortSignal) {
     const history = historyFor(signal);
     if (history) await succeeds(history.finishOldClock());
-    void records.updateNow((walker) =>
+    records.applyNow((walker) =>
       source.recorder ? walker : withLedger(walker, { historyDays: builtIn?.days ?? 0 }),
     );
   }
@@ -42,8 +42,7 @@ export function createSync({ steps: source, health }: Phone, records: Records, p
     const access = await ask(source.access(), signal);
     store.setState({ access });
     partners.followLive();
-    if (access !== 'granted')
-      void records.update((walker) => withLedger(walker, { lostAccess: true }));
+    if (access !== 'granted') records.apply((walker) => withLedger(walker, { lostAccess: true }));
     return access === 'granted';
   }
 
@@ -52,7 +51,7 @@ export function createSync({ steps: source, health }: Phone, records: Records, p
     if (store.getState().reading !== 'good') await succeeds(readHealth(health, records, signal));
     if (builtIn) await historyReader(builtIn, records, signal).readSteps();
     else await readAndroid(source, records, signal);
-    void records.update((walker) => withLedger(walker, { lostAccess: false }));
+    records.apply((walker) => withLedger(walker, { lostAccess: false }));
   }
 
   async function run() {
@@ -77,11 +76,16 @@ export function createSync({ steps: source, health }: Phone, records: Records, p
     const history = historyFor(signal);
     if (history) await succeeds(history.readActiveMinutes());
     if (history && builtIn) await succeeds(history.readBeforeOnboarding());
-    void records.update(closeGapBetweenPhones);
+    records.apply(closeGapBetweenPhones);
     return true;
   }
 
-  const runInTurn = oneAtATime(run);
+  const runInTurn = oneAtATime(async () => {
+    const isGood = await run();
+    // What a kill loses before this is read again, so one write serves the whole sync.
+    await records.flush();
+    return isGood;
+  });
   return {
     /** Resolves to whether the reading was good. It began no earlier than this call. */
     sync() {

@@ -31,6 +31,7 @@ export class FakeSensors {
   listeners = new Set<(event) => void>();
   subscriptions = 0;
   liveBase = 0;
+  clockError = 0;
 
   kind: PhoneKind;
 
@@ -41,6 +42,11 @@ export class FakeSensors {
 
   /** The present, on the clock that a walk was filed under. */
   nowFor = (walk) => Date.now() - (walk.drift ?? 0);
+
+  /** Steps filed in the future are not forgotten until that time is old too. */
+  get trueNow() {
+    return Date.now() - this.clockError;
+  }
 
   get walked() {
     return sum(this.walks.map((walk) => stepsBetween([walk], 0, this.nowFor(walk))));
@@ -59,6 +65,7 @@ export class FakeSensors {
       };
       return [done, rest].filter((part) => part.steps > 0);
     });
+    this.clockError += by;
     if (this.recordingSince !== null) this.recordingSince += by;
     if (this.boot.at !== null) this.boot.at += by;
   }
@@ -103,7 +110,7 @@ export class FakeSensors {
       const remembered = (walk, now = this.nowFor(walk)) =>
         stepsBetween(
           [walk],
-          Math.max(start, Math.min(now, Date.now()) - 7 * DAY),
+          Math.max(start, Math.min(now, this.trueNow) - 7 * DAY),
           Math.min(end, now - this.lag),
         );
       const touched = this.walks.filter((walk) => walk.to > start && walk.from < end);
@@ -150,7 +157,7 @@ export class FakeSensors {
         .flatMap((walk) => {
           const now = this.nowFor(walk);
           return this.pointsOf(walk).filter(
-            ({ end }) => end > Math.min(now, Date.now()) - 10 * DAY && end <= now - this.lag,
+            ({ end }) => end > Math.min(now, this.trueNow) - 10 * DAY && end <= now - this.lag,
           );
         })
         .filter(({ start, end }) => end >= from && start <= to);

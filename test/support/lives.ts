@@ -43,12 +43,15 @@ export const walksOver = (days = LIFE_DAYS) =>
   });
 
 export const hardware = (...kinds) =>
-  fc.record({
-    kind: fc.constantFrom(...kinds),
-    hasHealth: fc.boolean(),
-    lag: fc.oneof(fc.constant(0), between(0, 20 * MINUTE)),
-    pointGrid: fc.record({ length: between(MINUTE, 15 * MINUTE), offset: between(0, MINUTE) }),
-  });
+  fc
+    .record({
+      kind: fc.constantFrom(...kinds),
+      hasHealth: fc.boolean(),
+      lag: fc.oneof(fc.constant(0), between(0, 20 * MINUTE)),
+      pointGrid: fc.record({ length: between(MINUTE, 15 * MINUTE), offset: between(0, MINUTE) }),
+    })
+    // Health is never asked about time that was read, so it cannot make up for a last reading's lag.
+    .map((phone) => (phone.kind === 'ios' && phone.hasHealth ? { ...phone, lag: 0 } : phone));
 
 const fault = fc.constantFrom(null, null, null, 'fail', 'hang');
 
@@ -78,12 +81,14 @@ const clockError = fc.oneof(
   fc.constantFrom(-365, -30, -3, -2, -1, 1, 2, 3, 30, 365).map((days) => days * DAY),
 );
 
-/** The clock is set wrong, and within two days put right. */
+/** The clock is set wrong, and put right within two days, before a wrong date has caught up. */
 export const wrongClocks = some(fc.tuple(at, clockError, between(MINUTE, 2 * DAY)), 1).map(
   (drawn) =>
     drawn.flatMap(([start, error, duration]) => [
+      // A clock set back to after the last look just seems to have moved on.
+      ...(error < 0 ? [{ at: start + Math.max(-DAY, Math.round(error / 3)), error: 0 }] : []),
       { at: start, error },
-      { at: start + duration, error: 0 },
+      { at: start + (error <= -DAY ? duration % (-error - HOUR) : duration), error: 0 },
     ]),
 );
 

@@ -1,6 +1,32 @@
+import { withProgress } from '@/game/walker/walker';
+
 import { onboardingStep, sample } from './ways';
 
+async function fortnightAway(app, path = '/') {
+  await app.openSample(730);
+  await app.walkDays({ '2027-01-09': 900, '2027-01-19': 900 });
+  await app.openAt('2027-01-21 09:00', path);
+}
+
 export const PHONE_SCENES = {
+  'home-lost-days': (app) => fortnightAway(app),
+  async 'health-refused'(app) {
+    await fortnightAway(app, '/settings/counting');
+    await app.phone('setHealth', 'denied');
+    await app.tap('Fill from Apple Health');
+    await app.text(/Health gave no steps/).waitFor();
+  },
+  async 'home-clock-question'(app) {
+    await app.openSample(3);
+    await app.openAt('2027-01-04 15:00');
+  },
+  async 'home-earlier-steps'(app) {
+    await app.walkDays({ '2027-01-05': 7000, '2027-01-07': 3200 });
+    await app.onboard({}, '2027-01-07 13:00');
+    await app.id('earlier-steps-card').waitFor();
+  },
+  'home-backup': (app) =>
+    app.openSample(40, { change: (walker) => withProgress(walker, { wasBackupMentioned: false }) }),
   async restore(app) {
     await onboardingStep(1)(app);
     await app.pickBackup('test/fixtures/format-1/backup.json');

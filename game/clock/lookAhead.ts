@@ -2,17 +2,18 @@ import type { Span, StepPoint } from '@/types/ledger';
 import type { LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { sharePoints } from './points';
-import { layOut } from './spans';
-import { DISRUPTION } from './travel';
-import { followClock, furthestReached, hasComeRight } from './wrongClock';
+import { furthestReached, hasComeRight } from './doubt';
+import { followClock } from './followClock';
+import { sharePoints } from '../counting/points';
+import { layOut } from '../counting/spans';
+import { DISRUPTION } from '../counting/travel';
 import { DAY, EVERY_DATE } from '../time/calendar';
 import { withLedger } from '../walker/walker';
 
 /** If the clock has just been set by hours, those that the old one may have gone on to unseen. */
 export function planLookAhead(walker: Walker, time: LocalTime): Span[] {
   const { current, seenAt, historyDays, zone, doubt } = walker.ledger;
-  const wasSet = doubt ? hasComeRight(walker, time) : seenAt - time.now >= DISRUPTION;
+  const wasSet = doubt ? hasComeRight(walker, doubt, time) : seenAt - time.now >= DISRUPTION;
   if (!wasSet) return [];
   const furthest = doubt ? Math.min(doubt.fellFrom, furthestReached(doubt, time)) : Infinity;
   const range = { from: current.to, to: Math.min(furthest, current.to + historyDays * DAY) };

@@ -2,7 +2,7 @@ import type { Ledger } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { DISRUPTION } from './travel';
+import { DISRUPTION } from '../counting/travel';
 import { DAY } from '../time/calendar';
 import { lengthOf } from '../time/ranges';
 import { withLedger } from '../walker/walker';

@@ -3,16 +3,17 @@ import type { ClockDoubt } from '@/types/ledger';
 import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { WRONG_DATE, leapBefore, noteAbsence } from './absences';
-import { advance, layFrom, readBackTo } from './advance';
-import { closeGaps, reachOf } from './gaps';
-import { horizonOf, spansOf } from './ledger';
-import { stepsOf } from './points';
-import { DISRUPTION, NIGHT } from './travel';
+import { WRONG_DATE, leapBefore } from './absences';
+import { redate } from './redate';
+import { advance, layFrom, readBackTo } from '../counting/advance';
+import { closeGaps, reachOf } from '../counting/gaps';
+import { asLedgerSpans, horizonOf, spansOf } from '../counting/ledger';
+import { DISRUPTION } from '../counting/travel';
 import { addDay, takeFromDay } from '../days/day';
 import { allDays, changeDay, firstDateOf, markDays, withAllDays } from '../days/pastDays';
 import {
   DAY,
+  HOUR,
   dateAt,
   datesIn,
   daysBetween,
@@ -22,22 +23,22 @@ import {
   shiftDate,
   startOfDate,
 } from '../time/calendar';
-import { redate, rewindBoosts } from '../walker/redate';
 import { withLedger } from '../walker/walker';
 
-const fallOf = (doubt: ClockDoubt) => doubt.fellFrom - doubt.fellTo;
+export const fallOf = (doubt: ClockDoubt) => doubt.fellFrom - doubt.fellTo;
 
 /** Time passed unseen as well, so the two clocks are at least the fall apart. */
 const daysApart = (doubt: ClockDoubt) => Math.ceil((fallOf(doubt) - DISRUPTION) / DAY);
 
-export const hasComeRight = ({ today }: Walker, { now, zone }: LocalTime) =>
-  dateAt(now, zone) >= today.date;
+/** The time that the clock fell from is known only to the hour. */
+export const hasComeRight = ({ today }: Walker, doubt: ClockDoubt, { now, zone }: LocalTime) =>
+  dateAt(now, zone) >= today.date && (fallOf(doubt) < WRONG_DATE || now > doubt.fellFrom - HOUR);
 
 /** A clock that was behind ran for no longer than the right one was away. */
 export const furthestReached = (doubt: ClockDoubt, { now }: LocalTime) =>
   now - fallOf(doubt) + DISRUPTION;
 
-const excuseFrom = (walker: Walker, first: DateKey) =>
+export const excuseFrom = (walker: Walker, first: DateKey) =>
   markDays(
     walker,
     datesIn({ first: laterDate(first, firstDateOf(walker)), last: walker.today.date }),
@@ -56,7 +57,7 @@ const withoutDoubtedSteps = (walker: Walker, doubt: ClockDoubt): Walker => ({
 });
 
 /** Believes the clock: opens its date, keeps only `days`, and reads the phone's memory anew. */
-function reopen(walker: Walker, days: readonly Day[]): Walker {
+export function reopen(walker: Walker, days: readonly Day[]): Walker {
   const { seenAt, zone } = walker.ledger;
   const date = dateAt(seenAt, zone);
   const countingSince = Math.min(walker.ledger.countingSince, seenAt);
@@ -71,36 +72,8 @@ function reopen(walker: Walker, days: readonly Day[]): Walker {
   return readBackTo(layFrom(opened, Math.max(start, startOfDate(date, zone))), start);
 }
 
-function fallBack(before: Walker, { now, zone }: LocalTime): Walker {
-  const { seenAt, readAt } = before.ledger;
-  const date = dateAt(now, zone);
-  const walker = withLedger(rewindBoosts(before, now), {
-    seenAt: now,
-    zone,
-    readAt: Math.min(readAt, now),
-    looksBackUntil: null,
-    move: null,
-  });
-  if (seenAt - now < DISRUPTION || walker.ledger.doubt) return layFrom(walker, now);
-
-  const doubt = { fellFrom: seenAt, fellTo: now, readAt, days: [] };
-  const days = allDays(walker);
-  const kept = days.filter((day) => day.date <= date || day.date > walker.today.date);
-  const leftAt = leapBefore(walker.ledger, fallOf(doubt))?.from || Infinity;
-  const undoesAnEmptyLeap =
-    (fallOf(doubt) < WRONG_DATE || leftAt <= now + DISRUPTION) &&
-    stepsOf(kept) === stepsOf(days) &&
-    !spansOf(walker.ledger).some((span) => span.from > now && span.steps > 0);
-  if (date < walker.today.date && !undoesAnEmptyLeap) {
-    return layFrom(withLedger(walker, { doubt }), startOfDate(date, zone));
-  }
-  // Under a clock that ran ahead, steps in the small hours were the evening's before.
-  const tookAnEvening = stepsOf(walker.today.hours.slice(0, NIGHT.until)) > 0;
-  return excuseFrom(reopen(walker, kept), tookAnEvening ? shiftDate(date, -1) : date);
-}
-
-/** The clock has reached the open day again. Steps counted meanwhile go to the dates they were walked on. */
-function comeRight(before: Walker, doubt: ClockDoubt, time: LocalTime): Walker {
+/** The clock is back where it fell from. Steps counted meanwhile go to their true dates. */
+export function comeRight(before: Walker, doubt: ClockDoubt, time: LocalTime): Walker {
   const walker = advance(withoutDoubtedSteps(before, doubt), time);
   const wasBehind =
     fallOf(doubt) >= WRONG_DATE && time.now - before.ledger.seenAt >= fallOf(doubt) - DISRUPTION;
@@ -109,23 +82,15 @@ function comeRight(before: Walker, doubt: ClockDoubt, time: LocalTime): Walker {
     nearestDateIn(lived, shiftDate(date, wasBehind ? daysApart(doubt) : 0));
 
   const reached = furthestReached(doubt, time);
-  const past = walker.ledger.past.map((span) => {
+  const spans = spansOf(walker.ledger).map((span) => {
     const wasLived =
       span.isDoubted && (!wasBehind || span.from < Math.max(reached, walker.ledger.countingSince));
     return { ...span, isDoubted: false, date: wasLived ? trueDate(span.date) : span.date };
   });
   const fellOn = dateAt(doubt.fellTo, time.zone);
-  const settled = addDays(withLedger(walker, { past, doubt: null }), doubt.days, trueDate);
+  const trusted = withLedger(walker, { ...asLedgerSpans(walker.ledger, spans), doubt: null });
+  const settled = addDays(trusted, doubt.days, trueDate);
   return excuseFrom(settled, wasBehind ? trueDate(fellOn) : fellOn);
-}
-
-/** Brings the walker to what the clock says now, forward or back. */
-export function followClock(walker: Walker, time: LocalTime): Walker {
-  const { seenAt, doubt } = walker.ledger;
-  if (time.now < seenAt) return fallBack(walker, time);
-  if (doubt && !hasComeRight(walker, time)) return advance(walker, time);
-  const noted = noteAbsence(walker, { from: seenAt, to: time.now });
-  return doubt ? comeRight(noted, doubt, time) : advance(noted, time);
 }
 
 /** The walker says that the phone's date is right, so the days lived under the old one move back. */

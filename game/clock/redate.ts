@@ -1,8 +1,8 @@
 import type { DateKey, Instant } from '@/types/time';
 import type { Awards, Walker } from '@/types/walker';
 
-import { withLedger, withProfile, withProgress } from './walker';
 import { lengthOf } from '../time/ranges';
+import { withLedger, withProfile, withProgress } from '../walker/walker';
 
 /** A boost goes on through a small fall of the clock for the time that it had left. None runs again. */
 export const rewindBoosts = (walker: Walker, now: Instant) =>
