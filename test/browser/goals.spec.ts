@@ -63,7 +63,7 @@ test('a celebration earned in the background opens only when the walker is back'
   await app.onboard();
   await setVisibility('hidden');
   await app.setTime('2026-06-01 10:00');
-  await app.walkBetween(600, '2026-06-01 09:00', '2026-06-01 09:10');
+  await app.phone('walk', 600);
   await app.phone('wake');
   await expect(app.id('level')).toHaveText('Level 2');
   await page.waitForTimeout(500);
