@@ -93,6 +93,7 @@ export const ledgerSchema = v.object({
   looksBackUntil: v.nullable(instant),
   move: v.nullable(v.object(stretchEntries)),
   handovers: v.array(v.object({ ...timeRange, date: dateKey, hour, saved: counted })),
+  leftBehind: v.nullable(v.object({ ...timeRange, correctedAt: instant })),
   absences: v.array(v.object(timeRange)),
   doubt: v.nullable(
     v.object({ fellFrom: instant, fellTo: instant, readAt: instant, days: v.array(looseDay) }),

@@ -102,4 +102,6 @@ export interface Ledger {
   /** The long unseen stretches, each shorter than the one before. A clock can only leap in one. */
   absences: TimeRange[];
   doubt: ClockDoubt | null;
+  /** Where a wrong clock was when it was put right. Its last steps may have yet to arrive there. */
+  leftBehind: (TimeRange & { correctedAt: Instant }) | null;
 }

@@ -5,12 +5,14 @@ import type { Walker } from '@/types/walker';
 
 import { WRONG_DATE, leapBefore } from './absences';
 import { redate } from './redate';
+import { leaveWrongClock } from './strays';
 import { advance, layFrom, readBackTo } from '../counting/advance';
 import { closeGaps, reachOf } from '../counting/gaps';
 import { asLedgerSpans, horizonOf, spansOf } from '../counting/ledger';
 import { DISRUPTION } from '../counting/travel';
 import { addDay, takeFromDay } from '../days/day';
 import { allDays, changeDay, firstDateOf, markDays, withAllDays } from '../days/pastDays';
+import { reopenUnfinishedDuels } from '../duels/duel';
 import {
   DAY,
   HOUR,
@@ -57,7 +59,7 @@ const withoutDoubtedSteps = (walker: Walker, doubt: ClockDoubt): Walker => ({
 });
 
 /** Believes the clock: opens its date, keeps only `days`, and reads the phone's memory anew. */
-export function reopen(walker: Walker, days: readonly Day[]): Walker {
+export function reopen(walker: Walker, doubt: ClockDoubt, days: readonly Day[]): Walker {
   const { seenAt, zone } = walker.ledger;
   const date = dateAt(seenAt, zone);
   const countingSince = Math.min(walker.ledger.countingSince, seenAt);
@@ -68,7 +70,8 @@ export function reopen(walker: Walker, days: readonly Day[]): Walker {
     from: Math.max(reachOf(walker.ledger), leap?.from ?? seenAt),
     to: Infinity,
   });
-  const opened = withLedger(withAllDays(cleared, days, date), { countingSince, doubt: null });
+  const dated = reopenUnfinishedDuels(withAllDays(cleared, days, date));
+  const opened = leaveWrongClock(withLedger(dated, { countingSince }), doubt.fellFrom);
   return readBackTo(layFrom(opened, Math.max(start, startOfDate(date, zone))), start);
 }
 
@@ -88,7 +91,11 @@ export function comeRight(before: Walker, doubt: ClockDoubt, time: LocalTime): W
     return { ...span, isDoubted: false, date: wasLived ? trueDate(span.date) : span.date };
   });
   const fellOn = dateAt(doubt.fellTo, time.zone);
-  const trusted = withLedger(walker, { ...asLedgerSpans(walker.ledger, spans), doubt: null });
+  const trusted = leaveWrongClock(
+    withLedger(walker, asLedgerSpans(walker.ledger, spans)),
+    before.ledger.seenAt,
+    Math.min(reached, doubt.fellFrom),
+  );
   const settled = addDays(trusted, doubt.days, trueDate);
   return excuseFrom(settled, wasBehind ? trueDate(fellOn) : fellOn);
 }
@@ -120,6 +127,7 @@ export function confirmClock(walker: Walker): Walker {
   }));
   const opened = reopen(
     withLedger(redated, { past }),
+    doubt,
     days.filter((day) => day.date < firstWrong),
   );
   const moved = addDays(addDays(opened, wrong, trueDate), doubt.days);

@@ -38,7 +38,7 @@ function fallBack(before: Walker, { now, zone }: LocalTime): Walker {
   }
   // Under a clock that ran ahead, steps in the small hours were the evening's before.
   const tookAnEvening = stepsOf(walker.today.hours.slice(0, NIGHT.until)) > 0;
-  return excuseFrom(reopen(walker, kept), tookAnEvening ? shiftDate(date, -1) : date);
+  return excuseFrom(reopen(walker, doubt, kept), tookAnEvening ? shiftDate(date, -1) : date);
 }
 
 /** Brings the walker to what the clock says now, forward or back. */

@@ -28,6 +28,7 @@ export const newLedger = ({ now, zone }: LocalTime): Ledger => ({
   handovers: [],
   absences: [{ from: 0, to: now }],
   doubt: null,
+  leftBehind: null,
 });
 
 export const spansOf = (ledger: Ledger) => [...ledger.past, ledger.current];

@@ -87,11 +87,12 @@ export async function readAndroid(source: StepSource, records: Records, signal: 
 
   const { history, recorder } = source;
   if (!history || !recorder) return readWithoutHistory();
-  if (keepsHistory(ledger())) await readRecorder(history, recorder);
+  const hadHistory = keepsHistory(ledger());
+  if (hadHistory) await readRecorder(history, recorder);
   if (keepsHistory(ledger())) return;
 
-  const isCounting = ledger().counter !== null;
-  if (isCounting) await readWithoutHistory();
-  await succeeds(beginHistory(history, recorder));
-  if (!isCounting && !keepsHistory(ledger())) await readWithoutHistory();
+  const isCounted = ledger().counter && (await succeeds(readWithoutHistory()));
+  // A new recorder waits for the counter's last steps. One that has stopped cannot.
+  if (isCounted !== false || hadHistory) await succeeds(beginHistory(history, recorder));
+  if (!isCounted && !keepsHistory(ledger())) await readWithoutHistory();
 }

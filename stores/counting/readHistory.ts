@@ -1,4 +1,5 @@
 import { advanceToLastSteps, planLookAhead } from '@/game/clock/lookAhead';
+import { applyStrays, planStrays } from '@/game/clock/strays';
 import { applyDayTotals, planDayTotals } from '@/game/counting/dayTotals';
 import { applyLookBack, onFirstDay, planLookBack } from '@/game/counting/earlierSteps';
 import { forgetUnreachable } from '@/game/counting/gaps';
@@ -52,11 +53,18 @@ export function historyReader(history: StepHistory, records: Records, signal: Ab
     });
   }
 
+  async function readStrays() {
+    if (!ledger().leftBehind) return;
+    const points = await read(planStrays(records.walker()));
+    records.apply((walker) => applyStrays(walker, points));
+  }
+
   async function readSteps() {
     records.apply(forgetUnreachable);
     await readMove();
     await readDayTotals();
     await readSpans();
+    await readStrays();
   }
 
   return {
