@@ -81,7 +81,8 @@ export function stepColumnsOf(columns: readonly Column[], context: string): Step
   const saysSteps = WORDS.steps.test(context);
   if (!saysSteps && WORDS.otherMeasure.test(context)) return { candidates: [], isSure: false };
   const likely = counts.filter(
-    ({ words }) => WORDS.count.test(words) || (saysSteps && WORDS.value.test(words)),
+    ({ words }) =>
+      WORDS.count.test(words) || (saysSteps && (counts.length === 1 || WORDS.value.test(words))),
   );
   // A column without a label beside labelled ones is more likely to number the rows.
   const isSure = likely.length === 1 && (counts.length === 1 || likely[0]?.label !== '');

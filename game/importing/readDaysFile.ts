@@ -26,15 +26,18 @@ export interface TextFile {
 }
 
 const EXAMPLES = 3;
-/** Enough to tell that a file is of the wrong kind, without the wait for a year of its minutes. */
-const OPENING_ROWS = 30_000;
+const GLANCE_ROWS = 200;
+/** Room for decades of weight and food above the section with the steps. */
+const OTHER_SECTIONS_ROWS = 30_000;
 
 const refuse = (refusal: FileRefusal): FileReading => ({ kind: 'refused', ...refusal });
 
 function layoutOf(table: Table, fileName: string) {
   const columns = columnsOf(table);
-  const steps = stepColumnsOf(columns, `${wordsOf(fileName)} ${table.title}`);
-  return { table, columns, dates: dateColumnOf(columns), times: timeColumnOf(columns), ...steps };
+  const dates = dateColumnOf(columns);
+  // A title with a comma in it passes for a header, and its first half then stands over the dates.
+  const steps = stepColumnsOf(columns, [wordsOf(fileName), table.title, dates?.words].join(' '));
+  return { table, columns, dates, times: timeColumnOf(columns), ...steps };
 }
 
 const askForColumn = (candidates: readonly Column[]): FileReading => ({
@@ -107,11 +110,17 @@ function readRows(
 
 /** Finds the daily steps in any app's CSV, or says what it would have to know, or why it cannot. */
 export function readDaysFile(file: TextFile, time: LocalTime, answers: Answers = {}): FileReading {
-  const read = (split: ReturnType<typeof splitRows>) =>
-    split.ok ? readRows(split.value, file.name, time, answers) : refuse(split.problem);
-  const opening = splitRows(file.text, OPENING_ROWS);
-  const reading = read(opening);
-  const isWhole = !opening.ok || opening.value.length < OPENING_ROWS;
-  const isWrongKind = reading.kind === 'refused' && reading.cause !== 'noSteps';
-  return isWhole || isWrongKind ? reading : read(splitRows(file.text));
+  function readFirst(most: number) {
+    const split = splitRows(file.text, most);
+    const reading = split.ok
+      ? readRows(split.value, file.name, time, answers)
+      : refuse(split.problem);
+    const isWrongKind = reading.kind === 'refused' && reading.cause !== 'noSteps';
+    return { reading, isWrongKind, isWhole: !split.ok || split.value.length < most };
+  }
+
+  // A year of minutes would take many seconds to read, so a wrong file is told by its opening.
+  const glance = readFirst(GLANCE_ROWS);
+  const look = glance.isWrongKind && !glance.isWhole ? readFirst(OTHER_SECTIONS_ROWS) : glance;
+  return (look.isWhole || look.isWrongKind ? look : readFirst(Infinity)).reading;
 }

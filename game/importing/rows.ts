@@ -33,7 +33,7 @@ function separatorOf(text: string) {
 }
 
 /** The rows that hold anything, up to so many. */
-export function splitRows(file: string, most = Infinity): Result<Row[], FileRefusal> {
+export function splitRows(file: string, most: number): Result<Row[], FileRefusal> {
   if (/\0|^%PDF/.test(file.slice(0, SAMPLE_LENGTH))) return fail({ cause: 'notText' });
   if (/^\s*([{<]|\[\s*[[{\]"])/.test(file.slice(0, SAMPLE_LENGTH)))
     return fail({ cause: 'notCsv' });

@@ -101,12 +101,28 @@ test('a day that was not read gives its cause in the chart, the calendar and its
   app,
 }) => {
   await app.onboard();
+  await app.walkDays({ '2026-06-09': 400 });
   await app.openAt('2026-06-20 12:00', '/stats');
   await app.tap('Previous week');
   await expect(app.text(/^7 days not read in full: the phone had forgotten/)).toBeVisible();
   await expect(app.text('13 days not read in full: the phone had forgotten')).toBeVisible();
   await app.tap(/^9 June 2026: .*not read: the phone had forgotten/);
   await expect(app.text('Steps may be missing: the phone had forgotten')).toBeVisible();
+
+  await app.tap('Fill from Apple Health');
+  await expect(app.id('hour-10')).toContainText('400');
+  await expect(app.text('Not read')).toBeHidden();
+});
+
+test('the phone’s own days from before the first show as earlier history', async ({ app }) => {
+  await app.setTime('2026-06-01 08:00');
+  await app.walkDays({ '2026-05-30': 7000 });
+  await app.onboard();
+  await app.id('earlier-steps-accept').click();
+  await app.tap('Stats');
+  await expect(app.id('earlier-total')).toHaveText('7,000');
+  await app.tap(/30 May: 7,000 steps, earlier history/);
+  await expect(app.text('Counted by your phone before Cairnstep')).toBeVisible();
 });
 
 test('a day ten years ago is five taps from Home', async ({ app }) => {

@@ -42,6 +42,7 @@ test.each([
   ['Date,Steps / 2024-03-14,6,543 / 2024-03-15,980'],
   ['Date,Steps,Note / 2024-03-14,6,543,park / 2024-03-15,980,rain'],
   ['Date,Step Count (count) / 2024-03-14,6542.71 / 2024-03-15,980.125'],
+  ['My steps, by Ada / 2024-03-14,6543 / 2024-03-15,980'],
   ['Date,Step goal,Steps walked / 2024-03-14,8000,6543 / 2024-03-15,8000,980'],
   ['Date,Running steps,Total steps / 2024-03-14,43,6543 / 2024-03-15,0,980'],
   ['Date,Steps,Note / 2024-03-14,6543,"a ""long"" walk, / in rain" / March / 2024-03-15,980,'],
@@ -182,6 +183,16 @@ test.each([
   ],
 ])('%s are still days', (_, text, count) => {
   expect(read(text).days).toHaveLength(count);
+});
+
+test.each([
+  ['years of zeros', 'Date,Steps / ', '2020-01-01,0 / ', 31_000, ''],
+  ['another section', 'Date,Weight / ', '2020-01-01,71 / ', 29_997, 'Date,Steps / '],
+])('steps are found below %s', (_, header, row, rows, next) => {
+  expect(stepsIn(`${header}${row.repeat(rows)}${next}2024-03-14,6543 / 2024-03-15,980`)).toEqual({
+    '2024-03-14': 6543,
+    '2024-03-15': 980,
+  });
 });
 
 test('a quote that is never closed is named, since it hides the rows after it', () => {

@@ -1,6 +1,7 @@
 import { correctHour } from '@/game/days/corrections';
+import { NO_HOURS } from '@/game/days/day';
 import { addToDiary } from '@/game/days/diary';
-import { markDays } from '@/game/days/pastDays';
+import { changeDay, markDays } from '@/game/days/pastDays';
 
 import { LONG_DAY, fresh, sample } from './ways';
 import { APP_EXPORTS, sampleDays } from '../../fixtures/appExports';
@@ -39,6 +40,13 @@ export const DAYS_SCENES = {
   'day-long': (app) => app.openSample(30, { path: '/days/2027-01-07', outings: LONG_DAY }),
   'day-corrected': day('2027-01-05', corrected('2027-01-05')),
   'day-estimated': day('2027-01-05', (walker) => markDays(walker, ['2027-01-05'], 'isEstimated')),
+  async 'day-without-hours'(app) {
+    const date = '2027-01-04';
+    await day(date, (walker) => changeDay(walker, date, (old) => ({ ...old, hours: NO_HOURS })))(
+      app,
+    );
+    await app.text('total was kept').scrollIntoViewIfNeeded();
+  },
   'day-imported': day('2026-03-14', imported),
   'day-unread': (app) => afterAbsence(app, '/days/2027-01-10'),
   async 'day-hours'(app) {
