@@ -1,5 +1,5 @@
 import { caloriesOf, distanceCmOf } from '@/game/days/day';
-import { myStepsIn } from '@/game/duels/duel';
+import { myStepsIn } from '@/game/duels/myTotal';
 import { shownHours } from '@/game/stats/shownHours';
 import { averageSteps } from '@/game/stats/stats';
 

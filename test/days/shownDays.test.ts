@@ -1,6 +1,7 @@
 import { sampleWalker } from '@/dev/samples/sampleWalker';
+import { xpOfStar } from '@/game/climb/levels';
+import { milestoneAt } from '@/game/climb/milestones';
 import { allDays } from '@/game/days/pastDays';
-import { dateOfStar } from '@/game/sky/starDates';
 import { earnedOn } from '@/game/stats/earnedOn';
 import { shownDays, totalOf } from '@/game/stats/shownDays';
 import { gameStateOf } from '@/game/walker/gameState';
@@ -38,7 +39,10 @@ test('everything that a walker has earned stands on exactly one day', () => {
 
   expect(all('ranks').map(([rank]) => rank.level)).toEqual(indices(29).map((n) => n + 2));
   expect(all('stars')).toEqual(
-    indices(gameStateOf(walker).stars).map((n) => [n + 1, dateOfStar(walker, n + 1)]),
+    indices(gameStateOf(walker).stars).map((n) => [
+      n + 1,
+      milestoneAt(walker, xpOfStar(n + 1)).date,
+    ]),
   );
   expect(all('constellations').map(([{ name }]) => name)).toEqual(['Triangulum', 'Crux']);
   expect([byId('challenges'), byId('badges')]).toEqual([walker.completions, walker.badges]);

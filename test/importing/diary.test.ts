@@ -1,4 +1,4 @@
-import { myStepsIn } from '@/game/duels/duel';
+import { myStepsIn } from '@/game/duels/myTotal';
 import { earlierHistoryOf } from '@/game/stats/earlierHistory';
 import { shownDates, shownDays } from '@/game/stats/shownDays';
 import { averageSteps } from '@/game/stats/stats';
