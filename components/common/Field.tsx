@@ -48,7 +48,7 @@ export function Field({ label, unit, hint, error, refusals, onBlur, style, ...in
           returnKeyType="done"
           {...input}
           aria-label={unit ? `${label}, in ${unit}` : label}
-          accessibilityHint={error ?? hint}
+          accessibilityHint={[error, hint].filter(Boolean).join(' ')}
           placeholderTextColor={theme.quiet}
           style={[styles.input, { color: theme.ink }, style]}
           onFocus={() => setIsFocused(true)}

@@ -142,6 +142,7 @@ test('a won duel names its friend, offers a rematch, and keeps its win when remo
   await friend.enterCode(await app.createDuel('Mira', 1));
   await app.phone('walk', 10);
   await app.openAt('2026-06-02 08:00');
+  await expect(app.id('duels-dot')).toBeVisible();
   await app.enterCode(await resultOf(friend, '2026-06-02 08:00'));
   await app.tap('Name your friend');
   await page.getByLabel('Their nickname').fill('Bo');

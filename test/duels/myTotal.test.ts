@@ -6,7 +6,7 @@ import {
   myStepsIn,
   unreadDays,
 } from '@/game/duels/myTotal';
-import { MINUTE } from '@/game/time/calendar';
+import { DAY, MINUTE } from '@/game/time/calendar';
 
 import { TestPhone, WITH_HISTORY } from '../support/TestPhone';
 import { walkAt, walkNightly } from '../support/walkers';
@@ -128,4 +128,16 @@ describe.each(WITH_HISTORY)('shared just after midnight on %s, with history lagg
     await walk6000From('22:00');
     expect([await freeze(), duel().mySteps]).toEqual(['frozen', 6000]);
   });
+});
+
+test('a total fixed under a clock set ahead counts on once the clock is put right', async () => {
+  phone = await new TestPhone().onboard();
+  await accept(3);
+  await walkNightly(phone, ['2026-06-01']);
+  phone.setClock(3 * DAY);
+  expect([await freeze(), duel().mySteps]).toEqual(['frozen', 9000]);
+  phone.setClock(-3 * DAY);
+  await phone.relaunch();
+  await walkNightly(phone, ['2026-06-02']);
+  expect(ofDuel(myStepsIn)).toBe(18_000);
 });
