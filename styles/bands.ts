@@ -1,6 +1,6 @@
 import type { Band } from '@/config/ranks';
 
-type Gradient = [`#${string}`, `#${string}`];
+type Gradient = [string, string];
 
 export interface BandStyle {
   /** The stones' hue in full light and in shadow, their saturation and their least lightness. */

@@ -26,8 +26,8 @@ export const HOURS: Record<Theme['scheme'], Record<SkyPhase, Hour>> = {
   },
   dark: {
     dawn: { sky: ['#171A47', '#4A2C63', '#E08A96'], light: '#6470A4' },
-    day: { sky: ['#0E2747', '#17426F', '#4F9AD0'], light: '#5C86A0' },
+    day: { sky: ['#0E2747', '#17426F', '#4F9AD0'], light: '#94A4BC' },
     dusk: { sky: ['#211542', '#60284A', '#F08C50'], light: '#765A88' },
-    night: { sky: [NIGHT.sky[0], NIGHT.sky[1], '#6150BC'], light: '#46508E' },
+    night: { sky: [NIGHT.sky[0], NIGHT.sky[1], '#6150BC'], light: '#343C8C' },
   },
 };

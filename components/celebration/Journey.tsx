@@ -8,7 +8,7 @@ import { SceneBox } from '@/components/scene/SceneBox';
 import { SceneCairn } from '@/components/scene/SceneCairn';
 import { Scenery } from '@/components/scene/Scenery';
 import { WalkerFigure } from '@/components/scene/WalkerFigure';
-import { landOf, landmarksAt, steadyLight } from '@/components/scene/pieces';
+import { landOf, landmarksAt, lightOn } from '@/components/scene/pieces';
 import { PAST_THE_LANDMARK, type SceneLayout } from '@/components/scene/sceneLayout';
 import type { Show } from '@/hooks/celebration/useCelebration';
 import { useGlide } from '@/hooks/common/useGlide';
@@ -37,7 +37,7 @@ export function Journey({
 }: JourneyProps) {
   const { level, band } = rank;
   const { width, across, scale } = layout;
-  const light = steadyLight(landOf(level), useTheme().scheme);
+  const light = lightOn(landOf(level), useTheme().scheme);
   const isNewLand = band !== previous.band;
   const walk = isNewLand ? WALKS.intoNewLand : WALKS.inOneLand;
   const stride = { duration: buildUpMs * walk.length, easing: Easing.linear };

@@ -51,7 +51,7 @@ export function GoalRing() {
   const [caption, onCaptionLayout] = useMeasure();
   // Large text would have to shrink to stay in the ring, so it stands below instead.
   const isBelow = caption !== null && caption.height > fontSize * CAPTION_LINES;
-  const scale = Math.min(1, (size * 0.7) / (caption?.width ?? 1));
+  const scale = Math.min(1, (size * 0.67) / (caption?.width ?? 1));
   const inRing = [styles.inRing, { top: size * 0.56, transform: [{ scale }] }];
 
   return (

@@ -17,7 +17,7 @@ import { useTheme } from '@/hooks/common/useTheme';
 import { useHour } from '@/hooks/home/useHome';
 import { useTrailWalk } from '@/hooks/home/useTrailWalk';
 import { describeSky } from '@/hooks/sky/skyWords';
-import { BAND_STYLES } from '@/styles/bands';
+import { LANDS } from '@/styles/scene/lands';
 import { formatCount } from '@/utils/format';
 
 import { Horizon } from './Horizon';
@@ -62,7 +62,7 @@ export const Trail = memo(function Trail({ rank, stars, width, height }: TrailPr
           <Footprints
             layout={layout}
             along={along}
-            colour={scheme === 'dark' ? 'glow' : BAND_STYLES[band].bar[1]}
+            colour={scheme === 'dark' ? 'glow' : LANDS[band].footprints}
           />
           <SceneCairn level={level} layout={layout} />
           <NextPrize level={level} layout={layout} along={along} />

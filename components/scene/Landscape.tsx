@@ -6,7 +6,7 @@ import type { Land } from '@/styles/scene/lands';
 
 import { Layer } from './Layer';
 import { SceneBox } from './SceneBox';
-import { groundPiece, landPieces, steadyLight } from './pieces';
+import { groundPiece, landPieces, lightOn } from './pieces';
 import { sceneLayout } from './sceneLayout';
 
 interface LandscapeProps {
@@ -23,7 +23,7 @@ export const Landscape = memo(function Landscape({ land, width, height }: Landsc
     <SceneBox layout={layout} style={styles.land}>
       <Layer
         pieces={[
-          ...landPieces(land, layout, steadyLight(land, scheme)),
+          ...landPieces(land, layout, lightOn(land, scheme)),
           groundPiece(land.ground[scheme], layout),
         ]}
       />

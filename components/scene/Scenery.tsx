@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTheme } from '@/hooks/common/useTheme';
 
 import { Layer } from './Layer';
-import { groundPiece, landOf, landPieces, landmarksAt, steadyLight } from './pieces';
+import { groundPiece, landOf, landPieces, landmarksAt, lightOn } from './pieces';
 import type { SceneLayout } from './sceneLayout';
 
 interface SceneryProps extends SceneLayout {
@@ -23,7 +23,7 @@ export const Scenery = memo(function Scenery({
 }: SceneryProps) {
   const { scheme } = useTheme();
   const land = landOf(level);
-  const light = daylight ?? steadyLight(land, scheme);
+  const light = lightOn(land, scheme, daylight);
   const { passed, newest } = landmarksAt(level, layout, light);
   return (
     <Layer

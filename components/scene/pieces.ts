@@ -28,9 +28,11 @@ export function pathPropsOf([paint, d, strokeWidth]: Mark, light = PAINTS.white)
 export const landOf = (level: number) =>
   level === TOP_LEVEL ? TOP_LAND : LANDS[rankOf(level).band];
 
-/** The light on a land where the clock does not set it. */
-export const steadyLight = (land: Land, scheme: Theme['scheme']) =>
-  scheme === 'dark' ? land.dimLight : PAINTS.white;
+/** In the dark a land keeps some light of its own, since a blue sky's alone turns sand to mud. */
+export function lightOn(land: Land, scheme: Theme['scheme'], daylight?: string) {
+  if (scheme === 'light') return daylight ?? PAINTS.white;
+  return daylight ? mixColours(daylight, land.dimLight, 0.45) : land.dimLight;
+}
 
 export function landPieces(land: Land, layout: SceneLayout, light: string): Piece[] {
   const trail: Mark = [land.trail, trailPath(0, LAND_BOX.width), 13];

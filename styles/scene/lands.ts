@@ -11,6 +11,7 @@ export interface Land {
   /** Stretches to the width of the screen. */
   terrain: Drawing;
   trail: Paint;
+  footprints: Paint;
   /** The nearest strip, which runs on under whatever stands below the scene. */
   ground: Record<Theme['scheme'], `#${string}`>;
   /** Its light in the dark theme, away from Home. Text can be read even over its snow. */
@@ -60,8 +61,9 @@ const rocks: Drawing = [
 const HILLS = 'M0 104Q50 88 120 102T260 102T400 104V200H0Z';
 const FIELD = 'M0 138Q70 122 170 138T400 138V200H0Z';
 
-const SNOWFIELD: Pick<Land, 'trail' | 'ground' | 'dimLight' | 'inFront'> = {
+const SNOWFIELD: Pick<Land, 'trail' | 'footprints' | 'ground' | 'dimLight' | 'inFront'> = {
   trail: '#CDD3F0',
+  footprints: 'slate',
   ground: { light: '#EEF0FC', dark: NIGHT.ground },
   dimLight: '#6E5C94',
   inFront: [[rocks, '22,194,.9 300,194,.7']],
@@ -76,6 +78,7 @@ export const LANDS: Record<Band, Land> = {
       ['#BCE48E', FIELD],
     ],
     trail: '#FFF6DC',
+    footprints: 'leaf',
     ground: { light: '#EAF7CF', dark: '#17281F' },
     dimLight: '#547C60',
     behind: [[tree, '52,96,.9 68,98,1.2 112,82,.6 124,82,.7 292,90,.7 392,124,1.3']],
@@ -90,6 +93,7 @@ export const LANDS: Record<Band, Land> = {
       ['#9AD8AC', FIELD],
     ],
     trail: '#F2E2BC',
+    footprints: 'pine',
     ground: { light: '#D9F4E4', dark: '#112726' },
     dimLight: '#4C7C74',
     behind: [
@@ -116,6 +120,7 @@ export const LANDS: Record<Band, Land> = {
       ['#B5E5B4', 'M0 138Q70 122 170 140T400 156V200H0Z'],
     ],
     trail: '#F7ECCB',
+    footprints: 'deep',
     ground: { light: '#E1F4E6', dark: '#12242F' },
     dimLight: '#487298',
     behind: [[fir, '14,112,.9 38,104,1.1 112,100,.6 374,102,.8 392,108,1']],
@@ -133,6 +138,7 @@ export const LANDS: Record<Band, Land> = {
       ['#F0BA7C', FIELD],
     ],
     trail: '#FFF3DA',
+    footprints: 'rust',
     ground: { light: '#FDEBCF', dark: '#2B1B1C' },
     dimLight: '#905E58',
     behind: [[cactus, '112,110,.6 300,146,.8 12,140,.9']],
@@ -150,6 +156,7 @@ export const LANDS: Record<Band, Land> = {
       ['#CDB4EC', FIELD],
     ],
     trail: '#F7EEDF',
+    footprints: 'heather',
     ground: { light: '#EDE3FA', dark: '#1F1935' },
     dimLight: '#6E60A0',
     behind: [[heather, '116,112,.6 300,150,.8 176,150,.7 10,146,.9']],

@@ -1,4 +1,4 @@
-import { steadyLight } from '@/components/scene/pieces';
+import { lightOn } from '@/components/scene/pieces';
 import { BANDS } from '@/config/ranks';
 import { BAND_STYLES } from '@/styles/bands';
 import { PAINTS } from '@/styles/scene/drawing';
@@ -36,7 +36,7 @@ test.each([LIGHT, DARK])('text keeps 4.5:1 in the $scheme theme', (theme) => {
   const scenery = BANDS.flatMap((band) => [
     ...BAND_STYLES[band].sky[theme.scheme],
     ...LANDS[band].terrain.map(([paint]) =>
-      underLight(PAINTS[paint] ?? paint, steadyLight(LANDS[band], theme.scheme)),
+      underLight(PAINTS[paint] ?? paint, lightOn(LANDS[band], theme.scheme)),
     ),
   ]);
   const grounds = {
