@@ -94,8 +94,14 @@ export const ledgerSchema = v.object({
   move: v.nullable(v.object(stretchEntries)),
   handovers: v.array(v.object({ ...timeRange, date: dateKey, hour, saved: counted })),
   leftBehind: v.nullable(v.object({ ...timeRange, correctedAt: instant })),
-  absences: v.array(v.object(timeRange)),
+  absence: v.nullable(v.object(timeRange)),
   doubt: v.nullable(
-    v.object({ fellFrom: instant, fellTo: instant, readAt: instant, days: v.array(looseDay) }),
+    v.object({
+      fellFrom: instant,
+      fellTo: instant,
+      aheadSince: instant,
+      readAt: instant,
+      days: v.array(looseDay),
+    }),
   ),
 });

@@ -63,6 +63,8 @@ export interface CounterReading {
 export interface ClockDoubt {
   fellFrom: Instant;
   fellTo: Instant;
+  /** If it was ahead, it has been so since this time at the latest. */
+  aheadSince: Instant;
   /** The last good reading before it fell. */
   readAt: Instant;
   /** What the open day has gained since, under the dates that the phone showed. */
@@ -99,8 +101,8 @@ export interface Ledger {
   /** A change of zone whose moment the next reading will tell. */
   move: Stretch | null;
   handovers: Handover[];
-  /** The long unseen stretches, each shorter than the one before. A clock can only leap in one. */
-  absences: TimeRange[];
+  /** The latest time that the clock moved on unseen by about a day or more. It may have leapt. */
+  absence: TimeRange | null;
   doubt: ClockDoubt | null;
   /** Where a wrong clock was when it was put right. Its last steps may have yet to arrive there. */
   leftBehind: (TimeRange & { correctedAt: Instant }) | null;

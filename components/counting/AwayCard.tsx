@@ -34,8 +34,8 @@ export function AwayCard() {
     <Banner
       tint={losses ? 'lemonWash' : 'mintWash'}
       icon="footsteps"
-      title="While you were away"
-      text={[away && describe(away), losses].filter(Boolean).join(' ')}
+      title={away ? 'While you were away' : 'Some days are missing'}
+      text={[away && describe(away), losses].filter(Boolean).join('\n')}
       trailing={<IconButton icon="close" label="Dismiss" onPress={dismiss} />}
       testID="away-card"
     >

@@ -1,5 +1,6 @@
 import { useAppState } from '@/hooks/common/useEngine';
 import { useCountingAdvice } from '@/hooks/counting/useCountingAdvice';
+import { canAskHealth } from '@/stores/motion';
 import { storageProblemOf } from '@/stores/state';
 
 import { CountingStatusLink } from './CountingStatusLink';
@@ -16,7 +17,7 @@ interface CountingAdviceProps {
 export function CountingAdvice({ place }: CountingAdviceProps) {
   const advice = useCountingAdvice();
   const hasOtherProblem = useAppState(
-    (state) => !!(storageProblemOf(state) ?? state.walker.ledger.doubt),
+    (state) => !!(storageProblemOf(state) ?? state.walker.ledger.doubt) || canAskHealth(state),
   );
   const isHome = place === 'home';
   if (!advice) {

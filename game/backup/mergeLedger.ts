@@ -7,7 +7,7 @@ import { readBackTo } from '../counting/advance';
 import { closeGaps, tidyGaps } from '../counting/gaps';
 import { horizonOf, spansOf } from '../counting/ledger';
 import { hourOf } from '../days/day';
-import { EVERY_DATE, dateAt, endOfHourAt, hourAt, startOfDate } from '../time/calendar';
+import { DAY, EVERY_DATE, dateAt, endOfHourAt, hourAt, startOfDate } from '../time/calendar';
 import { holdsInstant, overlap, within, without } from '../time/ranges';
 import { withLedger } from '../walker/walker';
 
@@ -23,7 +23,8 @@ function mergeGaps({ profile, ledger, gaps }: Walker, backup: Backup): Gap[] {
     to: Date.parse(profile.createdAt),
     zones: [ledger.zone, ledger.zone],
     cause: 'betweenPhones',
-    isTold: true,
+    // Less than a day is no news.
+    isTold: Date.parse(profile.createdAt) - backup.savedAt < DAY,
   };
   const beforeThisPhone = within([...backup.gaps, between], { from: 0, to: between.to });
   const saved = within(readTime(backup.profile, backup.savedAt, backup.gaps), {

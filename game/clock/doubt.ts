@@ -3,7 +3,6 @@ import type { ClockDoubt } from '@/types/ledger';
 import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { WRONG_DATE, leapBefore } from './absences';
 import { redate } from './redate';
 import { leaveWrongClock } from './strays';
 import { advance, layFrom, readBackTo } from '../counting/advance';
@@ -27,7 +26,10 @@ import {
 } from '../time/calendar';
 import { withLedger } from '../walker/walker';
 
-export const fallOf = (doubt: ClockDoubt) => doubt.fellFrom - doubt.fellTo;
+/** A clock that is out by this much has the wrong date, and not just the wrong time of day. */
+export const WRONG_DATE = DAY - DISRUPTION;
+
+const fallOf = (doubt: ClockDoubt) => doubt.fellFrom - doubt.fellTo;
 
 /** Time passed unseen as well, so the two clocks are at least the fall apart. */
 const daysApart = (doubt: ClockDoubt) => Math.ceil((fallOf(doubt) - DISRUPTION) / DAY);
@@ -110,8 +112,7 @@ export function confirmClock(walker: Walker): Walker {
   const byYear = daysBetween(fellOn.slice(0, 4) + open.slice(4), open);
   const error = byYear > atLeast && byYear < atLeast + 7 ? byYear : atLeast;
 
-  const leap = leapBefore(walker.ledger, fallOf(doubt));
-  const leaptOn = leap && fallOf(doubt) >= WRONG_DATE ? dateAt(leap.to, zone) : open;
+  const leaptOn = fallOf(doubt) >= WRONG_DATE ? dateAt(doubt.aheadSince, zone) : open;
   const firstWrong = earlierDate(leaptOn, shiftDate(fellOn, 1));
   const trueDate = (date: DateKey) => (date < firstWrong ? date : shiftDate(date, -error));
 

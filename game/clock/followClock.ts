@@ -1,8 +1,8 @@
+import type { Ledger } from '@/types/ledger';
 import type { LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { WRONG_DATE, leapBefore, noteAbsence } from './absences';
-import { comeRight, excuseFrom, fallOf, hasComeRight, reopen } from './doubt';
+import { WRONG_DATE, comeRight, excuseFrom, hasComeRight, reopen } from './doubt';
 import { rewindBoosts } from './redate';
 import { advance, layFrom } from '../counting/advance';
 import { spansOf } from '../counting/ledger';
@@ -10,12 +10,25 @@ import { stepsOf } from '../counting/points';
 import { DISRUPTION, NIGHT } from '../counting/travel';
 import { allDays } from '../days/pastDays';
 import { dateAt, shiftDate, startOfDate } from '../time/calendar';
+import { inOrder } from '../time/ranges';
 import { withLedger } from '../walker/walker';
+
+/** A leap leaves as long a time without steps, so all since the last such time came after it. */
+function aheadSince(ledger: Ledger, fall: number) {
+  const walked = inOrder([...ledger.retired, ...spansOf(ledger)]).filter(
+    ({ from, steps }) => steps > 0 && from >= ledger.countingSince && from < ledger.seenAt,
+  );
+  const starts = [...walked.map(({ from }) => from), ledger.seenAt];
+  return (
+    starts.findLast((at, index) => at - (walked[index - 1]?.to ?? 0) >= fall - DISRUPTION) ??
+    ledger.seenAt
+  );
+}
 
 /** Nothing is moved. Where the date has gone back, counting goes on in doubt. */
 function fallBack(before: Walker, { now, zone }: LocalTime): Walker {
   const { seenAt, readAt } = before.ledger;
-  const date = dateAt(now, zone);
+  const [date, fall] = [dateAt(now, zone), seenAt - now];
   const walker = withLedger(rewindBoosts(before, now), {
     seenAt: now,
     zone,
@@ -23,14 +36,20 @@ function fallBack(before: Walker, { now, zone }: LocalTime): Walker {
     looksBackUntil: null,
     move: null,
   });
-  if (seenAt - now < DISRUPTION || walker.ledger.doubt) return layFrom(walker, now);
+  if (fall < DISRUPTION || walker.ledger.doubt) return layFrom(walker, now);
 
-  const doubt = { fellFrom: seenAt, fellTo: now, readAt, days: [] };
+  const doubt = {
+    fellFrom: seenAt,
+    fellTo: now,
+    aheadSince: aheadSince(before.ledger, fall),
+    readAt,
+    days: [],
+  };
   const days = allDays(walker);
   const kept = days.filter((day) => day.date <= date || day.date > walker.today.date);
-  const leftAt = leapBefore(walker.ledger, fallOf(doubt))?.from || Infinity;
+  const leftAt = walker.ledger.absence?.from ?? Infinity;
   const undoesAnEmptyLeap =
-    (fallOf(doubt) < WRONG_DATE || leftAt <= now + DISRUPTION) &&
+    (fall < WRONG_DATE || leftAt <= now + DISRUPTION) &&
     stepsOf(kept) === stepsOf(days) &&
     !spansOf(walker.ledger).some((span) => span.from > now && span.steps > 0);
   if (date < walker.today.date && !undoesAnEmptyLeap) {
@@ -46,6 +65,9 @@ export function followClock(walker: Walker, time: LocalTime): Walker {
   const { seenAt, doubt } = walker.ledger;
   if (time.now < seenAt) return fallBack(walker, time);
   if (doubt && !hasComeRight(walker, doubt, time)) return advance(walker, time);
-  const noted = noteAbsence(walker, { from: seenAt, to: time.now });
+  const noted =
+    time.now - seenAt < WRONG_DATE
+      ? walker
+      : withLedger(walker, { absence: { from: seenAt, to: time.now } });
   return doubt ? comeRight(noted, doubt, time) : advance(noted, time);
 }

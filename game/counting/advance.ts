@@ -1,4 +1,4 @@
-import type { Ledger } from '@/types/ledger';
+import type { Ledger, StepPoint } from '@/types/ledger';
 import type { DateKey, Instant, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
@@ -20,6 +20,10 @@ export function nextEdge({ ledger: { current, seenAt, zone }, progress }: Walker
 export const isInCurrentSpan = (walker: Walker, { now, zone }: LocalTime) =>
   zone === walker.ledger.zone && now >= walker.ledger.seenAt && now < nextEdge(walker);
 
+/** A recorded point may cross into `at` from the span before, and then that has to be read too. */
+const startOfWalk = (retired: readonly StepPoint[], at: Instant) =>
+  retired.reduceRight((start, { from, to }) => (to >= start ? Math.min(start, from) : start), at);
+
 /** Retires the spans that reach past `from`, and lays new ones from there to the time last seen. */
 export function layFrom(walker: Walker, from: Instant): Walker {
   const { ledger, today } = walker;
@@ -30,7 +34,8 @@ export function layFrom(walker: Walker, from: Instant): Walker {
   const retired = lifted.length > 0 ? retire(ledger, lifted) : ledger.retired;
 
   const start = Math.max(
-    kept.at(-1)?.to ?? Math.min(from, spans[0]?.from ?? from),
+    kept.at(-1)?.to ??
+      (lifted.length > 0 ? startOfWalk(retired, Math.min(from, startOf(ledger))) : startOf(ledger)),
     reachOf(ledger),
   );
   const range = { from: start, to: seenAt + 1 };

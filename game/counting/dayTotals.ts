@@ -5,7 +5,7 @@ import { groupBy } from '@/utils/groupBy';
 import { stepsInside, stepsOf } from './points';
 import { rangeOf } from './spans';
 import { countOfSteps, larger } from '../days/count';
-import { hasExactHours, revise } from '../days/day';
+import { hasExactHours, hourOf, revise } from '../days/day';
 import { changeDay, dayOn } from '../days/pastDays';
 import { DAY } from '../time/calendar';
 import { withLedger } from '../walker/walker';
@@ -25,9 +25,11 @@ export function planDayTotals(walker: Walker) {
     );
     const steps = stepsOf(spans);
     const day = dayOn(walker, date);
-    return isWaiting && isUnbroken && day?.counted.steps === steps && hasExactHours(day)
-      ? [{ ...range, steps, date }]
-      : [];
+    const isAllTheirs =
+      day?.counted.steps === steps &&
+      hasExactHours(day) &&
+      spans.every((span) => span.steps <= hourOf(day, span.hour).steps);
+    return isWaiting && isUnbroken && isAllTheirs ? [{ ...range, steps, date }] : [];
   });
 }
 

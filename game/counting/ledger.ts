@@ -26,7 +26,7 @@ export const newLedger = ({ now, zone }: LocalTime): Ledger => ({
   looksBackUntil: now + DAY,
   move: null,
   handovers: [],
-  absences: [{ from: 0, to: now }],
+  absence: null,
   doubt: null,
   leftBehind: null,
 });

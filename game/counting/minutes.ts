@@ -10,7 +10,7 @@ import { rangeOf } from './spans';
 import { totalOf } from '../days/count';
 import { hourOf, revise, withHour } from '../days/day';
 import { changeDay } from '../days/pastDays';
-import { MINUTE } from '../time/calendar';
+import { HOUR, MINUTE } from '../time/calendar';
 import { lengthOf } from '../time/ranges';
 import { withLedger } from '../walker/walker';
 
@@ -67,7 +67,8 @@ function confirmMinutes(day: Day, hour: number, minutes: readonly number[]): Day
 /** Sets the active minutes of the spans' hours from points of a minute or so. */
 export function withActiveMinutes(walker: Walker, spans: readonly Span[], points: StepPoint[]) {
   const minutes = minutesOf(points);
-  const dated = spans.filter((span) => !span.isDoubted);
+  // Only a span from format 1 is longer than the hour that summer time repeats.
+  const dated = spans.filter((span) => !span.isDoubted && lengthOf(span) <= 2 * HOUR);
   return [...groupBy(dated, hourKey).values()].reduce((next, ofHour) => {
     if (ofHour.every(({ steps }) => steps === 0)) return next;
     const touched: Minutes = new Map();

@@ -51,7 +51,8 @@ export function markRead(walker: Walker, readAt: Instant): Walker {
   // History can lag, so yesterday is read again all day.
   const yesterday = shiftDate(dateAt(readAt, ledger.zone), -1);
   // An absence may have been a leap of the clock, so that steps in it are still on their way.
-  const absence = ledger.absences.findLast(({ to }) => Math.abs(readAt - to) < HOUR);
+  const absence =
+    ledger.absence && Math.abs(readAt - ledger.absence.to) < HOUR ? ledger.absence : null;
   const isLive = (span: Span) =>
     span.needsMinutes ||
     span.to > (absence?.from ?? Infinity) - HOUR ||

@@ -1,16 +1,15 @@
 import * as v from 'valibot';
 
 import { cutSpan } from '@/game/counting/advance';
-import { horizonOf, newLedger } from '@/game/counting/ledger';
+import { newLedger, retire } from '@/game/counting/ledger';
 import { stepsOf } from '@/game/counting/points';
-import { layOut } from '@/game/counting/spans';
+import { layOut, rangeOf } from '@/game/counting/spans';
 import { pastDaysOf } from '@/game/days/pastDays';
-import { isRealDate } from '@/game/time/calendar';
-import { inOrder, within } from '@/game/time/ranges';
+import { DAY, hourAt, isRealDate } from '@/game/time/calendar';
+import { within } from '@/game/time/ranges';
 import { newWalker, withLedger } from '@/game/walker/walker';
 import type { Day } from '@/types/day';
-import type { Ledger } from '@/types/ledger';
-import type { TimeRange } from '@/types/time';
+import type { Ledger, StepPoint } from '@/types/ledger';
 import type { Walker } from '@/types/walker';
 
 import { gapsFrom, minutesSchema, withHoursFrom } from './shared';
@@ -20,8 +19,8 @@ import { dayFigures, dayFrom } from '../dayFigures';
 import type { Envelope } from '../envelope';
 import { count, dateKey, instant, timeRange } from '../schemas';
 
-/** Format 1 kept when each day began and ended. */
-type TimedDay = TimeRange & { day: Day };
+/** Format 1 kept when each day began and ended. `steps` are those that this phone counted. */
+type TimedDay = StepPoint & { day: Day };
 
 const ROW = /\d{4}-\d\d-\d\d(?:,\d+){9},\d+(?:\.\d+)?;/g;
 
@@ -32,7 +31,7 @@ function unpackRow(row: string): TimedDay {
     length = 0,
     steps = 0,
     bonusXp = 0,
-    ,
+    carried = 0,
     activeMinutes = 0,
     flags = 0,
     dailyGoal = 0,
@@ -50,7 +49,7 @@ function unpackRow(row: string): TimedDay {
     strideCm,
     weightKg,
   });
-  return { from, to: from + length, day };
+  return { from, to: from + length, steps: steps - carried, day };
 }
 
 const daysSchema = v.object({
@@ -67,11 +66,17 @@ function areDaysWhole(data: unknown, rows: string[]) {
   return stepsOf(rowsIn(data.archive).map((row) => unpackRow(row).day)) === data.archiveTally.steps;
 }
 
+const spanSchema = v.pipe(
+  v.looseTuple([dateKey, instant, count, count]),
+  v.transform(([, from, length, steps]) => ({ from, to: from + length, steps })),
+);
+
 const todayEntries = {
   today: v.object({ ...dayFigures, start: instant, minutes: minutesSchema }),
   ledger: v.object({
     countingSince: instant,
-    current: v.looseTuple([dateKey, instant, count]),
+    past: v.array(spanSchema),
+    current: spanSchema,
     readAt: instant,
     historyDays: count,
     misdated: v.array(v.object({ ...timeRange, steps: count })),
@@ -80,9 +85,7 @@ const todayEntries = {
 
 type OldLedger = v.InferOutput<typeof todayEntries.ledger>;
 
-const lastSeenBy = ({ current: [, from, length] }: OldLedger) => from + length;
-
-/** All that the phone remembers is read again, which gives those days their hours and adds no step. */
+/** Its spans were up to a day long. They keep what they were credited, so no step is added again. */
 function migrateLedger(
   old: OldLedger,
   parts: Partial<Walker>,
@@ -90,23 +93,29 @@ function migrateLedger(
   days: TimedDay[],
   zone: string,
 ) {
-  const time = { now: lastSeenBy(old), zone };
+  const time = { now: old.current.to, zone };
   const { countingSince, readAt, historyDays, misdated } = old;
+  const spans = [...old.past, old.current];
+  const stillRead = {
+    from: Math.max(rangeOf(spans).from, time.now - historyDays * DAY),
+    to: time.now,
+  };
+  const earlier = days.slice(-historyDays - 1).filter(({ to }) => to <= rangeOf(spans).from);
+  const ahead = misdated.filter(({ from }) => from >= time.now);
   const ledger: Ledger = {
     ...newLedger(time),
     countingSince,
     historyDays,
     readAt: historyDays > 0 ? readAt : time.now,
-    retired: inOrder(misdated),
+    retired: retire(newLedger(time), [...earlier, ...within(spans, rangeOf(spans)), ...ahead]),
     looksBackUntil: null,
   };
   const walker = { ...newWalker('', { ...today, units: 'metric' }, time), ...parts, today, ledger };
-  const remembered = { from: Math.max(countingSince, horizonOf(ledger)), to: time.now };
-  const past = within(days, remembered)
+  const past = within(days, stillRead)
     .flatMap(({ day: { date }, ...range }) =>
       layOut(walker, range, { zone, first: date, last: date }),
     )
-    .map((span) => ({ ...span, isShared: true }));
+    .map((span) => ({ ...span, hour: hourAt(span.to - 1, zone) }));
   return cutSpan(withLedger(walker, { past })).ledger;
 }
 
@@ -132,14 +141,9 @@ export function decodeFormat1(values: ReadonlyMap<string, Envelope>, zone: strin
   if (open.damaged && values.has('today')) damaged.push('today');
   const { today, ledger } = open.fields;
   if (!today) return { parts, damaged };
-  const day = (parts.today = dayFrom(today));
+  const day = (parts.today = withHoursFrom(dayFrom(today), today.start, today.minutes, zone));
   if (!ledger) return { parts, damaged };
-
-  // Minutes that history has yet to confirm may lie in the wrong hour.
-  if (ledger.historyDays === 0 || ledger.readAt >= lastSeenBy(ledger)) {
-    parts.today = withHoursFrom(day, today.start, today.minutes, zone);
-  }
-  days.push({ from: today.start, to: lastSeenBy(ledger), day });
+  days.push({ from: today.start, to: ledger.current.to, steps: 0, day });
   parts.ledger = migrateLedger(ledger, parts, day, days, zone);
   return { parts, damaged };
 }

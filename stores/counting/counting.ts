@@ -40,7 +40,7 @@ export function createCounting(phone: Phone, records: Records, { hold }: Celebra
 
   /** Like `sync`, but it also tries again what an earlier one could not fill. */
   function syncAfresh() {
-    if (store.getState().reading === 'good') store.setState({ reading: 'pending' });
+    store.setState({ reading: 'pending' });
     return sync();
   }
 

@@ -25,9 +25,9 @@ async function fill(gap: Gap, health: Health, records: Records, signal: AbortSig
 
 /** Fills what it can of the gaps, once the walker has been asked. */
 export async function readHealth(health: Health, records: Records, signal: AbortSignal) {
-  const gaps = fillableGaps(records.walker());
-  if (gaps.length === 0) return;
+  if (records.walker().gaps.length === 0) return;
   const healthAccess = await ask(health.access(), signal);
   records.store.setState({ healthAccess });
-  if (healthAccess === 'asked') for (const gap of gaps) await fill(gap, health, records, signal);
+  if (healthAccess !== 'asked') return;
+  for (const gap of fillableGaps(records.walker())) await fill(gap, health, records, signal);
 }

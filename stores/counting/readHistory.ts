@@ -1,3 +1,4 @@
+import { closeGapBetweenPhones } from '@/game/backup/mergeLedger';
 import { advanceToLastSteps, planLookAhead } from '@/game/clock/lookAhead';
 import { applyStrays, planStrays } from '@/game/clock/strays';
 import { applyDayTotals, planDayTotals } from '@/game/counting/dayTotals';
@@ -49,7 +50,7 @@ export function historyReader(history: StepHistory, records: Records, signal: Ab
         (next, handover, index) => applyHandover(next, handover, after[index] ?? 0),
         applyReading(walker, points),
       );
-      return markRead(applied, seenAt);
+      return closeGapBetweenPhones(markRead(applied, seenAt));
     });
   }
 
@@ -72,6 +73,8 @@ export function historyReader(history: StepHistory, records: Records, signal: Ab
 
     async readActiveMinutes() {
       for (const query of minuteQueries(ledger())) {
+        // This can take longer than the system lets a wake run.
+        await records.flush();
         const points = await ask(history.readMinutes(query, signal), signal, MINUTES_LIMIT);
         records.apply((walker) => applyMinutes(walker, query, points));
       }
@@ -96,7 +99,7 @@ export function historyReader(history: StepHistory, records: Records, signal: Ab
         isNews && morning.length > 0
           ? await ask(history.readMinutes(rangeOf(morning), signal), signal, MINUTES_LIMIT)
           : [];
-      records.apply((walker) => applyLookBack(walker, points, minutes));
+      records.apply((walker) => closeGapBetweenPhones(applyLookBack(walker, points, minutes)));
     },
   };
 }

@@ -1,4 +1,3 @@
-import { closeGapBetweenPhones } from '@/game/backup/mergeLedger';
 import { keepsHistory } from '@/game/counting/ledger';
 import { withLedger } from '@/game/walker/walker';
 import type { Phone } from '@/services/phone';
@@ -76,7 +75,6 @@ export function createSync({ steps: source, health }: Phone, records: Records, p
     const history = historyFor(signal);
     if (history) await succeeds(history.readActiveMinutes());
     if (history && builtIn) await succeeds(history.readBeforeOnboarding());
-    records.apply(closeGapBetweenPhones);
     return true;
   }
 

@@ -102,14 +102,14 @@ test('a change that format 1 left in its journal is finished', async () => {
   expectWholeWalker(phone);
 });
 
-test('the days that the phone remembers gain their hours and no step, and counting goes on', async () => {
+test('the days that the phone remembers gain no step, and counting goes on', async () => {
   const phone = upgraded('2026-06-30 22:30');
-  phone.walkDays({ '2026-06-27': 11_700 });
+  phone.walkDays({ '2026-06-29': 11_900 });
   const from = phone.instant('2026-06-30 10:28');
   phone.sensors.walks.push({ from, to: from + 240_000, steps: 12_000 });
   await phone.open();
   expectWholeWalker(phone);
-  expect(phone.hours('2026-06-27')).toEqual({ 10: 11_700 });
+  expect(phone.hours()).toEqual({ 10: 12_000, 22: 200 });
   await phone.walk(100);
   expect(phone.today).toMatchObject({ steps: 12_300, xpEarned: 12_600 });
 });
