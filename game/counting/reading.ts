@@ -10,7 +10,7 @@ import { countOfSteps, plus, totalOf } from '../days/count';
 import { raiseHour } from '../days/day';
 import { changeDay } from '../days/pastDays';
 import { DAY, HOUR, MINUTE, dateAt, shiftDate } from '../time/calendar';
-import { lengthOf } from '../time/ranges';
+import { lengthOf, overlap } from '../time/ranges';
 import { withLedger } from '../walker/walker';
 
 /** What to ask the phone's history for: every span, with what it gave for it last time. */
@@ -26,9 +26,9 @@ export const planReading = (ledger: Ledger): StepPoint[] =>
 /** A point across the very start of the ledger counts from onboarding on, unless it has before. */
 function trimToStart(ledger: Ledger, points: readonly StepPoint[]) {
   const start = startOf(ledger);
-  if (ledger.retired.some(({ to }) => to === start)) return points;
   return points.map((point) => {
     if (point.from >= start || point.to <= start) return point;
+    if (ledger.retired.some((span) => overlap(span, point) > 0)) return point;
     const counted = point.to - Math.max(point.from, Math.min(start, ledger.countingSince));
     const steps = Math.floor((point.steps * counted) / lengthOf(point));
     return { from: start, to: point.to, steps };
@@ -57,10 +57,11 @@ export function markRead(walker: Walker, readAt: Instant): Walker {
     span.needsMinutes ||
     span.to > (absence?.from ?? Infinity) - HOUR ||
     span.to > readAt - (span.date >= yesterday ? 2 * DAY : DAY / 2);
-  const first = ledger.past.findIndex(isLive);
-  const done = first < 0 ? ledger.past : ledger.past.slice(0, first);
+  const past = joinSpans(ledger.past);
+  const first = past.findIndex(isLive);
+  const done = first < 0 ? past : past.slice(0, first);
   return withLedger(walker, {
-    past: joinSpans(ledger.past.slice(done.length)),
+    past: past.slice(done.length),
     retired: done.length > 0 ? retire(ledger, done) : ledger.retired,
     handovers: ledger.handovers.filter(({ to }) => to > readAt - DAY / 2),
     readAt,

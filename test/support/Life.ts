@@ -10,8 +10,6 @@ import { stepsBetween } from '../standins/stepLog';
 export class Life extends TestPhone {
   walked;
   clockError = 0;
-  /** Steps filed under a clock that was not seen to fall are found when their time comes. */
-  lead = 0;
   boostStarts = [];
   /** When each zone began. */
   moves = [{ at: START, zone: 'Europe/Berlin' }];
@@ -38,11 +36,7 @@ export class Life extends TestPhone {
   }
 
   async end() {
-    const at = Math.max(
-      END,
-      this.trueNow + 4 * HOUR,
-      (this.walked.at(-1)?.to ?? 0) + this.lead + 4 * HOUR,
-    );
+    const at = Math.max(END, this.trueNow + 4 * HOUR, (this.walked.at(-1)?.to ?? 0) + 4 * HOUR);
     await this.live({ at });
     this.kill();
     return this;
@@ -103,7 +97,6 @@ export class Life extends TestPhone {
       this.background();
       this.setClock(error - this.clockError);
       this.clockError = error;
-      if (error <= 2 * DAY) this.lead = Math.max(this.lead, error);
     }
     if (wake && this.isOnScreen) return;
     if (!wake) this.background();

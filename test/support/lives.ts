@@ -88,6 +88,9 @@ export const wrongClocks = some(fc.tuple(at, clockError, between(MINUTE, 2 * DAY
       // A clock set back to after the last look just seems to have moved on.
       ...(error < 0 ? [{ at: start + Math.max(-DAY, Math.round(error / 3)), error: 0 }] : []),
       { at: start, error },
+      ...(error > 0 && duration > error - 3 * HOUR
+        ? [{ at: start + duration - SECOND, error }]
+        : []),
       { at: start + (error <= -DAY ? duration % (-error - HOUR) : duration), error: 0 },
     ]),
 );
