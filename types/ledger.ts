@@ -20,7 +20,7 @@ export interface Span extends StepPoint, DayHour {
   isShared: boolean;
   /** Its date is in question, so its steps go to the open day for now. */
   isDoubted: boolean;
-  /** What the phone's history last gave for it. */
+  /** The most that history has given for it, or what it held when the clock came to it again. */
   recorded: number;
   /** History has yet to confirm the active minutes of its hour. */
   needsMinutes: boolean;

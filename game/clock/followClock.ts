@@ -1,5 +1,5 @@
 import type { Ledger } from '@/types/ledger';
-import type { LocalTime } from '@/types/time';
+import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { WRONG_DATE, comeRight, excuseFrom, hasComeRight, reopen } from './doubt';
@@ -8,8 +8,8 @@ import { advance, layFrom } from '../counting/advance';
 import { spansOf } from '../counting/ledger';
 import { stepsOf } from '../counting/points';
 import { DISRUPTION, NIGHT } from '../counting/travel';
-import { allDays } from '../days/pastDays';
-import { dateAt, shiftDate, startOfDate } from '../time/calendar';
+import { allDays, dayOn } from '../days/pastDays';
+import { dateAt, datesFrom, shiftDate, startOfDate } from '../time/calendar';
 import { inOrder } from '../time/ranges';
 import { withLedger } from '../walker/walker';
 
@@ -23,6 +23,13 @@ function aheadSince(ledger: Ledger, fall: number) {
     starts.findLast((at, index) => at - (walked[index - 1]?.to ?? 0) >= fall - DISRUPTION) ??
     ledger.seenAt
   );
+}
+
+/** Under a clock that ran hours ahead, steps in the small hours were the evening's before. */
+function firstRobbedDate(walker: Walker, date: DateKey) {
+  const hasQuietNight = (each: DateKey) =>
+    stepsOf(dayOn(walker, each)?.hours.slice(0, NIGHT.until) ?? []) === 0;
+  return datesFrom(shiftDate(date, -6), 7).findLast(hasQuietNight) ?? date;
 }
 
 /** Nothing is moved. Where the date has gone back, counting goes on in doubt. */
@@ -55,9 +62,7 @@ function fallBack(before: Walker, { now, zone }: LocalTime): Walker {
   if (date < walker.today.date && !undoesAnEmptyLeap) {
     return layFrom(withLedger(walker, { doubt }), startOfDate(date, zone));
   }
-  // Under a clock that ran ahead, steps in the small hours were the evening's before.
-  const tookAnEvening = stepsOf(walker.today.hours.slice(0, NIGHT.until)) > 0;
-  return excuseFrom(reopen(walker, doubt, kept), tookAnEvening ? shiftDate(date, -1) : date);
+  return excuseFrom(reopen(walker, doubt, kept), firstRobbedDate(walker, date));
 }
 
 /** Brings the walker to what the clock says now, forward or back. */

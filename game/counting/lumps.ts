@@ -1,4 +1,4 @@
-import type { CounterReading, Span, StepPoint } from '@/types/ledger';
+import type { CounterReading, StepPoint } from '@/types/ledger';
 import type { LocalTime, TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { apportion, sum } from '@/utils/numbers';
@@ -52,8 +52,10 @@ function countSince(walker: Walker, counter: CounterReading, reading: CounterRea
     reading.sinceBootMs < counter.sinceBootMs ||
     reading.steps < counter.steps - LARGEST_BATCH;
   const from = seenAt - reading.sinceBootMs + (hasRestarted ? 0 : counter.sinceBootMs);
-  const isSinceBoot = (span: Span) => span.from >= from && span.to > readAt;
-  const known = hasRestarted ? stepsOf(spansOf(walker.ledger).filter(isSinceBoot)) : counter.steps;
+  const liveSinceBoot = spansOf(walker.ledger)
+    .filter((span) => span.from >= from && span.to > readAt)
+    .map((span) => span.steps - span.recorded);
+  const known = hasRestarted ? sum(liveSinceBoot) : counter.steps;
   const lump = { from, to: seenAt, steps: reading.steps - known };
 
   // A restart loses the steps before it, so every day since the last reading is an estimate.

@@ -57,7 +57,12 @@ export class FakeSensors {
     this.walks = this.walks.flatMap((walk) => {
       const now = this.nowFor(walk);
       const steps = stepsBetween([walk], 0, now);
-      const done = { ...walk, to: Math.min(walk.to, now), steps, drift: (walk.drift ?? 0) + by };
+      const done = {
+        ...walk,
+        to: walk.from + (steps * (walk.to - walk.from)) / walk.steps,
+        steps,
+        drift: (walk.drift ?? 0) + by,
+      };
       const rest = {
         from: Math.max(walk.from, now) + by,
         to: walk.to + by,

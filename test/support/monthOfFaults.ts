@@ -1,7 +1,6 @@
 import { outcomeOf } from '@/game/duels/duel';
 
-import { WITH_HISTORY } from '../support/TestPhone';
-import { liveAMonth, oldPhonesBackup } from '../support/month';
+import { liveAMonth, oldPhonesBackup } from './month';
 
 function endingOf(phone) {
   const { walker, game } = phone.state;
@@ -16,13 +15,13 @@ function endingOf(phone) {
   };
 }
 
-describe.each(WITH_HISTORY)('a month of every feature on %s', (kind) => {
+export function testAMonthOn(kind) {
   test.each([
     ['kill', 'write'],
     ['failure', 'write'],
     ['failure', 'read'],
   ])(
-    'ends the same with a %s at any %s',
+    'a month of every feature ends the same with a %s at any %s',
     async (fault, call) => {
       const backup = await oldPhonesBackup();
       const clean = await liveAMonth(kind, backup);
@@ -42,4 +41,4 @@ describe.each(WITH_HISTORY)('a month of every feature on %s', (kind) => {
     },
     600_000,
   );
-});
+}
