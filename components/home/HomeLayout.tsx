@@ -4,20 +4,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Deferred } from '@/components/common/Deferred';
-import { TOP_LEVEL } from '@/config/ranks';
 import { useMeasure } from '@/hooks/common/useMeasure';
 import { HeightTaken, useSafeHeight, useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useTheme } from '@/hooks/common/useTheme';
 import { useHour, useRank } from '@/hooks/home/useHome';
 import { LANDS } from '@/styles/scene/lands';
-import { mixColours } from '@/utils/colours';
 
-/** The least that the scene keeps: its edge, or a small picture on a page that must scroll anyway. */
+/** The least that the scene keeps: a gap, or a small picture on a page that must scroll anyway. */
 const LEAST_SCENE = { squeezed: 6, scrolling: 130 };
 /** A page that is too tall by less than this still shows its buttons. */
 const SLACK = 30;
-/** How far down the scene the sky turns to the horizon's colour. */
-const GLOW = { overHills: [0, 0.27, 0.6], underStars: [0, 0.48, 0.74] } as const;
 
 interface HomeLayoutProps {
   sky: ReactNode;
@@ -35,14 +31,14 @@ interface HomeLayoutProps {
 export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutProps) {
   const insets = useSafeAreaInsets();
   const fit = useSizeForHeight();
-  const [zenith, middle, horizon] = useHour().sky;
-  const { level, band } = useRank().rank;
-  const groundColour = LANDS[band].ground[useTheme().scheme];
+  const [zenith, middle] = useHour().sky;
+  const groundColour = LANDS[useRank().rank.band].ground[useTheme().scheme];
   const [cardsSize, onCardsLayout] = useMeasure();
   const [above, onAboveLayout] = useMeasure();
   const [below, onBelowLayout] = useMeasure();
   const taken = cardsSize?.height ?? 0;
   const mustScroll = (above?.height ?? 0) + (below?.height ?? 0) > useSafeHeight() + SLACK;
+  const minHeight = LEAST_SCENE[mustScroll ? 'scrolling' : 'squeezed'];
 
   return (
     <View
@@ -60,13 +56,9 @@ export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutPro
             {cards}
           </View>
         </View>
-        <LinearGradient
-          colors={[middle, mixColours(middle, horizon, 0.25), horizon]}
-          locations={GLOW[level === TOP_LEVEL ? 'underStars' : 'overHills']}
-          style={[styles.scene, { minHeight: LEAST_SCENE[mustScroll ? 'scrolling' : 'squeezed'] }]}
-        >
+        <View style={[styles.scene, { minHeight, backgroundColor: middle }]}>
           <Deferred>{scene}</Deferred>
-        </LinearGradient>
+        </View>
         <View onLayout={onBelowLayout} style={[styles.ground, { backgroundColor: groundColour }]}>
           <HeightTaken value={taken}>
             <Deferred>{ground}</Deferred>
