@@ -2,22 +2,40 @@ import type { Backup } from '@/types/backup';
 import type { Count, Day } from '@/types/day';
 import type { Walker } from '@/types/walker';
 
+import { readTime } from './mergeLedger';
 import { spansOf } from '../counting/ledger';
+import { sameHour } from '../counting/spans';
 import { latestCorrections } from '../days/corrections';
 import { countOfSteps, larger, plus, totalOf } from '../days/count';
 import { NO_HOURS, combineCounts, hasExactHours, revise, settingsOf } from '../days/day';
-import { dateAt, hourAt } from '../time/calendar';
+import { HOUR, dateAt, endOfHourAt, hourAt } from '../time/calendar';
+import { within } from '../time/ranges';
 
-/** By hour, what this phone is known to have counted on a day after the backup was made. */
-function countedAfter({ ledger, profile }: Walker, { savedAt }: Backup) {
+/** Of the hours in which the backup's time begins and ends, those where the two sides share none. */
+function unsharedHours({ ledger: { zone, seenAt }, profile, gaps }: Walker, backup: Backup) {
+  const saved = { from: Date.parse(backup.profile.createdAt), to: backup.savedAt };
+  const shared = within(readTime(profile, seenAt, gaps), saved);
+  return [saved.from, saved.to].flatMap((at) => {
+    const to = endOfHourAt(at, zone);
+    const isShared = within(shared, { from: to - HOUR, to }).length > 0;
+    return isShared ? [] : [{ date: dateAt(at, zone), hour: hourAt(at, zone) }];
+  });
+}
+
+/** By hour, what a day holds that is known to lie outside the backup's time. */
+function countedApart(walker: Walker, backup: Backup) {
+  const [{ ledger, profile }, { savedAt }] = [walker, backup];
+  const unshared = unsharedHours(walker, backup);
   const [savedOn, savedIn] = [dateAt(savedAt, ledger.zone), hourAt(savedAt, ledger.zone)];
   const later = spansOf(ledger).filter((span) => span.from >= savedAt);
 
   return (held: Day, saved: Day): readonly Count[] => {
     if (Date.parse(profile.createdAt) >= savedAt) return held.hours;
-    if (held.date < savedOn) return NO_HOURS;
+    if (held.date < savedOn && held.date !== unshared[0]?.date) return NO_HOURS;
     return held.hours.map((count, hour) => {
-      if ((held.date > savedOn || hour > savedIn) && !saved.hours[hour]?.steps) return count;
+      if (unshared.some((each) => sameHour(each, { date: held.date, hour }))) return count;
+      const isLater = held.date === savedOn ? hour > savedIn : held.date > savedOn;
+      if (isLater && !saved.hours[hour]?.steps) return count;
       const spans = later.filter((span) => span.date === held.date && span.hour === hour);
       return totalOf(spans.map((span) => countOfSteps(span.steps, span.isBoosted)));
     });
@@ -25,10 +43,10 @@ function countedAfter({ ledger, profile }: Walker, { savedAt }: Backup) {
 }
 
 /** Each hour keeps its larger count. Where hours cannot be trusted, the day does. */
-function mergeDay(held: Day, saved: Day, after: readonly Count[]): Day {
+function mergeDay(held: Day, saved: Day, apart: readonly Count[]): Day {
   const joined = {
     ...saved,
-    ...combineCounts(saved, { hours: after, counted: totalOf(after) }, plus),
+    ...combineCounts(saved, { hours: apart, counted: totalOf(apart) }, plus),
   };
   const fuller = joined.counted.steps > held.counted.steps ? joined : held;
   const { hours, counted } =
@@ -49,11 +67,11 @@ function mergeDay(held: Day, saved: Day, after: readonly Count[]): Day {
 
 export function mergeDays(walker: Walker, held: readonly Day[], backup: Backup): Day[] {
   const isOwn = walker.ledger.countingSince === backup.countingSince;
-  const after = isOwn ? () => NO_HOURS : countedAfter(walker, backup);
+  const apart = isOwn ? () => NO_HOURS : countedApart(walker, backup);
   const days = new Map(held.map((day) => [day.date, day]));
   for (const saved of backup.days) {
     const day = days.get(saved.date);
-    days.set(saved.date, day ? mergeDay(day, saved, after(day, saved)) : saved);
+    days.set(saved.date, day ? mergeDay(day, saved, apart(day, saved)) : saved);
   }
   return [...days.values()];
 }

@@ -12,7 +12,7 @@ import { holdsInstant, overlap, within, without } from '../time/ranges';
 import { withLedger } from '../walker/walker';
 
 /** The time whose steps one side has. */
-const readTime = ({ createdAt }: Profile, until: Instant, gaps: Gap[]) =>
+export const readTime = ({ createdAt }: Profile, until: Instant, gaps: Gap[]) =>
   without([{ from: Date.parse(createdAt), to: until }], gaps);
 
 /** The time that neither side has read, any between the two included. */

@@ -10,7 +10,7 @@ import { closeGaps, reachOf } from '../counting/gaps';
 import { asLedgerSpans, horizonOf, spansOf } from '../counting/ledger';
 import { DISRUPTION } from '../counting/travel';
 import { addDay, takeFromDay } from '../days/day';
-import { allDays, changeDay, firstDateOf, markDays, withAllDays } from '../days/pastDays';
+import { allDays, changeDay, dayOn, firstDateOf, markDays, withAllDays } from '../days/pastDays';
 import { reopenUnfinishedDuels } from '../duels/duel';
 import {
   DAY,
@@ -132,5 +132,8 @@ export function confirmClock(walker: Walker): Walker {
     days.filter((day) => day.date < firstWrong),
   );
   const moved = addDays(addDays(opened, wrong, trueDate), doubt.days);
-  return excuseFrom(moved, earlierDate(fellOn, trueDate(wrong[0]?.date ?? open)));
+  const first = earlierDate(fellOn, trueDate(wrong[0]?.date ?? open));
+  // An empty day just before them may mean that the clock was a day further out.
+  const eve = shiftDate(first, -1);
+  return excuseFrom(moved, dayOn(moved, eve)?.steps ? first : eve);
 }

@@ -2,9 +2,9 @@ import * as v from 'valibot';
 
 import { cutSpan } from '@/game/counting/advance';
 import { newLedger, retire } from '@/game/counting/ledger';
-import { stepsOf } from '@/game/counting/points';
 import { layOut, rangeOf } from '@/game/counting/spans';
 import { pastDaysOf } from '@/game/days/pastDays';
+import { totalsOfDays } from '@/game/days/totals';
 import { DAY, hourAt, isRealDate } from '@/game/time/calendar';
 import { within } from '@/game/time/ranges';
 import { newWalker, withLedger } from '@/game/walker/walker';
@@ -55,7 +55,7 @@ function unpackRow(row: string): TimedDay {
 const daysSchema = v.object({
   archive: v.string(),
   recent: v.string(),
-  archiveTally: v.object({ steps: count }),
+  archiveTally: v.object({ steps: count, totalXp: count, distanceCm: count }),
 });
 
 const rowsIn = (text: string) =>
@@ -63,7 +63,17 @@ const rowsIn = (text: string) =>
 
 function areDaysWhole(data: unknown, rows: string[]) {
   if (!v.is(daysSchema, data) || rows.join('') !== data.archive + data.recent) return false;
-  return stepsOf(rowsIn(data.archive).map((row) => unpackRow(row).day)) === data.archiveTally.steps;
+  const isInOrder = rows.every((row, index) => row.slice(0, 10) > (rows[index - 1] ?? ''));
+  const { steps, totalXp, distanceCm } = totalsOfDays(
+    rowsIn(data.archive).map((row) => unpackRow(row).day),
+  );
+  const stated = data.archiveTally;
+  return (
+    isInOrder &&
+    steps === stated.steps &&
+    totalXp === stated.totalXp &&
+    distanceCm === stated.distanceCm
+  );
 }
 
 const spanSchema = v.pipe(

@@ -188,6 +188,27 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     },
   );
 
+  test('a correction first seen a day later keeps the streak and every step', async () => {
+    const phone = await fiveDays(kind);
+    await openAfterSetting(phone, 3 * DAY);
+    await walkNightly(phone, ['2026-06-09']);
+    phone.kill();
+    phone.setClock(-3 * DAY);
+    await walkNightly(phone, ['2026-06-07']);
+    await phone.confirmClock();
+    expect(phone.game).toMatchObject({ streak: 5, lifetime: { steps: 63_000 } });
+  });
+
+  test('steps still on their way when the clock is put right are found', async () => {
+    const phone = await fiveDays(kind);
+    phone.sensors.lag = 20 * MINUTE;
+    await openAfterSetting(phone, 30 * DAY);
+    await walkAt(phone, Date.now(), 1000);
+    await openAfterSetting(phone, -30 * DAY);
+    await phone.relaunch('2026-06-06 08:00');
+    expect(phone.day('2026-06-05').steps).toBe(10_000);
+  });
+
   test('a clock two days ahead for five days moves all five back', async () => {
     const phone = await fiveDays(kind);
     await openAfterSetting(phone, 2 * DAY);

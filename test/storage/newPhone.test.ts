@@ -127,6 +127,27 @@ test('each setting that was not typed on the new phone comes from the backup, fo
   expect([untouched.game.streak, untouched.day('2026-06-02').strideCm]).toEqual([2, 80]);
 });
 
+test('two backups that share an hour give the same in either order', async () => {
+  const backups = [];
+  for (const [from, steps] of [
+    ['10:00', 2000],
+    ['10:30', 500],
+  ]) {
+    const phone = await new TestPhone('ios', `2026-06-01 ${from}`).onboard();
+    await phone.walk(steps);
+    backups.push(await backUpAt(phone));
+  }
+  for (const order of [
+    [0, 1, 0, 1],
+    [1, 0, 1, 0],
+  ]) {
+    const phone = await new TestPhone('ios', '2026-06-01 15:00').onboard();
+    for (const index of order) await phone.restore(backups[index]);
+    expect(phone.hours()).toEqual({ 10: 2500 });
+    phone.kill();
+  }
+});
+
 test('a restore with reminders on asks for notifications', async () => {
   const old = await new TestPhone().onboard();
   await old.engine.reminders.setOn(true);
