@@ -24,6 +24,7 @@ export const progressSchema = v.object({
   lastReminderAt: v.nullable(instant),
   plannedReminders: shortList(instant),
   lastBackupAt: v.optional(v.nullable(instant), null),
+  hasUnseenRepair: v.optional(v.boolean(), false),
   wasBackupMentioned: v.optional(v.boolean(), false),
 });
 

@@ -2,11 +2,15 @@ import { advance, cutSpan } from '@/game/counting/advance';
 import { newLedger } from '@/game/counting/ledger';
 import { blankDay, settingsOf } from '@/game/days/day';
 import { visitOf } from '@/game/news/absence';
+import { withoutNews } from '@/game/news/notices';
 import { dateAt, shiftDate, startOfDate } from '@/game/time/calendar';
 import { gameStateOf } from '@/game/walker/gameState';
+import { rebuildAwards } from '@/game/walker/judgeDays';
 import { withLedger, withProgress } from '@/game/walker/walker';
 import type { Walker } from '@/types/walker';
 import { clamp } from '@/utils/numbers';
+
+import type { Stored } from './reader';
 
 /** The open day is read again, and whatever it already holds is not added twice. */
 function withNewLedger(walker: Walker): Walker {
@@ -27,7 +31,7 @@ function withNewLedger(walker: Walker): Walker {
 }
 
 /** Fills in whatever storage lacks from the parts that it has, and the rest from a new walker. */
-export function completeWalker(parts: Partial<Walker>, blank: Walker): Walker {
+function completeWalker(parts: Partial<Walker>, blank: Walker): Walker {
   const { zone } = blank.ledger;
   const lastClosed = () => parts.pastDays?.at(-1)?.records().at(-1);
   const firstDate = parts.pastDays?.[0]?.totals().firstDate;
@@ -47,4 +51,12 @@ export function completeWalker(parts: Partial<Walker>, blank: Walker): Walker {
   return parts.progress
     ? walker
     : withProgress(walker, { celebratedLevel: gameStateOf(walker).level });
+}
+
+/** The whole walker, whether storage was sound, damaged or of an older format. */
+export function walkerFrom({ parts, damaged, isCurrent }: Stored, blank: Walker): Walker {
+  const whole = completeWalker(parts, blank);
+  if (isCurrent) return whole;
+  const judged = rebuildAwards(whole);
+  return damaged.size > 0 ? withProgress(withoutNews(judged), { hasUnseenRepair: true }) : judged;
 }

@@ -4,6 +4,7 @@ import { followClock } from '@/game/clock/followClock';
 import { datesOfGaps } from '@/game/counting/gaps';
 import { stepsOf } from '@/game/counting/points';
 import { allDays } from '@/game/days/pastDays';
+import { withoutNews } from '@/game/news/notices';
 import { MOST_DATES_APART, daysBetween } from '@/game/time/calendar';
 import { withLedger, withProgress } from '@/game/walker/walker';
 import { readBackupFile, writeBackupFile, type FileProblem } from '@/repositories/backupFile';
@@ -18,7 +19,7 @@ import { memoizeLast } from '@/utils/memoizeLast';
 import { fail, succeed, succeeds, type Result } from '@/utils/result';
 
 import type { Counting } from './counting/counting';
-import { asOldNews, type Records } from './records';
+import type { Records } from './records';
 import type { Reminders } from './reminders';
 
 export const LARGEST_BACKUP_MB = 10;
@@ -116,7 +117,7 @@ export function createBackups(
     /** During Onboarding, this also ends it. */
     async restore(backup: Backup): Promise<Result<null, BackupProblem>> {
       await (records.isWalking() ? counting.sync() : succeeds(steps.requestAccess()));
-      const restored = memoizeLast((walker: Walker) => asOldNews(merge(heldNow(walker), backup)));
+      const restored = memoizeLast((walker: Walker) => withoutNews(merge(heldNow(walker), backup)));
       if (!fitsInStorage(restored(records.walker()))) return fail('tooMuch');
       const walker = await records.saveFirst(restored);
       if (!walker) return fail('unsaved');

@@ -1,12 +1,11 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
 import { followClock } from '@/game/clock/followClock';
 import { visitOf } from '@/game/news/absence';
-import { withNews, withoutNews } from '@/game/news/notices';
+import { withNews } from '@/game/news/notices';
 import { gameStateOf } from '@/game/walker/gameState';
-import { rebuildAwards } from '@/game/walker/judgeDays';
 import { newWalker, withLedger } from '@/game/walker/walker';
 import { createReader } from '@/repositories/reader';
-import { completeWalker } from '@/repositories/repair';
+import { walkerFrom } from '@/repositories/repair';
 import { createWriter, type Writer } from '@/repositories/writer';
 import type { Phone } from '@/services/phone';
 import type { LocalTime } from '@/types/time';
@@ -16,9 +15,6 @@ import { fail } from '@/utils/result';
 import { createAppStore, freshState } from './state';
 
 type Change = (walker: Walker) => Walker;
-
-/** For a restored or repaired walker, none of whose awards is new. */
-export const asOldNews = (walker: Walker) => withoutNews(walker, gameStateOf(walker));
 
 /** The walker's facts in memory and in storage. Every change goes through `show`. */
 export function createRecords({ storage, clock, system, steps }: Phone) {
@@ -133,19 +129,14 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
         const inMemory = isFirstTry ? freshState('walking', blank, time()) : {};
         return store.setState({ ...inMemory, readProblem: result.problem });
       }
-      const { parts, damaged, isCurrent } = result.value;
       writer = createWriter(storage, result.value, clock.now());
-      if (Object.keys(parts).length === 0) {
+      if (Object.keys(result.value.parts).length === 0) {
         store.setState(freshState('onboarding', blank, time()));
         return void flush();
       }
-      const wasRepaired = damaged.size > 0;
-      const whole = completeWalker(
-        parts,
-        withLedger(blank, { historyDays: steps.history?.days ?? 0 }),
-      );
-      const judged = isCurrent ? whole : rebuildAwards(whole);
-      const walker = adopt(wasRepaired ? asOldNews(judged) : judged);
+      const historyDays = steps.history?.days ?? 0;
+      const walker = adopt(walkerFrom(result.value, withLedger(blank, { historyDays })));
+      const wasRepaired = walker.progress.hasUnseenRepair;
       store.setState({ ...freshState('walking', walker, time()), wasRepaired });
       void commit(walker);
     },

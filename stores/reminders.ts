@@ -20,14 +20,17 @@ export function createReminders({ notifier }: Phone, records: Records) {
   const { store } = records;
 
   async function applyPlan() {
-    const { phase, readProblem } = store.getState();
+    const { phase, readProblem, inForeground } = store.getState();
     // Reminders that an unread walker planned stay as they are.
     if (phase === 'loading' || readProblem) return;
     const notifications = await notifier.permission();
     store.setState({ notifications });
 
     const plan = (walker: Walker) =>
-      planReminders(walker, records.time(), notifications === 'granted');
+      planReminders(walker, records.time(), {
+        isAllowed: notifications === 'granted',
+        inForeground,
+      });
     const wanted = plan(records.walker());
     if (wanted !== records.walker()) await records.updateIfSaved(plan);
     // Only stored times are scheduled: a later launch would not know to leave a gap after others.

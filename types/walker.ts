@@ -42,6 +42,8 @@ export interface Progress extends News {
   lastBackupAt: Instant | null;
   /** Home has said that the last backup is old. */
   wasBackupMentioned: boolean;
+  /** Storage was repaired, perhaps in a wake, and the app has not been on screen since. */
+  hasUnseenRepair: boolean;
   lastReminderAt: Instant | null;
   plannedReminders: Instant[];
 }

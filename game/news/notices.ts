@@ -5,7 +5,7 @@ import type { Awards, Walker } from '@/types/walker';
 import { dayOn } from '../days/pastDays';
 import { constellationsAt } from '../sky/nightSky';
 import { daysBetween } from '../time/calendar';
-import type { GameState } from '../walker/gameState';
+import { gameStateOf, type GameState } from '../walker/gameState';
 import { keepAwards } from '../walker/judgeDays';
 import { withProgress } from '../walker/walker';
 
@@ -124,7 +124,7 @@ export const withNews = (walker: Walker, game: GameState, before: Walker) =>
   takeNews(walker, game, before, enqueue);
 
 /** For a restored or repaired walker, whose goal, stars, records and awards are old news. */
-export const withoutNews = (walker: Walker, game: GameState) =>
+export const withoutNews = (walker: Walker, game = gameStateOf(walker)) =>
   withProgress(
     takeNews(walker, game, walker, (waiting) => waiting),
     { celebratedConstellations: constellationsAt(game.stars) },

@@ -26,13 +26,22 @@ function nextTimes({ profile, today }: Walker, { now, zone }: LocalTime, lastAt:
  * No code runs when a notification fires, so the gap and the goal are checked here, beforehand.
  * A planned time that has passed counts as sent.
  */
-export function planReminders(walker: Walker, time: LocalTime, isAllowed: boolean): Walker {
+export function planReminders(
+  walker: Walker,
+  time: LocalTime,
+  { isAllowed, inForeground }: Record<'isAllowed' | 'inForeground', boolean>,
+): Walker {
   const { profile, progress } = walker;
   const { now } = time;
   const lastSent = progress.plannedReminders.findLast((at) => at <= now) ?? progress.lastReminderAt;
   const lastReminderAt = lastSent === null ? null : Math.min(lastSent, now);
+  // A wake moves the reminders that are left, and adds none.
+  const isIgnored = !inForeground && walker.lastVisit.at < (lastReminderAt ?? 0);
+  const count = isIgnored
+    ? progress.plannedReminders.filter((at) => at > now).length
+    : REMINDERS_AHEAD;
   const plannedReminders =
-    isAllowed && profile.remindersOn ? nextTimes(walker, time, lastReminderAt) : [];
+    isAllowed && profile.remindersOn ? nextTimes(walker, time, lastReminderAt).slice(0, count) : [];
   const isUnchanged =
     lastReminderAt === progress.lastReminderAt &&
     `${plannedReminders}` === `${progress.plannedReminders}`;

@@ -16,6 +16,7 @@ export const NEW_PROGRESS: Progress = {
   winningDays: {},
   lastBackupAt: null,
   wasBackupMentioned: false,
+  hasUnseenRepair: false,
   lastReminderAt: null,
   plannedReminders: [],
 };

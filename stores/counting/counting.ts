@@ -3,6 +3,7 @@ import { isInCurrentSpan } from '@/game/counting/advance';
 import { edgeAfter } from '@/game/counting/spans';
 import { summariseAbsence } from '@/game/news/absence';
 import { MINUTE } from '@/game/time/calendar';
+import { withProgress } from '@/game/walker/walker';
 import type { Phone } from '@/services/phone';
 import type { Walker } from '@/types/walker';
 
@@ -13,6 +14,9 @@ import type { Records } from '../records';
 
 /** History lags, so an open app looks again now and then. */
 const REREAD_AFTER = 5 * MINUTE;
+
+const seeRepair = (walker: Walker) =>
+  walker.progress.hasUnseenRepair ? withProgress(walker, { hasUnseenRepair: false }) : walker;
 
 /** Decides when to sync, and keeps the live sensor and the clock running while the app is on screen. */
 export function createCounting(phone: Phone, records: Records, { hold }: Celebrations) {
@@ -69,6 +73,7 @@ export function createCounting(phone: Phone, records: Records, { hold }: Celebra
     async resume() {
       if (!records.isWalking()) return;
       store.setState({ lastVisit: records.walker().lastVisit });
+      records.apply(seeRepair);
       scheduleTick();
       await catchUp();
     },

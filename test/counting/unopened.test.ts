@@ -62,6 +62,25 @@ describe.each(WITH_HISTORY)('a wake on %s', (kind) => {
     expect(phone.notifications.pending[0]).toBe(instantOf('2026-06-02', '21:00', 'Asia/Tokyo'));
   });
 
+  test('sends no more than three reminders to a walker who stays away', async () => {
+    const phone = await new TestPhone(kind).onboard();
+    await phone.engine.reminders.setOn(true);
+    await settle();
+    phone.kill();
+    for (const date of datesFrom('2026-06-01', 20)) await phone.wake(`${date} 20:00`);
+    expect([phone.notifications.fired.length, phone.notifications.pending]).toEqual([3, []]);
+    await phone.relaunch();
+    expect(phone.notifications.pending).toHaveLength(3);
+  });
+
+  test('leaves news of damage that it repaired for the next opening', async () => {
+    const phone = await awayFor(['2026-06-01'], kind);
+    phone.storage.values.set('cairnstep/badges', '?');
+    await phone.wake('2026-06-01 14:00');
+    await phone.relaunch();
+    expect(phone.state.wasRepaired).toBe(true);
+  });
+
   test('does not come before onboarding or after Delete all', async () => {
     const phone = new TestPhone(kind);
     await phone.open();
