@@ -73,7 +73,7 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
   /** Puts another walker in place of the present one, with no news of how the two differ. */
   function replace(walker: Walker) {
     store.setState({ phase: 'walking', walker, game: gameStateOf(walker) });
-    return commit(walker);
+    return commit(current());
   }
 
   /** Stores what a rule makes of the walker, before anything shows. Null if storage refuses. */
@@ -138,7 +138,7 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
       const walker = adopt(walkerFrom(result.value, withLedger(blank, { historyDays })));
       const wasRepaired = walker.progress.hasUnseenRepair;
       store.setState({ ...freshState('walking', walker, time()), wasRepaired });
-      void commit(walker);
+      void commit(current());
     },
 
     /** False, with nothing changed, if the order could not be stored. */
