@@ -45,15 +45,19 @@ export async function noteInJournal(storage: KeyValueStorage, entry: JournalEntr
   await storage.set(JOURNAL_KEY, seal(Object.fromEntries(noted)));
 }
 
+async function removeUnder(storage: KeyValueStorage, prefix: string) {
+  const keys = await storage.keys();
+  const found = keys.filter((key) => key.startsWith(prefix) && key !== JOURNAL_KEY);
+  if (found.length > 0) await storage.remove(found);
+}
+
 export async function carryOut(storage: KeyValueStorage, entry: JournalEntry) {
   if (entry === 'erase') {
-    const keys = await storage.keys();
-    const ours = keys.filter((key) => key.startsWith(KEY_PREFIX) && key !== JOURNAL_KEY);
-    if (ours.length > 0) await storage.remove(ours);
+    await removeUnder(storage, KEY_PREFIX);
     return storage.remove([JOURNAL_KEY]);
   }
   for (const [key, text] of entry) await storage.set(key, text);
   await storage.remove([JOURNAL_KEY]);
-  const staged = entry.filter(([, text]) => isLong(text));
-  if (staged.length > 0) await storage.remove(staged.map(([key]) => KEY_PREFIX + stagedName(key)));
+  // This also clears whatever a kill left staged.
+  if (entry.some(([, text]) => isLong(text))) await removeUnder(storage, KEY_PREFIX + STAGED);
 }

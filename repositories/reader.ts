@@ -74,21 +74,22 @@ function decode(values: Values, zone: string): Result<Stored, ReadProblem> {
 /** Reads every value, and rejects if any cannot be read. It writes nothing. */
 export function createReader(storage: KeyValueStorage) {
   // After a failed read iOS can answer null for a value that exists, and leave it off the list.
-  const unread = new Set<string>();
+  const expected = new Set<string>();
+
+  async function readValue(key: string) {
+    const wasExpected = expected.has(key) || key === KEY_PREFIX + DAYS;
+    expected.add(key);
+    const text = await storage.get(key);
+    if (text === null && wasExpected) throw new Error('Storage could not be read');
+    expected.delete(key);
+    // Without a failure first, null is a value that a kill lost. Its key stays on iOS's list.
+    return text === null ? [] : [[key.slice(KEY_PREFIX.length), unseal(text)] as const];
+  }
 
   return async function read(zone: string): Promise<Result<Stored, ReadProblem>> {
-    for (const key of await storage.keys()) {
-      if (key.startsWith(KEY_PREFIX) && !key.startsWith(SET_ASIDE)) unread.add(key);
-    }
-    const values: Values = new Map();
-    await Promise.all(
-      [...unread].map(async (key) => {
-        const text = await storage.get(key);
-        if (text === null) throw new Error('Storage could not be read');
-        values.set(key.slice(KEY_PREFIX.length), unseal(text));
-      }),
-    );
-    unread.clear();
-    return decode(values, zone);
+    const isOurs = (key: string) => key.startsWith(KEY_PREFIX) && !key.startsWith(SET_ASIDE);
+    const keys = new Set([...(await storage.keys()).filter(isOurs), ...expected]);
+    const values = await Promise.all([...keys].map(readValue));
+    return decode(new Map(values.flat()), zone);
   };
 }

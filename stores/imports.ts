@@ -23,7 +23,7 @@ type PhoneRefusal =
   | 'fileFailed'
   | 'healthFailed'
   | 'healthEmpty'
-  | 'historyUnread'
+  | 'storageUnread'
   | 'tooMuch'
   | 'unsaved';
 
@@ -86,7 +86,7 @@ export function createImports({ files, health }: Phone, records: Records, counti
   }
 
   const looking = (look: () => Promise<ImportStage | null>, failure: PhoneRefusal) => async () =>
-    store.getState().readProblem ? refuse('historyUnread') : look().catch(() => refuse(failure));
+    store.getState().readProblem ? refuse('storageUnread') : look().catch(() => refuse(failure));
 
   return {
     /** Changes nothing. Null if the walker backs out. */

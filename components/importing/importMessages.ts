@@ -24,7 +24,7 @@ const REFUSALS: Record<Exclude<ImportRefusal['cause'], 'openQuote'>, string> = {
   healthFailed: 'Apple Health didn’t answer. Try again.',
   healthEmpty:
     'Apple Health gave no steps from before your first day. If it has some, open Settings → Privacy & Security → Health → Cairnstep and switch on Steps.',
-  historyUnread: 'Your history on this phone has to be read first. Home says what is wrong.',
+  storageUnread: 'Your history on this phone has to be read first. Home says what is wrong.',
   tooMuch: 'Those days are more than this phone can store. Nothing was changed.',
   unsaved:
     'The phone couldn’t save those days, so nothing was changed. Check its free space and try again.',

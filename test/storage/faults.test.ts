@@ -159,10 +159,10 @@ test('damaged data stays where it is while it cannot be set aside', async () => 
   ]);
 });
 
-test('an open day that iOS lost is read again', async () => {
+test('an open day that iOS lost, and still lists, is read again', async () => {
   const phone = await seasonedPhone();
   const { lifetime } = phone.game;
-  phone.storage.values.delete('cairnstep/today');
+  phone.storage.values.set('cairnstep/today', null);
   await phone.relaunch();
   expect(phone.game.lifetime).toEqual(lifetime);
 });
