@@ -119,9 +119,7 @@ export function createBackups(
       await (records.isWalking() ? counting.sync() : succeeds(steps.requestAccess()));
       const restored = memoizeLast((walker: Walker) => withoutNews(merge(heldNow(walker), backup)));
       if (!fitsInStorage(restored(records.walker()))) return fail('tooMuch');
-      const walker = await records.saveFirst(restored);
-      if (!walker) return fail('unsaved');
-      void records.replace(walker);
+      if (!(await records.replaceIfSaved(restored))) return fail('unsaved');
       store.setState({ wasRepaired: false });
       await Promise.all([counting.syncAfresh(), reminders.askIfWanted()]);
       return succeed(null);

@@ -76,16 +76,16 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
     return commit(current());
   }
 
-  /** Stores what a rule makes of the walker, before anything shows. Null if storage refuses. */
-  async function saveFirst(change: Change) {
+  /** Stores what a rule makes of the walker, and only then hands it to `adopt`. */
+  async function saveFirst(change: Change, adopt: typeof commit) {
     const before = current();
     const changed = change(before);
     const owner = writer;
     const isSaved = await report(owner?.prove(changed));
-    if (writer !== owner) return null;
-    if (isSaved) return current() === before ? changed : change(current());
-    writer?.hold(isWalking() ? current() : undefined);
-    return null;
+    if (writer !== owner) return false;
+    if (isSaved) await adopt(current() === before ? changed : change(current()));
+    else writer?.hold(isWalking() ? current() : undefined);
+    return isSaved;
   }
 
   return {
@@ -97,7 +97,6 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
     replace,
     apply,
     update,
-    saveFirst,
     flush,
     isWalking,
     walker: current,
@@ -109,13 +108,9 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
       apply((walker) => change(followClock(walker, now)));
     },
 
-    /** Like `update`, but if storage refuses the change, nothing is changed. */
-    async updateIfSaved(change: Change) {
-      const changed = isWalking() && (await saveFirst(change));
-      if (!changed || !isWalking()) return false;
-      await commit(changed);
-      return true;
-    },
+    /** Like `update` and `replace`, but if storage refuses the change, nothing is changed. */
+    updateIfSaved: async (change: Change) => isWalking() && saveFirst(change, commit),
+    replaceIfSaved: (change: Change) => saveFirst(change, replace),
 
     /** Whether storage takes a write just now. */
     canSave: () => report(isWalking() ? writer?.prove(current()) : undefined),

@@ -1,11 +1,11 @@
 import type { Ledger } from '@/types/ledger';
-import type { DateKey, LocalTime } from '@/types/time';
+import type { DateKey, Instant, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { WRONG_DATE, comeRight, excuseFrom, hasComeRight, reopen } from './doubt';
 import { rewindBoosts } from './redate';
 import { advance, layFrom } from '../counting/advance';
-import { spansOf } from '../counting/ledger';
+import { lastWalkingAt, spansOf } from '../counting/ledger';
 import { stepsOf } from '../counting/points';
 import { DISRUPTION, NIGHT } from '../counting/travel';
 import { allDays, dayOn } from '../days/pastDays';
@@ -65,14 +65,19 @@ function fallBack(before: Walker, { now, zone }: LocalTime): Walker {
   return excuseFrom(reopen(walker, doubt, kept), firstRobbedDate(walker, date));
 }
 
+/** Absences with no step between them are one. */
+function noteAbsence(walker: Walker, now: Instant): Walker {
+  const { absence, seenAt, retired } = walker.ledger;
+  const lastSteps = lastWalkingAt(walker.ledger) ?? retired.at(-1)?.to ?? 0;
+  const from = absence && lastSteps <= absence.from ? absence.from : seenAt;
+  return withLedger(walker, { absence: { from, to: now } });
+}
+
 /** Brings the walker to what the clock says now, forward or back. */
 export function followClock(walker: Walker, time: LocalTime): Walker {
   const { seenAt, doubt } = walker.ledger;
   if (time.now < seenAt) return fallBack(walker, time);
   if (doubt && !hasComeRight(walker, doubt, time)) return advance(walker, time);
-  const noted =
-    time.now - seenAt < WRONG_DATE
-      ? walker
-      : withLedger(walker, { absence: { from: seenAt, to: time.now } });
+  const noted = time.now - seenAt < WRONG_DATE ? walker : noteAbsence(walker, time.now);
   return doubt ? comeRight(noted, doubt, time) : advance(noted, time);
 }

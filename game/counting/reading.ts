@@ -58,7 +58,8 @@ export function markRead(walker: Walker, readAt: Instant): Walker {
     span.to > (absence?.from ?? Infinity) - HOUR ||
     span.to > readAt - (span.date >= yesterday ? 2 * DAY : DAY / 2);
   const past = joinSpans(ledger.past);
-  const first = past.findIndex(isLive);
+  const firstLive = past.find(isLive) ?? ledger.current;
+  const first = past.findIndex((span) => sameHour(span, firstLive));
   const done = first < 0 ? past : past.slice(0, first);
   return withLedger(walker, {
     past: past.slice(done.length),

@@ -34,7 +34,8 @@ export function noteSilence(walker: Walker): Walker {
   const { seenAt, silentSince } = ledger;
   const isSilent = seenAt - startOf(ledger) >= DAY && isSilentFor(ledger, DAY);
   // A clock that leapt finds silence too, so that starts the wait again.
-  const lastStepsAt = ledger.retired.at(-1)?.to ?? 0;
+  const recorded = spansOf(ledger).findLast((span) => span.recorded > 0);
+  const lastStepsAt = Math.max(recorded?.to ?? 0, ledger.retired.at(-1)?.to ?? 0);
   const quiet = { from: Math.max(horizonOf(ledger), lastStepsAt), to: seenAt };
   const goesOn = silentSince !== null && holdsInstant(quiet, silentSince);
   return withLedger(walker, { silentSince: isSilent ? (goesOn ? silentSince : seenAt) : null });

@@ -64,8 +64,9 @@ export function createLiveSteps(source: StepSource, records: Records, confirm: (
     records.applyNow(cutSpan);
     const subscription: typeof live = (live = { count: newLiveCount(records.walker().ledger) });
     subscription.unsubscribe = source.subscribe((total) => {
-      const value = Math.round(total);
-      if (live !== subscription || value === subscription.count.value) return;
+      const value = Math.max(0, Math.round(total));
+      if (live !== subscription || !Number.isFinite(value) || value === subscription.count.value)
+        return;
       subscription.count = take(subscription.count, value);
     });
   }

@@ -28,6 +28,14 @@ describe.each(EVERY_PHONE)('the live sensor on %s', (kind) => {
     expect(phone.today.steps).toBe(steps);
   });
 
+  test('reporting no number is ignored', async () => {
+    const phone = await new TestPhone(kind).onboard();
+    const { subscriptions } = phone.sensors;
+    phone.sensors.glitchTo(NaN);
+    await settle();
+    expect([phone.today.steps, phone.sensors.subscriptions]).toEqual([0, subscriptions]);
+  });
+
   test('is left alone when a weight is saved', async () => {
     const phone = await new TestPhone(kind).onboard();
     await phone.walk(100);

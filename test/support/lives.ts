@@ -136,3 +136,10 @@ export const withAnAbsence = (...kinds) =>
   );
 
 export const END = EPOCH + (LIFE_DAYS + 2) * DAY;
+
+export const LIVES = Number(process.env.LIVES ?? 150);
+export const seeded = (numRuns) => ({
+  numRuns,
+  seed: Number(process.env.SEED ?? 30),
+  endOnFailure: true,
+});
