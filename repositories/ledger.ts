@@ -9,7 +9,7 @@ import { looseDay, packLooseDay } from './looseDay';
 import { packFlags, unpackFlags } from './packedDays';
 import { count, dateKey, hour, instant, timeRange, zone } from './schemas';
 
-const SPAN_FLAGS = ['isBoosted', 'isShared', 'isDoubted', 'needsMinutes'] as const;
+const SPAN_FLAGS = ['isBoosted', 'isShared', 'isDoubted', 'needsMinutes', 'isRelived'] as const;
 
 /** Each row has its start as the time since the row before ended, which is mostly 0. */
 const packRanges = <Point extends StepPoint>(more: (point: Point) => unknown[]) =>

@@ -6,7 +6,7 @@ import type { DateKey } from '@/types/time';
 import { checksumOf } from './checksum';
 
 /** In the order of their bits. */
-export const DAY_FLAGS = [
+const DAY_FLAGS = [
   'goalMet',
   'savedByStreakSaver',
   'isDisrupted',
@@ -25,12 +25,12 @@ export function unpackFlags<Name extends string>(names: readonly Name[], bits: n
 
 const numbersIn = (text: string | undefined) => (text ? text.split(':').map(Number) : []);
 
-export function packCount({ steps, activeMinutes, bonusXp }: Count) {
+function packCount({ steps, activeMinutes, bonusXp }: Count) {
   if (bonusXp) return `${steps}:${activeMinutes}:${bonusXp}`;
   return activeMinutes ? `${steps}:${activeMinutes}` : `${steps || ''}`;
 }
 
-export function unpackCount(text: string | undefined): Count {
+function unpackCount(text: string | undefined): Count {
   if (!text) return NO_COUNT;
   const [steps = 0, activeMinutes = 0, bonusXp = 0] = numbersIn(text);
   return { steps, bonusXp, activeMinutes };

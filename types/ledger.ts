@@ -20,6 +20,8 @@ export interface Span extends StepPoint, DayHour {
   isShared: boolean;
   /** Its date is in question, so its steps go to the open day for now. */
   isDoubted: boolean;
+  /** The clock has been here before, so some of its steps are of that time. */
+  isRelived: boolean;
   /** The most that history has given for it, or what it held when the clock came to it again. */
   recorded: number;
   /** History has yet to confirm the active minutes of its hour. */
@@ -98,7 +100,7 @@ export interface Ledger {
   silentSince: Instant | null;
   /** Until then, the time before `countingSince` is read for the offer of earlier steps. */
   looksBackUntil: Instant | null;
-  /** A change of zone whose moment the next reading will tell. */
+  /** A change of zone whose time the next reading will tell. */
   move: Stretch | null;
   handovers: Handover[];
   /** The latest time that the clock moved on unseen by about a day or more. It may have leapt. */

@@ -32,7 +32,7 @@ const SIDES = [0, -0.5, 0.5, -1, 1].flatMap((along) =>
   ]),
 );
 
-export const overlaps = (a: Box, b: Box) =>
+const overlaps = (a: Box, b: Box) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 + GAP &&
   Math.abs(a.y - b.y) < (a.height + b.height) / 2 + GAP;
 

@@ -8,7 +8,8 @@ import { leaveWrongClock } from './strays';
 import { advance, layFrom, readBackTo } from '../counting/advance';
 import { closeGaps, reachOf } from '../counting/gaps';
 import { asLedgerSpans, horizonOf, spansOf } from '../counting/ledger';
-import { DISRUPTION } from '../counting/travel';
+import { stepsOf } from '../counting/points';
+import { DISRUPTION, NIGHT } from '../counting/travel';
 import { addDay, takeFromDay } from '../days/day';
 import { allDays, changeDay, dayOn, firstDateOf, markDays, withAllDays } from '../days/pastDays';
 import { reopenUnfinishedDuels } from '../duels/duel';
@@ -16,6 +17,7 @@ import {
   DAY,
   HOUR,
   dateAt,
+  datesFrom,
   datesIn,
   daysBetween,
   earlierDate,
@@ -42,12 +44,18 @@ export const hasComeRight = ({ today }: Walker, doubt: ClockDoubt, { now, zone }
 export const furthestReached = (doubt: ClockDoubt, { now }: LocalTime) =>
   now - fallOf(doubt) + DISRUPTION;
 
-export const excuseFrom = (walker: Walker, first: DateKey) =>
-  markDays(
-    walker,
-    datesIn({ first: laterDate(first, firstDateOf(walker)), last: walker.today.date }),
-    'isDisrupted',
-  );
+/** Under a clock that ran hours ahead, steps in the small hours were the evening's before. */
+function firstRobbedDate(walker: Walker, date: DateKey) {
+  const hasQuietNight = (each: DateKey) =>
+    stepsOf(dayOn(walker, each)?.hours.slice(0, NIGHT.until) ?? []) === 0;
+  return datesFrom(shiftDate(date, -6), 7).findLast(hasQuietNight) ?? date;
+}
+
+export function excuseFrom(walker: Walker, doubt: ClockDoubt, date: DateKey) {
+  const first = fallOf(doubt) < WRONG_DATE ? firstRobbedDate(walker, date) : date;
+  const dates = datesIn({ first: laterDate(first, firstDateOf(walker)), last: walker.today.date });
+  return markDays(walker, dates, 'isDisrupted');
+}
 
 const addDays = (walker: Walker, days: readonly Day[], dateOf = (date: DateKey) => date) =>
   days.reduce(
@@ -99,7 +107,7 @@ export function comeRight(before: Walker, doubt: ClockDoubt, time: LocalTime): W
     Math.min(reached, doubt.fellFrom),
   );
   const settled = addDays(trusted, doubt.days, trueDate);
-  return excuseFrom(settled, wasBehind ? trueDate(fellOn) : fellOn);
+  return excuseFrom(settled, doubt, wasBehind ? trueDate(fellOn) : fellOn);
 }
 
 /** The walker says that the phone's date is right, so the days lived under the old one move back. */
@@ -135,5 +143,5 @@ export function confirmClock(walker: Walker): Walker {
   const first = earlierDate(fellOn, trueDate(wrong[0]?.date ?? open));
   // An empty day just before them may mean that the clock was a day further out.
   const eve = shiftDate(first, -1);
-  return excuseFrom(moved, dayOn(moved, eve)?.steps ? first : eve);
+  return excuseFrom(moved, doubt, dayOn(moved, eve)?.steps ? first : eve);
 }

@@ -1,5 +1,5 @@
 import type { Ledger } from '@/types/ledger';
-import type { DateKey, Instant, LocalTime } from '@/types/time';
+import type { Instant, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { WRONG_DATE, comeRight, excuseFrom, hasComeRight, reopen } from './doubt';
@@ -7,9 +7,9 @@ import { rewindBoosts } from './redate';
 import { advance, layFrom } from '../counting/advance';
 import { lastWalkingAt, spansOf } from '../counting/ledger';
 import { stepsOf } from '../counting/points';
-import { DISRUPTION, NIGHT } from '../counting/travel';
-import { allDays, dayOn } from '../days/pastDays';
-import { dateAt, datesFrom, shiftDate, startOfDate } from '../time/calendar';
+import { DISRUPTION } from '../counting/travel';
+import { allDays } from '../days/pastDays';
+import { dateAt, startOfDate } from '../time/calendar';
 import { inOrder } from '../time/ranges';
 import { withLedger } from '../walker/walker';
 
@@ -23,13 +23,6 @@ function aheadSince(ledger: Ledger, fall: number) {
     starts.findLast((at, index) => at - (walked[index - 1]?.to ?? 0) >= fall - DISRUPTION) ??
     ledger.seenAt
   );
-}
-
-/** Under a clock that ran hours ahead, steps in the small hours were the evening's before. */
-function firstRobbedDate(walker: Walker, date: DateKey) {
-  const hasQuietNight = (each: DateKey) =>
-    stepsOf(dayOn(walker, each)?.hours.slice(0, NIGHT.until) ?? []) === 0;
-  return datesFrom(shiftDate(date, -6), 7).findLast(hasQuietNight) ?? date;
 }
 
 /** Nothing is moved. Where the date has gone back, counting goes on in doubt. */
@@ -59,10 +52,10 @@ function fallBack(before: Walker, { now, zone }: LocalTime): Walker {
     (fall < WRONG_DATE || leftAt <= now + DISRUPTION) &&
     stepsOf(kept) === stepsOf(days) &&
     !spansOf(walker.ledger).some((span) => span.from > now && span.steps > 0);
-  if (date < walker.today.date && !undoesAnEmptyLeap) {
+  if ((date < walker.today.date || fall >= WRONG_DATE) && !undoesAnEmptyLeap) {
     return layFrom(withLedger(walker, { doubt }), startOfDate(date, zone));
   }
-  return excuseFrom(reopen(walker, doubt, kept), firstRobbedDate(walker, date));
+  return excuseFrom(reopen(walker, doubt, kept), doubt, date);
 }
 
 /** Absences with no step between them are one. */

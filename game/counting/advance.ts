@@ -12,7 +12,7 @@ import { lengthOf, overlap } from '../time/ranges';
 import { withLedger } from '../walker/walker';
 
 /** When the current span has to end. */
-export function nextEdge({ ledger: { current, seenAt, zone }, progress }: Walker): Instant {
+function nextEdge({ ledger: { current, seenAt, zone }, progress }: Walker): Instant {
   const edge = edgeAfter(seenAt, zone, progress.boosts);
   return current.to > seenAt ? Math.min(edge, current.to) : edge;
 }

@@ -51,7 +51,8 @@ export function unreadBefore({ ledger, gaps, today }: Walker, until: Instant, ca
   const { move } = ledger;
   const zone = move?.zones[0] ?? ledger.zone;
   const gap: Gap = {
-    from,
+    // A relived span can only be compared whole with what it held.
+    from: lastRead?.isRelived && lastRead.to > from ? lastRead.from : from,
     to: until,
     first: lastRead?.date ?? dateAt(from, zone),
     last: move?.first ?? laterDate(today.date, dateAt(until, zone)),
@@ -65,7 +66,9 @@ export function unreadBefore({ ledger, gaps, today }: Walker, until: Instant, ca
         gap,
       )
     : [];
-  const known = within(spans, gap).filter((span) => span.steps > 0 || span.isShared);
+  const known = within(spans, gap).filter(
+    (span) => span.isShared || (span.steps > 0 && !span.isRelived),
+  );
   return tidyGaps(without([...without([gap], moved), ...moved], [...known, ...within(gaps, gap)]));
 }
 

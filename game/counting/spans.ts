@@ -21,6 +21,7 @@ export const newSpan = ({ from, to, steps }: StepPoint, date: DateKey, hour: num
   isBoosted: false,
   isShared: false,
   isDoubted: false,
+  isRelived: steps > 0,
   recorded: steps,
   needsMinutes: false,
 });

@@ -125,7 +125,7 @@ function migrateLedger(
     .flatMap(({ day: { date }, ...range }) =>
       layOut(walker, range, { zone, first: date, last: date }),
     )
-    .map((span) => ({ ...span, hour: hourAt(span.to - 1, zone) }));
+    .map((span) => ({ ...span, hour: hourAt(span.to - 1, zone), isRelived: false }));
   return cutSpan(withLedger(walker, { past })).ledger;
 }
 

@@ -287,3 +287,16 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     },
   );
 });
+
+test('Health fills a forgotten day that a wrong clock had already filed steps under', async () => {
+  const phone = await fiveDays('ios');
+  phone.health.timesAsked = 1;
+  await openAfterSetting(phone, 2 * DAY);
+  await walkNightly(phone, ['2026-06-08']);
+  await openAfterSetting(phone, -2 * DAY);
+  await phone.confirmClock();
+  phone.walkDays({ '2026-06-08': 5000 });
+  await phone.relaunch('2026-06-08 10:30');
+  await phone.relaunch('2026-06-30 08:00');
+  expect(phone.stepsByDate).toMatchObject({ '06-06': 9000, '06-08': 5000 });
+});

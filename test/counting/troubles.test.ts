@@ -141,7 +141,7 @@ describe('the Android recorder', () => {
     expect(phone.days.map((day) => day.steps)).toEqual([500, 2500, 0]);
   });
 
-  test('adds no step when it is ahead of the watch’s batches', async () => {
+  test('adds no step when it is ahead of the live sensor’s batches', async () => {
     const phone = await new TestPhone('android').onboard();
     phone.sensors.pointGrid = { length: 5 * MINUTE, offset: 0 };
     const from = phone.instant('2026-06-01 10:30') + 48_655;

@@ -174,7 +174,7 @@ export class TestPhone {
     return this.presence !== null && this.sensors.inForeground;
   }
 
-  /** Lets time pass. An app on screen gets its timers, and the watch's events every `batch`. */
+  /** Lets time pass. An app on screen gets its timers, and live events every `batch`. */
   async waitUntil(when, batch = MINUTE) {
     const end = this.instant(when);
     while (this.isOnScreen && Date.now() < end) {
