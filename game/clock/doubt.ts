@@ -68,21 +68,26 @@ const withoutDoubtedSteps = (walker: Walker, doubt: ClockDoubt): Walker => ({
   today: doubt.days.reduce(takeFromDay, walker.today),
 });
 
+/** A clock that was ahead made gaps of time that the phone still holds, and of time yet to come. */
+export function reclaimGaps(walker: Walker): Walker {
+  const [{ seenAt }, reach] = [walker.ledger, reachOf(walker.ledger)];
+  const gap = walker.gaps.find(
+    ({ to, cause }) => to > (cause === 'forgotten' ? horizonOf(walker.ledger) : seenAt),
+  );
+  if (!gap) return walker;
+  const from = Math.max(reach, gap.from);
+  return readBackTo(closeGaps(walker, { from, to: gap.to > seenAt ? Infinity : gap.to }), from);
+}
+
 /** Believes the clock: opens its date, keeps only `days`, and reads the phone's memory anew. */
 export function reopen(walker: Walker, doubt: ClockDoubt, days: readonly Day[]): Walker {
   const { seenAt, zone } = walker.ledger;
   const date = dateAt(seenAt, zone);
   const countingSince = Math.min(walker.ledger.countingSince, seenAt);
   const start = Math.max(countingSince, horizonOf(walker.ledger));
-  // The leap made a gap of time that the phone still holds, and of time yet to come.
-  const leap = walker.gaps.find((gap) => gap.to > seenAt);
-  const cleared = closeGaps(walker, {
-    from: Math.max(reachOf(walker.ledger), leap?.from ?? seenAt),
-    to: Infinity,
-  });
-  const dated = reopenUnfinishedDuels(withAllDays(cleared, days, date));
+  const dated = reopenUnfinishedDuels(withAllDays(walker, days, date));
   const opened = leaveWrongClock(withLedger(dated, { countingSince }), doubt.fellFrom);
-  return readBackTo(layFrom(opened, Math.max(start, startOfDate(date, zone))), start);
+  return reclaimGaps(readBackTo(layFrom(opened, Math.max(start, startOfDate(date, zone))), start));
 }
 
 /** The clock is back where it fell from. Steps counted meanwhile go to their true dates. */

@@ -2,7 +2,7 @@ import type { Ledger } from '@/types/ledger';
 import type { Instant, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { WRONG_DATE, comeRight, excuseFrom, hasComeRight, reopen } from './doubt';
+import { WRONG_DATE, comeRight, excuseFrom, hasComeRight, reclaimGaps, reopen } from './doubt';
 import { rewindBoosts } from './redate';
 import { advance, layFrom } from '../counting/advance';
 import { lastWalkingAt, spansOf } from '../counting/ledger';
@@ -36,7 +36,8 @@ function fallBack(before: Walker, { now, zone }: LocalTime): Walker {
     looksBackUntil: null,
     move: null,
   });
-  if (fall < DISRUPTION || walker.ledger.doubt) return layFrom(walker, now);
+  if (walker.ledger.doubt) return layFrom(walker, now);
+  if (fall < DISRUPTION) return reclaimGaps(layFrom(walker, now));
 
   const doubt = {
     fellFrom: seenAt,

@@ -21,14 +21,24 @@ export interface LiveCount {
   /** The start of the span that it counts for, and its own count of that span. */
   spanFrom: Instant;
   spanSteps: number;
+  /** What the counter, if there is one, stood at when this value was 0. */
+  counterBase: number | null;
 }
 
-export const newLiveCount = ({ current, seenAt }: Ledger): LiveCount => ({
-  value: 0,
-  changedAt: seenAt,
-  spanFrom: current.from,
-  spanSteps: current.steps,
+const counterBaseOf = ({ counter }: Ledger, value: number) => counter && counter.steps - value;
+
+export const newLiveCount = (ledger: Ledger, value = 0, changedAt = ledger.seenAt): LiveCount => ({
+  value,
+  changedAt,
+  spanFrom: ledger.current.from,
+  spanSteps: ledger.current.steps,
+  counterBase: counterBaseOf(ledger, value),
 });
+
+/** If not, its next batch could hold steps of an earlier span, or some that the counter has given. */
+export const isInStep = (count: LiveCount, ledger: Ledger) =>
+  count.spanFrom === ledger.current.from &&
+  count.counterBase === counterBaseOf(ledger, count.value);
 
 /** Whether a reading will bring in whatever the live sensor misses. */
 export const hasSecondSource = (ledger: Ledger) => keepsHistory(ledger) || ledger.counter !== null;

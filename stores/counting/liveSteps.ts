@@ -4,6 +4,7 @@ import {
   LARGEST_BATCH,
   applyLive,
   hasSecondSource,
+  isInStep,
   isPlausible,
   isPossible,
   newLiveCount,
@@ -44,7 +45,7 @@ export function createLiveSteps(source: StepSource, records: Records, confirm: (
   function take(count: LiveCount, value: number): LiveCount {
     const [walker, time] = [records.walker(), records.time()];
     const batch = { from: count.changedAt, to: time.now, steps: value - count.value };
-    const isInSpan = walker.ledger.current.from === count.spanFrom && isInCurrentSpan(walker, time);
+    const isInSpan = isInStep(count, walker.ledger) && isInCurrentSpan(walker, time);
     if (!hasSecondSource(walker.ledger)) {
       countUnchecked(batch);
     } else if (isInSpan && isPlausible(batch.steps, time.now - count.changedAt)) {
@@ -56,7 +57,7 @@ export function createLiveSteps(source: StepSource, records: Records, confirm: (
       else subscribe();
       confirm();
     }
-    return { ...newLiveCount(records.walker().ledger), value, changedAt: time.now };
+    return newLiveCount(records.walker().ledger, value, time.now);
   }
 
   function subscribe() {
@@ -74,9 +75,7 @@ export function createLiveSteps(source: StepSource, records: Records, confirm: (
   function follow() {
     const { phase, access, inForeground, walker } = records.store.getState();
     if (phase !== 'walking' || access !== 'granted') return stop();
-    // A batch from the old subscription could hold steps from both sides of the span's start.
-    const isBehind =
-      hasSecondSource(walker.ledger) && live?.count.spanFrom !== walker.ledger.current.from;
+    const isBehind = live && hasSecondSource(walker.ledger) && !isInStep(live.count, walker.ledger);
     if (inForeground && (!live || isBehind)) subscribe();
   }
 

@@ -68,8 +68,8 @@ export function createSync({ steps: source, health }: Phone, records: Records, p
       return false;
     } finally {
       release?.();
+      if (!signal.aborted) partners.followLive();
     }
-    partners.followLive();
 
     // Whichever of these fails is tried again by the next sync.
     const history = historyFor(signal);

@@ -300,3 +300,23 @@ test('Health fills a forgotten day that a wrong clock had already filed steps un
   await phone.relaunch('2026-06-30 08:00');
   expect(phone.stepsByDate).toMatchObject({ '06-06': 9000, '06-08': 5000 });
 });
+
+test('hours that seemed forgotten under a clock two hours ahead are read once it is right', async () => {
+  const phone = await new TestPhone().onboard();
+  phone.walkDays({ '2026-06-01': 9000 });
+  await phone.waitUntil('2026-06-08 09:30');
+  await openAfterSetting(phone, 2 * HOUR);
+  await openAfterSetting(phone, -2 * HOUR);
+  expect(phone.stepsByDate).toEqual({ '06-01': 9000 });
+});
+
+test('in a relived hour, a batch that the counter has given is not counted live as well', async () => {
+  const phone = await new TestPhone('android-no-recorder').onboard();
+  await phone.walk(5000);
+  await openAfterSetting(phone, -40 * MINUTE);
+  phone.sensors.walks.push({ from: Date.now(), to: Date.now() + MINUTE, steps: 50 });
+  jest.setSystemTime(Date.now() + MINUTE);
+  await phone.engine.motion.readAgain();
+  phone.sensors.deliver();
+  expect(phone.today.steps).toBe(5050);
+});
