@@ -11,14 +11,15 @@ import { NO_HOURS, combineCounts, hasExactHours, revise, settingsOf } from '../d
 import { HOUR, dateAt, endOfHourAt, hourAt } from '../time/calendar';
 import { within } from '../time/ranges';
 
-/** Of the hours in which the backup's time begins and ends, those where the two sides share none. */
+/** Of the past hours in which the backup's time begins and ends, those that this phone did not share. */
 function unsharedHours({ ledger: { zone, seenAt }, profile, gaps }: Walker, backup: Backup) {
   const saved = { from: Date.parse(backup.profile.createdAt), to: backup.savedAt };
   const shared = within(readTime(profile, seenAt, gaps), saved);
   return [saved.from, saved.to].flatMap((at) => {
     const to = endOfHourAt(at, zone);
-    const isShared = within(shared, { from: to - HOUR, to }).length > 0;
-    return isShared ? [] : [{ date: dateAt(at, zone), hour: hourAt(at, zone) }];
+    const [part] = at <= seenAt ? within([saved], { from: to - HOUR, to }) : [];
+    const isUnshared = part && within(shared, part).length === 0;
+    return isUnshared ? [{ date: dateAt(at, zone), hour: hourAt(at, zone) }] : [];
   });
 }
 

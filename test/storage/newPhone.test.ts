@@ -148,6 +148,19 @@ test('two backups that share an hour give the same in either order', async () =>
   }
 });
 
+test('a backup from a clock two days ahead waits for its dates, however often it is restored', async () => {
+  const old = await walkNightly(await new TestPhone().onboard(), datesFrom('2026-06-01', 4));
+  await old.walk(500);
+  const backup = await backUpAt(old);
+  const phone = await new TestPhone('ios', '2026-06-02 22:30').onboard();
+  await phone.restore(backup);
+  await phone.restore(backup);
+  expect([phone.today.date, phone.game.streak]).toEqual(['2026-06-02', 1]);
+  await phone.relaunch('2026-06-05 08:00');
+  await phone.restore(backup);
+  expect(phone.game).toMatchObject({ streak: 4, lifetime: { steps: 36_500 } });
+});
+
 test('a restore with reminders on asks for notifications', async () => {
   const old = await new TestPhone().onboard();
   await old.engine.reminders.setOn(true);
