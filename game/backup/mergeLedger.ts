@@ -6,7 +6,8 @@ import type { Profile, Walker } from '@/types/walker';
 import { readBackTo } from '../counting/advance';
 import { closeGaps, tidyGaps } from '../counting/gaps';
 import { horizonOf, spansOf } from '../counting/ledger';
-import { hourOf } from '../days/day';
+import { hasExactHours, hourOf } from '../days/day';
+import { dayOn } from '../days/pastDays';
 import { DAY, EVERY_DATE, dateAt, endOfHourAt, hourAt, startOfDate } from '../time/calendar';
 import { holdsInstant, overlap, within, without } from '../time/ranges';
 import { withLedger } from '../walker/walker';
@@ -35,14 +36,16 @@ function mergeGaps({ profile, ledger, gaps }: Walker, backup: Backup): Gap[] {
 }
 
 /** If this phone was counting as the backup was made, only history can split that hour. */
-function handoverOf({ profile, ledger, gaps }: Walker, { savedAt, days }: Backup): Handover[] {
+function handoverOf(walker: Walker, { savedAt, days }: Backup): Handover[] {
+  const { profile, ledger, gaps } = walker;
   if (!readTime(profile, ledger.seenAt, gaps).some((read) => holdsInstant(read, savedAt)))
     return [];
   const [date, hour] = [dateAt(savedAt, ledger.zone), hourAt(savedAt, ledger.zone)];
-  const saved = hourOf(
-    days.findLast((day) => day.date === date),
-    hour,
-  );
+  const day = days.findLast((each) => each.date === date);
+  // Hours that are not exact are taken only along with the larger total.
+  const ownSteps = dayOn(walker, date)?.counted.steps ?? 0;
+  if (!day || (!hasExactHours(day) && day.counted.steps < ownSteps)) return [];
+  const saved = hourOf(day, hour);
   const nextSpan = spansOf(ledger).find((span) => span.from >= savedAt);
   const to = Math.min(endOfHourAt(savedAt, ledger.zone), nextSpan?.from ?? Infinity);
   return saved.steps > 0 && to > savedAt ? [{ from: savedAt, to, date, hour, saved }] : [];

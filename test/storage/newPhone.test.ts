@@ -75,16 +75,17 @@ describe.each(WITH_HISTORY)('a new phone on %s', (kind) => {
     expect(phone.whyUnread('2026-06-02')).toBe('betweenPhones');
   });
 
-  test('merges a day of estimated hours by its total', async () => {
+  test.each([9000, 7000])('merges an estimated day of %i by its total', async (saved) => {
     const old = await new TestPhone('android-no-recorder').onboard();
-    const backup = await backUpAt(await walkNightly(old, ['2026-06-01']));
+    old.walkDays({ '2026-06-01': saved });
+    const backup = await backUpAt(old, '2026-06-01 20:30');
     const phone = await walkNightly(
       await new TestPhone(kind, '2026-06-01 09:00').onboard(),
       ['2026-06-01'],
       8000,
     );
     await phone.restore(backup);
-    expect(phone.today.steps).toBe(9000);
+    expect(phone.today.steps).toBe(Math.max(saved, 8000));
   });
 });
 
