@@ -44,6 +44,8 @@ test('a first year that was one ahead moves back when the walker says so', async
   await app.openAt('2027-06-02 21:00');
   await app.openAt('2026-06-03 08:00');
   await app.phone('walk', 30);
+  await expect(app.id('today-steps')).toHaveText('150');
+  await expect(app.id('scene')).toBeVisible();
   await app.id('clock-confirm').click();
   await expect(app.id('today-steps')).toHaveText('30');
   await expect(app.id('streak')).toHaveText('2 days');
