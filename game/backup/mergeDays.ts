@@ -4,9 +4,9 @@ import type { Walker } from '@/types/walker';
 
 import { readTime } from './mergeLedger';
 import { spansOf } from '../counting/ledger';
-import { sameHour } from '../counting/spans';
+import { countOfSpans, sameHour } from '../counting/spans';
 import { latestCorrections } from '../days/corrections';
-import { countOfSteps, larger, plus, totalOf } from '../days/count';
+import { larger, plus, totalOf } from '../days/count';
 import { NO_HOURS, combineCounts, hasExactHours, revise, settingsOf } from '../days/day';
 import { HOUR, dateAt, endOfHourAt, hourAt } from '../time/calendar';
 import { within } from '../time/ranges';
@@ -38,7 +38,7 @@ function countedApart(walker: Walker, backup: Backup) {
       const isLater = held.date === savedOn ? hour > savedIn : held.date > savedOn;
       if (isLater && !saved.hours[hour]?.steps) return count;
       const spans = later.filter((span) => span.date === held.date && span.hour === hour);
-      return totalOf(spans.map((span) => countOfSteps(span.steps, span.isBoosted)));
+      return countOfSpans(spans);
     });
   };
 }

@@ -2,8 +2,8 @@ import type { Count, Day } from '@/types/day';
 import type { ClockDoubt, Span } from '@/types/ledger';
 import type { Walker } from '@/types/walker';
 
-import { sameHour } from './spans';
-import { countOfSteps, minus, plus, smaller, totalOf } from '../days/count';
+import { countOfSpans, sameHour } from './spans';
+import { countOfSteps, minus, plus, smaller } from '../days/count';
 import { addToHour, blankDay, hasExactHours, hourOf, raiseHour } from '../days/day';
 import { changeDay } from '../days/pastDays';
 import { withLedger } from '../walker/walker';
@@ -17,13 +17,11 @@ function creditInDoubt(walker: Walker, doubt: ClockDoubt, { date, hour }: Span, 
 
 /** The day gains only by as much as this phone's own count now passes what it holds. */
 function topUp(day: Day, span: Span, spans: readonly Span[], gain: Count): Day {
-  const own = (those: readonly Span[]) =>
-    totalOf(those.map(({ steps, isBoosted }) => countOfSteps(steps, isBoosted)));
   if (!hasExactHours(day)) {
-    const lead = minus(own(spans.filter(({ date }) => date === span.date)), day.counted);
+    const lead = minus(countOfSpans(spans.filter(({ date }) => date === span.date)), day.counted);
     return addToHour(day, span.hour, smaller(gain, lead));
   }
-  const ownHour = own(spans.filter((each) => sameHour(each, span)));
+  const ownHour = countOfSpans(spans.filter((each) => sameHour(each, span)));
   return raiseHour(day, span.hour, smaller(ownHour, plus(hourOf(day, span.hour), gain)));
 }
 

@@ -5,6 +5,7 @@ import type { Walker } from '@/types/walker';
 import { credit } from './credit';
 import { keepsHistory, spansOf } from './ledger';
 import { countActive, minuteOf, minutesOf } from './minutes';
+import { countOfSteps } from '../days/count';
 import { MINUTE, SECOND } from '../time/calendar';
 import { withLedger } from '../walker/walker';
 
@@ -77,6 +78,6 @@ export function applyLive(walker: Walker, steps: number, activeMinutes: number):
     current: { ...current, steps },
     counter: counter && { ...counter, steps: counter.steps + rise },
   });
-  const gain = { steps: rise, bonusXp: current.isBoosted ? rise : 0, activeMinutes };
+  const gain = countOfSteps(rise, current.isBoosted, activeMinutes);
   return credit(raised, current, gain, () => spansOf(raised.ledger));
 }

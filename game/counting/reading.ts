@@ -5,8 +5,8 @@ import type { Walker } from '@/types/walker';
 import { raiseSpans } from './credit';
 import { asLedgerSpans, horizonOf, retire, spansOf, startOf } from './ledger';
 import { sharePoints } from './points';
-import { boostAt, joinSpans, sameHour } from './spans';
-import { countOfSteps, plus, totalOf } from '../days/count';
+import { boostAt, countOfSpans, joinSpans, sameHour } from './spans';
+import { countOfSteps, plus } from '../days/count';
 import { raiseHour } from '../days/day';
 import { changeDay } from '../days/pastDays';
 import { DAY, HOUR, MINUTE, dateAt, shiftDate } from '../time/calendar';
@@ -85,11 +85,11 @@ export function applyReading(walker: Walker, points: readonly StepPoint[]): Walk
 
 /** Adds to a backup's last hour the `steps` that this phone counted in the rest of it. */
 export function applyHandover(walker: Walker, handover: Handover, steps: number): Walker {
-  const later = spansOf(walker.ledger)
-    .filter((span) => sameHour(span, handover) && span.from >= handover.to)
-    .map((span) => countOfSteps(span.steps, span.isBoosted));
+  const later = spansOf(walker.ledger).filter(
+    (span) => sameHour(span, handover) && span.from >= handover.to,
+  );
   const isBoosted = !!boostAt(walker.progress.boosts, handover.from);
-  const after = plus(countOfSteps(steps, isBoosted), totalOf(later));
+  const after = plus(countOfSteps(steps, isBoosted), countOfSpans(later));
   return changeDay(walker, handover.date, (day) =>
     raiseHour(day, handover.hour, plus(handover.saved, after)),
   );

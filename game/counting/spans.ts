@@ -2,6 +2,7 @@ import type { DayHour, Span, StepPoint } from '@/types/ledger';
 import type { DateKey, DateRange, Instant, TimeRange } from '@/types/time';
 import type { Boost, Walker } from '@/types/walker';
 
+import { countOfSteps, totalOf } from '../days/count';
 import { dateAt, endOfHourAt, hourAt } from '../time/calendar';
 import { holdsInstant } from '../time/ranges';
 
@@ -30,6 +31,9 @@ export const boostAt = (boosts: readonly Boost[], instant: Instant) =>
   boosts.find((boost) => holdsInstant(boost, instant));
 
 export const sameHour = (a: DayHour, b: DayHour) => a.hour === b.hour && a.date === b.date;
+
+export const countOfSpans = (spans: readonly Span[]) =>
+  totalOf(spans.map(({ steps, isBoosted }) => countOfSteps(steps, isBoosted)));
 
 /** From the start of the first span to the end of the last. */
 export const rangeOf = (spans: readonly TimeRange[]): TimeRange => ({

@@ -7,7 +7,7 @@ import { withProgress } from './walker';
 import { awardBadges } from '../awards/awards';
 import { circuitAfter, joinWinningDays, type Circuit } from '../awards/circuit';
 import { firstWaitingDate } from '../counting/ledger';
-import { splitPastDays } from '../days/pastDays';
+import { firstDateOf, splitPastDays } from '../days/pastDays';
 import { followsOn, joinTotals, totalsOfDay } from '../days/totals';
 import { withDuels } from '../duels/duel';
 import { shiftDate } from '../time/calendar';
@@ -72,9 +72,7 @@ export function keepAwards(walker: Walker, { circuit, badges }: JudgedDays): Wal
 }
 
 /** Gives what the closed days from `from` on have earned, after they have changed. */
-export function rebuildAwards(walker: Walker, from?: DateKey): Walker {
-  const { pastDays, today } = walker;
-  const first = from ?? pastDays[0]?.totals().firstDate ?? today.date;
-  const { judged } = judgePastDays(pastDays, walker, first, firstWaitingDate(walker));
+export function rebuildAwards(walker: Walker, from = firstDateOf(walker)): Walker {
+  const { judged } = judgePastDays(walker.pastDays, walker, from, firstWaitingDate(walker));
   return withDuels(keepAwards(walker, judged), walker.duels);
 }
