@@ -4,10 +4,12 @@ import { createElement } from 'react';
 
 import { App } from '@/app/App';
 import { deviceEngine } from '@/app/deviceEngine';
+import { activateLanguage } from '@/locales/activate';
 import { Screens } from '@/navigation/Screens';
 import { defineBackgroundSync } from '@/services/backgroundSync';
 
 void preventAutoHideAsync();
+activateLanguage();
 
 // Metro loads a module when it is first used, so a wake loads no screen.
 defineBackgroundSync(() => deviceEngine().wake());

@@ -1,3 +1,5 @@
+import { plural } from '@lingui/core/macro';
+
 import { BADGES } from '@/config/badges';
 import { CHALLENGES } from '@/config/challenges';
 import { CM_PER_KM, CM_PER_MILE } from '@/config/quantities';
@@ -41,6 +43,17 @@ export const formatPercent = (percent: number) => formatShare(percent / 100);
 
 export const formatCount = (count: number, noun: string) =>
   `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** A figure with its unit, to stand alone. A sentence has a plural of its own. */
+export function formatSteps(steps: number) {
+  const count = formatNumber(steps);
+  return plural(steps, { one: `${count} step`, other: `${count} steps` });
+}
+
+export function formatDays(days: number) {
+  const count = formatNumber(days);
+  return plural(days, { one: `${count} day`, other: `${count} days` });
+}
 
 export const formatXp = (xp: number) => `${formatNumber(xp)} XP`;
 
