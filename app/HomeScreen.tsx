@@ -1,3 +1,4 @@
+import { BackupCard } from '@/components/backup/BackupCard';
 import { CountingNews, CountingProblems } from '@/components/counting/CountingCards';
 import { GoalSuggestionCard } from '@/components/goal/GoalSuggestionCard';
 import { GoalRing } from '@/components/home/GoalRing';
@@ -27,6 +28,7 @@ export function HomeScreen() {
           <CountingProblems />
           <BoostTimer />
           <CountingNews />
+          <BackupCard />
           <GoalSuggestionCard />
         </>
       }

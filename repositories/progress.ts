@@ -26,6 +26,8 @@ export const progressSchema = v.object({
   lastBackupAt: v.optional(v.nullable(instant), null),
   hasUnseenRepair: v.optional(v.boolean(), false),
   wasBackupMentioned: v.optional(v.boolean(), false),
+  honouredRunEnd: v.optional(v.nullable(dateKey), null),
+  wereRemindersOffered: v.optional(v.boolean(), false),
 });
 
 export const progressCollection: Collection = {

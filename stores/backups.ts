@@ -91,12 +91,12 @@ export function createBackups(
         return fail('fileFailed');
       }
       const saved = { lastBackupAt: walker.ledger.seenAt, wasBackupMentioned: false };
-      if (what === 'backup') void records.update((later) => withProgress(later, saved));
+      if (what === 'backup') void records.updateAndSave((later) => withProgress(later, saved));
       return succeed({ lacks: datesOfGaps(stillUnread(walker)) });
     },
 
     noteMention: () =>
-      records.update((walker) => withProgress(walker, { wasBackupMentioned: true })),
+      records.updateAndSave((walker) => withProgress(walker, { wasBackupMentioned: true })),
 
     /** Reads a file that the walker picks, and changes nothing. Null if they back out. */
     async pick(): Promise<Result<Backup | null, BackupProblem>> {

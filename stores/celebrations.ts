@@ -41,7 +41,7 @@ export function currentNotice(state: AppState) {
 export const suggestedGoal = ({ walker, game, readProblem }: AppState) =>
   game.caughtUp && !readProblem ? goalSuggestionOf(walker) : null;
 
-export function createCelebrations({ store, update }: Records) {
+export function createCelebrations({ store, updateAndSave }: Records) {
   const addHolds = (count: number) => store.setState(({ holds }) => ({ holds: holds + count }));
 
   return {
@@ -54,17 +54,18 @@ export function createCelebrations({ store, update }: Records) {
     dismiss(level: number) {
       const { replayedLevel, game } = store.getState();
       if (replayedLevel !== null) return store.setState({ replayedLevel: null });
-      void update((walker) => afterLevel(walker, game, level));
+      void updateAndSave((walker) => afterLevel(walker, game, level));
     },
     replayConstellation: (number: number) => store.setState({ replayedConstellation: number }),
     dismissConstellation(number: number) {
       const { replayedConstellation } = store.getState();
       if (replayedConstellation !== null) return store.setState({ replayedConstellation: null });
-      void update((walker) => afterConstellation(walker, number));
+      void updateAndSave((walker) => afterConstellation(walker, number));
     },
-    finishNotice: (kind: Notice['kind']) => void update((walker) => withoutNotice(walker, kind)),
-    seeGoalSuggestion: () => void update(seeGoalSuggestion),
-    answerGoalSuggestion: () => void update(answerGoalSuggestion),
+    finishNotice: (kind: Notice['kind']) =>
+      void updateAndSave((walker) => withoutNotice(walker, kind)),
+    seeGoalSuggestion: () => void updateAndSave(seeGoalSuggestion),
+    answerGoalSuggestion: () => void updateAndSave(answerGoalSuggestion),
     dismissAway: () => store.setState({ away: null }),
   };
 }

@@ -6,6 +6,7 @@ import { oneAtATime } from '@/utils/oneAtATime';
 import { succeeds } from '@/utils/result';
 
 import { createBackups } from './backups';
+import { createCards } from './cards';
 import { createCelebrations } from './celebrations';
 import { createCorrections } from './corrections';
 import { createCounting } from './counting/counting';
@@ -71,6 +72,7 @@ export function createEngine(phone: Phone) {
     motion,
     rewards,
     reminders,
+    cards: createCards(records),
     duels: createDuels(phone, records, counting),
     backups: createBackups(phone, records, counting, reminders),
     corrections: createCorrections(counting),
@@ -110,7 +112,7 @@ export function createEngine(phone: Phone) {
       counting.changeOrRefuse((walker) => changeSettings(walker, settings)),
 
     dressWalker: (look: Pick<Profile, 'skin' | 'jacket'>) =>
-      records.update((walker) => withProfile(walker, look)),
+      records.updateAndSave((walker) => withProfile(walker, look)),
 
     async retryStorage() {
       await (store.getState().readProblem ? loadIfUnread() : records.flush());

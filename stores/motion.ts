@@ -56,9 +56,9 @@ export function createMotion(
       await counting.syncAfresh();
     },
 
-    dismissGaps: () => records.update(withGapsTold),
+    dismissGaps: () => records.updateAndSave(withGapsTold),
     acceptEarlierSteps: () => counting.changeOrRefuse(acceptEarlierSteps),
-    declineEarlierSteps: () => records.update(declineEarlierSteps),
+    declineEarlierSteps: () => records.updateAndSave(declineEarlierSteps),
 
     /** The phone's own count for today, to hold beside ours. Null if it cannot say. */
     async phoneTotal() {

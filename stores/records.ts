@@ -65,7 +65,7 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
     if (changed !== current()) show(changed);
   }
 
-  function update(change: Change) {
+  function updateAndSave(change: Change) {
     apply(change);
     return flush();
   }
@@ -96,7 +96,7 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
     commit,
     replace,
     apply,
-    update,
+    updateAndSave,
     flush,
     isWalking,
     walker: current,

@@ -18,7 +18,7 @@ export const lacksMotion = (access: MotionAccess | null) => access !== null && a
 /** The two things that an ad can earn. Each resolves to null when it is not on offer. */
 export function createRewards(
   phone: Phone,
-  { store, update, canSave }: Records,
+  { store, updateAndSave, canSave }: Records,
   counting: Counting,
   celebrations: Celebrations,
 ) {
@@ -59,6 +59,6 @@ export function createRewards(
       return earn((later) => saveStreak(later, walker.today.date));
     },
 
-    dismissSaver: () => update(dismissSaver),
+    dismissSaver: () => updateAndSave(dismissSaver),
   };
 }

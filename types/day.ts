@@ -23,6 +23,8 @@ export interface Correction {
   madeAt: Instant;
 }
 
+export type PassOver = 'unread' | 'estimated' | 'travel' | 'clock' | 'newPhone' | 'earlierRelease';
+
 export interface DayRecord extends DaySettings {
   date: DateKey;
   isClosed: boolean;

@@ -44,6 +44,9 @@ export interface Progress extends News {
   wasBackupMentioned: boolean;
   /** Storage was repaired, perhaps in a wake, and the app has not been on screen since. */
   hasUnseenRepair: boolean;
+  /** The last met day of the latest ended streak that a card has honoured. */
+  honouredRunEnd: DateKey | null;
+  wereRemindersOffered: boolean;
   lastReminderAt: Instant | null;
   plannedReminders: Instant[];
 }

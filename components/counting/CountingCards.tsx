@@ -1,5 +1,3 @@
-import { BackupCard } from '@/components/backup/BackupCard';
-
 import { AwayCard } from './AwayCard';
 import { ClockCard } from './ClockCard';
 import { CountingAdvice } from './CountingAdvice';
@@ -23,7 +21,6 @@ export function CountingNews() {
     <>
       <AwayCard />
       <EarlierStepsCard />
-      <BackupCard />
     </>
   );
 }

@@ -17,6 +17,8 @@ export const NEW_PROGRESS: Progress = {
   lastBackupAt: null,
   wasBackupMentioned: false,
   hasUnseenRepair: false,
+  honouredRunEnd: null,
+  wereRemindersOffered: false,
   lastReminderAt: null,
   plannedReminders: [],
 };
