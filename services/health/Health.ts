@@ -1,20 +1,37 @@
+import type { DatedSteps } from '@/types/diary';
 import type { StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 
-/** iOS never says how the walker answered: a refusal reads as no steps. */
-export type HealthAccess = 'unavailable' | 'askable' | 'asked';
+/**
+ * iOS never says how the walker answered: it is `asked` once the sheet was shown, and a refusal
+ * reads as no steps. Android is `asked` only while steps may be read, and `askable` after a refusal.
+ */
+export type HealthAccess = 'unavailable' | 'needsUpdate' | 'askable' | 'asked';
 
 /** Minutes are the clock's. Days run from the start of the range, in the phone's present zone. */
 export type SumInterval = 'minute' | 'day';
 
-/** The steps in Apple Health, without those typed in by hand. Nothing is ever written to it. */
+/**
+ * The steps in the phone's health store, without those typed in. Nothing is ever written to it.
+ * A read rejects on any failure, and unless access is `asked`.
+ */
 export interface Health {
+  kind: 'appleHealth' | 'healthConnect';
   access(): Promise<HealthAccess>;
-  /** The system shows its sheet only the first time. */
+  /** iOS shows its sheet only once, and Android stops after two refusals. */
   requestAccess(): Promise<HealthAccess>;
+  /** Opens where the walker changes access, or updates Health Connect. */
+  openSettings(): Promise<void>;
   /**
-   * Whole, non-zero sums inside the range, oldest first. Rejects unless access has been asked for,
-   * and while the phone is locked.
+   * One list for each device or app: every record that touches the range, unclipped, oldest first,
+   * in whole steps. Records may overlap, may span a day, and may end in the future.
    */
+  readRecords(range: TimeRange): Promise<StepPoint[][]>;
+  /**
+   * For each date with steps, the largest total of any one device or app, oldest first. The range
+   * runs from one midnight to another in `zone`, which is the phone's present one.
+   */
+  readDays(range: TimeRange, zone: string): Promise<DatedSteps[]>;
+  /** Apple Health's merged sums inside the range, oldest first. */
   readSums(range: TimeRange, interval: SumInterval): Promise<StepPoint[]>;
 }

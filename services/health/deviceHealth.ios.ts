@@ -3,20 +3,28 @@ import {
   ComparisonPredicateOperator,
   getRequestStatusForAuthorization,
   isHealthDataAvailable,
-  queryStatisticsCollectionForQuantity,
+  queryQuantitySamples,
+  queryStatisticsCollectionForQuantitySeparateBySource,
   requestAuthorization,
 } from '@kingstinct/react-native-healthkit';
 import { isRunningInExpoGo } from 'expo';
+import { openURL } from 'expo-linking';
 
-import { MINUTE } from '@/game/time/calendar';
-import type { StepPoint } from '@/types/ledger';
-import type { Instant, TimeRange } from '@/types/time';
-import { sum } from '@/utils/numbers';
+import type { TimeRange } from '@/types/time';
 
-import type { Health, HealthAccess, SumInterval } from './Health';
+import type { Health, HealthAccess } from './Health';
+import { largestDays } from './largestDays';
+import { readMergedSums } from './mergedSums';
+import { listsBySource, type HealthRecord } from './records';
 
 const STEP_COUNT = 'HKQuantityTypeIdentifierStepCount';
 const READ_STEPS = { toRead: [STEP_COUNT] } as const;
+const HEALTH_APP = 'x-apple-health://';
+const NOT_TYPED_IN = {
+  withMetadataKey: 'HKWasUserEntered',
+  operatorType: ComparisonPredicateOperator.notEqualTo,
+  value: true,
+};
 
 async function access(): Promise<HealthAccess> {
   // Expo Go lacks the library's native side.
@@ -25,50 +33,18 @@ async function access(): Promise<HealthAccess> {
   return status === AuthorizationRequestStatus.unnecessary ? 'asked' : 'askable';
 }
 
-/**
- * Health takes whole every sample that touches the range, counts once what a watch and the phone
- * both saw, and shares the steps out by time over intervals that have an edge at `anchor`.
- */
-async function querySums({ from, to }: TimeRange, anchor: Instant, interval: SumInterval) {
-  const sums = await queryStatisticsCollectionForQuantity(
-    STEP_COUNT,
-    ['cumulativeSum'],
-    new Date(anchor),
-    { [interval]: 1 },
-    {
-      unit: 'count',
-      filter: {
-        date: { startDate: new Date(from), endDate: new Date(to) },
-        metadata: {
-          withMetadataKey: 'HKWasUserEntered',
-          operatorType: ComparisonPredicateOperator.notEqualTo,
-          value: true,
-        },
-      },
-    },
-  );
-  return sums.flatMap<StepPoint>(({ startDate, endDate, sumQuantity }) =>
-    startDate && endDate && sumQuantity
-      ? { from: startDate.getTime(), to: endDate.getTime(), steps: sumQuantity.quantity }
-      : [],
-  );
+/** The library warns that a query before the request ends the app. */
+async function requireAsked() {
+  if ((await access()) !== 'asked') throw new Error('Health has not been asked for access');
 }
 
-const stepsOf = (points: StepPoint[]) => sum(points.map(({ steps }) => steps));
-
-/** The steps that samples lying across the range's ends have outside it. */
-async function queryOverhang({ from, to }: TimeRange) {
-  const [atStart, atEnd] = await Promise.all([
-    querySums({ from, to: from + 1 }, from, 'day'),
-    querySums({ from: to - 1, to }, to, 'day'),
-  ]);
-  return {
-    before: stepsOf(atStart.filter((point) => point.from < from)),
-    after: stepsOf(atEnd.filter((point) => point.to > to)),
-  };
-}
+const touching = ({ from, to }: TimeRange) => ({
+  startDate: new Date(from),
+  endDate: new Date(to),
+});
 
 export const deviceHealth: Health = {
+  kind: 'appleHealth',
   access,
 
   async requestAccess() {
@@ -76,27 +52,55 @@ export const deviceHealth: Health = {
     return access();
   },
 
-  async readSums(range, interval) {
-    // The library warns that a query before the request ends the app.
-    if ((await access()) !== 'asked') throw new Error('Health has not been asked for access');
-    const anchor = interval === 'minute' ? range.from - (range.from % MINUTE) : range.from;
-    const [sums, { before, after }] = await Promise.all([
-      querySums(range, anchor, interval),
-      queryOverhang(range),
-    ]);
+  async openSettings() {
+    await openURL(HEALTH_APP);
+  },
 
-    // Sums come in fractions. Rounding their running total, and not each, loses no step.
-    const inside = stepsOf(sums) - before - after;
-    let running = -before;
-    let given = 0;
-    return sums.flatMap((point) => {
-      running += point.steps;
-      const from = Math.max(point.from, range.from);
-      const to = Math.min(point.to, range.to);
-      const steps = Math.round(Math.min(running, inside)) - given;
-      if (from >= to || steps <= 0) return [];
-      given += steps;
-      return { from, to, steps };
+  // Samples, since statistics would spread a record of a whole day evenly over its hours.
+  async readRecords(range) {
+    await requireAsked();
+    const samples = await queryQuantitySamples(STEP_COUNT, {
+      unit: 'count',
+      limit: 0,
+      filter: { date: touching(range) },
     });
+    const records = samples
+      .filter(({ metadata }) => !metadata.HKWasUserEntered)
+      .map(({ sourceRevision, device, startDate, endDate, quantity }) => ({
+        // Apple's devices can share a name, but not an identifier. An app can write for several.
+        source: [sourceRevision.source.bundleIdentifier, device?.name, device?.model].join('|'),
+        from: startDate.getTime(),
+        to: endDate.getTime(),
+        steps: quantity,
+      }));
+    return listsBySource(records, range);
+  },
+
+  // Statistics, since ten years hold a million samples.
+  async readDays(range, zone) {
+    await requireAsked();
+    const totals = await queryStatisticsCollectionForQuantitySeparateBySource(
+      STEP_COUNT,
+      ['cumulativeSum'],
+      new Date(range.to),
+      { day: 1 },
+      { unit: 'count', filter: { date: touching(range), metadata: NOT_TYPED_IN } },
+    );
+    const records = totals.flatMap<HealthRecord>(({ source, startDate, endDate, sumQuantity }) =>
+      startDate && endDate && sumQuantity
+        ? {
+            source: source.bundleIdentifier,
+            from: startDate.getTime(),
+            to: endDate.getTime(),
+            steps: sumQuantity.quantity,
+          }
+        : [],
+    );
+    return largestDays(listsBySource(records, range), range, zone);
+  },
+
+  async readSums(range, interval) {
+    await requireAsked();
+    return readMergedSums(range, interval);
   },
 };

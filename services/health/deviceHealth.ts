@@ -1,8 +1,14 @@
 import type { Health } from './Health';
 
-/** Only an iPhone has Health. */
+const refuse = () => Promise.reject(new Error('Health is unavailable'));
+
+/** A browser has no health store. */
 export const deviceHealth: Health = {
+  kind: 'appleHealth',
   access: async () => 'unavailable',
   requestAccess: async () => 'unavailable',
-  readSums: () => Promise.reject(new Error('Health is unavailable')),
+  openSettings: refuse,
+  readRecords: refuse,
+  readDays: refuse,
+  readSums: refuse,
 };

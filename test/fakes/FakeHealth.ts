@@ -1,36 +1,34 @@
-import { getTimezoneOffset } from 'date-fns-tz';
-
-import { DAY, MINUTE } from '@/game/time/calendar';
+import { MINUTE } from '@/game/time/calendar';
 
 import type { FakeSensors } from './FakeSensors';
-import { stepsBetween } from '../standins/stepLog';
+import { cutOnGrid } from '../standins/stepLog';
 
-const STEP_COUNT = 'HKQuantityTypeIdentifierStepCount';
-const [SHOULD_REQUEST, UNNECESSARY] = [1, 2];
-const NOT_EQUAL_TO = 5;
-
-const shareByTime = ({ steps, ...sample }, from, to) =>
-  (steps * (Math.min(to, sample.to) - Math.max(from, sample.from))) / (sample.to - sample.from);
-
-function matches(sample, { date, metadata }) {
-  if (date && !(sample.to >= date.startDate && sample.from < date.endDate)) return false;
-  if (!metadata) return true;
-  const isEqual = sample.metadata?.[metadata.withMetadataKey] === metadata.value;
-  return metadata.operatorType === NOT_EQUAL_TO ? !isEqual : isEqual;
-}
-
-/** HealthKit, behind the calls that @kingstinct/react-native-healthkit makes through Nitro. */
+/** What a phone's health store holds. healthKit.ts and healthConnect.ts answer from it. */
 export class FakeHealth {
   /** What the walker chooses on the system's sheet, or later in Health's settings. */
   answer: 'granted' | 'denied' = 'granted';
   timesAsked = 0;
+  /** Every query fails: an iPhone is locked, or Health Connect is being updated. */
   isLocked = false;
+  /** Records that begin earlier are not given: Health is still filling, or access is limited. */
+  readableFrom = -Infinity;
   queries = 0;
-  /**
-   * Held besides the phone's own walks: `{ from, to, steps, metadata? }`. These are shared out in
-   * fractions, as Health does. Walks stay in whole steps, so that they agree with the pedometer.
-   */
+  /** An iPhone always writes its own steps to Health, and Android only from version 14. */
+  holdsPhoneSteps: boolean;
+  /** The phone's own records lie on this grid, which is deliberately out of step with the hours. */
+  recordGrid = { length: 10 * MINUTE, offset: 3 * MINUTE };
   samples = [];
+
+  /** Health Connect's alone. */
+  connect = {
+    status: 'available' as 'available' | 'needsUpdate' | 'unavailable',
+    allowsBackground: true,
+    /** The queries that it answers before its rate limit. */
+    quota: Infinity,
+    isInitialized: false,
+    requested: [],
+    settingsOpened: 0,
+  };
 
   sensors: FakeSensors;
   zone: () => string;
@@ -38,68 +36,27 @@ export class FakeHealth {
   constructor(sensors: FakeSensors, zone = () => 'UTC') {
     this.sensors = sensors;
     this.zone = zone;
+    this.holdsPhoneSteps = sensors.kind === 'ios';
   }
 
-  requireHealth() {
-    if (!this.kit.isHealthDataAvailable()) throw new Error('Health data is unavailable');
+  /** One record of a watch or an app. `device` tells apart two that one app writes for. */
+  add(source, steps, from, to, { arrivesAt = to, isTypedIn = false, device = undefined } = {}) {
+    this.samples.push({ source, steps, from, to, arrivesAt, isTypedIn, device });
   }
 
-  /** Days are the calendar's, so one with a change of the clocks is shorter or longer. */
-  edge(anchor, { minute, day }, index) {
-    if (minute) return anchor + index * minute * MINUTE;
-    const onTheWall = anchor + this.offsetAt(anchor) + index * day * DAY;
-    return onTheWall - getTimezoneOffset(this.zone(), onTheWall);
+  /** The records that can be read now and touch the range, its ends included. */
+  recordsTouching(from, to) {
+    const touches = (record) => record.to >= from && record.from <= to;
+    const own = (this.holdsPhoneSteps ? this.sensors.walks : [])
+      .filter(touches)
+      .flatMap((walk) =>
+        cutOnGrid(walk, this.recordGrid, { from: walk.from, to: this.sensors.nowFor(walk) }),
+      )
+      .filter(({ steps }) => steps > 0)
+      .map((record) => ({ ...record, source: 'this phone' }));
+    const arrived = this.samples.filter(({ arrivesAt = 0 }) => arrivesAt <= this.sensors.trueNow);
+    return [...own, ...arrived].filter(
+      (record) => touches(record) && record.from >= this.readableFrom,
+    );
   }
-
-  // getTimezoneOffset takes its date for a time on the wall.
-  offsetAt(instant) {
-    return getTimezoneOffset(this.zone(), instant + getTimezoneOffset(this.zone(), instant));
-  }
-
-  /** Only intervals that hold a sample, and all of those, inside the queried range or not. */
-  statistics(anchor, interval, filter) {
-    const edge = (index) => this.edge(anchor, interval, index);
-    const length = interval.minute ? interval.minute * MINUTE : interval.day * DAY;
-    const sums = new Map();
-    const add = (sample, share) => {
-      if (!matches(sample, filter)) return;
-      for (let at = Math.floor((sample.from - anchor) / length) - 1; edge(at) < sample.to; at++) {
-        if (edge(at + 1) <= sample.from) continue;
-        sums.set(at, (sums.get(at) ?? 0) + share(sample, edge(at), edge(at + 1)));
-      }
-    };
-    for (const walk of this.sensors.walks) add(walk, (_, ...ends) => stepsBetween([walk], ...ends));
-    for (const sample of this.samples) add(sample, shareByTime);
-    return [...sums]
-      .sort(([a], [b]) => a - b)
-      .map(([at, quantity]) => ({
-        startDate: new Date(edge(at)),
-        endDate: new Date(edge(at + 1)),
-        sumQuantity: { unit: 'count', quantity },
-        sources: [],
-      }));
-  }
-
-  kit = {
-    isHealthDataAvailable: () => this.sensors.kind === 'ios',
-    getRequestStatusForAuthorization: async () => {
-      this.requireHealth();
-      return this.timesAsked > 0 ? UNNECESSARY : SHOULD_REQUEST;
-    },
-    // It resolves true whatever the walker chose.
-    requestAuthorization: async ({ toRead, toShare = [] }) => {
-      this.requireHealth();
-      if (toShare.length > 0 || String(toRead) !== STEP_COUNT) throw new Error('Only steps, read');
-      this.timesAsked++;
-      return true;
-    },
-    queryStatisticsCollectionForQuantity: async (type, statistics, anchor, interval, options) => {
-      this.queries++;
-      this.requireHealth();
-      if (type !== STEP_COUNT || this.timesAsked === 0) throw new Error('Not determined');
-      if (this.isLocked) throw new Error('Protected health data is inaccessible');
-      if (this.answer === 'denied' || !statistics.includes('cumulativeSum')) return [];
-      return this.statistics(anchor.getTime(), interval, options?.filter ?? {});
-    },
-  };
 }

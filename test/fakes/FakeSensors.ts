@@ -1,12 +1,12 @@
 import { DAY, MINUTE } from '@/game/time/calendar';
 import { sum } from '@/utils/numbers';
 
-import { stepsBetween } from '../standins/stepLog';
+import { cutOnGrid, stepsBetween } from '../standins/stepLog';
 
 /** Expo Go lacks the Android module, and has the live sensor alone. */
 export type PhoneKind = 'ios' | 'android' | 'android-no-recorder' | 'expo-go';
 
-const rejection = (code) => Object.assign(new Error(code), { code });
+export const rejection = (code) => Object.assign(new Error(code), { code });
 
 /** The native side of the pedometer, the recorder and the counter, with each platform's quirks. */
 export class FakeSensors {
@@ -178,16 +178,11 @@ export class FakeSensors {
   };
 
   pointsOf(walk) {
-    const { length, offset } = this.pointGrid;
-    const points = [];
-    for (
-      let start = Math.max(walk.from, this.recordingSince - (walk.drift ?? 0));
-      start < walk.to;
-    ) {
-      const end = Math.min(walk.to, (Math.floor((start - offset) / length) + 1) * length + offset);
-      points.push({ start, end, steps: stepsBetween([walk], start, end) });
-      start = end;
-    }
-    return points;
+    const recorded = { from: this.recordingSince - (walk.drift ?? 0), to: walk.to };
+    return cutOnGrid(walk, this.pointGrid, recorded).map(({ from, to, steps }) => ({
+      start: from,
+      end: to,
+      steps,
+    }));
   }
 }

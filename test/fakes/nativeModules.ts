@@ -6,6 +6,8 @@ import { FakeHealth } from './FakeHealth';
 import { FakeNotifications } from './FakeNotifications';
 import { FakeSensors, type PhoneKind } from './FakeSensors';
 import { FakeWakes } from './FakeWakes';
+import { healthConnectOver } from './healthConnect';
+import { healthKitOver } from './healthKit';
 import { createMemoryStorage } from '../standins/memoryStorage';
 
 interface Hardware {
@@ -47,6 +49,38 @@ const answer = (work, callback) =>
     (error) => callback([{ message: error.message }]),
   );
 
+function installHealth() {
+  // Apple Health's library binds every call as it loads, so each looks its hardware up when made.
+  const healthKit = new Proxy(
+    {},
+    {
+      get:
+        (_, call) =>
+        (...args) =>
+          healthKitOver(native.health)[call](...args),
+    },
+  );
+  jest.doMock('react-native-nitro-modules', () => ({
+    NitroModules: { createHybridObject: () => healthKit },
+  }));
+
+  // Jest loads every module as an iPhone would, where Metro makes one bundle for each platform.
+  NativeModules.HealthConnect = forwarding(() => healthConnectOver(native.health));
+  jest.doMock('react-native-health-connect', () => {
+    const select = jest.spyOn(Platform, 'select').mockImplementation(({ android }) => android);
+    const library = jest.requireActual('react-native-health-connect');
+    select.mockRestore();
+    return library;
+  });
+  jest.doMock('@/services/health/deviceHealth', () => {
+    const adapters = {
+      ios: jest.requireActual('@/services/health/deviceHealth.ios'),
+      android: jest.requireActual('@/services/health/deviceHealth.android'),
+    };
+    return { deviceHealth: forwarding(() => adapters[Platform.OS].deviceHealth) };
+  });
+}
+
 export function installNativeModules() {
   plugInNew('ios');
   const core = jest.requireMock('expo-modules-core');
@@ -68,19 +102,7 @@ export function installNativeModules() {
   jest.doMock('expo-notifications', () =>
     forwarding(() => ({ __esModule: true, ...native.notifications.module })),
   );
-  // The Health library binds every call as it loads, so each looks its hardware up when it is made.
-  const healthKit = new Proxy(
-    {},
-    {
-      get:
-        (_, call) =>
-        (...args) =>
-          native.health.kit[call](...args),
-    },
-  );
-  jest.doMock('react-native-nitro-modules', () => ({
-    NitroModules: { createHybridObject: () => healthKit },
-  }));
+  installHealth();
   NativeModules.RNCAsyncStorage = {
     multiGet: (keys, done) =>
       answer(Promise.all(keys.map(async (key) => [key, await native.storage.get(key)])), done),

@@ -1,6 +1,9 @@
 import { DAY, MINUTE, offsetAt } from '@/game/time/calendar';
 import { inOrder, within } from '@/game/time/ranges';
 import type { Health, HealthAccess } from '@/services/health/Health';
+import { largestDays } from '@/services/health/largestDays';
+import { listsBySource } from '@/services/health/records';
+import type { TimeRange } from '@/types/time';
 
 import type { PhoneStore } from './phoneState';
 import { stepsBetween } from './stepLog';
@@ -12,8 +15,19 @@ export function createHealthStandIn(state: PhoneStore, zone: () => string): Heal
     return health === 'granted' || health === 'denied' ? 'asked' : health;
   }
 
+  async function readRecords(range: TimeRange) {
+    if ((await access()) !== 'asked') throw new Error('Health has not been asked for access');
+    const { health, walks } = state.getState();
+    const records = walks.map((walk) => ({ ...walk, source: 'phone' }));
+    return listsBySource(health === 'granted' ? records : [], range);
+  }
+
   return {
+    kind: 'appleHealth',
     access,
+    openSettings: async () => {},
+    readRecords,
+    readDays: async (range, zone) => largestDays(await readRecords(range), range, zone),
     requestAccess() {
       if (state.getState().health === 'askable') state.setState({ health: 'granted' });
       return access();

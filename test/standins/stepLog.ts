@@ -1,4 +1,5 @@
 import type { StepPoint } from '@/types/ledger';
+import type { TimeRange } from '@/types/time';
 
 const stepsBefore = ({ from, to, steps }: StepPoint, instant: number) =>
   instant >= to ? steps : Math.floor((steps * Math.max(0, instant - from)) / (to - from));
@@ -10,4 +11,21 @@ export function stepsBetween(walks: readonly StepPoint[], from: number, to: numb
     if (walk.to > from && walk.from < to) steps += stepsBefore(walk, to) - stepsBefore(walk, from);
   }
   return Math.max(0, steps);
+}
+
+interface Grid {
+  length: number;
+  offset: number;
+}
+
+/** The part of a walk that lies in a range, as the short points in which a phone records it. */
+export function cutOnGrid(walk: StepPoint, { length, offset }: Grid, range: TimeRange) {
+  const points: StepPoint[] = [];
+  const end = Math.min(walk.to, range.to);
+  for (let from = Math.max(walk.from, range.from); from < end;) {
+    const to = Math.min(end, (Math.floor((from - offset) / length) + 1) * length + offset);
+    points.push({ from, to, steps: stepsBetween([walk], from, to) });
+    from = to;
+  }
+  return points;
 }

@@ -1,0 +1,31 @@
+import { MOST_STEPS_IN_A_DAY } from '@/game/importing/countCells';
+import { inOrder, overlap } from '@/game/time/ranges';
+import type { StepPoint } from '@/types/ledger';
+import type { TimeRange } from '@/types/time';
+import { groupBy } from '@/utils/groupBy';
+
+/** A record as a health store gives it, with a key for the device or app that wrote it. */
+export interface HealthRecord extends StepPoint {
+  source: string;
+}
+
+/** Rounding the running total, and not each record, loses no step. */
+function inWholeSteps(records: readonly StepPoint[]) {
+  let total = 0;
+  return records.flatMap(({ from, to, steps: exact }) => {
+    const steps = Math.round(total + exact) - Math.round(total);
+    total += exact;
+    return steps > 0 ? { from, to, steps } : [];
+  });
+}
+
+/** Any app can write to a health store, so a record of nonsense is left out and fails no read. */
+export function listsBySource(records: readonly HealthRecord[], range: TimeRange): StepPoint[][] {
+  const sound = records
+    .filter(({ from, to, steps }) => from <= to && steps > 0 && steps <= MOST_STEPS_IN_A_DAY)
+    .map((record) => (record.from < record.to ? record : { ...record, to: record.from + 1 }))
+    .filter((record) => overlap(record, range) > 0);
+  return [...groupBy(inOrder(sound), ({ source }) => source).values()]
+    .map(inWholeSteps)
+    .filter((list) => list.length > 0);
+}
