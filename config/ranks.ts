@@ -1,4 +1,6 @@
-export const BANDS = ['Meadow', 'Woodland', 'River', 'Canyon', 'Highland', 'Summit'] as const;
+import { BANDS } from './lands';
+
+export { BANDS };
 export type Band = (typeof BANDS)[number];
 
 export interface Rank {

@@ -1,13 +1,17 @@
 import { memo } from 'react';
 
+import type { Season } from '@/config/lands';
+import type { Place } from '@/game/trail/places';
 import { useTheme } from '@/hooks/common/useTheme';
 
 import { Layer } from './Layer';
-import { groundPiece, landOf, landPieces, landmarksAt, lightOn } from './pieces';
+import { groundPiece, landOf, landPieces, landmarksAt, levelLike, lightOn } from './pieces';
 import type { SceneLayout } from './sceneLayout';
 
 interface SceneryProps extends SceneLayout {
-  level: number;
+  level?: number;
+  place?: Place;
+  season?: Season;
   /** The light of the hour, where the scene follows the clock. */
   daylight?: string;
   /** Leaves the rank's own landmark out, for a celebration to reveal. */
@@ -16,7 +20,9 @@ interface SceneryProps extends SceneLayout {
 
 /** A rank's land, trail and landmarks. */
 export const Scenery = memo(function Scenery({
-  level,
+  place,
+  level = place ? levelLike(place) : 1,
+  season,
   daylight,
   lacksNewest,
   ...layout

@@ -1,8 +1,10 @@
-import { LEVELS_PER_BAND, TOP_LEVEL } from '@/config/ranks';
+import type { Season } from '@/config/lands';
+import { BANDS, LEVELS_PER_BAND, TOP_LEVEL } from '@/config/ranks';
 import { rankOf } from '@/game/climb/levels';
+import type { Place } from '@/game/trail/places';
 import { PAINTS, spotsOf, type Drawing, type Mark, type Paint } from '@/styles/scene/drawing';
 import { LANDMARKS } from '@/styles/scene/landmarks';
-import { GROUND, LANDS, LAND_BOX, TOP_LAND, type Land } from '@/styles/scene/lands';
+import { bandLike, GROUND, LANDS, LAND_BOX, TOP_LAND, type Land } from '@/styles/scene/lands';
 import type { Weather } from '@/styles/scene/weather';
 import type { Theme } from '@/styles/theme';
 import { mixColours, underLight } from '@/utils/colours';
@@ -76,4 +78,20 @@ export function weatherPieces(
     { drawing: cloud, opacity: isDark ? 0.16 : 0.8 },
     { drawing: solid },
   ];
+}
+
+export const levelLike = ({ land, newest }: Place) =>
+  BANDS.indexOf(bandLike(land)) * LEVELS_PER_BAND + newest + 1;
+
+export interface Setting {
+  place: Place;
+  season: Season;
+  scheme: Theme['scheme'];
+}
+
+/** The newest landmark alone, and where its foot is in points. */
+export function newestLandmark({ place, scheme }: Setting, layout: SceneLayout) {
+  const level = levelLike(place);
+  const { newest, spot } = landmarksAt(level, layout, lightOn(landOf(level), scheme));
+  return { piece: newest, foot: { x: spot[0] * layout.across, y: spot[1] * layout.scale } };
 }

@@ -1,3 +1,4 @@
+import { BANDS, LAND_IDS, type LandId, type Season } from '@/config/lands';
 import type { Band } from '@/config/ranks';
 
 import { discs, type Drawing, type Paint } from './drawing';
@@ -200,3 +201,9 @@ export const TOP_LAND: Land = {
 };
 
 export const GROUND = 'M0 192Q90 200 200 193T400 192V204H0Z';
+
+export const bandLike = (land: LandId) => BANDS[LAND_IDS.indexOf(land) % BANDS.length] ?? 'Meadow';
+
+/** The nearest strip of a land, which runs on under whatever stands below the scene. */
+export const groundOf = (land: LandId, _season: Season, scheme: Theme['scheme']) =>
+  LANDS[bandLike(land)].ground[scheme];
