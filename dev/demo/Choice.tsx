@@ -5,7 +5,7 @@ interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function Choice<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+export function Choice<const Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
     <div className="row" role="group" aria-label={label}>
       <span>{label}</span>

@@ -10,6 +10,7 @@ import {
   closeApp,
   loadWalker,
   openApp,
+  restart,
   skip,
   skipToTomorrow,
   useRunningApp,
@@ -17,6 +18,12 @@ import {
   walkToNextLevel,
 } from './demoActions';
 import { controls, phone, phoneState } from './demoPhone';
+
+const MODEL_NOTES = {
+  iphone: 'It remembers 7 days.',
+  android: 'It records 10 days.',
+  'android-basic': 'It has only a counter.',
+};
 
 export function Panel() {
   const { engine } = useRunningApp();
@@ -31,6 +38,17 @@ export function Panel() {
       <WalkControls />
       <section>
         <h2>Phone</h2>
+        <Choice
+          label="Model"
+          options={[
+            ['iPhone', 'iphone'],
+            ['Android', 'android'],
+            ['Basic Android', 'android-basic'],
+          ]}
+          value={state.model}
+          onChange={(model) => model !== state.model && loadWalker(null, model)}
+        />
+        <p>{MODEL_NOTES[state.model]} Another model starts as a new install.</p>
         <div className="row">
           <span>App</span>
           <button onClick={isOpen ? closeApp : openApp}>
@@ -38,6 +56,10 @@ export function Panel() {
           </button>
           <button onClick={wake}>Background sync</button>
           {engine && <button onClick={() => walkToNextLevel(engine)}>Next level</button>}
+        </div>
+        <div className="row">
+          <span>Power</span>
+          <button onClick={restart}>Restart the phone</button>
         </div>
         <div className="row">
           <span>Clock</span>
@@ -106,13 +128,13 @@ export function Panel() {
       <section>
         <h2>Sample walkers</h2>
         <div className="row">
-          <button onClick={() => loadWalker(null)}>New install</button>
+          <button onClick={() => loadWalker(null, state.model)}>New install</button>
           <button onClick={() => loadWalker(0)}>First day</button>
           <button onClick={() => loadWalker(5)}>Mid-climb</button>
           <button onClick={() => loadWalker(21)}>Three weeks</button>
           <button onClick={() => loadWalker(730)}>Two years</button>
         </div>
-        <p>Each replaces what is on the phone now.</p>
+        <p>Each replaces what is on the phone now. The samples have iPhones.</p>
       </section>
       {engine && <FriendControls engine={engine} />}
     </aside>

@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import { Choice } from './Choice';
-import { addSteps } from './demoActions';
+import { addSteps, type Carried } from './demoActions';
 import { controls } from './demoPhone';
 
 export function WalkControls() {
   const [stepsPerSecond, setStepsPerSecond] = useState(0);
   const [steps, setSteps] = useState('600');
+  const [carried, setCarried] = useState<Carried>('phone');
 
   useEffect(() => {
     if (stepsPerSecond === 0) return;
@@ -32,7 +33,7 @@ export function WalkControls() {
         className="row"
         onSubmit={(event) => {
           event.preventDefault();
-          addSteps(Number(steps));
+          addSteps(Number(steps), carried);
         }}
       >
         <label htmlFor="steps">At once</label>
@@ -46,10 +47,23 @@ export function WalkControls() {
           onChange={(event) => setSteps(event.target.value)}
         />
         <button className="main">Add steps</button>
-        <button type="button" onClick={() => addSteps(8000)}>
+        <button type="button" onClick={() => addSteps(8000, carried)}>
           +8,000
         </button>
       </form>
+      <Choice
+        label="Seen by"
+        options={[
+          ['Phone', 'phone'],
+          ['Watch', 'watch'],
+          ['Both', 'both'],
+        ]}
+        value={carried}
+        onChange={setCarried}
+      />
+      {carried !== 'phone' && (
+        <p>Steps added at once go to Health, and count while its switch in Settings is on.</p>
+      )}
     </section>
   );
 }

@@ -9,7 +9,7 @@ import { KEY_PREFIX } from '@/repositories/collection';
 import { storedValuesOf } from '@/repositories/collections';
 import { deviceStorage } from '@/services/storage';
 import { createEngine, type Engine } from '@/stores/engine';
-import { NEW_PHONE } from '@/test/standins/phoneState';
+import { NEW_PHONE, type PhoneState } from '@/test/standins/phoneState';
 
 import { stopSampleAd } from './SampleAd';
 import { controls, phone, phoneState, returnToForeground, startsClosed } from './demoPhone';
@@ -34,7 +34,12 @@ export async function wake() {
   await (useRunningApp.getState().engine ?? createEngine(phone)).wake();
 }
 
-Object.assign(window, { phone: { ...controls, wake } });
+export function restart() {
+  closeApp();
+  controls.restart();
+}
+
+Object.assign(window, { phone: { ...controls, wake, restart } });
 
 const moveClock = (by: number) =>
   phoneState.setState(({ clockOffset }) => ({ clockOffset: clockOffset + by }));
@@ -52,11 +57,19 @@ export function skip(duration: number) {
 export const skipToTomorrow = () => skip(untilTime('08:00', 1));
 
 /** The clock moves on by as long as the walk would take, or two hours at most. */
-export function addSteps(steps: number) {
+function takeTimeFor(steps: number) {
   const from = phone.clock.now();
   const to = from + Math.min(steps * MS_PER_STEP, 2 * HOUR);
   moveClock(to - from);
-  controls.walk(steps, new Date(from).toISOString(), new Date(to).toISOString());
+  return [new Date(from).toISOString(), new Date(to).toISOString()] as const;
+}
+
+export type Carried = 'phone' | 'watch' | 'both';
+
+export function addSteps(steps: number, carried: Carried = 'phone') {
+  const time = takeTimeFor(steps);
+  if (carried !== 'watch') controls.walk(steps, ...time);
+  if (carried !== 'phone') controls.addToHealth('Watch', steps, ...time);
 }
 
 /** Past the last level, to the next constellation. */
@@ -67,13 +80,13 @@ export function walkToNextLevel({ store }: Engine) {
 }
 
 /** Swaps in a new phone, with a walker of so many days on it, or with none. */
-export async function loadWalker(days: number | null) {
+export async function loadWalker(days: number | null, model: PhoneState['model'] = 'iphone') {
   closeApp();
   await new Promise(requestAnimationFrame);
   await deviceStorage.remove(
     (await deviceStorage.keys()).filter((key) => key.startsWith(KEY_PREFIX)),
   );
-  phoneState.setState(NEW_PHONE);
+  phoneState.setState({ ...NEW_PHONE, model });
   if (days !== null) {
     moveClock(untilTime('15:00', 0));
     const { walker, walks } = sampleWalker(days, {

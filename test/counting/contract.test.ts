@@ -1,9 +1,11 @@
 import { minutesOf } from '@/game/counting/minutes';
 import { DAY, HOUR, MINUTE } from '@/game/time/calendar';
+import { NotRecordingError } from '@/services/steps/StepSource';
 import { createPedometerSource } from '@/services/steps/pedometerSource';
 import { sum } from '@/utils/numbers';
 
 import { plugIn } from '../fakes/nativeModules';
+import { restarted } from '../standins/counter';
 import { createPhoneState } from '../standins/phoneState';
 import { createStepStandIn } from '../standins/stepSource';
 import { TestPhone, settle } from '../support/TestPhone';
@@ -22,19 +24,22 @@ function shipped(kind) {
     deliver: () => sensors.deliver(),
     deny: () => (sensors.permission = { status: 'denied', canAskAgain: false }),
     removeSensor: () => (sensors.hasHardware = false),
+    restart: () => sensors.reboot(),
   };
 }
 
-function standIn() {
+function standIn(model) {
   jest.setSystemTime(START);
   const state = createPhoneState();
   const { source, emit } = createStepStandIn(state, { now: () => Date.now(), zone: () => 'UTC' });
+  state.setState({ model });
   return {
     source,
     record: (walk) => state.setState({ walks: [...state.getState().walks, walk] }),
     deliver: emit,
     deny: () => state.setState({ motion: 'denied' }),
     removeSensor: () => state.setState({ motion: 'unavailable' }),
+    restart: () => state.setState(({ counter }) => ({ counter: restarted(counter) })),
   };
 }
 
@@ -42,8 +47,10 @@ describe.each([
   ['iOS', () => shipped('ios'), 7],
   ['Android with the recorder', () => shipped('android'), 10],
   ['Android without the recorder', () => shipped('android-no-recorder'), 0],
-  ['the demo’s stand-in', standIn, 7],
-])('the step source on %s', (_, create, historyDays) => {
+  ['the demo’s iPhone', () => standIn('iphone'), 7],
+  ['the demo’s Android', () => standIn('android'), 10],
+  ['the demo’s basic Android', () => standIn('android-basic'), 0],
+])('the step source on %s', (name, create, historyDays) => {
   let phone;
   let source;
 
@@ -93,7 +100,39 @@ describe.each([
     await expect(source.getToday(START, Date.now())).rejects.toThrow();
   });
 
+  const isAndroid = name.includes('Android');
+
+  if (isAndroid) {
+    test('counts steps and time since the phone last started', async () => {
+      const first = await source.readCounter();
+      walk(100);
+      expect(await source.readCounter()).toEqual({
+        ...first,
+        steps: first.steps + 100,
+        sinceBootMs: first.sinceBootMs + MINUTE,
+      });
+      phone.restart();
+      walk(30);
+      expect(await source.readCounter()).toEqual({
+        steps: 30,
+        bootCount: first.bootCount + 1,
+        sinceBootMs: MINUTE,
+      });
+    });
+  }
+
   if (historyDays === 0) return;
+
+  if (isAndroid) {
+    test('records only while its recorder runs', async () => {
+      await source.recorder.stop();
+      walk(100);
+      await expect(source.getToday(START, Date.now())).rejects.toThrow(NotRecordingError);
+      await source.recorder.start();
+      walk(30);
+      expect(await source.getToday(START, Date.now())).toBe(30);
+    });
+  }
 
   test('gives each step of a range once, oldest first', async () => {
     walk(777, HOUR);

@@ -2,16 +2,27 @@ import { createJSONStorage, persist, type StateStorage } from 'zustand/middlewar
 import { createStore } from 'zustand/vanilla';
 
 import type { AdResult } from '@/services/adGate';
+import type { HealthRecord } from '@/services/health/records';
 import type { StepPoint } from '@/types/ledger';
+
+import { NEW_COUNTER, type Counter } from './counter';
+
+export const MODELS = ['iphone', 'android', 'android-basic'] as const;
 
 /** The simulated phone's own state. It outlives the app and the app's data. */
 export interface PhoneState {
+  model: (typeof MODELS)[number];
   walks: StepPoint[];
   /** The end of the latest undated walk. */
   lastStepAt: number;
+  /** Null while Android's recorder is not running. */
+  recordingSince: number | null;
+  counter: Counter;
   motion: 'granted' | 'denied' | 'unavailable';
   notifications: 'granted' | 'askable' | 'denied';
-  health: 'askable' | 'granted' | 'denied' | 'unavailable';
+  health: 'askable' | 'granted' | 'denied' | 'unavailable' | 'needsUpdate';
+  /** What Health holds besides the phone's walks. */
+  healthRecords: HealthRecord[];
   reminders: number[];
   ads: AdResult | 'offline';
   zone: string | null;
@@ -21,11 +32,15 @@ export interface PhoneState {
 }
 
 export const NEW_PHONE: PhoneState = {
+  model: 'iphone',
   walks: [],
   lastStepAt: 0,
+  recordingSince: null,
+  counter: NEW_COUNTER,
   motion: 'granted',
   notifications: 'granted',
   health: 'askable',
+  healthRecords: [],
   reminders: [],
   ads: 'completed',
   zone: null,

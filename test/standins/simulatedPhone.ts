@@ -1,11 +1,13 @@
 import type { Clock } from '@/services/clock';
 import type { Phone } from '@/services/phone';
 import type { KeyValueStorage } from '@/services/storage';
+import type { StepPoint } from '@/types/ledger';
 
 import { createAdStandIn } from './adGate';
+import { countUpTo, restarted } from './counter';
 import { createHealthStandIn } from './health';
 import { createNotifierStandIn } from './notifier';
-import type { PhoneState, PhoneStore } from './phoneState';
+import { MODELS, type PhoneState, type PhoneStore } from './phoneState';
 import { createStepStandIn } from './stepSource';
 
 interface Host extends Pick<Phone, 'storage' | 'clock' | 'system' | 'files'> {
@@ -45,7 +47,7 @@ export function createSimulatedPhone(host: Host, state: PhoneStore) {
     clock,
     files: host.files,
     steps: steps.source,
-    health: createHealthStandIn(state, clock.zone),
+    health: createHealthStandIn(state, clock),
     // Only a script or the panel wakes this phone's app.
     wakes: { start: async () => {}, stop: async () => {} },
     notifier: createNotifierStandIn(state),
@@ -72,19 +74,41 @@ export function createSimulatedPhone(host: Host, state: PhoneStore) {
       returnToForeground();
     };
 
+  function pointOf(count: number, from?: string, to?: string): StepPoint {
+    const start = from === undefined ? clock.now() : Date.parse(from);
+    const end = Math.max(start + 1, to === undefined ? clock.now() : Date.parse(to));
+    if (!Number.isInteger(count) || count < 0 || Number.isNaN(end)) {
+      throw new RangeError('Give a whole number of steps, and two ISO instants or none');
+    }
+    return { from: start, to: end, steps: count };
+  }
+
   const controls = {
     walk(count: number, from?: string, to?: string) {
-      const start = from === undefined ? clock.now() : Date.parse(from);
-      const end = Math.max(start + 1, to === undefined ? clock.now() : Date.parse(to));
-      if (!Number.isInteger(count) || count < 0 || Number.isNaN(end)) {
-        throw new RangeError('walk takes a whole number of steps, and two ISO instants or none');
-      }
-      const { walks, motion } = state.getState();
-      state.setState({ walks: [...walks, { from: start, to: end, steps: count }] });
+      const walk = pointOf(count, from, to);
+      const { walks, motion, recordingSince } = state.getState();
+      state.setState({ walks: [...walks, walk] });
+      // A recorder runs on under a clock that was set back to before its start.
+      if (clock.now() < (recordingSince ?? -Infinity))
+        state.setState({ recordingSince: walk.from });
       if (from !== undefined) return returnToForeground();
-      state.setState({ lastStepAt: end });
+      state.setState({ lastStepAt: walk.to });
       if (motion === 'granted') steps.emit(count);
     },
+    addToHealth(source: string, count: number, from: string, to: string) {
+      if (!source) throw new RangeError('Give the name of a device or an app');
+      const record = { ...pointOf(count, from, to), source };
+      state.setState(({ healthRecords }) => ({ healthRecords: [...healthRecords, record] }));
+      returnToForeground();
+    },
+    setModel(model: PhoneState['model']) {
+      if (!MODELS.includes(model)) throw new RangeError(`The models are ${MODELS.join(', ')}`);
+      systemSetting('model')(model);
+    },
+    restart: () =>
+      void state.setState(({ counter, walks }) => ({
+        counter: restarted(countUpTo(clock.now(), counter, walks)),
+      })),
     setMotion: systemSetting('motion'),
     setNotifications: systemSetting('notifications'),
     setHealth: systemSetting('health'),

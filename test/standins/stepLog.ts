@@ -1,3 +1,4 @@
+import { inOrder } from '@/game/time/ranges';
 import type { StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 
@@ -28,4 +29,21 @@ export function cutOnGrid(walk: StepPoint, { length, offset }: Grid, range: Time
     from = to;
   }
   return points;
+}
+
+/** One sensor's records of the walks in a range, oldest first. They never overlap, though walks may. */
+export function recordsOf(walks: readonly StepPoint[], range: TimeRange, length: number) {
+  const records: StepPoint[] = [];
+  for (const point of inOrder(
+    walks.flatMap((walk) => cutOnGrid(walk, { length, offset: 0 }, range)),
+  )) {
+    const last = records.at(-1);
+    if (last && point.from < last.to) {
+      last.to = Math.max(last.to, point.to);
+      last.steps += point.steps;
+    } else {
+      records.push(point);
+    }
+  }
+  return records;
 }

@@ -1,29 +1,72 @@
-import { DAY } from '@/game/time/calendar';
+import { DAY, MINUTE } from '@/game/time/calendar';
 import type { Clock } from '@/services/clock';
-import type { StepSource } from '@/services/steps/StepSource';
+import { NotRecordingError, type StepSource } from '@/services/steps/StepSource';
+import { androidSteps } from '@/services/steps/androidSteps';
 import { countInside } from '@/services/steps/counts';
 import { totalsHistory } from '@/services/steps/totalsHistory';
 
-import type { PhoneStore } from './phoneState';
-import { stepsBetween } from './stepLog';
+import { countUpTo } from './counter';
+import type { PhoneState, PhoneStore } from './phoneState';
+import { recordsOf, stepsBetween } from './stepLog';
 
-const HISTORY_DAYS = 7;
+const [IPHONE_DAYS, RECORDER_DAYS] = [7, 10];
+
+function withMotion(state: PhoneStore) {
+  const phone = state.getState();
+  if (phone.motion !== 'granted') throw new Error(`Motion is ${phone.motion}`);
+  return phone;
+}
+
+const iphoneParts = (state: PhoneStore, clock: Clock): Partial<StepSource> => ({
+  history: totalsHistory(IPHONE_DAYS, async ({ from, to }) =>
+    stepsBetween(withMotion(state).walks, Math.max(from, clock.now() - IPHONE_DAYS * DAY), to),
+  ),
+  recorder: undefined,
+  readCounter: undefined,
+  installId: undefined,
+});
+
+/** The shipped adapter, over a stand-in for its Kotlin module. */
+const androidParts = (state: PhoneStore, clock: Clock) =>
+  androidSteps({
+    status: async () => (state.getState().model === 'android' ? 'ready' : 'missing'),
+    start: async () =>
+      void state.setState({ recordingSince: withMotion(state).recordingSince ?? clock.now() }),
+    stop: async () => void state.setState({ recordingSince: null }),
+    async readPoints(from, to) {
+      const { model, recordingSince, walks } = withMotion(state);
+      if (model !== 'android' || recordingSince === null) throw new NotRecordingError();
+      const remembered = {
+        from: Math.max(from, recordingSince, clock.now() - RECORDER_DAYS * DAY),
+        to: Math.min(to, clock.now()),
+      };
+      return recordsOf(walks, remembered, MINUTE).map((point) => ({
+        start: point.from,
+        end: point.to,
+        steps: point.steps,
+      }));
+    },
+    async readCounter() {
+      const phone = withMotion(state);
+      const counter = countUpTo(clock.now(), phone.counter, phone.walks);
+      state.setState({ counter });
+      const { steps, bootCount, sinceBootMs } = counter;
+      return { steps, bootCount, sinceBootMs };
+    },
+    installId: async () => 'simulated',
+  });
 
 export function createStepStandIn(state: PhoneStore, clock: Clock) {
   const listeners = new Set<(steps: number) => void>();
   const access = async () => state.getState().motion;
-
-  const history = totalsHistory(HISTORY_DAYS, async ({ from, to }) => {
-    const { motion, walks } = state.getState();
-    if (motion !== 'granted') throw new Error(`Motion is ${motion}`);
-    return stepsBetween(walks, Math.max(from, clock.now() - HISTORY_DAYS * DAY), to);
-  });
+  const partsOf = ({ model }: PhoneState) =>
+    (model === 'iphone' ? iphoneParts : androidParts)(state, clock);
 
   const source: StepSource = {
-    history,
+    ...partsOf(state.getState()),
     access,
     requestAccess: access,
-    getToday: (from, now) => countInside(history, { from, to: now }),
+    getToday: (from, now) => countInside(source.history, { from, to: now }),
     subscribe(onTotal) {
       let total = 0;
       const listener = (steps: number) => onTotal((total += steps));
@@ -31,6 +74,10 @@ export function createStepStandIn(state: PhoneStore, clock: Clock) {
       return () => void listeners.delete(listener);
     },
   };
+  // The model can be set under an app that is running.
+  state.subscribe((phone, before) => {
+    if (phone.model !== before.model) Object.assign(source, partsOf(phone));
+  });
 
   return { source, emit: (steps: number) => [...listeners].forEach((listener) => listener(steps)) };
 }
