@@ -38,6 +38,9 @@ const app: ExpoConfig = {
     allowBackup: false,
     permissions: [
       'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.health.READ_STEPS',
+      'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
+      'android.permission.health.READ_HEALTH_DATA_HISTORY',
       // WorkManager runs the background sync with these two. Neither opens a connection.
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.WAKE_LOCK',
@@ -56,15 +59,22 @@ const app: ExpoConfig = {
       {
         background: false,
         NSHealthShareUsageDescription:
-          'Cairnstep reads your steps from Health to fill in days that it missed, or to import earlier ones. They stay on this phone.',
+          'Cairnstep reads your steps from Health so that those of your watch and other apps count while you have it switched on, and to import earlier days. They stay on this phone.',
         // The App Store asks for this text of any app that links the calls, used or not.
         NSHealthUpdateUsageDescription:
           'Cairnstep only reads your steps. It never writes to Health.',
       },
     ],
     'expo-background-task',
-    // From iOS 27, an app that does not use scenes is stopped at launch.
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect's client needs Android 8.
+        android: { minSdkVersion: 26 },
+        // From iOS 27, an app that does not use scenes is stopped at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     'expo-font',
     'expo-localization',
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#19C587' }],
@@ -83,6 +93,7 @@ const app: ExpoConfig = {
         dark: { backgroundColor: '#111217' },
       },
     ],
+    'react-native-health-connect',
   ],
 };
 

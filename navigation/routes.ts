@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { DateKey } from '@/types/time';
 
@@ -29,10 +30,13 @@ declare global {
   }
 }
 
-export const LINKING: LinkingOptions<Routes> = {
+/** A link opens on top of the first screen, so that Back has somewhere to go. */
+const linkingFrom = (initialRouteName: keyof Routes): LinkingOptions<Routes> => ({
   prefixes: ['cairnstep://'],
+  // React Navigation's own gives up after 150 ms, and a cold start can take longer.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
-    initialRouteName: 'Home',
+    initialRouteName,
     screens: {
       Onboarding: 'welcome',
       Home: '',
@@ -51,4 +55,7 @@ export const LINKING: LinkingOptions<Routes> = {
       About: 'settings/about',
     },
   },
-};
+});
+
+export const LINKING = linkingFrom('Home');
+export const ONBOARDING_LINKING = linkingFrom('Onboarding');

@@ -20,9 +20,12 @@ for (const platform of ['android', 'ios', 'web']) {
   });
 }
 
-test('Health’s library ships to iOS alone, and the QR library’s CSS engine to neither phone', () => {
+test('each phone gets only its own Health library, and neither the QR library’s CSS engine', () => {
   const holds = (platform, name) => bundledSources(platform).some((path) => path.includes(name));
   expect([holds('ios', '/healthkit.ios.'), holds('android', 'healthkit')]).toEqual([true, false]);
+  expect(['android', 'ios', 'web'].filter((platform) => holds(platform, 'health-connect'))).toEqual(
+    ['android'],
+  );
   expect(bundledPackages()).toContain('node_modules/react-native-qrcode-svg');
   expect(bundledPackages().filter((folder) => folder.endsWith('/css-tree'))).toEqual([]);
 });

@@ -43,6 +43,44 @@ test('Android’s storage has room for 20 MB', () => {
   });
 });
 
+test('Android 8 is the oldest that is built for, as Health Connect’s client needs', () => {
+  expect(nativeConfig()._internal.modResults.android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'android.minSdkVersion',
+    value: '26',
+  });
+});
+
+test('each way in which Health Connect asks for the privacy policy is turned into its link', () => {
+  const [application] = nativeConfig()._internal.modResults.android.manifest.manifest.application;
+  const [alias] = application['activity-alias'];
+  expect(alias.$).toMatchObject({
+    'android:targetActivity': '.MainActivity',
+    'android:permission': 'android.permission.START_VIEW_PERMISSION_USAGE',
+  });
+  const declared = [...application.activity, alias]
+    .flatMap((activity) => activity['intent-filter'] ?? [])
+    .map(({ action }) => action[0].$['android:name'])
+    .filter((action) => action.includes('PERMISSION'));
+  const kotlin = readFileSync(
+    'modules/step-recorder/android/src/main/java/app/cairnstep/steprecorder/HealthRationalePackage.kt',
+    'utf8',
+  );
+  expect(kotlin.match(/(?<=")[\w.:/]+(?=")/g)).toEqual(['cairnstep://settings/about', ...declared]);
+});
+
+test('autolinking finds the listeners for Health Connect’s sheet and its policy link', () => {
+  const { modules } = autolinking('resolve', 'android');
+  expect(
+    modules.flatMap(({ projects = [] }) => projects).flatMap(({ packages }) => packages),
+  ).toEqual(
+    expect.arrayContaining([
+      'expo.modules.healthconnect.HealthConnectPackage',
+      'app.cairnstep.steprecorder.HealthRationalePackage',
+    ]),
+  );
+});
+
 test('autolinking finds the step recorder', () => {
   const { modules } = autolinking('resolve', 'android');
   const recorder = modules.find(({ packageName }) => packageName === 'step-recorder');
@@ -51,12 +89,12 @@ test('autolinking finds the step recorder', () => {
   ]);
 });
 
-test('Health’s native code is linked on iOS alone', () => {
+test('each phone links the native code of its own health store alone', () => {
   const linked = (platform) =>
     Object.keys(autolinking('react-native-config', platform).dependencies).filter((name) =>
-      /healthkit|nitro/.test(name),
+      /health|nitro/.test(name),
     );
-  expect(linked('android')).toEqual([]);
+  expect(linked('android')).toEqual(['react-native-health-connect']);
   expect(linked('ios')).toEqual([
     '@kingstinct/react-native-healthkit',
     '@react-native-healthkit/core',

@@ -42,6 +42,9 @@ test('an Android release has no network, no cloud backup, and only the permissio
     'VIBRATE',
     'WAKE_LOCK',
     'com.google.android.gms.permission.ACTIVITY_RECOGNITION',
+    'health.READ_HEALTH_DATA_HISTORY',
+    'health.READ_HEALTH_DATA_IN_BACKGROUND',
+    'health.READ_STEPS',
   ]);
   const [application] = config._internal.modResults.android.manifest.manifest.application;
   expect(application.$['android:allowBackup']).toBe('false');
@@ -72,7 +75,7 @@ test('an iOS release says why it asks, has Health’s entitlement alone, and dec
     /UsageDescription|RCTAsyncStorage/.test(key),
   );
   expect(Object.fromEntries(stated)).toEqual({
-    NSHealthShareUsageDescription: expect.stringContaining('reads your steps from Health'),
+    NSHealthShareUsageDescription: expect.stringContaining('your watch and other apps'),
     NSHealthUpdateUsageDescription: expect.stringContaining('never writes'),
     NSMotionUsageDescription: expect.stringContaining('count your steps'),
     NSPhotoLibraryAddUsageDescription: expect.stringContaining('when you ask'),
