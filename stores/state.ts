@@ -9,9 +9,11 @@ import type { MotionAccess } from '@/types/ledger';
 import type { LocalTime } from '@/types/time';
 import type { Visit, Walker } from '@/types/walker';
 
+import { freshCelebrationState, type CelebrationState } from './celebrationState';
+
 export type StorageProblem = ReadProblem | 'unsaved' | 'repaired';
 
-export interface AppState {
+export interface AppState extends CelebrationState {
   phase: 'loading' | 'onboarding' | 'walking';
   /** A blank one, never saved, until the phase is "walking". */
   walker: Walker;
@@ -37,8 +39,6 @@ export interface AppState {
   inForeground: boolean;
   /** How many forms, sheets and ads are keeping celebrations waiting. */
   holds: number;
-  replayedLevel: number | null;
-  replayedConstellation: number | null;
 }
 
 export type AppStore = StoreApi<AppState>;
@@ -56,8 +56,7 @@ export const freshState = (phase: AppState['phase'], walker: Walker, time: Local
     reading: 'pending',
     lastVisit: walker.lastVisit,
     away: null,
-    replayedLevel: null,
-    replayedConstellation: null,
+    ...freshCelebrationState(time),
   }) satisfies Partial<AppState>;
 
 export const createAppStore = (blank: Walker, time: LocalTime): AppStore =>
