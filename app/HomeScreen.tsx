@@ -32,13 +32,13 @@ export function HomeScreen() {
           <GoalSuggestionCard />
         </>
       }
-      scene={() => <HomeScene />}
-      ground={() => (
+      scene={<HomeScene />}
+      ground={
         <>
           <RankSummary />
           <HomeActions />
         </>
-      )}
+      }
     />
   );
 }

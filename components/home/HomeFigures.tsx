@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { NoticeSpot } from '@/components/notices/NoticeSpot';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 
 import { LastSevenDays } from './LastSevenDays';
@@ -16,7 +17,9 @@ export function HomeFigures() {
         paddingHorizontal: 16,
       }}
     >
-      <TodayFigures />
+      <NoticeSpot>
+        <TodayFigures />
+      </NoticeSpot>
       <LastSevenDays />
     </View>
   );

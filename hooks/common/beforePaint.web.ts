@@ -1,0 +1,9 @@
+import { flushSync } from 'react-dom';
+import type { View } from 'react-native';
+
+/** A browser tells of a size between layout and paint. `onLayout` passes it on only after paint. */
+export function beforePaint(view: View, measure: () => void) {
+  const observer = new ResizeObserver(() => flushSync(measure));
+  observer.observe(view as unknown as Element);
+  return () => observer.disconnect();
+}
