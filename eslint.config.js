@@ -1,6 +1,9 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+// Imports of the compiled catalogs have to resolve.
+require('./locales/build/catalogs').compileCatalogs();
+
 /** A folder may import only from those after it. */
 const LAYERS = [
   'navigation',

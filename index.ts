@@ -12,6 +12,10 @@ void preventAutoHideAsync();
 activateLanguage();
 
 // Metro loads a module when it is first used, so a wake loads no screen.
-defineBackgroundSync(() => deviceEngine().wake());
+defineBackgroundSync(() => {
+  // A runtime can outlive a change of language with no screen mounted to hear of it.
+  activateLanguage();
+  return deviceEngine().wake();
+});
 
 registerRootComponent(() => createElement(App, null, createElement(Screens)));

@@ -2,6 +2,8 @@
 process.env.TZ = 'America/St_Johns';
 process.env.LC_ALL = 'en_US.UTF-8';
 
+require('./locales/build/catalogs').compileCatalogs();
+
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver.js',

@@ -1,5 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { compileCatalogs } = require('./locales/build/catalogs');
+
+// Every bundle starts here, also those that Gradle and Xcode ask for.
+compileCatalogs();
+
 const config = getDefaultConfig(__dirname);
 
 // The web build serves Lottie's player itself, so that nothing is fetched from a CDN.

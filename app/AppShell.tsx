@@ -8,9 +8,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { CelebrationHost } from '@/components/celebration/CelebrationHost';
+import { InLanguage } from '@/components/common/InLanguage';
 import { TapShield } from '@/components/common/TapShield';
 import { NoticeHost } from '@/components/notices/NoticeHost';
 import { EngineContext } from '@/hooks/common/useEngine';
+import { useFollowPhoneLanguage } from '@/hooks/common/useLanguage';
 import { useTheme } from '@/hooks/common/useTheme';
 import type { Engine } from '@/stores/engine';
 import { FONTS } from '@/styles/typography';
@@ -26,6 +28,7 @@ export function AppShell({ engine, children }: AppShellProps) {
   const phase = useStore(engine.store, (state) => state.phase);
   const isReady = phase !== 'loading' && (hasFonts || fontError !== null);
 
+  useFollowPhoneLanguage(engine);
   useEffect(() => engine.launch(), [engine]);
   useEffect(() => void setBackgroundColorAsync(page), [page]);
   useEffect(() => {
@@ -39,8 +42,10 @@ export function AppShell({ engine, children }: AppShellProps) {
       {(isReady || phase === 'walking') && (
         <EngineContext value={engine}>
           {children}
-          <NoticeHost />
-          {isReady && <CelebrationHost />}
+          <InLanguage>
+            <NoticeHost />
+            {isReady && <CelebrationHost />}
+          </InLanguage>
           <TapShield />
         </EngineContext>
       )}

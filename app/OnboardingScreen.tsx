@@ -5,6 +5,7 @@ import { GoalPresets } from '@/components/goal/GoalPresets';
 import { MotionReason } from '@/components/onboarding/MotionReason';
 import { Welcome } from '@/components/onboarding/Welcome';
 import { SettingsFields } from '@/components/settings/SettingsFields';
+import { useLanguage } from '@/hooks/common/useLanguage';
 import { useOnboarding } from '@/hooks/onboarding/useOnboarding';
 
 const STEPS = {
@@ -15,6 +16,8 @@ const STEPS = {
 
 export function OnboardingScreen() {
   const { step, form, next, back } = useOnboarding();
+  // The step and what was typed outlive a change of language.
+  const language = useLanguage();
   const footer = (
     <>
       <Button label={STEPS[step].action} onPress={next} testID="onboarding-next" />
@@ -26,7 +29,7 @@ export function OnboardingScreen() {
     </>
   );
   return (
-    <Screen key={step} title={STEPS[step].title} onBack={back} footer={footer}>
+    <Screen key={step + language.key} title={STEPS[step].title} onBack={back} footer={footer}>
       {step === 'welcome' && <Welcome />}
       {step === 'settings' && (
         <SettingsFields form={form} underGoal={<GoalPresets {...form.field('dailyGoal')} />} />

@@ -1,7 +1,12 @@
-import { i18n } from '@lingui/core';
-import { compileMessage } from '@lingui/message-utils/compileMessage';
+import { getLocales } from 'expo-localization';
 
+import { declareLanguage } from './declareLanguage';
+import { chooseLanguage, languageChoice } from './language';
+
+/** Follows the phone's list of languages, at the head of which is its setting for this app. */
 export function activateLanguage() {
-  i18n.setMessagesCompiler(compileMessage);
-  i18n.loadAndActivate({ locale: 'en', messages: {} });
+  chooseLanguage(
+    getLocales().map(({ languageCode, regionCode }) => [languageCode, regionCode].join('-')),
+  );
+  declareLanguage(languageChoice().language);
 }

@@ -18,6 +18,7 @@ import { OnboardingScreen } from '@/app/OnboardingScreen';
 import { SettingsScreen } from '@/app/SettingsScreen';
 import { StatsScreen } from '@/app/StatsScreen';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { InLanguage } from '@/components/common/InLanguage';
 import { ScreenFailure } from '@/components/common/ScreenFailure';
 import { useAppState } from '@/hooks/common/useEngine';
 import { shieldLastTap } from '@/hooks/common/useTapShield';
@@ -30,6 +31,11 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const guardScreen = ({ children }: { children: ReactElement }) => (
   <ErrorBoundary fallback={(retry) => <ScreenFailure onRetry={retry} />}>{children}</ErrorBoundary>
+);
+
+// The stack itself stays mounted, so a change of language leaves the walker where they are.
+const guardInLanguage = (screen: { children: ReactElement }) => (
+  <InLanguage>{guardScreen(screen)}</InLanguage>
 );
 
 export function Screens() {
@@ -47,11 +53,11 @@ export function Screens() {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={guardScreen}
+        screenLayout={guardInLanguage}
         screenListeners={{ focus: shieldLastTap }}
       >
         {isOnboarding ? (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} layout={guardScreen} />
         ) : (
           <>
             <Stack.Screen name="Home" component={HomeScreen} />

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 export const FONTS = {
   Karantina: require('@/assets/fonts/Karantina-Bold.ttf'),
@@ -18,3 +18,15 @@ export const TYPE = StyleSheet.create({
   caption: { fontSize: 12 },
   code: { fontSize: 20, fontFamily: 'SpaceMono' },
 });
+
+/** Karantina's glyphs, less those whose capitals it lacks. */
+const KARANTINA = /^[\n -~\u00a0-\u00b4\u00b6-\u00feŒœ–—‘’‚“”„•…‹›€−]*$/;
+/** The phone's own face is far wider, so it is set smaller. */
+const SYSTEM_SCALE = 0.6;
+
+/** Sets display text wholly in the phone's heaviest face, unless Karantina has all of its glyphs. */
+export function displayFaceFor(text: string, style?: TextStyle): TextStyle | undefined {
+  if (KARANTINA.test(text)) return undefined;
+  const fontSize = Math.round((style?.fontSize ?? TYPE.display.fontSize) * SYSTEM_SCALE);
+  return { fontFamily: 'System', fontWeight: '900', fontSize };
+}

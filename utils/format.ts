@@ -1,9 +1,10 @@
-import { plural } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 
 import { BADGES } from '@/config/badges';
 import { CHALLENGES } from '@/config/challenges';
 import { CM_PER_KM, CM_PER_MILE } from '@/config/quantities';
-import type { DateKey, DateRange } from '@/types/time';
+import { languageChoice, type LanguageChoice } from '@/locales/language';
+import type { DateKey, DateRange, Instant } from '@/types/time';
 import type { Units } from '@/types/walker';
 
 import { withWesternDigits } from './digits';
@@ -14,24 +15,44 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 /** Sets words inside a sentence so that neither can reorder the other, whatever their scripts. */
 export const isolate = (words: string) => `\u2068${words}\u2069`;
 
-/** The app's sentences are English, so a date takes their digits and keeps its own direction. */
-export function forEnglishText(localised: string) {
+/** Each of the app's languages runs from the left with the digits 0 to 9. A phone's dates may not. */
+function forOurSentences(localised: string) {
   const text = withWesternDigits(localised);
   return RIGHT_TO_LEFT.test(text) ? `\u200e${isolate(text)}` : text;
 }
 
-// Formatters follow the phone's locale. They are slow to make, so each is made on first use.
+/**
+ * Months and weekdays are named in the language of the sentence around them, in the phone's region
+ * and calendar. A walker who got English for want of their own language keeps the phone's names.
+ */
+const dateLocale = memoizeLast(({ language, isFallback }: LanguageChoice) => {
+  if (isFallback) return undefined;
+  const { locale, calendar } = new Intl.DateTimeFormat().resolvedOptions();
+  const [phoneLanguage, ...subtags] = locale.split('-');
+  if (phoneLanguage === language) return undefined;
+  const region = subtags.find((subtag) => /^([A-Z]{2}|\d{3})$/.test(subtag));
+  return [language, region, calendar && `u-ca-${calendar}`].filter(Boolean).join('-');
+});
+
+/** Formatters are slow to make, so each is made on first use and kept until the locale changes. */
+function perLocale<Formatter>(make: (choice: LanguageChoice) => Formatter) {
+  const formatterFor = memoizeLast(make);
+  return () => formatterFor(languageChoice());
+}
+
 const numbers = (options?: Intl.NumberFormatOptions) => {
-  const formatter = memoizeLast(() => new Intl.NumberFormat(undefined, options));
+  const formatter = perLocale(() => new Intl.NumberFormat(undefined, options));
   return (value: number) => withWesternDigits(formatter().format(value));
 };
 
+export const instantFormat = (options: Intl.DateTimeFormatOptions) => {
+  const formatter = perLocale((choice) => new Intl.DateTimeFormat(dateLocale(choice), options));
+  return (instant: Instant) => forOurSentences(formatter().format(instant));
+};
+
 export const dateFormat = (options: Intl.DateTimeFormatOptions) => {
-  const formatter = memoizeLast(
-    () => new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' }),
-  );
-  return (date: DateKey, time = '12:00') =>
-    forEnglishText(formatter().format(new Date(`${date}T${time}:00Z`)));
+  const format = instantFormat({ ...options, timeZone: 'UTC' });
+  return (date: DateKey, time = '12:00') => format(Date.parse(`${date}T${time}:00Z`));
 };
 
 export const formatNumber = numbers();
@@ -55,7 +76,13 @@ export function formatDays(days: number) {
   return plural(days, { one: `${count} day`, other: `${count} days` });
 }
 
-export const formatXp = (xp: number) => `${formatNumber(xp)} XP`;
+export function formatXp(xp: number) {
+  const count = formatNumber(xp);
+  return t({ message: `${count} XP`, comment: 'Experience points. Short.' });
+}
+
+const kilometres = (distance: string) => t`${distance} km`;
+const miles = (distance: string) => t({ message: `${distance} mi`, comment: 'Miles. Short.' });
 
 const DISTANCE_TARGETS = [
   ...BADGES.filter(({ category }) => category === 'distance'),
@@ -73,8 +100,8 @@ export function distanceInTenths(cm: number, units: Units) {
 }
 
 export const FORMAT_TENTHS_OF: Record<Units, (tenths: number) => string> = {
-  metric: (tenths) => `${formatTenths(tenths / 10)} km`,
-  imperial: (tenths) => `${formatTenths(tenths / 10)} mi`,
+  metric: (tenths) => kilometres(formatTenths(tenths / 10)),
+  imperial: (tenths) => miles(formatTenths(tenths / 10)),
 };
 
 export const formatDistance = (cm: number, units: Units) =>
@@ -82,7 +109,7 @@ export const formatDistance = (cm: number, units: Units) =>
 
 /** A distance to reach: exact in kilometres, so that a marathon reads 42.195. */
 export const formatTargetDistance = (cm: number, units: Units) =>
-  units === 'metric' ? `${formatNumber(cm / CM_PER_KM)} km` : formatDistance(cm, units);
+  units === 'metric' ? kilometres(formatNumber(cm / CM_PER_KM)) : formatDistance(cm, units);
 
 const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
 const fullDate = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });

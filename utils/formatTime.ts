@@ -3,7 +3,7 @@ import { getCalendars } from 'expo-localization';
 import type { Instant } from '@/types/time';
 
 import { clockTime } from './clockTime';
-import { dateFormat, forEnglishText } from './format';
+import { dateFormat, instantFormat } from './format';
 import { memoizeLast } from './memoizeLast';
 
 // Intl knows the locale's habit, but not the phone's own 24-hour setting.
@@ -23,11 +23,9 @@ export const formatTime = (time: string) => timeFormat(uses24Hours())('2000-01-0
 export const formatHour = (hour: number) => formatTime(clockTime(hour));
 
 export const formatInstant = (instant: Instant, timeZone: string) =>
-  forEnglishText(
-    new Intl.DateTimeFormat(undefined, {
-      day: 'numeric',
-      month: 'short',
-      ...hourAndMinute(uses24Hours()),
-      timeZone,
-    }).format(instant),
-  );
+  instantFormat({
+    day: 'numeric',
+    month: 'short',
+    ...hourAndMinute(uses24Hours()),
+    timeZone,
+  })(instant);

@@ -1,7 +1,8 @@
+import { Children } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/hooks/common/useTheme';
-import { TYPE } from '@/styles/typography';
+import { TYPE, displayFaceFor } from '@/styles/typography';
 
 export type Tone = 'ink' | 'quiet' | 'success' | 'danger' | 'onFill';
 
@@ -13,7 +14,12 @@ export interface AppTextProps extends TextProps {
 
 export function AppText({ variant = 'body', tone = 'ink', centred, style, ...rest }: AppTextProps) {
   const color = useTheme()[tone];
-  return <Text {...rest} style={[TYPE[variant], { color }, centred && styles.centred, style]} />;
+  const face =
+    variant === 'display' &&
+    displayFaceFor(Children.toArray(rest.children).join(''), StyleSheet.flatten(style));
+  return (
+    <Text {...rest} style={[TYPE[variant], { color }, centred && styles.centred, style, face]} />
+  );
 }
 
 const styles = StyleSheet.create({

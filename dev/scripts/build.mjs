@@ -1,3 +1,4 @@
+import { execSync } from 'node:child_process';
 import { mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 
@@ -26,4 +27,6 @@ const TARGETS = {
   watch: () => expo('simulated', 'start', '--web'),
 };
 
+// An export keeps only each message's id, so text that no catalog has yet is compiled from this.
+execSync('npx lingui extract-template --workers 1', { stdio: ['ignore', 'ignore', 'inherit'] });
 TARGETS[process.argv[2]]();

@@ -1,0 +1,38 @@
+// Finds the words in data files, where no macro can mark them. Each text is its own id.
+const { basename } = require('node:path');
+
+const TEXTS_IN = {
+  'permissionTexts.json': (texts) =>
+    Object.values(texts).map((text) => [
+      text,
+      'In the system’s permission dialog. Use no straight double quotes.',
+    ]),
+
+  'policy.json': (policy) =>
+    [policy, ...policy.sections].flatMap(({ title, text }) => [
+      [title, 'A heading of the privacy policy.'],
+      ...text.split('\n\n').map((paragraph) => [paragraph, 'Privacy policy. Keep every fact.']),
+    ]),
+
+  'constellations.json': (rows) =>
+    rows.flatMap(({ name, depicts, stars }) => [
+      [name, 'A constellation.'],
+      [
+        `The ${depicts}`,
+        `What ${name} depicts, shown under its name. Where the two would be the same, give the Latin name or an epithet.`,
+      ],
+      ...stars
+        .split(';')
+        .flatMap((star) => star.split(',').slice(3))
+        .map((star) => [star, 'A star.']),
+    ]),
+};
+
+module.exports = {
+  match: (path) => basename(path) in TEXTS_IN,
+  extract(path, code, onMessage) {
+    for (const [text, comment] of TEXTS_IN[basename(path)](JSON.parse(code))) {
+      onMessage({ id: text, message: text, comment, origin: [path, 1] });
+    }
+  },
+};
