@@ -9,6 +9,7 @@ import { GUTTER } from '@/styles/theme';
 import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { NoticeSpot } from '../notices/NoticeSpot';
 
 interface ScreenProps {
   /** A screen with a title also has a back button. */
@@ -33,9 +34,11 @@ export function Screen({ title, onBack, top, footer, scrollRef, children }: Scre
         {title && (
           <View style={styles.header}>
             <IconButton icon="arrow-back" label="Back" onPress={onBack ?? navigation.goBack} />
-            <AppText variant="title" role="heading" style={styles.fill}>
-              {title}
-            </AppText>
+            <NoticeSpot style={styles.fill}>
+              <AppText variant="title" role="heading">
+                {title}
+              </AppText>
+            </NoticeSpot>
           </View>
         )}
         {top}
@@ -51,6 +54,7 @@ export function Screen({ title, onBack, top, footer, scrollRef, children }: Scre
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
+    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

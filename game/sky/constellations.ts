@@ -1,4 +1,5 @@
 import ROWS from '@/config/constellations.json';
+import { translateData } from '@/utils/translated';
 
 export interface Constellation {
   /** Its place in the order of lighting, from 1. */
@@ -33,7 +34,17 @@ let starsSoFar = 0;
 export const CONSTELLATIONS: readonly Constellation[] = ROWS.map(
   ({ name, depicts, size }, index) => {
     starsSoFar += size;
-    return { number: index + 1, name, depicts, size, starsBefore: starsSoFar - size };
+    return {
+      number: index + 1,
+      get name() {
+        return translateData(name);
+      },
+      get depicts() {
+        return translateData(`The ${depicts}`);
+      },
+      size,
+      starsBefore: starsSoFar - size,
+    };
   },
 );
 
@@ -59,7 +70,9 @@ export function chartOf({ number }: Constellation): Chart {
       x: Number(x),
       y: Number(y),
       magnitude: Number(magnitude),
-      name,
+      get name() {
+        return name && translateData(name);
+      },
     })),
     links: fieldsOf(links).map(([from, to]) => [Number(from), Number(to)]),
   };

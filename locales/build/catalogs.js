@@ -21,10 +21,13 @@ const readPo = (path) => (existsSync(path) ? poFormat().parse(readFileSync(path,
 const pathOf = (language) => inLocales(`${language}.po`);
 
 /** A language's entries by id. An entry's `message` is its English. */
-const readCatalog = (language) =>
-  Object.fromEntries(
-    Object.entries(readPo(pathOf(language))).map(([id, entry]) => [id, { message: id, ...entry }]),
+function readCatalog(language) {
+  const english = readPo(pathOf('en'));
+  const entries = Object.entries(readPo(pathOf(language)));
+  return Object.fromEntries(
+    entries.map(([id, entry]) => [id, { message: english[id]?.translation, ...entry }]),
   );
+}
 
 /** Expo's `locales` setting, for texts that iOS shows by itself. */
 const iosLocalesOf = (texts) =>

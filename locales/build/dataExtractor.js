@@ -1,4 +1,5 @@
-// Finds the words in data files, where no macro can mark them. Each text is its own id.
+// Finds the words in data files, where no macro can mark them. A text is its own id, but
+// for a constellation's figure, since Peacock is also a star.
 const { basename } = require('node:path');
 
 const TEXTS_IN = {
@@ -19,7 +20,8 @@ const TEXTS_IN = {
       [name, 'A constellation.'],
       [
         `The ${depicts}`,
-        `What ${name} depicts, shown under its name. Where the two would be the same, give the Latin name or an epithet.`,
+        `What ${name} depicts, shown under its name, with no article. Where the two would be the same, give the Latin name.`,
+        depicts,
       ],
       ...stars
         .split(';')
@@ -31,8 +33,8 @@ const TEXTS_IN = {
 module.exports = {
   match: (path) => basename(path) in TEXTS_IN,
   extract(path, code, onMessage) {
-    for (const [text, comment] of TEXTS_IN[basename(path)](JSON.parse(code))) {
-      onMessage({ id: text, message: text, comment, origin: [path, 1] });
+    for (const [id, comment, message = id] of TEXTS_IN[basename(path)](JSON.parse(code))) {
+      onMessage({ id, message, comment, origin: [path, 1] });
     }
   },
 };
