@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
@@ -29,7 +29,8 @@ export function AppShell({ engine, children }: AppShellProps) {
   const isReady = phase !== 'loading' && (hasFonts || fontError !== null);
 
   useFollowPhoneLanguage(engine);
-  useEffect(() => engine.launch(), [engine]);
+  // The phone is asked before the first frame, so that a quick answer's cards are part of it.
+  useLayoutEffect(() => engine.launch(), [engine]);
   useEffect(() => void setBackgroundColorAsync(page), [page]);
   useEffect(() => {
     if (isReady) hideSplash();

@@ -24,7 +24,7 @@ import { useAppState } from '@/hooks/common/useEngine';
 import { shieldLastTap } from '@/hooks/common/useTapShield';
 import { useTheme } from '@/hooks/common/useTheme';
 
-import { LINKING, type Routes } from './routes';
+import { LINKING, ONBOARDING_LINKING, type Routes } from './routes';
 import { useLinkAfterOnboarding } from './useLinkAfterOnboarding';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -47,7 +47,7 @@ export function Screens() {
   return (
     <NavigationContainer
       ref={navigation}
-      linking={LINKING}
+      linking={isOnboarding ? ONBOARDING_LINKING : LINKING}
       theme={{ ...base, colors: { ...base.colors, background: page } }}
       documentTitle={{ enabled: false }}
     >
@@ -73,9 +73,10 @@ export function Screens() {
             <Stack.Screen name="Badges" component={BadgesScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="CountingStatus" component={CountingStatusScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
           </>
         )}
+        {/* Health Connect can ask for the privacy policy before onboarding too. */}
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/common/useTheme';
 import { isMirrored } from '@/utils/isMirrored';
@@ -19,9 +19,16 @@ interface IconProps {
 /** Always decorative: the text or button beside it carries the meaning. */
 export function Icon({ name, size = 20, tone = 'ink' }: IconProps) {
   const style = POINTS_ALONG_A_ROW.test(name) && isMirrored() && styles.mirrored;
-  return <Ionicons name={name} size={size} color={useTheme()[tone]} style={style} aria-hidden />;
+  const color = useTheme()[tone];
+  // The icon set draws nothing until its font has loaded, so the box holds its place.
+  return (
+    <View aria-hidden style={[styles.box, { width: size, height: size }, style]}>
+      <Ionicons name={name} size={size} color={color} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  box: { alignItems: 'center', justifyContent: 'center' },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -1,5 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useMeasure } from '@/hooks/common/useMeasure';
 
 interface ShrinkToFitProps {
   width: number;
@@ -9,8 +11,8 @@ interface ShrinkToFitProps {
 
 /** Centres text in a shape that cannot grow, and scales it down when it would spill out. */
 export function ShrinkToFit({ width, height, children }: ShrinkToFitProps) {
-  const [natural, setNatural] = useState({ width, height });
-  const scale = Math.min(1, width / natural.width, height / natural.height);
+  const [natural, onLayout, ref] = useMeasure();
+  const scale = natural ? Math.min(1, width / natural.width, height / natural.height) : 1;
   return (
     <View style={[styles.centre, styles.frame, { width, height }]}>
       <View style={[styles.centre, styles.unbounded, { transform: [{ scale }] }]}>

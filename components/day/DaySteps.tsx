@@ -6,6 +6,7 @@ import { ShrinkToFit } from '@/components/common/ShrinkToFit';
 import { OUTCOMES } from '@/components/stats/outcomes';
 import { percentOf } from '@/game/days/day';
 import type { OpenedDay } from '@/hooks/day/useDay';
+import { describeGoalMet } from '@/hooks/goal/describeGoalMet';
 import { formatCount, formatNumber, formatPercent } from '@/utils/format';
 
 interface DayStepsProps {
@@ -31,7 +32,7 @@ export function DaySteps({ day }: DayStepsProps) {
       {record && <ProgressBar label="Daily goal" fraction={record.steps / record.dailyGoal} />}
       {(outcome === 'met' || outcome === 'saved') && (
         <AppText variant="strong" tone="success" centred>
-          {OUTCOMES[outcome].name}
+          {record && outcome === 'met' ? describeGoalMet(record) : OUTCOMES[outcome].name}
         </AppText>
       )}
     </View>

@@ -20,7 +20,7 @@ export function findDamagedText() {
 
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     const text = node.textContent.trim();
-    if (!text || !node.parentElement.checkVisibility()) continue;
+    if (!text || !node.parentElement.checkVisibility({ opacityProperty: true })) continue;
     for (const word of node.textContent.matchAll(/\S+/g)) {
       const range = document.createRange();
       range.setStart(node, word.index);
