@@ -9,3 +9,5 @@ export function passOverOf(day: DayRecord): PassOver | null {
   if (day.isDisrupted) return 'travel';
   return day.isEstimated ? 'estimated' : null;
 }
+
+export const isPassedOver = (day: DayRecord) => passOverOf(day) !== null;
