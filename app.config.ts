@@ -7,7 +7,10 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
+import texts from './config/permissionTexts.json';
 import privacy from './config/privacy.json';
+import { iosLocalesOf } from './locales/build/catalogs';
+import languages from './locales/languages.json';
 import { version } from './package.json';
 
 const APP_ID = 'app.cairnstep';
@@ -23,13 +26,14 @@ const app: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  locales: iosLocalesOf(texts),
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
     privacyManifests: privacy.iosManifest,
     infoPlist: {
       // The share sheet offers "Save Image", and iOS ends an app that has no text for it.
-      NSPhotoLibraryAddUsageDescription: 'Cairnstep saves the picture of your cairn when you ask.',
+      NSPhotoLibraryAddUsageDescription: texts.NSPhotoLibraryAddUsageDescription,
     },
   },
   android: {
@@ -58,11 +62,9 @@ const app: ExpoConfig = {
       '@kingstinct/react-native-healthkit',
       {
         background: false,
-        NSHealthShareUsageDescription:
-          'Cairnstep reads your steps from Health so that those of your watch and other apps count while you have it switched on, and to import earlier days. They stay on this phone.',
+        NSHealthShareUsageDescription: texts.NSHealthShareUsageDescription,
         // The App Store asks for this text of any app that links the calls, used or not.
-        NSHealthUpdateUsageDescription:
-          'Cairnstep only reads your steps. It never writes to Health.',
+        NSHealthUpdateUsageDescription: texts.NSHealthUpdateUsageDescription,
       },
     ],
     'expo-background-task',
@@ -76,14 +78,9 @@ const app: ExpoConfig = {
       },
     ],
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: languages }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#19C587' }],
-    [
-      'expo-sensors',
-      {
-        motionPermission: 'Cairnstep uses motion data to count your steps. It stays on this phone.',
-      },
-    ],
+    ['expo-sensors', { motionPermission: texts.NSMotionUsageDescription }],
     [
       'expo-splash-screen',
       {

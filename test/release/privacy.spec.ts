@@ -75,7 +75,7 @@ test('an iOS release says why it asks, has Health’s entitlement alone, and dec
     /UsageDescription|RCTAsyncStorage/.test(key),
   );
   expect(Object.fromEntries(stated)).toEqual({
-    NSHealthShareUsageDescription: expect.stringContaining('your watch and other apps'),
+    NSHealthShareUsageDescription: expect.stringContaining('your watch’s and other apps’'),
     NSHealthUpdateUsageDescription: expect.stringContaining('never writes'),
     NSMotionUsageDescription: expect.stringContaining('count your steps'),
     NSPhotoLibraryAddUsageDescription: expect.stringContaining('when you ask'),
