@@ -16,7 +16,7 @@ export function ShrinkToFit({ width, height, children }: ShrinkToFitProps) {
   return (
     <View style={[styles.centre, styles.frame, { width, height }]}>
       <View style={[styles.centre, styles.unbounded, { transform: [{ scale }] }]}>
-        <View style={styles.centre} onLayout={({ nativeEvent }) => setNatural(nativeEvent.layout)}>
+        <View style={styles.centre} ref={ref} onLayout={onLayout}>
           {children}
         </View>
       </View>

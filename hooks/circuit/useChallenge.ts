@@ -13,7 +13,7 @@ import {
 } from '@/game/awards/challengeState';
 import { contributionOf, isInARow } from '@/game/awards/circuit';
 import { whyUnread } from '@/game/days/coverage';
-import { isExcused } from '@/game/days/day';
+import { isPassedOver } from '@/game/days/passOver';
 import { dayOn } from '@/game/days/pastDays';
 import { datesIn } from '@/game/time/calendar';
 import type { Units } from '@/types/walker';
@@ -90,7 +90,7 @@ export function useChallengeDays(challenge: Challenge, { startDate, endDate }: C
     }
     if (!day) return 'No steps';
     if (day.goalMet) return contributionOf(challenge, day) > 0 ? 'Goal met' : 'Counts at midnight';
-    if (isInARow(challenge) && day.isClosed && isExcused(day)) return 'Passed over';
+    if (isInARow(challenge) && isPassedOver(day)) return 'Passed over';
     return `${formatNumber(day.steps)} of ${formatNumber(day.dailyGoal)}`;
   }
   return datesIn({ first: startDate, last: endDate }).map((date) => {
