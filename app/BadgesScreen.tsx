@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { BadgeTile } from '@/components/badges/BadgeTile';
@@ -7,17 +8,28 @@ import { Section } from '@/components/common/Section';
 import { BADGE_CATEGORIES } from '@/config/badges';
 import { useBadges } from '@/hooks/badges/useBadges';
 import { formatNumber } from '@/utils/format';
+import { translated } from '@/utils/translated';
 
-const TITLES = { milestone: 'Steps', streak: 'Streaks', distance: 'Distance', duel: 'Duels' };
+const TITLES = translated({
+  milestone: msg`Steps`,
+  streak: msg`Streaks`,
+  distance: msg`Distance`,
+  duel: msg`Duels`,
+});
 
 export function BadgesScreen() {
   const badges = useBadges();
   const earned = badges.filter((badge) => badge.earnedAt).length;
+  const total = formatNumber(badges.length);
   return (
-    <Screen title="Badges">
+    <Screen title={t`Badges`}>
       <Figure
         value={formatNumber(earned)}
-        label={`of ${badges.length} earned${earned === 0 ? '. Each says what it takes.' : ''}`}
+        label={
+          earned === 0
+            ? t`of ${total} earned. Each says what it takes.`
+            : t({ message: `of ${total} earned`, comment: 'Under the number of badges earned.' })
+        }
         testID="badges-earned"
       />
       {BADGE_CATEGORIES.map((category) => (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { StaticScreenProps } from '@react-navigation/native';
 
 import { ChallengeDetail } from '@/components/circuit/ChallengeDetail';
@@ -7,7 +8,7 @@ import { CHALLENGES } from '@/config/challenges';
 
 export function ChallengeScreen({ route }: StaticScreenProps<{ id: string }>) {
   const challenge = CHALLENGES.find(({ id }) => id === route.params.id);
-  if (!challenge) return <NotFound title="Challenge" />;
+  if (!challenge) return <NotFound title={t`Challenge`} />;
   return (
     <Screen title={challenge.title}>
       <ChallengeDetail challenge={challenge} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
 import { NotFound } from '@/components/common/NotFound';
@@ -18,12 +19,12 @@ export function DayScreen({ route }: StaticScreenProps<{ date: DateKey }>) {
   const { navigate } = useNavigation();
   const { first, last: today } = useShownDates();
   const day = useDay(route.params.date);
-  if (!day) return <NotFound title="Day" />;
+  if (!day) return <NotFound title={t`Day`} />;
   const { date, record } = day;
   const stepBy = (days: number) => () => navigate('Day', { date: shiftDate(date, days) });
 
   return (
-    <Screen title={['Today', 'Yesterday'][daysBetween(date, today)] ?? 'Day'}>
+    <Screen title={[t`Today`, t`Yesterday`][daysBetween(date, today)] ?? t`Day`}>
       <Pager
         unit="day"
         title={formatDayAmongYears(date, today)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { StaticScreenProps } from '@react-navigation/native';
 
 import { Feedback } from '@/components/common/Feedback';
@@ -8,12 +9,12 @@ import { useDuelById } from '@/hooks/duels/useDuel';
 
 export function DuelScreen({ route }: StaticScreenProps<{ id: string; repeated?: boolean }>) {
   const duel = useDuelById(route.params.id);
-  if (!duel) return <NotFound title="Duel" />;
+  if (!duel) return <NotFound title={t`Duel`} />;
   return (
-    <Screen title="Duel">
+    <Screen title={t`Duel`}>
       <Feedback
         tone="success"
-        text={route.params.repeated && 'You had already entered that code. Here is its duel.'}
+        text={route.params.repeated && t`You had already entered that code. Here is its duel.`}
       />
       <DuelDetail key={duel.id} duel={duel} />
     </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/common/Button';
@@ -17,24 +18,30 @@ export function DuelsScreen() {
   const { isUnread, isEmpty, active, finished, showOlder } = useDuelList();
   const footer = (
     <ButtonRow>
-      <Button label="Enter code" kind="second" grows onPress={() => navigate('EnterCode')} />
-      <Button label="New duel" grows onPress={() => navigate('NewDuel')} />
+      <Button label={t`Enter code`} kind="second" grows onPress={() => navigate('EnterCode')} />
+      <Button label={t`New duel`} grows onPress={() => navigate('NewDuel')} />
     </ButtonRow>
   );
   return (
-    <Screen title="Duels" footer={footer}>
+    <Screen title={t`Duels`} footer={footer}>
       {isUnread && <StorageBanner />}
       {isEmpty && (
         <EmptyState
           icon="people"
           fill="pink"
-          title="No duels yet"
-          text="Send a friend a short code through any messenger. You both walk, swap results, and see who won."
+          title={t`No duels yet`}
+          text={t`Send a friend a short code through any messenger. You both walk, swap results, and see who won.`}
         />
       )}
-      {active.length > 0 && <Section title="Active">{active.map(rowFor)}</Section>}
-      {finished.length > 0 && <Section title="Finished">{finished.map(rowFor)}</Section>}
-      {showOlder && <Button label="Show older duels" kind="plain" compact onPress={showOlder} />}
+      {active.length > 0 && (
+        <Section title={t({ message: 'Active', context: 'duels' })}>{active.map(rowFor)}</Section>
+      )}
+      {finished.length > 0 && (
+        <Section title={t({ message: 'Finished', context: 'duels' })}>
+          {finished.map(rowFor)}
+        </Section>
+      )}
+      {showOlder && <Button label={t`Show older duels`} kind="plain" compact onPress={showOlder} />}
     </Screen>
   );
 }

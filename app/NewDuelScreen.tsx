@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
@@ -5,17 +7,17 @@ import { Field } from '@/components/common/Field';
 import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
 import { StorageRefusal } from '@/components/common/StorageRefusal';
-import { NICKNAME_PROBLEMS } from '@/components/duels/duelProblems';
+import { describeNicknameProblem } from '@/components/duels/duelProblems';
 import { LONGEST_NICKNAME } from '@/game/duels/nickname';
 import { useNewDuel } from '@/hooks/duels/useNewDuel';
-import { DUEL_LENGTHS } from '@/types/duel';
-import { formatCount, isolate } from '@/utils/format';
+import { DUEL_LENGTHS, type DuelLength } from '@/types/duel';
+import { formatDays, formatNumber, isolate } from '@/utils/format';
 
-const LENGTHS = DUEL_LENGTHS.map((value) => ({
+const lengthOption = (value: DuelLength) => ({
   value,
-  label: formatCount(value, 'day'),
+  label: formatDays(value),
   testID: `duel-days-${value}`,
-}));
+});
 
 interface NewDuelScreenProps {
   route: { params?: { rematch?: string } };
@@ -32,27 +34,38 @@ export function NewDuelScreen({ route }: NewDuelScreenProps) {
         centred
         text={
           problem === 'wrongDate' &&
-          'The phone’s date looks wrong. Put it right, or confirm it on Home.'
+          t`The phone’s date looks wrong. Put it right, or confirm it on Home.`
         }
       />
-      <Button label="Create the invite" onPress={create} testID="duel-create" />
+      <Button label={t`Create the invite`} onPress={create} testID="duel-create" />
     </>
   );
+  const count = formatNumber(LONGEST_NICKNAME);
+  const name = friend && isolate(friend);
   const isNameBad = problem === 'noName' || problem === 'longName';
   return (
-    <Screen title="New duel" footer={footer}>
+    <Screen title={t`New duel`} footer={footer}>
       <Field
-        label="Your nickname"
+        label={t`Your nickname`}
         value={nickname}
-        error={isNameBad ? NICKNAME_PROBLEMS[problem] : undefined}
-        hint={`Up to ${LONGEST_NICKNAME} characters. Your friend will see it.`}
+        error={isNameBad ? describeNicknameProblem(problem) : undefined}
+        hint={plural(LONGEST_NICKNAME, {
+          one: `Up to ${count} character. Your friend will see it.`,
+          other: `Up to ${count} characters. Your friend will see it.`,
+        })}
         onChangeText={type}
         testID="nickname-input"
       />
-      <Segments label="Length" options={LENGTHS} value={days} onChange={setDays} />
+      <Segments
+        label={t({ message: 'Length', comment: 'Of a duel, in days.' })}
+        options={DUEL_LENGTHS.map(lengthOption)}
+        value={days}
+        onChange={setDays}
+      />
       <AppText tone="quiet">
-        {friend ? `The rematch against ${isolate(friend)}` : 'It'} starts today, and all of today’s
-        steps count. The most steps wins.
+        {name
+          ? t`The rematch against ${name} starts today, and all of today’s steps count. The most steps wins.`
+          : t`It starts today, and all of today’s steps count. The most steps wins.`}
       </AppText>
     </Screen>
   );

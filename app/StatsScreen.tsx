@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Screen } from '@/components/common/Screen';
 import { EarlierHistory } from '@/components/stats/EarlierHistory';
 import { LifetimeFigures } from '@/components/stats/LifetimeFigures';
@@ -6,7 +8,7 @@ import { WeekChart } from '@/components/stats/WeekChart';
 
 export function StatsScreen() {
   return (
-    <Screen title="Stats">
+    <Screen title={t`Stats`}>
       <WeekChart />
       <LifetimeFigures />
       <EarlierHistory />

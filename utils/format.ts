@@ -62,6 +62,23 @@ const formatShare = numbers({ style: 'percent' });
 
 export const formatPercent = (percent: number) => formatShare(percent / 100);
 
+/** French sets a space before the colon, and Japanese has a colon of its own. */
+export const labelled = (label: string, value: string) =>
+  t({ message: `${label}: ${value}`, comment: 'Punctuation only.' });
+
+/** Items in a row, with no "and". Those that are missing are left out. */
+export const formatList = (items: readonly (string | false | null | undefined)[]) =>
+  items.reduce<string>(
+    (first, next) =>
+      first && next
+        ? t({
+            message: `${first}, ${next}`,
+            comment: 'Punctuation only, between the items of a list.',
+          })
+        : next || first,
+    '',
+  );
+
 export const formatCount = (count: number, noun: string) =>
   `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 
@@ -79,6 +96,16 @@ export function formatDays(days: number) {
 export function formatXp(xp: number) {
   const count = formatNumber(xp);
   return t({ message: `${count} XP`, comment: 'Experience points. Short.' });
+}
+
+export function formatCalories(calories: number) {
+  const count = formatNumber(calories);
+  return t`${count} kcal`;
+}
+
+export function formatMinutes(minutes: number) {
+  const count = formatNumber(minutes);
+  return t({ message: `${count} min`, comment: 'Minutes. Short.' });
 }
 
 const kilometres = (distance: string) => t`${distance} km`;

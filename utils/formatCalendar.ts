@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { DateKey } from '@/types/time';
 
 import { dateFormat, formatDay, formatNumber } from './format';
@@ -21,5 +23,11 @@ export const formatDayAmongYears = (date: DateKey, today: DateKey) =>
 /** Rounded down, so that a day never looks as if it had reached its goal before it did. */
 export function formatThousands(steps: number) {
   if (steps < 1000) return formatNumber(steps);
-  return `${formatNumber(steps < 100_000 ? Math.floor(steps / 100) / 10 : Math.floor(steps / 1000))}k`;
+  const thousands = formatNumber(
+    steps < 100_000 ? Math.floor(steps / 100) / 10 : Math.floor(steps / 1000),
+  );
+  return t({
+    message: `${thousands}k`,
+    comment: 'Thousands of steps, in a calendar cell with room for five letters in all.',
+  });
 }

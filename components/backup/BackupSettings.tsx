@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Feedback } from '@/components/common/Feedback';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
@@ -13,36 +15,39 @@ import { formatDate } from '@/utils/format';
 import { Restore } from './Restore';
 import { describeProblem } from './backupProblems';
 
-const describeLastBackup = ({ walker: { progress, ledger } }: AppState) =>
-  progress.lastBackupAt === null
-    ? 'No backup yet'
-    : `Last backup: ${formatDate(dateAt(progress.lastBackupAt, ledger.zone))}`;
+function describeLastBackup({ walker: { progress, ledger } }: AppState) {
+  if (progress.lastBackupAt === null) return t`No backup yet`;
+  const date = formatDate(dateAt(progress.lastBackupAt, ledger.zone));
+  return t`Last backup: ${date}`;
+}
 
 export function BackupSettings() {
   const { share, canSaveToFolder } = useEngine().backups;
   const { run, isBusy, outcome } = useAction(share);
-  const lacks = describeDates((outcome?.ok && outcome.value?.lacks) || []);
+  const lackedDates = describeDates((outcome?.ok && outcome.value?.lacks) || []);
   useCelebrationHold(isBusy);
   return (
-    <Section title="Your history" note={useAppState(describeLastBackup)}>
-      <ListRow title="Save a backup" icon="save-outline" onPress={() => run('backup')} />
+    <Section title={t`Your history`} note={useAppState(describeLastBackup)}>
+      <ListRow title={t`Save a backup`} icon="save-outline" onPress={() => run('backup')} />
       {canSaveToFolder && (
         <ListRow
-          title="Back up to a folder"
+          title={t`Back up to a folder`}
           icon="folder-outline"
           onPress={() => run('backup', 'folder')}
         />
       )}
-      <ListRow title="Export days as CSV" icon="grid-outline" onPress={() => run('days')} />
+      <ListRow title={t`Export days as CSV`} icon="grid-outline" onPress={() => run('days')} />
       <Feedback
         text={
           describeProblem(outcome) ||
-          (lacks &&
-            `That file lacks the steps of ${lacks}, which could not be read yet. Save another once they are.`)
+          (lackedDates &&
+            t`That file lacks the steps of ${lackedDates}, which could not be read yet. Save another once they are.`)
         }
       />
       <Restore>
-        {(pick) => <ListRow title="Restore a backup" icon="folder-open-outline" onPress={pick} />}
+        {(pick) => (
+          <ListRow title={t`Restore a backup`} icon="folder-open-outline" onPress={pick} />
+        )}
       </Restore>
       <ImportRows />
     </Section>

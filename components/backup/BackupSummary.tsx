@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 
 import { AppText } from '@/components/common/AppText';
@@ -5,7 +6,12 @@ import { Card } from '@/components/common/Card';
 import { summariseBackup } from '@/game/backup/makeBackup';
 import { rankOf } from '@/game/climb/levels';
 import type { Backup } from '@/types/backup';
-import { formatCount, formatDateRange } from '@/utils/format';
+import { formatDateRange, formatDays, formatNumber, formatSteps, labelled } from '@/utils/format';
+
+function describeAwards(challenges: number, badges: number, duels: number) {
+  const [challengeCount, badgeCount, duelCount] = [challenges, badges, duels].map(formatNumber);
+  return t`${plural(challenges, { one: `${challengeCount} challenge`, other: `${challengeCount} challenges` })}, ${plural(badges, { one: `${badgeCount} badge`, other: `${badgeCount} badges` })} and ${plural(duels, { one: `${duelCount} duel`, other: `${duelCount} duels` })}`;
+}
 
 interface BackupSummaryProps {
   backup: Backup;
@@ -16,17 +22,15 @@ export function BackupSummary({ backup }: BackupSummaryProps) {
     () => summariseBackup(backup),
     [backup],
   );
+  const { rankName } = rankOf(level);
   return (
     <Card testID="backup-summary">
-      <AppText variant="figure">{formatCount(steps, 'step')}</AppText>
-      <AppText variant="strong">
-        Level {level} · {rankOf(level).rankName}
-      </AppText>
+      <AppText variant="figure">{formatSteps(steps)}</AppText>
+      <AppText variant="strong">{t`Level ${level} · ${rankName}`}</AppText>
       <AppText tone="quiet">
-        {formatCount(days, 'day')}: {formatDateRange(dates)}
+        {labelled(formatDays(days), formatDateRange(dates))}
         {'\n'}
-        {formatCount(challenges, 'challenge')}, {formatCount(badges, 'badge')} and{' '}
-        {formatCount(duels, 'duel')}
+        {describeAwards(challenges, badges, duels)}
       </AppText>
     </Card>
   );

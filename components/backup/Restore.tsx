@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -32,17 +33,17 @@ export function Restore({ children }: RestoreProps) {
     <>
       {children(pick)}
       <Feedback text={describeProblem(picking.outcome) || describeProblem(restoring.outcome)} />
-      <Feedback tone="success" text={restoring.outcome?.ok && 'Your backup is restored.'} />
+      <Feedback tone="success" text={restoring.outcome?.ok && t`Your backup is restored.`} />
       {backup && (
-        <Sheet title="Restore this backup?" onClose={picking.reset}>
+        <Sheet title={t`Restore this backup?`} onClose={picking.reset}>
           <BackupSummary backup={backup} />
           <RestoreAdvice backup={backup} />
           <Button
-            label="Restore"
+            label={t`Restore`}
             disabled={restoring.isBusy}
             onPress={() => restoring.run(backup).then(picking.reset)}
           />
-          <Button label="Cancel" kind="second" onPress={picking.reset} />
+          <Button label={t`Cancel`} kind="second" onPress={picking.reset} />
         </Sheet>
       )}
     </>

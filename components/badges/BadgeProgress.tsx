@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -11,9 +12,13 @@ interface BadgeProgressProps {
 
 // Apart from the bar, which a single step seldom moves.
 function SoFar({ badge }: BadgeProgressProps) {
+  const amount = useBadgeAmount(badge);
   return (
     <AppText variant="caption" tone="quiet" centred>
-      {useBadgeAmount(badge)} so far
+      {t({
+        message: `${amount} so far`,
+        comment: 'The amount is a number, steps, days or a distance. Short.',
+      })}
     </AppText>
   );
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
@@ -28,8 +30,8 @@ export function ChallengeDetail({ challenge }: ChallengeDetailProps) {
           {TIER_NAMES[challenge.tier]} · {STATUS_NAMES[status]}
         </AppText>
         <AppText variant="figure">{target}</AppText>
-        <ProgressBar label="Progress" fraction={fraction} colors={METALS[challenge.tier]} />
-        {status === 'active' && <AppText variant="strong">{soFar} so far</AppText>}
+        <ProgressBar label={t`Progress`} fraction={fraction} colors={METALS[challenge.tier]} />
+        {status === 'active' && <AppText variant="strong">{soFar}</AppText>}
         {nextTry && <AppText>{nextTry}</AppText>}
       </Card>
       <AppText>
@@ -37,7 +39,7 @@ export function ChallengeDetail({ challenge }: ChallengeDetailProps) {
         {status !== 'completed' && rule}
       </AppText>
       {days.length > 0 && (
-        <Section title="Day by day">
+        <Section title={t`Day by day`}>
           <DayList days={days} />
         </Section>
       )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { AppText } from '@/components/common/AppText';
@@ -29,10 +30,10 @@ export function ChallengeRow({ challenge }: ChallengeRowProps) {
       onPress={() => navigate('Challenge', { id: challenge.id })}
       testID={`challenge-${challenge.id}`}
     >
-      <ProgressBar label="Progress" fraction={fraction} colors={METALS[challenge.tier]} />
+      <ProgressBar label={t`Progress`} fraction={fraction} colors={METALS[challenge.tier]} />
       <AppText variant="label" tone={status === 'completed' ? 'success' : 'quiet'}>
         {STATUS_NAMES[status]}
-        {status === 'active' && ` · ${soFar} so far`}
+        {status === 'active' && ` · ${soFar}`}
       </AppText>
       {nextTry && <AppText variant="label">{nextTry}</AppText>}
     </ListRow>

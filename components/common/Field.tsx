@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -47,7 +48,15 @@ export function Field({ label, unit, hint, error, refusals, onBlur, style, ...in
           autoCorrect={false}
           returnKeyType="done"
           {...input}
-          aria-label={unit ? `${label}, in ${unit}` : label}
+          aria-label={
+            unit
+              ? t({
+                  message: `${label}, in ${unit}`,
+                  comment:
+                    'Spoken name of a field. The unit cannot be declined, so brackets may serve.',
+                })
+              : label
+          }
           accessibilityHint={[error, hint].filter(Boolean).join(' ')}
           placeholderTextColor={theme.quiet}
           style={[styles.input, { color: theme.ink }, style]}

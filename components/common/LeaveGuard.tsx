@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
@@ -22,10 +23,10 @@ export function LeaveGuard({ hasChanges }: LeaveGuardProps) {
   if (!leaving) return null;
 
   return (
-    <Sheet title="Discard changes?" onClose={() => setLeaving(null)}>
-      <AppText>What you changed here hasn’t been saved.</AppText>
-      <Button label="Keep editing" onPress={() => setLeaving(null)} />
-      <Button label="Discard" kind="danger" onPress={() => navigation.dispatch(leaving)} />
+    <Sheet title={t`Discard changes?`} onClose={() => setLeaving(null)}>
+      <AppText>{t`What you changed here hasn’t been saved.`}</AppText>
+      <Button label={t`Keep editing`} onPress={() => setLeaving(null)} />
+      <Button label={t`Discard`} kind="danger" onPress={() => navigation.dispatch(leaving)} />
     </Sheet>
   );
 }

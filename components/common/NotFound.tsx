@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
@@ -11,8 +13,8 @@ export function NotFound({ title }: NotFoundProps) {
     <Screen title={title}>
       <EmptyState
         icon="trail-sign"
-        title="Nothing here"
-        text="Go back, and pick one from the list."
+        title={t`Nothing here`}
+        text={t`Go back, and pick one from the list.`}
       />
     </Screen>
   );

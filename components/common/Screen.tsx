@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode, RefObject } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
@@ -33,7 +34,7 @@ export function Screen({ title, onBack, top, footer, scrollRef, children }: Scre
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
         {title && (
           <View style={styles.header}>
-            <IconButton icon="arrow-back" label="Back" onPress={onBack ?? navigation.goBack} />
+            <IconButton icon="arrow-back" label={t`Back`} onPress={onBack ?? navigation.goBack} />
             <NoticeSpot style={styles.fill}>
               <AppText variant="title" role="heading">
                 {title}

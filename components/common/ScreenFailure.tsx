@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from './Button';
@@ -12,16 +13,16 @@ export function ScreenFailure({ onRetry }: ScreenFailureProps) {
   const navigation = useNavigation();
   const footer = (
     <>
-      {navigation.canGoBack() && <Button label="Go back" onPress={navigation.goBack} />}
-      <Button label="Try again" kind="second" onPress={onRetry} />
+      {navigation.canGoBack() && <Button label={t`Go back`} onPress={navigation.goBack} />}
+      <Button label={t`Try again`} kind="second" onPress={onRetry} />
     </>
   );
   return (
     <Screen footer={footer}>
       <EmptyState
         icon="trail-sign"
-        title="This screen lost its way"
-        text="Your steps are safe, and counting goes on."
+        title={t`This screen lost its way`}
+        text={t`Your steps are safe, and counting goes on.`}
       />
     </Screen>
   );

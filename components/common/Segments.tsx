@@ -6,9 +6,15 @@ import { RADIUS, SHADOW } from '@/styles/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  testID?: string;
+}
+
 interface SegmentsProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string; testID?: string }[];
+  options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -56,7 +57,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
               <AppText variant="title" role="heading" style={styles.fill}>
                 {title}
               </AppText>
-              <IconButton icon="close" label="Close" onPress={onClose} />
+              <IconButton icon="close" label={t`Close`} onPress={onClose} />
             </View>
             {children}
           </FormScrollView>

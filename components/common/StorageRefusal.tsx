@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useAppState } from '@/hooks/common/useEngine';
 
 import { Feedback } from './Feedback';
@@ -5,14 +7,8 @@ import { Feedback } from './Feedback';
 /** Says why something that the walker asked for was not done. */
 export function StorageRefusal() {
   const isUnread = useAppState((state) => state.readProblem !== null);
-  const cause = isUnread
-    ? 'Your history couldn’t be read from storage. Home says what to do.'
-    : 'The phone’s storage may be full. Free some space and try again.';
-  return (
-    <Feedback
-      centred
-      text={`That couldn’t be saved, so nothing changed. ${cause}`}
-      testID="storage-refusal"
-    />
-  );
+  const text = isUnread
+    ? t`That couldn’t be saved, so nothing changed. Your history couldn’t be read from storage. Home says what to do.`
+    : t`That couldn’t be saved, so nothing changed. The phone’s storage may be full. Free some space and try again.`;
+  return <Feedback centred text={text} testID="storage-refusal" />;
 }

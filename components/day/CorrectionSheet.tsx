@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
@@ -6,8 +8,9 @@ import { StorageRefusal } from '@/components/common/StorageRefusal';
 import type { ShownHour } from '@/game/stats/shownHours';
 import { useCorrection } from '@/hooks/day/useCorrection';
 import type { DayRecord } from '@/types/day';
-import { formatCount, formatNumber } from '@/utils/format';
+import { formatNumber } from '@/utils/format';
 import { formatHour } from '@/utils/formatTime';
+import { unitSymbol } from '@/utils/typing/quantity';
 
 interface CorrectionSheetProps extends ShownHour {
   day: DayRecord;
@@ -16,34 +19,47 @@ interface CorrectionSheetProps extends ShownHour {
 
 export function CorrectionSheet({ day, hour, counted, takenOff, onClose }: CorrectionSheetProps) {
   const form = useCorrection({ date: day.date, hour }, counted, onClose);
+  const countedSteps = formatNumber(counted);
+  const count = formatNumber(takenOff);
   const corrected = day.isClosed
-    ? `You took off ${formatNumber(takenOff)}.`
-    : `${formatNumber(takenOff)} will come off at midnight.`;
+    ? plural(takenOff, { one: `You took off ${count}.`, other: `You took off ${count}.` })
+    : plural(takenOff, {
+        one: `${count} will come off at midnight.`,
+        other: `${count} will come off at midnight.`,
+      });
   const invitation =
     counted > 0
-      ? 'If some were a bus ride or a bumpy road, enter a lower count.'
-      : 'There is nothing to take off.';
+      ? t`If some were a bus ride or a bumpy road, enter a lower count.`
+      : t`There is nothing to take off.`;
 
   return (
     <Sheet title={`${formatHour(hour)} – ${formatHour((hour + 1) % 24)}`} onClose={onClose}>
       <AppText>
-        Your phone counted {formatCount(counted, 'step')}. {takenOff > 0 ? corrected : invitation}
+        {plural(counted, {
+          one: `Your phone counted ${countedSteps} step.`,
+          other: `Your phone counted ${countedSteps} steps.`,
+        })}{' '}
+        {takenOff > 0 ? corrected : invitation}
       </AppText>
       <Field
-        label="What you really walked"
-        unit="steps"
+        label={t`What you really walked`}
+        unit={unitSymbol('hourSteps', 'metric')}
         inputMode="numeric"
         value={form.text}
         onChangeText={form.type}
         onSubmitEditing={form.save}
         error={form.error}
-        hint={`${day.isClosed ? '' : 'Today’s steps never fall, so this applies at midnight. '}You keep your XP, streak and awards.`}
+        hint={
+          day.isClosed
+            ? t`You keep your XP, streak and awards.`
+            : t`Today’s steps never fall, so this applies at midnight. You keep your XP, streak and awards.`
+        }
         testID="hour-input"
       />
       {form.isUnsaved && <StorageRefusal />}
-      <Button label="Save" onPress={form.save} testID="hour-save" />
+      <Button label={t`Save`} onPress={form.save} testID="hour-save" />
       {takenOff > 0 && (
-        <Button label="Undo correction" kind="second" onPress={form.undo} testID="hour-undo" />
+        <Button label={t`Undo correction`} kind="second" onPress={form.undo} testID="hour-undo" />
       )}
     </Sheet>
   );

@@ -1,12 +1,40 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { TIER_NAMES } from '@/config/challenges';
 import { starOf } from '@/game/sky/nightSky';
 import { earnedOn } from '@/game/stats/earnedOn';
 import { useAppState } from '@/hooks/common/useEngine';
-import { UNNAMED } from '@/hooks/duels/useDuel';
+import { describeOpponent } from '@/hooks/duels/useDuel';
 import type { DateKey } from '@/types/time';
-import { formatNumber, isolate } from '@/utils/format';
+import { formatList, formatNumber } from '@/utils/format';
+import { translated } from '@/utils/translated';
+
+const CHALLENGE_OF_TIER = translated({
+  bronze: msg`Bronze challenge`,
+  silver: msg`Silver challenge`,
+  gold: msg`Gold challenge`,
+  platinum: msg`Platinum challenge`,
+});
+
+const describeLevels = (firstLevel: number, level: number) =>
+  firstLevel === level ? t`Level ${level}` : t`Levels ${firstLevel} to ${level}`;
+
+function describeStar(place: number) {
+  const number = formatNumber(place);
+  const found = starOf(place);
+  const [star, constellation] = [found?.name, found?.constellation.name];
+  return {
+    title: t`Star ${number}`,
+    detail:
+      star && constellation
+        ? t({
+            message: `${star}, in ${constellation}`,
+            comment: 'The constellation’s name cannot be declined, so brackets may serve.',
+          })
+        : constellation,
+  };
+}
 
 interface DayAwardsProps {
   date: DateKey;
@@ -21,50 +49,39 @@ export function DayAwards({ date }: DayAwardsProps) {
   const [lowest, highest] = [earned.ranks[0], earned.ranks.at(-1)];
 
   return (
-    <Section title="Earned">
-      {highest && (
+    <Section
+      title={t({ message: 'Earned', comment: 'Heads the list of what was earned on one day.' })}
+    >
+      {lowest && highest && (
         <ListRow
           icon="diamond-outline"
-          title={
-            lowest === highest
-              ? `Level ${highest.level}`
-              : `Levels ${lowest?.level} to ${highest.level}`
-          }
-          detail={earned.ranks.map((rank) => rank.rankName).join(', ')}
+          title={describeLevels(lowest.level, highest.level)}
+          detail={formatList(earned.ranks.map((rank) => rank.rankName))}
         />
       )}
-      {earned.stars.map((number) => {
-        const star = starOf(number);
-        const detail = [star?.name, star?.constellation.name].filter(Boolean).join(', in ');
-        return (
-          <ListRow
-            key={number}
-            icon="star-outline"
-            title={`Star ${formatNumber(number)}`}
-            detail={detail || undefined}
-          />
-        );
-      })}
-      {earned.constellations.map(({ name }) => (
-        <ListRow key={name} icon="sparkles-outline" title={name} detail="Constellation finished" />
+      {earned.stars.map((number) => (
+        <ListRow key={number} icon="star-outline" {...describeStar(number)} />
       ))}
-      {earned.challenges.map(({ id, title, tier }) => (
+      {earned.constellations.map(({ name }) => (
         <ListRow
-          key={id}
-          icon="flag-outline"
-          title={title}
-          detail={`${TIER_NAMES[tier]} challenge`}
+          key={name}
+          icon="sparkles-outline"
+          title={name}
+          detail={t`Constellation finished`}
         />
       ))}
-      {earned.badges.map(({ id, title }) => (
-        <ListRow key={id} icon="ribbon-outline" title={title} detail="Badge" />
+      {earned.challenges.map(({ id, title, tier }) => (
+        <ListRow key={id} icon="flag-outline" title={title} detail={CHALLENGE_OF_TIER[tier]} />
       ))}
-      {earned.duels.map(({ id, opponentNick }) => (
+      {earned.badges.map(({ id, title }) => (
+        <ListRow key={id} icon="ribbon-outline" title={title} detail={t`Badge`} />
+      ))}
+      {earned.duels.map((duel) => (
         <ListRow
-          key={id}
+          key={duel.id}
           icon="trophy-outline"
-          title="Duel won"
-          detail={`Against ${isolate(opponentNick ?? UNNAMED.friend)}`}
+          title={t`Duel won`}
+          detail={describeOpponent(duel)}
         />
       ))}
     </Section>

@@ -1,10 +1,12 @@
+import { t } from '@lingui/core/macro';
+
 import { Card } from '@/components/common/Card';
 import { Figure } from '@/components/common/Figure';
 import { FigureRow } from '@/components/common/FigureRow';
 import { caloriesOf, distanceCmOf } from '@/game/days/day';
 import { useAppState } from '@/hooks/common/useEngine';
 import type { DayRecord } from '@/types/day';
-import { formatDistance, formatNumber, formatXp } from '@/utils/format';
+import { formatCalories, formatDistance, formatMinutes, formatXp } from '@/utils/format';
 
 interface DayFiguresProps {
   day: DayRecord;
@@ -16,21 +18,21 @@ export function DayFigures({ day }: DayFiguresProps) {
     <Card>
       <FigureRow minWidth="50%">
         <Figure
-          label="Distance"
+          label={t`Distance`}
           value={formatDistance(distanceCmOf(day), units)}
           testID="day-distance"
         />
+        <Figure label={t`Calories`} value={formatCalories(caloriesOf(day))} testID="day-calories" />
         <Figure
-          label="Calories"
-          value={`${formatNumber(caloriesOf(day))} kcal`}
-          testID="day-calories"
-        />
-        <Figure
-          label="Active"
-          value={`${formatNumber(day.activeMinutes)} min`}
+          label={t({ message: 'Active', context: 'minutes' })}
+          value={formatMinutes(day.activeMinutes)}
           testID="day-active"
         />
-        <Figure label="Experience" value={formatXp(day.xpEarned)} testID="day-xp" />
+        <Figure
+          label={t({ message: 'Experience', comment: 'Under a day’s XP.' })}
+          value={formatXp(day.xpEarned)}
+          testID="day-xp"
+        />
       </FigureRow>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Section } from '@/components/common/Section';
 import { shownHours } from '@/game/stats/shownHours';
 import type { Day } from '@/types/day';
-import { formatCount } from '@/utils/format';
+import { formatNumber } from '@/utils/format';
 import { sum } from '@/utils/numbers';
 
 import { CorrectionSheet } from './CorrectionSheet';
@@ -26,17 +27,23 @@ export function DayHours({ day }: DayHoursProps) {
   const most = Math.max(LEAST_FULL_BAR, ...hours.map((hour) => hour.steps));
   const withoutHour = day.counted.steps - sum(hours.map((hour) => hour.counted));
 
+  const count = formatNumber(withoutHour);
   if (withoutHour > 0 && withoutHour === day.counted.steps) {
     return (
-      <Section title="By hour">
-        <AppText tone="quiet">Only this day’s total was kept.</AppText>
+      <Section title={t`By hour`}>
+        <AppText tone="quiet">{t`Only this day’s total was kept.`}</AppText>
       </Section>
     );
   }
   return (
-    <Section title="By hour" note="Tap one to correct it">
+    <Section title={t`By hour`} note={t`Tap one to correct it`}>
       {withoutHour > 0 && (
-        <AppText tone="quiet">No hour was kept for {formatCount(withoutHour, 'step')}.</AppText>
+        <AppText tone="quiet">
+          {plural(withoutHour, {
+            one: `No hour was kept for ${count} step.`,
+            other: `No hour was kept for ${count} steps.`,
+          })}
+        </AppText>
       )}
       <View style={styles.halves}>
         {[0, NOON].map((first) => (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +7,7 @@ import { Touchable } from '@/components/common/Touchable';
 import type { ShownHour } from '@/game/stats/shownHours';
 import { useTheme } from '@/hooks/common/useTheme';
 import { RADIUS } from '@/styles/theme';
-import { formatCount, formatNumber } from '@/utils/format';
+import { formatList, formatNumber, formatSteps, labelled } from '@/utils/format';
 import { formatHour } from '@/utils/formatTime';
 
 interface HourRowProps extends ShownHour {
@@ -26,13 +27,19 @@ export const HourRow = memo(function HourRow({
 }: HourRowProps) {
   const theme = useTheme();
   const time = formatHour(hour);
+  const count = formatNumber(isWaiting ? takenOff : counted);
   const note =
     takenOff > 0 &&
-    (isWaiting ? `−${formatNumber(takenOff)} waiting` : `was ${formatNumber(counted)}`);
+    (isWaiting
+      ? t({ message: `−${count} waiting`, comment: 'Steps that will come off at midnight. Short.' })
+      : t({
+          message: `was ${count}`,
+          comment: 'An hour’s steps before the walker corrected them. Short.',
+        }));
   return (
     <Touchable
-      aria-label={`${time}: ${formatCount(steps, 'step')}${note ? `, ${note}` : ''}`}
-      accessibilityHint="Corrects this hour"
+      aria-label={labelled(time, formatList([formatSteps(steps), note]))}
+      accessibilityHint={t`Corrects this hour`}
       onPress={() => onOpen(hour)}
       style={styles.row}
       testID={`hour-${hour}`}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -38,28 +39,28 @@ export function CodeCard({ title, message: { code, link, text }, testID }: CodeC
       </View>
       <ButtonRow>
         <Button
-          label="Copy"
+          label={t`Copy`}
           icon="copy-outline"
           kind="second"
           compact
           grows
           onPress={() => run('copy')}
         />
-        <Button label="Share" icon="share-outline" compact grows onPress={() => run('share')} />
+        <Button label={t`Share`} icon="share-outline" compact grows onPress={() => run('share')} />
       </ButtonRow>
       <Feedback
         centred
         tone="success"
-        text={outcome === 'copied' && 'Copied. Paste it into any messenger.'}
+        text={outcome === 'copied' && t`Copied. Paste it into any messenger.`}
       />
       <Feedback
         centred
-        text={outcome === 'failed' && 'That didn’t work. Hold the code to select it.'}
+        text={outcome === 'failed' && t`That didn’t work. Hold the code to select it.`}
       />
       <View
         accessible
         role="img"
-        aria-label="The same code as a QR code, for your friend’s camera"
+        aria-label={t`The same code as a QR code, for your friend’s camera`}
         style={styles.qr}
         testID="qr-code"
       >
@@ -71,9 +72,11 @@ export function CodeCard({ title, message: { code, link, text }, testID }: CodeC
           backgroundColor={theme.paper}
         />
       </View>
-      <AppText variant="caption" tone="quiet" centred>
-        Or let your friend scan it with their camera.
-      </AppText>
+      <AppText
+        variant="caption"
+        tone="quiet"
+        centred
+      >{t`Or let your friend scan it with their camera.`}</AppText>
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -19,16 +20,16 @@ export function CodeForm({ linkedCode }: CodeFormProps) {
   const footer = (
     <>
       {problem === 'unsaved' && <StorageRefusal />}
-      <Button label="Use this code" onPress={submit} testID="code-submit" />
+      <Button label={t`Use this code`} onPress={submit} testID="code-submit" />
     </>
   );
   return (
-    <Screen title="Enter code" footer={footer}>
+    <Screen title={t`Enter code`} footer={footer}>
       <Field
-        label="Your friend’s invite or result"
+        label={t`Your friend’s invite or result`}
         value={text}
         error={refusal?.error}
-        hint={refusal?.reason ?? 'You can paste their whole message.'}
+        hint={refusal?.reason ?? t`You can paste their whole message.`}
         multiline
         submitBehavior="blurAndSubmit"
         autoCapitalize="none"
@@ -37,7 +38,7 @@ export function CodeForm({ linkedCode }: CodeFormProps) {
         style={styles.input}
         testID="code-input"
       />
-      <Button label="Paste" icon="clipboard-outline" kind="second" compact onPress={paste} />
+      <Button label={t`Paste`} icon="clipboard-outline" kind="second" compact onPress={paste} />
     </Screen>
   );
 }

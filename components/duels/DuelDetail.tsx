@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -33,7 +34,7 @@ export function DuelDetail({ duel }: DuelDetailProps) {
       <AppText testID="duel-next-step">{nextStep}</AppText>
       {!isOver && duel.role === 'challenger' && duel.myNick && (
         <CodeCard
-          title="Send this invite"
+          title={t`Send this invite`}
           message={inviteMessage(duel, duel.myNick)}
           testID="invite-code"
         />
@@ -41,24 +42,36 @@ export function DuelDetail({ duel }: DuelDetailProps) {
       {duel.mySteps === null && <StepsBeforeSetup duel={duel} />}
       {isOver && <MyResult duel={duel} />}
       {isOver && duel.opponentSteps === null && (
-        <Button label="Enter their result" kind="second" onPress={() => navigate('EnterCode')} />
+        <Button label={t`Enter their result`} kind="second" onPress={() => navigate('EnterCode')} />
       )}
       {duel.opponentSteps !== null && duel.opponentNick === null && (
-        <Banner tint="card" icon="person" title="Who was this?" text="A result carries no name.">
-          <Button label="Name your friend" kind="second" compact onPress={editNames} />
+        <Banner
+          tint="card"
+          icon="person"
+          title={t`Who was this?`}
+          text={t`A result carries no name.`}
+        >
+          <Button label={t`Name your friend`} kind="second" compact onPress={editNames} />
         </Banner>
       )}
       {outcome && (
         <Button
-          label="Rematch"
+          label={t`Rematch`}
           kind="second"
           onPress={() => navigate('NewDuel', { rematch: duel.id })}
         />
       )}
       <ButtonRow>
-        <Button label="Edit names" icon="pencil" kind="plain" compact grows onPress={editNames} />
         <Button
-          label="Remove duel"
+          label={t`Edit names`}
+          icon="pencil"
+          kind="plain"
+          compact
+          grows
+          onPress={editNames}
+        />
+        <Button
+          label={t`Remove duel`}
           icon="trash-outline"
           kind="plain"
           compact

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -11,13 +12,13 @@ import { UNNAMED } from '@/hooks/duels/useDuel';
 import type { Duel } from '@/types/duel';
 import { succeed } from '@/utils/result';
 
-import { NICKNAME_PROBLEMS } from './duelProblems';
+import { describeNicknameProblem } from './duelProblems';
 
 /** A player who has no name yet may stay without one. */
 function useName(held: string | null) {
   const [value, onChangeText] = useState(held ?? '');
   const name = held === null && value.trim() === '' ? succeed(null) : chooseNickname(value);
-  const error = name.ok ? undefined : NICKNAME_PROBLEMS[name.problem];
+  const error = name.ok ? undefined : describeNicknameProblem(name.problem);
   return [name, { value, onChangeText, error }] as const;
 }
 
@@ -37,11 +38,11 @@ export function NamesSheet({ duel, onClose }: NamesSheetProps) {
   });
 
   return (
-    <Sheet title="Names" onClose={onClose}>
-      <Field label="Your nickname" placeholder={UNNAMED.me} {...myField} />
-      <Field label="Their nickname" placeholder={UNNAMED.friend} {...theirField} />
+    <Sheet title={t`Names`} onClose={onClose}>
+      <Field label={t`Your nickname`} placeholder={UNNAMED.me} {...myField} />
+      <Field label={t`Their nickname`} placeholder={UNNAMED.friend} {...theirField} />
       {saving.outcome === 'refused' && <StorageRefusal />}
-      <Button label="Save names" onPress={saving.run} />
+      <Button label={t`Save names`} onPress={saving.run} />
     </Sheet>
   );
 }

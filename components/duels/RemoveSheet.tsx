@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { AppText } from '@/components/common/AppText';
@@ -22,14 +23,14 @@ export function RemoveSheet({ duel, onClose }: RemoveSheetProps) {
     navigation.dispatch(StackActions.popTo('Duels'));
   });
   return (
-    <Sheet title="Remove this duel?" onClose={onClose}>
-      <AppText>
-        It leaves your list, and a win still counts. Entering your friend’s code for it brings it
-        back.
-      </AppText>
+    <Sheet title={t`Remove this duel?`} onClose={onClose}>
+      <AppText>{t`It leaves your list, and a win still counts. Entering your friend’s code for it brings it back.`}</AppText>
       {removal.outcome === 'refused' && <StorageRefusal />}
-      <Button label="Remove" kind="danger" onPress={removal.run} />
-      <Button label="Keep it" onPress={onClose} />
+      <Button label={t`Remove`} kind="danger" onPress={removal.run} />
+      <Button
+        label={t({ message: 'Keep it', comment: 'Do not remove the duel.' })}
+        onPress={onClose}
+      />
     </Sheet>
   );
 }

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { UNNAMED, useDuelSummary, useMyDuelSteps } from '@/hooks/duels/useDuel';
 import type { Duel } from '@/types/duel';
-import { formatCount } from '@/utils/format';
+import { formatSteps } from '@/utils/format';
 
 interface ScoreboardProps {
   duel: Duel;
@@ -33,11 +34,16 @@ export function Scoreboard({ duel }: ScoreboardProps) {
           </AppText>
           {steps === null ? (
             <AppText tone="quiet">
-              {duel.opponentSteps === null ? 'No result yet' : 'Sealed'}
+              {duel.opponentSteps === null
+                ? t`No result yet`
+                : t({
+                    message: 'Sealed',
+                    comment: 'The friend’s result is in, but hidden until the duel ends.',
+                  })}
             </AppText>
           ) : (
             <AppText variant="figure" style={styles.text}>
-              {formatCount(steps, 'step')}
+              {formatSteps(steps)}
             </AppText>
           )}
         </View>

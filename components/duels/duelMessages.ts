@@ -1,8 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { writeInvite, writeResult } from '@/game/duels/codes';
 import { datesOf } from '@/game/duels/duel';
 import { linkTo } from '@/game/duels/link';
 import type { Duel } from '@/types/duel';
-import { formatCount, formatDateRange } from '@/utils/format';
+import { formatDateRange, formatNumber } from '@/utils/format';
 
 export interface DuelMessage {
   code: string;
@@ -10,23 +12,33 @@ export interface DuelMessage {
   text: string;
 }
 
-const INSTRUCTIONS =
-  'Tap the link, or paste this whole message into Cairnstep under Duels, Enter code.';
-
 // The bare code comes first, as a reader that knows no links takes the name from the first it finds.
+// It and the link have lines of their own, where no language's quotes or particles can touch them.
 function messageWith(greeting: string, code: string): DuelMessage {
   const link = linkTo(code);
-  return { code, link, text: `${greeting}\n\n${code}\n\n${INSTRUCTIONS}\n${link}` };
+  const instructions = t({
+    message: 'Tap the link, or paste this whole message into Cairnstep under Duels, Enter code.',
+    comment: 'Sent to a friend. Duels and Enter code are the names of screens.',
+  });
+  return { code, link, text: `${greeting}\n\n${code}\n\n${instructions}\n${link}` };
 }
 
-export const inviteMessage = (duel: Duel, nickname: string) =>
-  messageWith(
-    `Who can walk more in ${formatCount(duel.days, 'day')} (${formatDateRange(datesOf(duel))}), you or me?`,
+export function inviteMessage(duel: Duel, nickname: string) {
+  const { days } = duel;
+  const [count, dates] = [formatNumber(days), formatDateRange(datesOf(duel))];
+  return messageWith(
+    plural(days, {
+      one: `Who can walk more in ${count} day (${dates}), you or me?`,
+      other: `Who can walk more in ${count} days (${dates}), you or me?`,
+    }),
     writeInvite({ ...duel, nickname }),
   );
+}
 
-export const resultMessage = (duel: Duel, steps: number) =>
-  messageWith(
-    `Here is my result for our duel (${formatDateRange(datesOf(duel))}).`,
+export function resultMessage(duel: Duel, steps: number) {
+  const dates = formatDateRange(datesOf(duel));
+  return messageWith(
+    t`Here is my result for our duel (${dates}).`,
     writeResult({ ...duel, steps }),
   );
+}

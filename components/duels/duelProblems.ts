@@ -1,31 +1,47 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { LONGEST_MESSAGE, type CodeProblem } from '@/game/duels/enterCode';
 import { LONGEST_NICKNAME, type NicknameProblem } from '@/game/duels/nickname';
 import { formatNumber } from '@/utils/format';
 
-export const NICKNAME_PROBLEMS: Record<NicknameProblem, string> = {
-  noName: 'Enter a nickname.',
-  longName: `A nickname has at most ${LONGEST_NICKNAME} characters.`,
-};
+export function describeNicknameProblem(problem: NicknameProblem) {
+  if (problem === 'noName') return t`Enter a nickname.`;
+  const count = formatNumber(LONGEST_NICKNAME);
+  return plural(LONGEST_NICKNAME, {
+    one: `A nickname has at most ${count} character.`,
+    other: `A nickname has at most ${count} characters.`,
+  });
+}
 
-const notRecognised = (reason: string) => ({ error: 'Code not recognised', reason });
+function describeTooLong() {
+  const count = formatNumber(LONGEST_MESSAGE);
+  return plural(LONGEST_MESSAGE, {
+    one: `That is too long: over ${count} character`,
+    other: `That is too long: over ${count} characters`,
+  });
+}
+
+const notRecognised = (reason: string) => ({ error: t`Code not recognised`, reason });
 
 export const describeCodeProblem = (problem: CodeProblem | 'nothingToPaste') =>
   ({
-    unrecognised: notRecognised('Check each character, or paste your friend’s whole message.'),
-    ownCode: notRecognised('This is your own code. Send it to your friend, and enter theirs here.'),
-    unknownDuel: notRecognised(
-      'This looks like a result for a duel that is not on this phone. If you changed phones, restore your backup first.',
+    unrecognised: notRecognised(t`Check each character, or paste your friend’s whole message.`),
+    ownCode: notRecognised(
+      t`This is your own code. Send it to your friend, and enter theirs here.`,
     ),
-    tooEarly: notRecognised('This invite starts days from now. Check the date on both phones.'),
-    ended: { error: 'This duel has ended', reason: 'Ask your friend for a new invite.' },
+    unknownDuel: notRecognised(
+      t`This looks like a result for a duel that is not on this phone. If you changed phones, restore your backup first.`,
+    ),
+    tooEarly: notRecognised(t`This invite starts days from now. Check the date on both phones.`),
+    ended: { error: t`This duel has ended`, reason: t`Ask your friend for a new invite.` },
     secondResult: {
-      error: 'This duel already has a different result',
-      reason: 'The first one stands.',
+      error: t`This duel already has a different result`,
+      reason: t`The first one stands.`,
     },
-    twoCodes: { error: 'There are two different codes here', reason: 'Enter one at a time.' },
-    nothingToPaste: { error: 'There is nothing to paste', reason: 'Copy the message first.' },
+    twoCodes: { error: t`There are two different codes here`, reason: t`Enter one at a time.` },
+    nothingToPaste: { error: t`There is nothing to paste`, reason: t`Copy the message first.` },
     tooLong: {
-      error: `That is too long: over ${formatNumber(LONGEST_MESSAGE)} characters`,
-      reason: 'Paste only the message with the code.',
+      error: describeTooLong(),
+      reason: t`Paste only the message with the code.`,
     },
   })[problem];

@@ -5,8 +5,15 @@ import type { IconName } from '@/components/common/Icon';
 import { IconDisc, type Fill } from '@/components/common/IconDisc';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 
+export interface Point {
+  icon: IconName;
+  fill: Fill;
+  title: string;
+  text: string;
+}
+
 interface PointsProps {
-  points: readonly { icon: IconName; fill: Fill; title: string; text: string }[];
+  points: readonly Point[];
 }
 
 export function Points({ points }: PointsProps) {

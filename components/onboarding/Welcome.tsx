@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -6,23 +7,23 @@ import { TOP_LEVEL } from '@/config/ranks';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 
 import { CairnScene } from './CairnScene';
-import { Points } from './Points';
+import { Points, type Point } from './Points';
 
-const POINTS = [
+const points = (): Point[] => [
   {
     icon: 'footsteps',
     fill: 'mint',
-    title: 'Every step, counted once',
-    text: 'Just keep your phone with you.',
+    title: t`Every step, counted once`,
+    text: t`Just keep your phone with you.`,
   },
   {
     icon: 'diamond',
     fill: 'lemon',
-    title: 'Thirty ranks to climb',
-    text: 'Each adds a stone to your cairn.',
+    title: t`Thirty ranks to climb`,
+    text: t`Each adds a stone to your cairn.`,
   },
-  { icon: 'lock-closed', fill: 'pink', title: 'Yours alone', text: 'No account and no network.' },
-] as const;
+  { icon: 'lock-closed', fill: 'pink', title: t`Yours alone`, text: t`No account and no network.` },
+];
 
 export function Welcome() {
   const fit = useSizeForHeight();
@@ -40,12 +41,10 @@ export function Welcome() {
               Cairnstep
             </AppText>
           </ShrinkToFit>
-          <AppText variant="strong" centred>
-            A step counter with a summit
-          </AppText>
+          <AppText variant="strong" centred>{t`A step counter with a summit`}</AppText>
         </View>
       </CairnScene>
-      <Points points={POINTS} />
+      <Points points={points()} />
     </>
   );
 }

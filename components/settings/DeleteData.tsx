@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { AppText } from '@/components/common/AppText';
@@ -21,31 +22,28 @@ export function DeleteData() {
   return (
     <>
       <ListRow
-        title="Delete all my data"
+        title={t`Delete all my data`}
         icon="trash-outline"
         tone="danger"
         onPress={ask}
         testID="delete-data"
       />
       {isAsking && (
-        <Sheet title="Delete everything?" onClose={close}>
-          <AppText>
-            Your steps, levels, awards and settings are kept only on this phone. Without a backup,
-            they can’t be brought back.
-          </AppText>
+        <Sheet title={t`Delete everything?`} onClose={close}>
+          <AppText>{t`Your steps, levels, awards and settings are kept only on this phone. Without a backup, they can’t be brought back.`}</AppText>
           <Feedback
             text={
               deletion.outcome === false &&
-              'The phone’s storage refused, so nothing was deleted. Try again.'
+              t`The phone’s storage refused, so nothing was deleted. Try again.`
             }
           />
           <Button
-            label="Delete everything"
+            label={t`Delete everything`}
             kind="danger"
             onPress={deletion.run}
             testID="delete-confirm"
           />
-          <Button label="Keep my data" onPress={close} />
+          <Button label={t`Keep my data`} onPress={close} />
         </Sheet>
       )}
     </>

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
@@ -15,6 +16,7 @@ import { useTheme } from '@/hooks/common/useTheme';
 import { RADIUS } from '@/styles/theme';
 import { TYPE } from '@/styles/typography';
 import { clockTime } from '@/utils/clockTime';
+import { formatNumber } from '@/utils/format';
 import { formatTime } from '@/utils/formatTime';
 import { indices } from '@/utils/numbers';
 
@@ -33,19 +35,23 @@ export function ReminderSettings() {
       hasFailed: remindersFailed,
     }),
   );
+  const count = formatNumber(DAYS_BETWEEN_REMINDERS);
   const [isRefused, setIsRefused] = useState(false);
   const report = (saving: Promise<boolean>) =>
     void saving.then((isSaved) => setIsRefused(!isSaved));
 
   return (
-    <Section title="Reminders">
+    <Section title={t`Reminders`}>
       <View style={styles.rows}>
         <ListRow
-          title="Remind me to walk"
-          detail={`At most one every ${DAYS_BETWEEN_REMINDERS} days.`}
+          title={t`Remind me to walk`}
+          detail={plural(DAYS_BETWEEN_REMINDERS, {
+            one: `At most one every ${count} day.`,
+            other: `At most one every ${count} days.`,
+          })}
           trailing={
             <Switch
-              accessibilityLabel="Remind me to walk"
+              accessibilityLabel={t`Remind me to walk`}
               value={isOn}
               onValueChange={(value) => report(reminders.setOn(value))}
               trackColor={{ true: theme.green, false: theme.outline }}
@@ -57,18 +63,18 @@ export function ReminderSettings() {
         {isBlocked && (
           <Banner
             icon="notifications-off"
-            title="Notifications are denied"
-            text="No reminder can be sent until you allow them for Cairnstep."
+            title={t`Notifications are denied`}
+            text={t`No reminder can be sent until you allow them for Cairnstep.`}
           >
-            <Button label="Open settings" compact onPress={openSettings} />
+            <Button label={t`Open settings`} compact onPress={openSettings} />
           </Banner>
         )}
         {isOn && (
           <>
-            <AppText variant="strong">Reminder time</AppText>
+            <AppText variant="strong">{t`Reminder time`}</AppText>
             <Picker
-              aria-label="Reminder time"
-              accessibilityLabel="Reminder time"
+              aria-label={t`Reminder time`}
+              accessibilityLabel={t`Reminder time`}
               selectedValue={time}
               onValueChange={(value) => report(reminders.setTime(value))}
               dropdownIconColor={theme.ink}
@@ -85,7 +91,7 @@ export function ReminderSettings() {
         <Feedback
           text={
             hasFailed &&
-            'The phone didn’t take the change. Cairnstep tries again when it next opens.'
+            t`The phone didn’t take the change. Cairnstep tries again when it next opens.`
           }
         />
       </View>

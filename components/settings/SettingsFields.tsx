@@ -1,17 +1,19 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Field } from '@/components/common/Field';
-import { Segments } from '@/components/common/Segments';
+import { Segments, type Option } from '@/components/common/Segments';
 import type { SettingsForm } from '@/hooks/settings/useSettingsForm';
+import type { Units } from '@/types/walker';
 
 import { StrideHelper } from './StrideHelper';
 
-const UNITS = [
-  { value: 'metric', label: 'Metric', testID: 'units-metric' },
-  { value: 'imperial', label: 'Imperial', testID: 'units-imperial' },
-] as const;
+const unitOptions = (): Option<Units>[] => [
+  { value: 'metric', label: t`Metric`, testID: 'units-metric' },
+  { value: 'imperial', label: t`Imperial`, testID: 'units-imperial' },
+];
 
 interface SettingsFieldsProps {
   form: SettingsForm;
@@ -25,19 +27,24 @@ export function SettingsFields({
   const [isHelping, setIsHelping] = useState(false);
   return (
     <>
-      <Field label="Daily goal" inputMode="numeric" testID="goal-input" {...field('dailyGoal')} />
-      {underGoal}
-      <Segments label="Units" options={UNITS} value={units} onChange={setUnits} />
       <Field
-        label="Stride"
-        hint="The length of one step, from heel to heel."
+        label={t`Daily goal`}
+        inputMode="numeric"
+        testID="goal-input"
+        {...field('dailyGoal')}
+      />
+      {underGoal}
+      <Segments label={t`Units`} options={unitOptions()} value={units} onChange={setUnits} />
+      <Field
+        label={t({ message: 'Stride', comment: 'The length of one step.' })}
+        hint={t`The length of one step, from heel to heel.`}
         inputMode="decimal"
         testID="stride-input"
         {...field('strideCm')}
       />
       <ButtonRow>
         <Button
-          label="Help me find it"
+          label={t`Help me find it`}
           icon="footsteps"
           kind="second"
           compact
@@ -45,8 +52,8 @@ export function SettingsFields({
         />
       </ButtonRow>
       <Field
-        label="Weight"
-        hint="Used only to estimate calories."
+        label={t`Weight`}
+        hint={t`Used only to estimate calories.`}
         inputMode="decimal"
         testID="weight-input"
         {...field('weightKg')}

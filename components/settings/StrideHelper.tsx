@@ -1,17 +1,19 @@
+import { t } from '@lingui/core/macro';
+
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
 import { Field } from '@/components/common/Field';
-import { Segments } from '@/components/common/Segments';
+import { Segments, type Option } from '@/components/common/Segments';
 import { Sheet } from '@/components/common/Sheet';
-import { useStrideEstimate } from '@/hooks/settings/useStrideEstimate';
+import { useStrideEstimate, type StrideMethod } from '@/hooks/settings/useStrideEstimate';
 import type { Units } from '@/types/walker';
 import { showQuantity, unitSymbol } from '@/utils/typing/quantity';
 
-const METHODS = [
-  { value: 'height', label: 'My height' },
-  { value: 'course', label: 'A known distance' },
-] as const;
+const methods = (): Option<StrideMethod>[] => [
+  { value: 'height', label: t`My height` },
+  { value: 'course', label: t`A known distance` },
+];
 
 interface StrideHelperProps {
   units: Units;
@@ -23,6 +25,7 @@ export function StrideHelper({ units, onEstimate, onClose }: StrideHelperProps) 
   const { method, setMethod, field, strideCm, isImplausible, showErrors } =
     useStrideEstimate(units);
   const stride = strideCm === null ? null : showQuantity('strideCm', strideCm, units);
+  const unit = unitSymbol('strideCm', units);
   const isImperial = units === 'imperial';
 
   function accept() {
@@ -32,29 +35,39 @@ export function StrideHelper({ units, onEstimate, onClose }: StrideHelperProps) 
   }
 
   return (
-    <Sheet title="Find your stride" onClose={onClose}>
-      <Segments label="Work it out from" options={METHODS} value={method} onChange={setMethod} />
+    <Sheet title={t`Find your stride`} onClose={onClose}>
+      <Segments
+        label={t({
+          message: 'Work it out from',
+          comment: 'Followed by the choices My height and A known distance.',
+        })}
+        options={methods()}
+        value={method}
+        onChange={setMethod}
+      />
       {method === 'height' ? (
         <Field
-          label="Height"
+          label={t({ message: 'Height', comment: 'Of the walker.' })}
           inputMode={isImperial ? 'text' : 'decimal'}
-          hint={isImperial ? 'In inches, or like 5\'9".' : undefined}
+          hint={isImperial ? t`In inches, or like 5'9".` : undefined}
           {...field('heightCm')}
         />
       ) : (
         <>
-          <AppText tone="quiet">Walk it at your usual pace, and count each footfall.</AppText>
-          <Field label="Distance" inputMode="decimal" {...field('courseCm')} />
-          <Field label="Steps it took" inputMode="numeric" {...field('courseSteps')} />
+          <AppText tone="quiet">{t`Walk it at your usual pace, and count each footfall.`}</AppText>
+          <Field label={t`Distance`} inputMode="decimal" {...field('courseCm')} />
+          <Field
+            label={t({ message: 'Steps it took', comment: 'To walk a known distance.' })}
+            inputMode="numeric"
+            {...field('courseSteps')}
+          />
         </>
       )}
       <Feedback
-        text={isImplausible && 'Nobody has that stride. Check the distance and the steps.'}
+        text={isImplausible && t`Nobody has that stride. Check the distance and the steps.`}
       />
       <Button
-        label={
-          stride === null ? 'Use this stride' : `Use ${stride} ${unitSymbol('strideCm', units)}`
-        }
+        label={stride === null ? t`Use this stride` : t`Use ${stride} ${unit}`}
         onPress={accept}
       />
     </Sheet>

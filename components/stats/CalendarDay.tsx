@@ -8,6 +8,7 @@ import { ShrinkToFit } from '@/components/common/ShrinkToFit';
 import { Touchable } from '@/components/common/Touchable';
 import type { ShownDay } from '@/game/stats/shownDays';
 import { useTheme } from '@/hooks/common/useTheme';
+import { labelled } from '@/utils/format';
 import { formatLongDate, formatThousands } from '@/utils/formatCalendar';
 
 import { OUTCOMES, describeDay, figureOf } from './outcomes';
@@ -29,7 +30,7 @@ export const CalendarDay = memo(function CalendarDay({
   const { icon, fill, tone } = OUTCOMES[day.outcome];
   return (
     <Touchable
-      aria-label={`${formatLongDate(day.date)}: ${describeDay(day)}`}
+      aria-label={labelled(formatLongDate(day.date), describeDay(day))}
       disabled={day.outcome === 'blank'}
       onPress={() => navigate('Day', { date: day.date })}
       style={styles.day}

@@ -5,7 +5,7 @@ import { Icon } from '@/components/common/Icon';
 import type { ShownDay } from '@/game/stats/shownDays';
 import { useTheme } from '@/hooks/common/useTheme';
 
-import { OUTCOMES } from './outcomes';
+import { OUTCOMES, OUTCOME_NAMES } from './outcomes';
 
 interface CalendarKeyProps {
   days: readonly ShownDay[];
@@ -13,7 +13,10 @@ interface CalendarKeyProps {
 
 export function CalendarKey({ days }: CalendarKeyProps) {
   const theme = useTheme();
-  const looks = [...new Set(days.map((day) => OUTCOMES[day.outcome]))];
+  const looks = [...new Set(days.map((day) => day.outcome))].map((outcome) => ({
+    ...OUTCOMES[outcome],
+    name: OUTCOME_NAMES[outcome],
+  }));
   return (
     <View style={[styles.row, styles.key]} aria-hidden>
       {looks.map(

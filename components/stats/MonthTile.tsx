@@ -5,7 +5,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { useTheme } from '@/hooks/common/useTheme';
 import { RADIUS } from '@/styles/theme';
 import type { DateKey } from '@/types/time';
-import { formatCount, formatNumber } from '@/utils/format';
+import { formatNumber, formatSteps, labelled } from '@/utils/format';
 import { formatMonth, formatShortMonth } from '@/utils/formatCalendar';
 
 interface MonthTileProps {
@@ -21,7 +21,7 @@ export function MonthTile({ first, steps, isShown, onPress }: MonthTileProps) {
   const tone = steps === null ? 'quiet' : 'ink';
   return (
     <Touchable
-      aria-label={`${formatMonth(first)}: ${formatCount(steps ?? 0, 'step')}`}
+      aria-label={labelled(formatMonth(first), formatSteps(steps ?? 0))}
       disabled={steps === null}
       onPress={onPress}
       style={[styles.tile, steps !== null && { backgroundColor }]}

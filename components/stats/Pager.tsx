@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -12,11 +13,16 @@ interface PagerProps {
   /** Left out at either end. */
   onEarlier?: () => void;
   onLater?: () => void;
-  /** Makes the title a button. */
+  /** Makes a month's title a button. */
   onChoose?: () => void;
 }
 
 export function Pager({ unit, title, onEarlier, onLater, onChoose }: PagerProps) {
+  const labels = {
+    day: { earlier: t`Previous day`, later: t`Next day` },
+    week: { earlier: t`Previous week`, later: t`Next week` },
+    month: { earlier: t`Previous month`, later: t`Next month` },
+  }[unit];
   const words = (
     <AppText variant="section" centred aria-live="polite" style={styles.title}>
       {title}
@@ -26,13 +32,13 @@ export function Pager({ unit, title, onEarlier, onLater, onChoose }: PagerProps)
     <View style={styles.row}>
       <IconButton
         icon="chevron-back"
-        label={`Previous ${unit}`}
+        label={labels.earlier}
         disabled={!onEarlier}
         onPress={() => onEarlier?.()}
       />
       {onChoose ? (
         <Touchable
-          aria-label={`${title}: choose a ${unit}`}
+          aria-label={t`${title}: choose a month`}
           onPress={onChoose}
           style={[styles.row, styles.middle]}
         >
@@ -44,7 +50,7 @@ export function Pager({ unit, title, onEarlier, onLater, onChoose }: PagerProps)
       )}
       <IconButton
         icon="chevron-forward"
-        label={`Next ${unit}`}
+        label={labels.later}
         disabled={!onLater}
         onPress={() => onLater?.()}
       />

@@ -1,19 +1,35 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { AppText } from '@/components/common/AppText';
 import { totalOf, type ShownDay } from '@/game/stats/shownDays';
-import { formatCount } from '@/utils/format';
+import { formatNumber } from '@/utils/format';
 import { groupBy } from '@/utils/groupBy';
 import { UNREAD_CAUSES } from '@/utils/unreadCauses';
 
 function describeEarlier(days: readonly ShownDay[]) {
   const { steps, earlierSteps } = totalOf(days);
   if (earlierSteps === 0) return [];
-  if (earlierSteps === steps) return ['All from earlier history.'];
-  return [`Includes ${formatCount(earlierSteps, 'step')} of earlier history.`];
+  if (earlierSteps === steps) return [t`All from earlier history.`];
+  const count = formatNumber(earlierSteps);
+  return [
+    plural(earlierSteps, {
+      one: `Includes ${count} step of earlier history.`,
+      other: `Includes ${count} steps of earlier history.`,
+    }),
+  ];
+}
+
+function describeUnreadDays(days: number, cause: string) {
+  const count = formatNumber(days);
+  return plural(days, {
+    one: `${count} day not read in full: ${cause}.`,
+    other: `${count} days not read in full: ${cause}.`,
+  });
 }
 
 const describeUnread = (days: readonly ShownDay[]) =>
   [...groupBy(days, (day) => day.unread)].flatMap(([cause, { length }]) =>
-    cause ? `${formatCount(length, 'day')} not read in full: ${UNREAD_CAUSES[cause]}.` : [],
+    cause ? describeUnreadDays(length, UNREAD_CAUSES[cause]) : [],
   );
 
 interface PeriodNotesProps {

@@ -7,7 +7,7 @@ import { ShrinkToFit } from '@/components/common/ShrinkToFit';
 import { Touchable } from '@/components/common/Touchable';
 import type { ShownDay } from '@/game/stats/shownDays';
 import { useTheme } from '@/hooks/common/useTheme';
-import { formatDay, formatNumber, formatWeekday } from '@/utils/format';
+import { formatDay, formatNumber, formatWeekday, labelled } from '@/utils/format';
 
 import { OUTCOMES, describeDay, figureOf } from './outcomes';
 
@@ -29,7 +29,7 @@ export function WeekBar({ day, most, textWidth }: WeekBarProps) {
 
   return (
     <Touchable
-      aria-label={`${formatDay(date)}: ${describeDay(day)}`}
+      aria-label={labelled(formatDay(date), describeDay(day))}
       disabled={outcome === 'blank'}
       onPress={() => navigate('Day', { date })}
       style={styles.column}

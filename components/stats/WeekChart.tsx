@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { totalOf } from '@/game/stats/shownDays';
 import { useWeek } from '@/hooks/stats/useWeek';
 import { useWeekGrid } from '@/hooks/stats/useWeekGrid';
-import { formatCount } from '@/utils/format';
+import { formatSteps } from '@/utils/format';
 
 import { Pager } from './Pager';
 import { PeriodNotes } from './PeriodNotes';
@@ -19,7 +20,7 @@ export function WeekChart() {
     <View style={styles.chart}>
       <Pager unit="week" {...pager} />
       <AppText variant="figure" centred testID="week-total">
-        {formatCount(totalOf(days).steps, 'step')}
+        {formatSteps(totalOf(days).steps)}
       </AppText>
       <View {...grid}>
         <View style={styles.bars}>
@@ -29,9 +30,11 @@ export function WeekChart() {
         </View>
       </View>
       {days.some((day) => day.goal) && (
-        <AppText variant="caption" tone="quiet" centred>
-          The dashed line is each day’s goal.
-        </AppText>
+        <AppText
+          variant="caption"
+          tone="quiet"
+          centred
+        >{t`The dashed line is each day’s goal.`}</AppText>
       )}
       <PeriodNotes days={days} />
     </View>

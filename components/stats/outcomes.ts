@@ -1,10 +1,12 @@
+import { msg, t } from '@lingui/core/macro';
+
 import type { IconName } from '@/components/common/Icon';
 import type { Outcome, ShownDay } from '@/game/stats/shownDays';
-import { formatCount, formatNumber } from '@/utils/format';
+import { formatList, formatNumber, formatSteps } from '@/utils/format';
+import { translated } from '@/utils/translated';
 import { UNREAD_CAUSES } from '@/utils/unreadCauses';
 
 interface Look {
-  name: string;
   /** Carries the meaning for those who cannot tell the fills apart. */
   icon?: IconName;
   fill: 'mint' | 'lemon' | 'card' | 'lemonWash' | 'pinkWash' | 'page';
@@ -13,24 +15,39 @@ interface Look {
 }
 
 export const OUTCOMES: Record<Outcome, Look> = {
-  met: { name: 'Goal met', icon: 'checkmark', fill: 'mint', tone: 'onFill', bar: 'green' },
-  saved: { name: 'Streak saved', icon: 'flame', fill: 'lemon', tone: 'onFill', bar: 'gold' },
-  unmet: { name: '', fill: 'card', tone: 'ink', bar: 'outline' },
-  unread: { name: 'Not read', icon: 'help-circle', fill: 'lemonWash', tone: 'ink', bar: 'outline' },
-  earlier: { name: 'Earlier history', icon: 'book', fill: 'pinkWash', tone: 'ink', bar: 'pink' },
-  blank: { name: '', fill: 'page', tone: 'quiet', bar: 'outline' },
+  met: { icon: 'checkmark', fill: 'mint', tone: 'onFill', bar: 'green' },
+  saved: { icon: 'flame', fill: 'lemon', tone: 'onFill', bar: 'gold' },
+  unmet: { fill: 'card', tone: 'ink', bar: 'outline' },
+  unread: { icon: 'help-circle', fill: 'lemonWash', tone: 'ink', bar: 'outline' },
+  earlier: { icon: 'book', fill: 'pinkWash', tone: 'ink', bar: 'pink' },
+  blank: { fill: 'page', tone: 'quiet', bar: 'outline' },
 };
+
+export const OUTCOME_NAMES: Partial<Record<Outcome, string>> = translated({
+  met: msg`Goal met`,
+  saved: msg`Streak saved`,
+  unread: msg`Not read`,
+  earlier: msg`Earlier history`,
+});
+
+const SPOKEN_OUTCOMES: Partial<Record<Outcome, string>> = translated({
+  met: msg`goal met`,
+  saved: msg`streak saved`,
+  earlier: msg`earlier history`,
+});
 
 /** What a screen reader says of a day, after its date. */
 export function describeDay({ steps, goal, outcome, unread }: ShownDay) {
-  if (outcome === 'blank') return 'nothing recorded';
-  const parts = [
-    (steps > 0 || !unread) && formatCount(steps, 'step'),
-    goal && `goal ${formatNumber(goal)}`,
-    outcome !== 'unread' && OUTCOMES[outcome].name.toLowerCase(),
-    unread && `not read${steps > 0 ? ' in full' : ''}: ${UNREAD_CAUSES[unread]}`,
-  ];
-  return parts.filter(Boolean).join(', ');
+  if (outcome === 'blank') return t`nothing recorded`;
+  const count = formatNumber(goal ?? 0);
+  const cause = unread && UNREAD_CAUSES[unread];
+  return formatList([
+    (steps > 0 || !unread) && formatSteps(steps),
+    Boolean(goal) &&
+      t({ message: `goal ${count}`, comment: 'Spoken, in a list of facts about a day.' }),
+    SPOKEN_OUTCOMES[outcome],
+    cause && (steps > 0 ? t`not read in full: ${cause}` : t`not read: ${cause}`),
+  ]);
 }
 
 /** A 0 on a day that was not read would claim that the walker stood still. */

@@ -1,21 +1,29 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { BADGES, type Badge } from '@/config/badges';
 import { winDates } from '@/game/duels/duel';
 import type { AppState } from '@/stores/state';
 import type { Units } from '@/types/walker';
 import {
-  formatCount,
   formatDate,
   formatDistance,
   formatNumber,
+  formatSteps,
   formatTargetDistance,
 } from '@/utils/format';
 
 import { useAppState } from '../common/useEngine';
 
 function conditionOf({ category, target }: Badge, units: Units) {
-  if (category === 'distance') return `${formatTargetDistance(target, units)} in all`;
-  if (category === 'streak') return `${target}-day streak`;
-  return formatCount(target, category === 'duel' ? 'duel win' : 'step');
+  if (category === 'milestone') return formatSteps(target);
+  if (category === 'distance') {
+    const distance = formatTargetDistance(target, units);
+    return t({ message: `${distance} in all`, comment: 'What earns a badge. Short.' });
+  }
+  const count = formatNumber(target);
+  return category === 'streak'
+    ? plural(target, { one: `${count}-day streak`, other: `${count}-day streak` })
+    : plural(target, { one: `${count} duel win`, other: `${count} duel wins` });
 }
 
 export function useBadges() {

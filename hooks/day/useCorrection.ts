@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import type { DayHour } from '@/types/ledger';
-import { formatCount } from '@/utils/format';
-import { readQuantity } from '@/utils/typing/quantity';
+import { askForSteps, readQuantity } from '@/utils/typing/quantity';
 
 import { useAction } from '../common/useAction';
 import { useEngine } from '../common/useEngine';
@@ -19,9 +18,7 @@ export function useCorrection(hour: DayHour, counted: number, onDone: () => void
 
   return {
     text,
-    error: isRefused
-      ? `Enter a whole number from 0 to ${formatCount(counted, 'step')}.`
-      : undefined,
+    error: isRefused ? askForSteps(0, counted) : undefined,
     isUnsaved: outcome === false,
     type(typed: string) {
       setText(typed);

@@ -1,5 +1,5 @@
 import { averageSteps } from '@/game/stats/stats';
-import { formatCount, formatDate, formatDistance, formatNumber } from '@/utils/format';
+import { formatDate, formatDays, formatDistance, formatNumber } from '@/utils/format';
 
 import { useAppState } from '../common/useEngine';
 
@@ -12,5 +12,5 @@ export const useLifetimeFigures = () =>
     bestDate: lifetime.bestDay && formatDate(lifetime.bestDay.date, walker.today.date),
     steps: formatNumber(lifetime.steps),
     distance: formatDistance(lifetime.distanceCm, walker.profile.units),
-    longestStreak: formatCount(lifetime.longestStreak, 'day'),
+    longestStreak: formatDays(lifetime.longestStreak),
   }));

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import * as Notifications from 'expo-notifications';
 
 import { accessOf } from '../permission';
@@ -6,10 +7,10 @@ import type { Notifier } from './Notifier';
 const CHANNEL_ID = 'reminders';
 
 // The goal may have been met with the app closed, so the words never say that it wasn't.
-const CONTENT = {
-  title: 'Fancy a walk?',
-  body: 'See how today is going, and how near your next stone is.',
-};
+const content = () => ({
+  title: t`Fancy a walk?`,
+  body: t`See how today is going, and how near your next stone is.`,
+});
 
 // Without a handler, a reminder that falls due with the app on screen is dropped.
 Notifications.setNotificationHandler({
@@ -24,7 +25,7 @@ Notifications.setNotificationHandler({
 // Android shows its permission dialog only once a channel exists.
 const openChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Reminders',
+    name: t`Reminders`,
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 
@@ -32,7 +33,7 @@ export const localNotifier: Notifier = {
   async schedule(time) {
     await openChannel();
     await Notifications.scheduleNotificationAsync({
-      content: CONTENT,
+      content: content(),
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: time,

@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import {
   CM_PER_INCH,
   QUANTITIES,
@@ -23,16 +25,38 @@ function inShownUnit(name: QuantityName, value: number, units: Units) {
 }
 
 export const unitSymbol = (name: QuantityName, units: Units) =>
-  QUANTITIES[name].shownIn[units].symbol;
+  t(QUANTITIES[name].shownIn[units].symbol);
 
 /** A stored value, as its field shows it. */
 export const showQuantity = (name: QuantityName, value: number, units: Units) =>
   formatEditable(inShownUnit(name, value, units));
 
-function describeRange(name: QuantityName, units: Units) {
-  const limit = (value: number) => formatNumber(inShownUnit(name, value, units));
-  const { min, max } = QUANTITIES[name];
-  return `from ${limit(min)} to ${limit(max)} ${unitSymbol(name, units)}`;
+export function askForSteps(fewest: number, most: number) {
+  const [min, max] = [formatNumber(fewest), formatNumber(most)];
+  return plural(most, {
+    one: `Enter a whole number from ${min} to ${max} step.`,
+    other: `Enter a whole number from ${min} to ${max} steps.`,
+  });
+}
+
+function askFor(name: QuantityName, units: Units) {
+  const limits = QUANTITIES[name];
+  const shown = (value: number) => formatNumber(inShownUnit(name, value, units));
+  const [min, max, unit] = [shown(limits.min), shown(limits.max), unitSymbol(name, units)];
+  switch (name) {
+    case 'strideCm':
+      return t`Enter a stride from ${min} to ${max} ${unit}.`;
+    case 'weightKg':
+      return t`Enter a weight from ${min} to ${max} ${unit}.`;
+    case 'heightCm':
+      return t`Enter a height from ${min} to ${max} ${unit}.`;
+    case 'courseCm':
+      return t`Enter a distance from ${min} to ${max} ${unit}.`;
+    case 'dailyGoal':
+    case 'courseSteps':
+    case 'hourSteps':
+      return askForSteps(limits.min, limits.max);
+  }
 }
 
 const inOneUnit = (text: string) =>
@@ -45,9 +69,8 @@ const inOneUnit = (text: string) =>
 
 /** What was typed in a field, as the value to store. */
 export function readQuantity(name: QuantityName, typed: string, units: Units): Result<number> {
-  const { noun, min, max, storedDecimals, shownIn, typedIn, fractionsIn }: Quantity =
-    QUANTITIES[name];
-  const refuse = () => fail(`Enter ${noun} ${describeRange(name, units)}.`);
+  const { min, max, storedDecimals, shownIn, typedIn, fractionsIn }: Quantity = QUANTITIES[name];
+  const refuse = () => fail(askFor(name, units));
   if (typed.trim().length > LONGEST_ENTRY) return refuse();
   const [, digits = '', suffix] = NUMBER_AND_UNIT.exec(inOneUnit(tidyTyping(typed))) ?? [];
 

@@ -5,6 +5,9 @@ export const tidyTyping = (text: string) =>
     .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
     .replace(/[’′]/g, "'")
     .replace(/”/g, '"')
+    // A Japanese keyboard's comma and full stop.
+    .replace(/、/g, ',')
+    .replace(/。/g, '.')
     .trim()
     .toLowerCase();
 
