@@ -1,15 +1,15 @@
 import { dateAt } from '@/game/time/calendar';
+import type { Occasion } from '@/types/news';
 import type { DateKey, LocalTime } from '@/types/time';
 
 export interface CelebrationState {
-  replayedLevel: number | null;
-  replayedConstellation: number | null;
+  /** A celebration that the walker has asked to see again. */
+  replayed: Occasion | null;
   /** The date on which the app last came on screen. */
   openedOn: DateKey;
 }
 
 export const freshCelebrationState = ({ now, zone }: LocalTime): CelebrationState => ({
-  replayedLevel: null,
-  replayedConstellation: null,
+  replayed: null,
   openedOn: dateAt(now, zone),
 });

@@ -4,8 +4,9 @@ import {
   seeGoalSuggestion,
 } from '@/game/news/goalSuggestion';
 import { withoutNotice } from '@/game/news/notices';
-import { afterConstellation, afterLevel, constellationOwed, levelOwed } from '@/game/news/owed';
-import type { Notice } from '@/types/news';
+import { afterCelebration, occasionOwed } from '@/game/news/owed';
+import { dateAt } from '@/game/time/calendar';
+import type { Notice, Occasion } from '@/types/news';
 
 import type { Records } from './records';
 import type { AppState } from './state';
@@ -14,25 +15,19 @@ import type { AppState } from './state';
 const isOpenToNews = ({ phase, readProblem, holds }: AppState) =>
   phase === 'walking' && !readProblem && holds === 0;
 
-/** The level whose celebration covers the screen, if any. */
-export function celebratingLevel(state: AppState): number | null {
-  const { replayedLevel, replayedConstellation, walker, game } = state;
-  if (replayedLevel !== null) return replayedLevel;
-  return replayedConstellation === null && isOpenToNews(state) ? levelOwed(walker, game) : null;
-}
+/** What the celebration that covers the screen is for, if there is one. */
+export const currentOccasion = (state: AppState): Occasion | null =>
+  state.replayed ?? (isOpenToNews(state) ? occasionOwed(state) : null);
 
-/** The same for a constellation, which waits for a level's to end. */
-export function celebratingConstellation(state: AppState): number | null {
-  const { replayedConstellation, walker, game } = state;
-  if (replayedConstellation !== null) return replayedConstellation;
-  return isOpenToNews(state) && !celebratingLevel(state) ? constellationOwed(walker, game) : null;
-}
+export const isCelebrating = (state: AppState) => currentOccasion(state) !== null;
 
-export const isCelebrating = (state: AppState) =>
-  (celebratingLevel(state) ?? celebratingConstellation(state)) !== null;
+export function celebratingLevel(state: AppState) {
+  const occasion = currentOccasion(state);
+  return occasion?.kind === 'level' ? occasion.level : null;
+}
 
 export function currentNotice(state: AppState) {
-  const [notice] = state.walker.progress.notices;
+  const notice = state.walker.progress.notices.find((waiting) => waiting.kind !== 'star');
   return notice && state.inForeground && isOpenToNews(state) && !isCelebrating(state)
     ? notice
     : undefined;
@@ -41,8 +36,9 @@ export function currentNotice(state: AppState) {
 export const suggestedGoal = ({ walker, game, readProblem }: AppState) =>
   game.caughtUp && !readProblem ? goalSuggestionOf(walker) : null;
 
-export function createCelebrations({ store, updateAndSave }: Records) {
+export function createCelebrations({ store, time, updateAndSave }: Records) {
   const addHolds = (count: number) => store.setState(({ holds }) => ({ holds: holds + count }));
+  const showAgain = (replayed: Occasion) => store.setState({ replayed });
 
   return {
     /** Keeps celebrations and notices waiting until the returned function is called. */
@@ -50,17 +46,18 @@ export function createCelebrations({ store, updateAndSave }: Records) {
       addHolds(1);
       return () => addHolds(-1);
     },
-    replay: (level: number) => store.setState({ replayedLevel: level }),
-    dismiss(level: number) {
-      const { replayedLevel, game } = store.getState();
-      if (replayedLevel !== null) return store.setState({ replayedLevel: null });
-      void updateAndSave((walker) => afterLevel(walker, game, level));
+    noteOpening() {
+      const { now, zone } = time();
+      store.setState({ openedOn: dateAt(now, zone) });
     },
-    replayConstellation: (number: number) => store.setState({ replayedConstellation: number }),
-    dismissConstellation(number: number) {
-      const { replayedConstellation } = store.getState();
-      if (replayedConstellation !== null) return store.setState({ replayedConstellation: null });
-      void updateAndSave((walker) => afterConstellation(walker, number));
+    replay: (level: number) => showAgain({ kind: 'level', level }),
+    showAgain,
+    /** Closes the celebration that is showing. */
+    dismiss() {
+      const state = store.getState();
+      if (state.replayed) return store.setState({ replayed: null });
+      const occasion = occasionOwed(state);
+      if (occasion) void updateAndSave((walker) => afterCelebration(walker, state.game, occasion));
     },
     finishNotice: (kind: Notice['kind']) =>
       void updateAndSave((walker) => withoutNotice(walker, kind)),

@@ -1,5 +1,7 @@
+import { discs, sparkles, type Drawing } from './scene/drawing';
+
 export const STARLIGHT = '#FFE9A0';
-export const SKY_GLOW = 'rgba(214, 204, 255, 0.06)';
+export const SKY_GLOW = '#D6CCFF0F';
 
 /** A constellation's colours on a dark sky and on a light one. */
 export const STAR_COLOURS = {
@@ -8,3 +10,11 @@ export const STAR_COLOURS = {
 };
 
 export type SkyTone = keyof typeof STAR_COLOURS;
+
+/** A star as it is lit, in a square of 100 around the origin. */
+export const NEW_STAR: Drawing = [
+  ['#FFE9A01F', discs('0,0,19')],
+  ['#FFE9A033', discs('0,0,12')],
+  [STARLIGHT, sparkles('0,0,24') + discs('0,0,4')],
+  ['white', sparkles('0,0,13')],
+];

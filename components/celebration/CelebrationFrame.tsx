@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { Button } from '@/components/common/Button';
 import { Deferred } from '@/components/common/Deferred';
 import { Feedback } from '@/components/common/Feedback';
 import { useShareCard } from '@/hooks/celebration/useShareCard';
+import { useEngine } from '@/hooks/common/useEngine';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import type { Backdrop } from '@/styles/skies';
 import { GUTTER } from '@/styles/theme';
@@ -19,14 +21,15 @@ export interface CelebrationFrameProps {
   subject: string;
   /** What the shared picture holds above its wordmark. */
   picture: ReactNode;
+  pictureHeight?: number;
   onSkip: () => void;
-  onDismiss: () => void;
   children: ReactNode;
 }
 
 /** What every celebration has: a stage that a tap skips ahead, a way out, and a picture to share. */
 export function CelebrationFrame(props: CelebrationFrameProps) {
-  const { backdrop, subject, picture, onSkip, onDismiss, children } = props;
+  const { backdrop, subject, picture, pictureHeight, onSkip, children } = props;
+  const { dismiss } = useEngine().celebrations;
   const { cardRef, status, capture, share } = useShareCard(subject);
   const insets = useSafeAreaInsets();
   const fit = useSizeForHeight();
@@ -35,7 +38,7 @@ export function CelebrationFrame(props: CelebrationFrameProps) {
   return (
     <View style={styles.frame}>
       {status === 'drawing' && (
-        <ShareCard ref={cardRef} backdrop={backdrop} onReady={capture}>
+        <ShareCard ref={cardRef} backdrop={backdrop} height={pictureHeight} onReady={capture}>
           {picture}
         </ShareCard>
       )}
@@ -57,11 +60,11 @@ export function CelebrationFrame(props: CelebrationFrameProps) {
           </Pressable>
         </ScrollView>
         <View style={[styles.actions, ground]}>
-          <Button label="Keep walking" onPress={onDismiss} testID="celebration-dismiss" />
-          <Button label="Share" icon="share-outline" kind="plain" compact onPress={share} />
+          <Button label={t`Keep walking`} onPress={dismiss} testID="celebration-dismiss" />
+          <Button label={t`Share`} icon="share-outline" kind="plain" compact onPress={share} />
           <Feedback
             centred
-            text={status === 'failed' && 'The picture couldn’t be shared. Try again.'}
+            text={status === 'failed' && t`The picture couldn’t be shared. Try again.`}
           />
         </View>
       </LinearGradient>

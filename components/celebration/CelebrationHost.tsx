@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
@@ -5,64 +6,67 @@ import { Button } from '@/components/common/Button';
 import { Deferred } from '@/components/common/Deferred';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { TapShield } from '@/components/common/TapShield';
+import { RecapCelebration } from '@/components/recap/RecapCelebration';
 import { ConstellationCelebration } from '@/components/sky/ConstellationCelebration';
-import { constellationOf } from '@/game/sky/constellations';
+import { StarCelebration } from '@/components/sky/StarCelebration';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
-import { celebratingConstellation, celebratingLevel } from '@/stores/celebrations';
+import { currentOccasion } from '@/stores/celebrations';
 import { GUTTER } from '@/styles/theme';
+import type { Occasion } from '@/types/news';
 
 import { LevelCelebration } from './LevelCelebration';
 
-function useOwedCelebration() {
-  const { celebrations } = useEngine();
-  const level = useAppState(celebratingLevel);
-  const number = useAppState(celebratingConstellation);
-  if (level !== null) {
-    return {
-      name: `Level ${level}`,
-      label: 'A new level',
-      dismiss: () => celebrations.dismiss(level),
-      content: <LevelCelebration level={level} />,
-    };
+function stage(occasion: Occasion) {
+  switch (occasion.kind) {
+    case 'level':
+      return { label: t`A new level`, content: <LevelCelebration {...occasion} /> };
+    case 'constellation':
+      return {
+        label: t`A finished constellation`,
+        content: <ConstellationCelebration {...occasion} />,
+      };
+    case 'star':
+      return { label: t`A new star`, content: <StarCelebration {...occasion} /> };
+    case 'recap':
+      return { label: t`A look back`, content: <RecapCelebration {...occasion} /> };
   }
-  if (number === null) return null;
-  return {
-    name: constellationOf(number).name,
-    label: 'A finished constellation',
-    dismiss: () => celebrations.dismissConstellation(number),
-    content: <ConstellationCelebration number={number} />,
-  };
 }
 
 /** Opens over whichever screen is showing, for as long as a celebration is owed. */
 export function CelebrationHost() {
-  const owed = useOwedCelebration();
+  const { dismiss } = useEngine().celebrations;
+  const occasion = useAppState(currentOccasion);
   const inForeground = useAppState((state) => state.inForeground);
+  const key = JSON.stringify(occasion);
   // One earned in the background waits to be seen. One that is open stays, under a share sheet too.
   const [opened, setOpened] = useState<string>();
-  if (inForeground && opened !== owed?.name) setOpened(owed?.name);
-  if (!owed || opened !== owed.name) return null;
+  if (inForeground && opened !== key) setOpened(key);
+  if (!occasion || opened !== key) return null;
 
-  const { name, label, dismiss, content } = owed;
   const wayBack = () => (
     <View style={styles.wayBack}>
-      <Button label={`${name}: keep walking`} onPress={dismiss} />
+      <Button label={t`Keep walking`} onPress={dismiss} testID="celebration-dismiss" />
     </View>
   );
   // It opens in a task of its own, apart from the step that earned it.
   return (
     <Deferred>
-      <Modal
-        statusBarTranslucent
-        navigationBarTranslucent
-        accessibilityLabel={label}
-        onRequestClose={dismiss}
-      >
-        <ErrorBoundary key={name} fallback={wayBack}>
-          {content}
-        </ErrorBoundary>
-        <TapShield />
-      </Modal>
+      {() => {
+        const { label, content } = stage(occasion);
+        return (
+          <Modal
+            statusBarTranslucent
+            navigationBarTranslucent
+            accessibilityLabel={label}
+            onRequestClose={dismiss}
+          >
+            <ErrorBoundary key={key} fallback={wayBack}>
+              {content}
+            </ErrorBoundary>
+            <TapShield />
+          </Modal>
+        );
+      }}
     </Deferred>
   );
 }

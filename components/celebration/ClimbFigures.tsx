@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { Figure } from '@/components/common/Figure';
@@ -16,6 +17,7 @@ interface ClimbFiguresProps {
 }
 
 export function ClimbFigures({ climb, units, part }: ClimbFiguresProps) {
+  const { days } = climb;
   const fit = useSizeForHeight();
   const sizes = { value: fit(17, 21), label: fit(12, 14) };
   const counted = (value: number) => formatNumber(Math.ceil(value * part));
@@ -23,20 +25,20 @@ export function ClimbFigures({ climb, units, part }: ClimbFiguresProps) {
     <View style={styles.ground}>
       <FigureRow minWidth="16%">
         <Figure
-          label={climb.days === 1 ? 'Day' : 'Days'}
-          value={counted(climb.days)}
+          label={plural(days, { one: 'Day', other: 'Days' })}
+          value={counted(days)}
           sizes={sizes}
           testID="climb-days"
         />
-        <Figure label="Steps" value={counted(climb.steps)} sizes={sizes} testID="climb-steps" />
+        <Figure label={t`Steps`} value={counted(climb.steps)} sizes={sizes} testID="climb-steps" />
         <Figure
-          label="Distance"
+          label={t`Distance`}
           value={formatDistance(climb.distanceCm * part, units)}
           sizes={sizes}
           testID="climb-distance"
         />
         <Figure
-          label="Best day"
+          label={t`Best day`}
           value={counted(climb.bestDaySteps)}
           sizes={sizes}
           testID="climb-best-day"

@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/common/AppText';
 import { Reveal } from '@/components/common/Reveal';
 import { NightCairn } from '@/components/scene/NightCairn';
 import { TOP_LEVEL } from '@/config/ranks';
 import type { WholeClimb } from '@/game/climb/celebration';
 import { rankOf } from '@/game/climb/levels';
-import type { Show } from '@/hooks/celebration/useCelebration';
+import type { Show } from '@/hooks/celebration/useLevelCelebration';
 import { useCountUp } from '@/hooks/common/useCountUp';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { PAINTS } from '@/styles/scene/drawing';
 import { HOURS } from '@/styles/skies';
 
 import { ClimbFigures } from './ClimbFigures';
+import { Headline } from './Headline';
 import { OpeningSky } from './OpeningSky';
 import { RisingCairn } from './RisingCairn';
 
@@ -46,15 +46,9 @@ export function Finale({ climb, units, next, stars, staging, buildUpMs, children
         />
       </Reveal>
       {children}
-      <AppText
-        variant="display"
-        centred
-        maxFontSizeMultiplier={1.3}
-        style={{ fontSize: fit(40, 58), color: PAINTS.glow }}
-        testID="finale-rank"
-      >
+      <Headline size={fit(40, 58)} style={{ color: PAINTS.glow }} testID="finale-rank">
         {rankOf(stones).rankName}
-      </AppText>
+      </Headline>
       <OpeningSky stars={stars} next={next} staging={staging} />
       <NightCairn width={width} height={cairnHeight}>
         <RisingCairn stones={stones} height={cairnHeight} staging={staging} />

@@ -8,11 +8,14 @@ import { SceneBox } from '@/components/scene/SceneBox';
 import { SceneCairn } from '@/components/scene/SceneCairn';
 import { Scenery } from '@/components/scene/Scenery';
 import { WalkerFigure } from '@/components/scene/WalkerFigure';
-import { landOf, landmarksAt, lightOn } from '@/components/scene/pieces';
+import { newestLandmark } from '@/components/scene/pieces';
 import { PAST_THE_LANDMARK, type SceneLayout } from '@/components/scene/sceneLayout';
-import type { Show } from '@/hooks/celebration/useCelebration';
+import { levelAt, rankOf } from '@/game/climb/levels';
+import { placeAt } from '@/game/trail/places';
+import type { Staging } from '@/hooks/celebration/useShow';
 import { useGlide } from '@/hooks/common/useGlide';
 import { useTheme } from '@/hooks/common/useTheme';
+import { useSeason } from '@/hooks/scene/useScene';
 import { sparkles } from '@/styles/scene/drawing';
 
 const PAN = Easing.inOut(Easing.quad);
@@ -24,21 +27,24 @@ const WALKS = {
   intoNewLand: { from: -2, paces: 13, length: 1.8 },
 };
 
-interface JourneyProps extends Pick<Show, 'celebration' | 'staging' | 'buildUpMs'> {
+export interface JourneyProps {
+  /** The XP in all at each end. */
+  from: number;
+  to: number;
+  staging: Staging;
+  buildUpMs: number;
   layout: SceneLayout;
 }
 
-/** The figure walks on, out of the old land if the band is new, and the landmark rises by the trail. */
-export function Journey({
-  celebration: { rank, previous },
-  staging,
-  buildUpMs,
-  layout,
-}: JourneyProps) {
-  const { level, band } = rank;
-  const { width, across, scale } = layout;
-  const light = lightOn(landOf(level), useTheme().scheme);
-  const isNewLand = band !== previous.band;
+/** The figure walks on, out of the old land if this one is new, and the landmark rises by the trail. */
+export function Journey({ from, to, staging, buildUpMs, layout }: JourneyProps) {
+  const { width, scale } = layout;
+  const [oldPlace, place] = [placeAt(from), placeAt(to)];
+  const [oldLevel, level] = [levelAt(from), levelAt(to)];
+  const season = useSeason();
+  const { scheme } = useTheme();
+  const isNewLand = place.land !== oldPlace.land;
+  const isNewStone = level > oldLevel;
   const walk = isNewLand ? WALKS.intoNewLand : WALKS.inOneLand;
   const stride = { duration: buildUpMs * walk.length, easing: Easing.linear };
   const along = useGlide(PAST_THE_LANDMARK, { ...stride, from: walk.from });
@@ -52,8 +58,7 @@ export function Journey({
     opacity: interpolate(arrival.get(), [0.5, 0.6], [0, 1], 'clamp'),
     transform: [{ scale: interpolate(arrival.get(), [0.5, 0.8, 1], [0.2, 1.15, 1], 'clamp') }],
   }));
-  const { newest, spot } = landmarksAt(level, layout, light);
-  const foot = { transformOrigin: [spot[0] * across, spot[1] * scale, 0] };
+  const { piece, foot } = newestLandmark({ place, season, scheme }, layout);
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, pan]}>
@@ -63,26 +68,30 @@ export function Journey({
           style={[styles.oldLand, { left: 1 - width }]}
           testID="celebration-old-land"
         >
-          <Scenery {...layout} level={previous.level} />
+          <Scenery {...layout} place={oldPlace} season={season} />
         </SceneBox>
       )}
-      <Scenery {...layout} level={level} lacksNewest />
-      <Animated.View style={[StyleSheet.absoluteFill, foot, rise]}>
-        <Layer pieces={[newest, { ...newest, drawing: [['gold', SPARKLES]] }]} />
-      </Animated.View>
-      <SceneCairn level={level} last={level - 1} layout={layout} />
-      <Reveal
-        isShown={staging.hasArrived}
-        duration={arrivalMs}
-        wait={0.85}
-        offset={-40 * scale}
-        style={StyleSheet.absoluteFill}
+      <Scenery {...layout} place={place} season={season} lacksNewest />
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { transformOrigin: [foot.x, foot.y, 0] }, rise]}
       >
-        <SceneCairn level={level} first={level} layout={layout} />
-      </Reveal>
+        <Layer pieces={[piece, { ...piece, drawing: [['gold', SPARKLES]] }]} />
+      </Animated.View>
+      <SceneCairn level={level} last={level - Number(isNewStone)} layout={layout} />
+      {isNewStone && (
+        <Reveal
+          isShown={staging.hasArrived}
+          duration={arrivalMs}
+          wait={0.85}
+          offset={-40 * scale}
+          style={StyleSheet.absoluteFill}
+        >
+          <SceneCairn level={level} first={level} layout={layout} />
+        </Reveal>
+      )}
       <OnTrail layout={layout} along={along}>
         <WalkerFigure
-          band={staging.hasArrived ? band : previous.band}
+          band={rankOf(staging.hasArrived ? level : oldLevel).band}
           scale={layout.figureScale}
           paces={paces}
         />

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
+
 import { AppText } from '@/components/common/AppText';
-import { useCelebration } from '@/hooks/celebration/useCelebration';
+import { useGroundAt } from '@/hooks/celebration/useGroundAt';
+import { useLevelCelebration } from '@/hooks/celebration/useLevelCelebration';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useTheme } from '@/hooks/common/useTheme';
 import { BAND_STYLES } from '@/styles/bands';
-import { LANDS } from '@/styles/scene/lands';
 
 import { CelebrationFrame } from './CelebrationFrame';
 import { Finale } from './Finale';
@@ -16,15 +18,15 @@ interface LevelCelebrationProps {
 }
 
 export function LevelCelebration({ level }: LevelCelebrationProps) {
-  const { show, skip, dismiss } = useCelebration(level);
+  const { show, skip } = useLevelCelebration(level);
   const { scheme } = useTheme();
   const fit = useSizeForHeight();
   const { rank } = show.celebration;
+  const ground = useGroundAt(rank.xpRequired)[scheme];
   const frame = {
     subject: `level-${level}`,
-    picture: <RankPicture rank={rank} walked={show.walked} />,
+    picture: <RankPicture {...show} />,
     onSkip: skip,
-    onDismiss: dismiss,
   };
   const heading = (
     <AppText
@@ -35,7 +37,7 @@ export function LevelCelebration({ level }: LevelCelebrationProps) {
       style={{ fontSize: fit(32, 50) }}
       testID="celebration-level"
     >
-      Level {level}
+      {t`Level ${level}`}
     </AppText>
   );
 
@@ -50,7 +52,7 @@ export function LevelCelebration({ level }: LevelCelebrationProps) {
   }
   const backdrop = {
     sky: BAND_STYLES[rank.band].sky[scheme],
-    ground: LANDS[rank.band].ground[scheme],
+    ground,
   };
   return (
     <CelebrationFrame {...frame} backdrop={backdrop}>

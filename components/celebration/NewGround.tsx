@@ -6,31 +6,27 @@ import { Deferred } from '@/components/common/Deferred';
 import { Reveal } from '@/components/common/Reveal';
 import { SceneBox } from '@/components/scene/SceneBox';
 import { sceneLayout } from '@/components/scene/sceneLayout';
-import { KIT_NAMES } from '@/config/ranks';
-import type { Show } from '@/hooks/celebration/useCelebration';
+import { useGroundAt } from '@/hooks/celebration/useGroundAt';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useTheme } from '@/hooks/common/useTheme';
-import { LANDS } from '@/styles/scene/lands';
 
-import { Journey } from './Journey';
+import { Journey, type JourneyProps } from './Journey';
 
-/** The rank's scene, over the name of what is new in it. */
-export function NewGround({ celebration, staging, buildUpMs }: Show) {
-  const { rank, scale } = celebration;
+interface NewGroundProps extends Omit<JourneyProps, 'layout'> {
+  whatIsNew: string;
+}
+
+/** The walk to a new place, over the name of what is new there. */
+export function NewGround({ whatIsNew, ...journey }: NewGroundProps) {
+  const { to, staging } = journey;
   const fit = useSizeForHeight();
   const layout = sceneLayout(useSafeAreaFrame().width, fit(124, 228));
-  const backgroundColor = LANDS[rank.band].ground[useTheme().scheme];
-  const kit = scale === 'band' ? ` and ${KIT_NAMES[rank.band]}` : '';
+  const backgroundColor = useGroundAt(to)[useTheme().scheme];
   return (
     <>
       <SceneBox layout={layout}>
         <Deferred>
-          <Journey
-            celebration={celebration}
-            staging={staging}
-            buildUpMs={buildUpMs}
-            layout={layout}
-          />
+          <Journey {...journey} layout={layout} />
         </Deferred>
       </SceneBox>
       <View style={[styles.ground, { backgroundColor }]}>
@@ -41,8 +37,7 @@ export function NewGround({ celebration, staging, buildUpMs }: Show) {
           offset={0}
         >
           <AppText centred style={{ fontSize: fit(13, 15) }} testID="celebration-landmark">
-            New: {rank.landmark}
-            {kit}
+            {whatIsNew}
           </AppText>
         </Reveal>
       </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Show } from '@/hooks/celebration/useCelebration';
+import type { Show } from '@/hooks/celebration/useLevelCelebration';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 
 import { NewGround } from './NewGround';
@@ -22,7 +22,11 @@ export function NewRank({ children, ...show }: NewRankProps) {
       <XpClimb celebration={celebration} duration={buildUpMs} />
       <StoneArrival celebration={celebration} staging={staging} mostSize={fit(96, 170)} />
       <RankStory {...show} />
-      <NewGround {...show} />
+      <NewGround
+        {...show}
+        from={celebration.previous.xpRequired}
+        to={celebration.rank.xpRequired}
+      />
     </>
   );
 }

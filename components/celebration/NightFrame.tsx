@@ -7,18 +7,24 @@ import { DARK } from '@/styles/theme';
 
 import { CelebrationFrame, type CelebrationFrameProps } from './CelebrationFrame';
 
+interface NightFrameProps extends Omit<CelebrationFrameProps, 'backdrop'> {
+  /** The summit's when left out. */
+  ground?: string;
+}
+
 /** A celebration under the night sky, which is dark in both themes. */
 export function NightFrame({
+  ground = NIGHT.ground,
   picture,
   children,
   ...frame
-}: Omit<CelebrationFrameProps, 'backdrop'>) {
+}: NightFrameProps) {
   return (
     <FixedTheme value={DARK}>
       <StatusBar style="light" />
       <CelebrationFrame
         {...frame}
-        backdrop={NIGHT}
+        backdrop={{ sky: NIGHT.sky, ground }}
         picture={
           <>
             <StarField />

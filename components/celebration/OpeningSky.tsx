@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -10,7 +11,7 @@ import { ConstellationFigure } from '@/components/sky/ConstellationFigure';
 import { TOP_LEVEL, XP_PER_STAR } from '@/config/ranks';
 import { rankOf } from '@/game/climb/levels';
 import { skyAt } from '@/game/sky/nightSky';
-import type { Staging } from '@/hooks/celebration/useStaging';
+import type { Staging } from '@/hooks/celebration/useShow';
 import { useGlide } from '@/hooks/common/useGlide';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { describeSky } from '@/hooks/sky/skyWords';
@@ -48,6 +49,7 @@ export function OpeningSky({ stars, next, staging }: OpeningSkyProps) {
   const fit = useSizeForHeight();
   const duration = staging.isInstant ? 0 : 1800;
   const sky = skyAt(stars);
+  const xp = formatXp(XP_PER_STAR);
   const body = { fontSize: fit(14, 16) };
   return (
     <View style={styles.sky}>
@@ -74,7 +76,7 @@ export function OpeningSky({ stars, next, staging }: OpeningSkyProps) {
         </View>
         <View>
           <AppText centred style={body}>
-            Now every {formatXp(XP_PER_STAR)} lights a real star.
+            {t`Now every ${xp} lights a real star.`}
           </AppText>
           <AppText variant="strong" centred style={body} testID="celebration-next">
             {next}

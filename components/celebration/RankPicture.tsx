@@ -1,35 +1,40 @@
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { RankScene } from '@/components/scene/RankScene';
+import { TrailScene } from '@/components/scene/TrailScene';
 import { Stone } from '@/components/stones/Stone';
-import type { Rank } from '@/config/ranks';
+import type { Show } from '@/hooks/celebration/useLevelCelebration';
+import { useSeason } from '@/hooks/scene/useScene';
+import { formatDistance, formatNumber } from '@/utils/format';
 
-import { PICTURE_WIDTH } from './ShareCard';
+import { Headline } from './Headline';
+import { PICTURE_HEADLINE, PICTURE_WIDTH } from './ShareCard';
 
-interface RankPictureProps {
-  rank: Rank;
-  walked: string;
-}
-
-export function RankPicture({ rank: { level, rankName }, walked }: RankPictureProps) {
+export function RankPicture({ celebration, climb, units }: Show) {
+  const { level, rankName, xpRequired } = celebration.rank;
+  const { steps, distanceCm } = climb ?? celebration;
+  const [count, distance] = [formatNumber(steps), formatDistance(distanceCm, units)];
   return (
     <>
       <View style={styles.words}>
         <View style={styles.level}>
           <Stone level={level} size={60} />
           <AppText allowFontScaling={false} variant="bigFigure">
-            Level {level}
+            {t`Level ${level}`}
           </AppText>
         </View>
-        <AppText allowFontScaling={false} variant="display">
+        <Headline {...PICTURE_HEADLINE} size={56}>
           {rankName}
-        </AppText>
+        </Headline>
         <AppText allowFontScaling={false} variant="section">
-          {walked}
+          {plural(steps, {
+            one: `${count} step and ${distance}`,
+            other: `${count} steps and ${distance}`,
+          })}
         </AppText>
       </View>
-      <RankScene level={level} width={PICTURE_WIDTH} height={200} />
+      <TrailScene xp={xpRequired} season={useSeason()} width={PICTURE_WIDTH} height={200} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -5,14 +6,29 @@ import { Icon } from '@/components/common/Icon';
 import { Reveal } from '@/components/common/Reveal';
 import { BandPill } from '@/components/stones/BandPill';
 import { Stone } from '@/components/stones/Stone';
-import type { Show } from '@/hooks/celebration/useCelebration';
+import type { Show } from '@/hooks/celebration/useLevelCelebration';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
-import { formatCount } from '@/utils/format';
+import { formatDistance, formatNumber } from '@/utils/format';
+
+import { Headline } from './Headline';
 
 const MOST_PASSED_SHOWN = 6;
 
-export function RankStory({ celebration, walked, next, staging }: Show) {
-  const { rank, previous, passed, steps } = celebration;
+function describeWalked(steps: number, distance: string) {
+  const count = formatNumber(steps);
+  return plural(steps, {
+    one: `${count} step and ${distance} behind you.`,
+    other: `${count} steps and ${distance} behind you.`,
+  });
+}
+
+function describePassed(ranks: number) {
+  const count = formatNumber(ranks);
+  return plural(ranks, { one: `Passed ${count} rank`, other: `Passed ${count} ranks` });
+}
+
+export function RankStory({ celebration, units, next, staging }: Show) {
+  const { rank, previous, passed, steps, distanceCm } = celebration;
   const fit = useSizeForHeight();
   const reveal = { isShown: staging.hasArrived, duration: staging.isInstant ? 0 : 1100 };
   const body = { fontSize: fit(13, 16) };
@@ -20,14 +36,7 @@ export function RankStory({ celebration, walked, next, staging }: Show) {
   return (
     <View style={[styles.story, { gap: fit(2, 6) }]}>
       <Reveal {...reveal} wait={0.35}>
-        <AppText
-          variant="display"
-          centred
-          maxFontSizeMultiplier={1.3}
-          style={{ fontSize: fit(38, 56) }}
-        >
-          {rank.rankName}
-        </AppText>
+        <Headline size={fit(38, 56)}>{rank.rankName}</Headline>
       </Reveal>
       <Reveal {...reveal} wait={0.6} style={styles.lines}>
         <AppText centred style={body}>
@@ -35,7 +44,7 @@ export function RankStory({ celebration, walked, next, staging }: Show) {
         </AppText>
         {steps > 0 && (
           <AppText centred style={body}>
-            {walked} behind you.
+            {describeWalked(steps, formatDistance(distanceCm, units))}
           </AppText>
         )}
         <AppText variant="strong" centred style={body} testID="celebration-next">
@@ -51,7 +60,7 @@ export function RankStory({ celebration, walked, next, staging }: Show) {
       )}
       {passed.length > 0 && (
         <Reveal {...reveal} wait={0.8} style={styles.row}>
-          <AppText variant="label">Passed {formatCount(passed.length, 'rank')}</AppText>
+          <AppText variant="label">{describePassed(passed.length)}</AppText>
           {passed.slice(-MOST_PASSED_SHOWN).map((level) => (
             <Stone key={level} level={level} size={fit(22, 28)} />
           ))}

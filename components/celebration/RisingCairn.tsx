@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Reveal } from '@/components/common/Reveal';
-import { Burst } from '@/components/lottie/Burst';
 import { Cairn } from '@/components/stones/Cairn';
 import { TOP_LEVEL } from '@/config/ranks';
-import type { Staging } from '@/hooks/celebration/useStaging';
+import type { Staging } from '@/hooks/celebration/useShow';
 import { indices } from '@/utils/numbers';
+
+import { BurstAt } from './BurstAt';
 
 /** Only the stones that are still falling have a view of their own. */
 const IN_THE_AIR = 3;
@@ -21,9 +22,7 @@ export function RisingCairn({ stones, height, staging }: RisingCairnProps) {
   const falling = indices(stones - settled).map((place) => settled + 1 + place);
   return (
     <View>
-      <View style={styles.capstone}>
-        {staging.hasArrived && <Burst kind="top" size={height * 1.3} />}
-      </View>
+      {staging.hasArrived && <BurstAt x="50%" y="55%" kind="top" size={height * 1.3} />}
       <View>
         <Cairn level={TOP_LEVEL} last={settled} height={height} />
       </View>
@@ -40,13 +39,3 @@ export function RisingCairn({ stones, height, staging }: RisingCairnProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  capstone: {
-    position: 'absolute',
-    top: '55%',
-    left: '50%',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

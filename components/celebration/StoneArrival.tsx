@@ -5,7 +5,7 @@ import { Deferred } from '@/components/common/Deferred';
 import { Burst } from '@/components/lottie/Burst';
 import { Stone } from '@/components/stones/Stone';
 import type { Celebration } from '@/game/climb/celebration';
-import type { Staging } from '@/hooks/celebration/useStaging';
+import type { Staging } from '@/hooks/celebration/useShow';
 import { useGlide } from '@/hooks/common/useGlide';
 import { useMeasure } from '@/hooks/common/useMeasure';
 import { useTheme } from '@/hooks/common/useTheme';

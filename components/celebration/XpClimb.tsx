@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -13,11 +14,12 @@ interface XpClimbProps {
 }
 
 export function XpClimb({ celebration: { rank, previous, totalXp }, duration }: XpClimbProps) {
+  const { level } = rank;
   const xp = useCountUp(totalXp, { from: previous.xpRequired, duration });
   return (
     <View style={styles.climb}>
       <ProgressBar
-        label={`XP for level ${rank.level}`}
+        label={t`XP for level ${level}`}
         fraction={1}
         fillMs={duration}
         colors={BAND_STYLES[rank.band].bar}

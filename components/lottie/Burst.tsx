@@ -7,7 +7,7 @@ import { useStillness } from '@/hooks/common/useStillness';
 import { LottiePlayer } from './LottiePlayer';
 import type { BurstKind } from './animations';
 
-interface BurstProps {
+export interface BurstProps {
   kind: BurstKind;
   size: number;
 }

@@ -21,7 +21,6 @@ const DISCS = {
   badge: { name: 'ribbon', fill: 'pink' },
   bestDay: { name: 'trophy', fill: 'gold' },
   streak: { name: 'flame', fill: 'gold' },
-  star: { name: 'star', fill: 'gold' },
 } as const;
 
 export function NoticePill({ kind, title, detail }: ShownNotice) {

@@ -1,9 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Section } from '@/components/common/Section';
 import { TOP_LEVEL, XP_PER_STAR } from '@/config/ranks';
-import { CONSTELLATIONS } from '@/game/sky/constellations';
 import { useAtlas } from '@/hooks/sky/useAtlas';
 import { formatXp } from '@/utils/format';
 
@@ -15,13 +15,14 @@ import { NightCard } from './NightCard';
 
 export function Atlas() {
   const { isOpen, isFull, finished, constellation, lit, next } = useAtlas();
+  const [level, xp] = [TOP_LEVEL, formatXp(XP_PER_STAR)];
   return (
-    <Section title="Night sky" note={`${finished} of ${CONSTELLATIONS.length} constellations`}>
+    <Section title={t`Night sky`} note={t`${finished} of 88 constellations`}>
       <View style={styles.atlas} testID="atlas">
         <NightCard style={styles.card}>
           {isFull ? (
             <AppText variant="section" style={styles.words}>
-              The whole sky is lit, and your stars go on counting.
+              {t`The whole sky is lit, and your stars go on counting.`}
             </AppText>
           ) : (
             <CurrentConstellation constellation={constellation} lit={lit} />
@@ -31,7 +32,7 @@ export function Atlas() {
               <NextStar />
             ) : (
               <AppText variant="label">
-                Past level {TOP_LEVEL}, every {formatXp(XP_PER_STAR)} lights a real star.
+                {t`Past level ${level}, every ${xp} lights a real star.`}
               </AppText>
             )}
           </View>

@@ -1,80 +1,81 @@
+import { selectOrdinal } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NightFrame } from '@/components/celebration/NightFrame';
+import { PICTURE_WIDTH } from '@/components/celebration/ShareCard';
 import { AppText } from '@/components/common/AppText';
 import { Reveal } from '@/components/common/Reveal';
 import { NightCairn } from '@/components/scene/NightCairn';
+import { AT_REST } from '@/hooks/celebration/useShow';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useConstellationCelebration } from '@/hooks/sky/useConstellationCelebration';
-import { STARLIGHT } from '@/styles/nightSky';
 import { GUTTER } from '@/styles/theme';
+import { formatNumber } from '@/utils/format';
 import { clamp } from '@/utils/numbers';
 
-import { ConstellationPicture } from './ConstellationPicture';
 import { FinishedChart } from './FinishedChart';
 import { ShootingStar } from './ShootingStar';
+import { SkyHeading } from './SkyHeading';
+import { SkyPicture } from './SkyPicture';
 
 const EXTRA_LINE = 20;
-/** Of the display face, as a share of its size. */
-const LETTER_WIDTH = 0.4;
+
+function describePlace(place: number) {
+  const number = formatNumber(place);
+  return {
+    title: selectOrdinal(place, {
+      one: `Your ${number}st constellation`,
+      two: `Your ${number}nd constellation`,
+      few: `Your ${number}rd constellation`,
+      other: `Your ${number}th constellation`,
+    }),
+    caption: selectOrdinal(place, {
+      one: `My ${number}st constellation, lit on foot`,
+      two: `My ${number}nd constellation, lit on foot`,
+      few: `My ${number}rd constellation, lit on foot`,
+      other: `My ${number}th constellation, lit on foot`,
+    }),
+  };
+}
 
 interface ConstellationCelebrationProps {
   number: number;
 }
 
 export function ConstellationCelebration({ number }: ConstellationCelebrationProps) {
-  const { description, staging, skip, dismiss } = useConstellationCelebration(number);
-  const { constellation, place, total, story, others, outlook, dates } = description;
+  const { show, skip } = useConstellationCelebration(number);
+  const { constellation, story, others, outlook, pictureDates, staging } = show;
+  const { title, caption } = describePlace(number);
   const { width, height } = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
   const fit = useSizeForHeight();
-  const wordsAndButtons = fit(324, 456) + (others ? EXTRA_LINE : 0);
-  const oneLineSize = (width - 2 * GUTTER) / (constellation.name.length * LETTER_WIDTH);
+  const room = height - top - bottom - fit(304, 432) - (others ? EXTRA_LINE : 0);
   const line = { centred: true, style: { fontSize: fit(14, 16) } };
+  const picture = (
+    <SkyPicture name={constellation.name} caption={caption}>
+      <FinishedChart
+        {...show}
+        {...AT_REST}
+        dates={pictureDates}
+        width={PICTURE_WIDTH}
+        height={250}
+      />
+      <NightCairn width={PICTURE_WIDTH} height={70} />
+    </SkyPicture>
+  );
 
   return (
-    <NightFrame
-      subject={`constellation-${number}`}
-      picture={<ConstellationPicture description={description} />}
-      onSkip={skip}
-      onDismiss={dismiss}
-    >
-      <AppText variant="section" tone="quiet" centred style={{ fontSize: fit(15, 18) }}>
-        Your {place}
-      </AppText>
-      <AppText
-        variant="bigFigure"
-        centred
-        maxFontSizeMultiplier={1.3}
-        style={{ fontSize: fit(28, 44) }}
-      >
-        {total}
-      </AppText>
+    <NightFrame subject={`constellation-${number}`} picture={picture} onSkip={skip}>
+      <SkyHeading title={title} name={constellation.name} testID="celebration-constellation" />
       <View style={styles.sky}>
-        <FinishedChart
-          constellation={constellation}
-          dates={dates}
-          staging={staging}
-          width={width}
-          height={clamp(height - top - bottom - wordsAndButtons, 200, 480)}
-        />
+        <FinishedChart {...show} width={width} height={clamp(room, 200, 480)} />
       </View>
       <Reveal
         isShown={staging.hasArrived}
         duration={staging.isInstant ? 0 : 500}
         style={styles.words}
       >
-        <AppText
-          variant="display"
-          role="heading"
-          centred
-          maxFontSizeMultiplier={1.3}
-          style={[styles.name, { fontSize: Math.min(fit(40, 60), oneLineSize) }]}
-          testID="celebration-constellation"
-        >
-          {constellation.name}
-        </AppText>
         <AppText {...line}>{story}</AppText>
         {others && <AppText {...line}>{others}</AppText>}
         <AppText {...line} variant="strong">
@@ -90,5 +91,4 @@ export function ConstellationCelebration({ number }: ConstellationCelebrationPro
 const styles = StyleSheet.create({
   sky: { flexGrow: 1, justifyContent: 'center' },
   words: { gap: 2, paddingHorizontal: GUTTER / 2, paddingBottom: 8 },
-  name: { color: STARLIGHT },
 });

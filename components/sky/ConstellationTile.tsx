@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -22,12 +23,12 @@ export function ConstellationTile({ constellation, width }: ConstellationTilePro
   const { number, name, size } = constellation;
   const { celebrations } = useEngine();
   const finishedOn = useDateReached(xpOfStar(lastStarOf(constellation)));
-  const date = finishedOn && formatDate(finishedOn);
+  const date = finishedOn ? formatDate(finishedOn) : '';
   return (
     <Touchable
-      aria-label={`${name}, finished ${date}`}
-      accessibilityHint="Replays the celebration"
-      onPress={() => celebrations.replayConstellation(number)}
+      aria-label={t`${name}, finished ${date}`}
+      accessibilityHint={t`Replays the celebration`}
+      onPress={() => celebrations.showAgain({ kind: 'constellation', number })}
       style={{ width }}
     >
       <NightCard style={styles.tile}>

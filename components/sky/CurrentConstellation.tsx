@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { Headline } from '@/components/celebration/Headline';
 import { AppText } from '@/components/common/AppText';
 import type { Constellation } from '@/game/sky/constellations';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
@@ -30,11 +32,11 @@ export function CurrentConstellation({ constellation, lit }: CurrentConstellatio
   return (
     <>
       <View style={styles.heading}>
-        <AppText variant="display" maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Headline size={36} width={box.width - 32} centred={false} style={styles.name}>
           {name}
-        </AppText>
+        </Headline>
         <AppText variant="label" tone="quiet">
-          The {depicts} · {lit} of {size} lit
+          {t({ message: `${depicts} · ${lit} of ${size} lit`, comment: 'Lyre · 2 of 6 stars.' })}
         </AppText>
       </View>
       <View accessible role="img" aria-label={describeStars(constellation, dates)}>
@@ -47,5 +49,5 @@ export function CurrentConstellation({ constellation, lit }: CurrentConstellatio
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: 16 },
-  name: { color: STARLIGHT, fontSize: 36 },
+  name: { color: STARLIGHT },
 });

@@ -4,11 +4,10 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Reveal } from '@/components/common/Reveal';
 import type { Constellation } from '@/game/sky/constellations';
-import type { Staging } from '@/hooks/celebration/useStaging';
+import type { Staging } from '@/hooks/celebration/useShow';
 import { useGlide } from '@/hooks/common/useGlide';
 import type { Size } from '@/hooks/common/useMeasure';
 import { describeStars } from '@/hooks/sky/skyWords';
-import { lightingMsOf } from '@/hooks/sky/useConstellationCelebration';
 import { SKY_GLOW } from '@/styles/nightSky';
 import { RADIUS } from '@/styles/theme';
 
@@ -24,6 +23,7 @@ interface FinishedChartProps extends Size {
   constellation: Constellation;
   dates: readonly string[];
   staging: Staging;
+  buildUpMs: number;
 }
 
 /** The stars light one by one. Then a glow spreads behind them, and they get their names. */
@@ -31,6 +31,7 @@ export function FinishedChart({
   constellation,
   dates,
   staging,
+  buildUpMs,
   width,
   height,
 }: FinishedChartProps) {
@@ -60,7 +61,9 @@ export function FinishedChart({
       </Animated.View>
       <View>
         <StarChart chart={chart} lit={hasArrived ? constellation.size : 0} on="dark">
-          {!hasArrived && <StarLighting chart={chart} duration={lightingMsOf(constellation)} />}
+          {!hasArrived && (
+            <StarLighting chart={chart} from={0} to={constellation.size} duration={buildUpMs} />
+          )}
         </StarChart>
       </View>
       <Reveal isShown={hasArrived} duration={duration} offset={0} style={StyleSheet.absoluteFill}>

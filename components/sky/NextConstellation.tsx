@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import type { Constellation } from '@/game/sky/constellations';
-import { useWaitToFinish } from '@/hooks/sky/useAtlas';
+import { useWayToFinish } from '@/hooks/sky/useAtlas';
 import { RADIUS } from '@/styles/theme';
 
 import { ConstellationFigure } from './ConstellationFigure';
@@ -13,8 +14,8 @@ interface NextConstellationProps {
 }
 
 export function NextConstellation({ constellation }: NextConstellationProps) {
-  const { name, size } = constellation;
-  const wait = useWaitToFinish(constellation);
+  const { name } = constellation;
+  const way = useWayToFinish(constellation);
   return (
     <View accessible style={styles.row} testID="next-constellation">
       <NightCard style={styles.sketch}>
@@ -27,9 +28,9 @@ export function NextConstellation({ constellation }: NextConstellationProps) {
         />
       </NightCard>
       <View style={styles.words}>
-        <AppText variant="strong">Up next: {name}</AppText>
+        <AppText variant="strong">{t`Up next: ${name}`}</AppText>
         <AppText variant="label" tone="quiet">
-          {size} to light{wait && ` · yours in ${wait}`}
+          {way}
         </AppText>
       </View>
     </View>

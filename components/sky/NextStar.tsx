@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { AppText } from '@/components/common/AppText';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { starOf } from '@/game/sky/nightSky';
@@ -8,7 +10,7 @@ import { DARK } from '@/styles/theme';
 export function NextStar() {
   const { star, fraction, way } = useNextStar();
   const name = starOf(star)?.name;
-  const title = name ? `Next star: ${name}` : 'Next star';
+  const title = name ? t`Next star: ${name}` : t`Next star`;
   return (
     <>
       <AppText variant="strong">{title}</AppText>

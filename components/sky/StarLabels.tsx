@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
+import { ArtLabel } from '@/components/celebration/ArtLabel';
 import { AppText } from '@/components/common/AppText';
-import { ShrinkToFit } from '@/components/common/ShrinkToFit';
 import { clamp } from '@/utils/numbers';
 
 import type { PlacedChart } from './chartLayout';
@@ -21,21 +21,19 @@ export const StarLabels = memo(function StarLabels({ chart, dates }: StarLabelsP
   const fontScale = clamp(useWindowDimensions().fontScale, 1, LARGEST_TEXT);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.unmirrored]}>
-      {placeLabels(chart, dates, fontScale).map(({ place, name, date, x, y, width, height }) => (
-        <View key={place} style={[styles.label, { left: x - width / 2, top: y - height / 2 }]}>
-          <ShrinkToFit width={width} height={height}>
-            {name && (
-              <AppText variant="caption" style={styles.name}>
-                {name}
-              </AppText>
-            )}
-            {date && (
-              <AppText variant="caption" tone="quiet">
-                {date}
-              </AppText>
-            )}
-          </ShrinkToFit>
-        </View>
+      {placeLabels(chart, dates, fontScale).map(({ place, name, date, ...box }) => (
+        <ArtLabel key={place} {...box}>
+          {name && (
+            <AppText variant="caption" style={styles.name}>
+              {name}
+            </AppText>
+          )}
+          {date && (
+            <AppText variant="caption" tone="quiet">
+              {date}
+            </AppText>
+          )}
+        </ArtLabel>
       ))}
     </View>
   );
@@ -43,6 +41,5 @@ export const StarLabels = memo(function StarLabels({ chart, dates }: StarLabelsP
 
 const styles = StyleSheet.create({
   unmirrored: { direction: 'ltr' },
-  label: { position: 'absolute' },
   name: { fontWeight: '700' },
 });

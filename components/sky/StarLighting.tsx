@@ -1,17 +1,17 @@
-import { useEffect } from 'react';
 import Animated, {
   Easing,
   useAnimatedProps,
   useDerivedValue,
-  useSharedValue,
-  withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
+import { useGlide } from '@/hooks/common/useGlide';
+
 import type { PlacedChart } from './chartLayout';
 import { SHINE_LAYERS, shinePaints, shinePaths, type ShineLayer } from './chartPaths';
 
+const PAUSE_MS = 200;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface LayerProps {
@@ -26,16 +26,15 @@ function Layer({ layer, paths }: LayerProps) {
 
 interface StarLightingProps {
   chart: PlacedChart;
+  /** How many stars shine at first, and at last. */
+  from: number;
+  to: number;
   duration: number;
 }
 
 /** Inside an unlit chart, lights its stars in the order that the walker did. */
-export function StarLighting({ chart, duration }: StarLightingProps) {
-  const lit = useSharedValue(0);
+export function StarLighting({ chart, from, to, duration }: StarLightingProps) {
+  const lit = useGlide(to, { from, duration: duration - PAUSE_MS, easing: Easing.linear });
   const paths = useDerivedValue(() => shinePaths(chart, lit.get()));
-  const { length } = chart.stars;
-  useEffect(() => {
-    lit.set(withTiming(length, { duration, easing: Easing.linear }));
-  }, [lit, length, duration]);
   return SHINE_LAYERS.map((layer) => <Layer key={layer} layer={layer} paths={paths} />);
 }

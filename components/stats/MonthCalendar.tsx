@@ -1,9 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Figure } from '@/components/common/Figure';
 import { FigureRow } from '@/components/common/FigureRow';
+import { RecapButton } from '@/components/recap/RecapButton';
+import { middleOf } from '@/game/recap/periods';
 import { totalOf } from '@/game/stats/shownDays';
+import { monthOf } from '@/game/time/calendar';
 import { useMonth } from '@/hooks/stats/useMonth';
 import { formatNumber } from '@/utils/format';
 import { formatMonth } from '@/utils/formatCalendar';
@@ -28,12 +32,13 @@ export function MonthCalendar() {
         onChoose={() => setIsChoosing(true)}
       />
       <FigureRow minWidth="50%">
-        <Figure label="Total steps" value={formatNumber(steps)} testID="month-total" />
-        <Figure label="Daily average" value={formatNumber(average)} testID="month-average" />
+        <Figure label={t`Total steps`} value={formatNumber(steps)} testID="month-total" />
+        <Figure label={t`Daily average`} value={formatNumber(average)} testID="month-average" />
       </FigureRow>
       <MonthGrid first={month.first} days={days} />
       <CalendarKey days={days} />
       <PeriodNotes days={days} />
+      <RecapButton period={monthOf(middleOf(month))} />
       {isChoosing && (
         <YearSheet shown={month.first} onChoose={choose} onClose={() => setIsChoosing(false)} />
       )}
@@ -43,5 +48,5 @@ export function MonthCalendar() {
 
 const styles = StyleSheet.create({
   // Room for six weeks, so that a shorter month does not move the arrows from under the thumb.
-  calendar: { gap: 10, minHeight: 490 },
+  calendar: { gap: 10, minHeight: 544 },
 });

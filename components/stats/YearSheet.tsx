@@ -1,14 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Segments } from '@/components/common/Segments';
 import { Sheet } from '@/components/common/Sheet';
+import { RecapButton } from '@/components/recap/RecapButton';
+import { middleOf, yearOf } from '@/game/recap/periods';
 import { periodAround, periodsIn, shareDates } from '@/game/stats/periods';
 import { totalOf } from '@/game/stats/shownDays';
 import { useShownDates, useShownDays } from '@/hooks/stats/useShownDays';
 import type { DateKey } from '@/types/time';
-import { formatCount } from '@/utils/format';
+import { formatSteps } from '@/utils/format';
 import { formatMonth, formatYear } from '@/utils/formatCalendar';
 
 import { MonthTile } from './MonthTile';
@@ -28,20 +31,20 @@ export function YearSheet({ shown, onChoose, onClose }: YearSheetProps) {
   const days = useShownDays(year);
 
   return (
-    <Sheet title="Go to a month" onClose={onClose}>
+    <Sheet title={t`Go to a month`} onClose={onClose}>
       {years.length > 1 && (
         <Segments
-          label="Year"
+          label={t`Year`}
           options={years.map(({ first }) => ({ value: first, label: formatYear(first) }))}
           value={year.first}
           onChange={(first) => setYear(periodAround(first, formatYear))}
         />
       )}
       <AppText variant="strong">
+        {formatYear(year.first)} ·{' '}
         <AppText variant="strong" testID="year-total">
-          {formatCount(totalOf(days).steps, 'step')}
-        </AppText>{' '}
-        in {formatYear(year.first)}
+          {formatSteps(totalOf(days).steps)}
+        </AppText>
       </AppText>
       <View style={styles.months}>
         {months.map((month, place) => (
@@ -62,6 +65,7 @@ export function YearSheet({ shown, onChoose, onClose }: YearSheetProps) {
           />
         ))}
       </View>
+      <RecapButton period={yearOf(middleOf(year))} onOpen={onClose} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ export const NO_NEWS: News = {
   celebratedLevel: 1,
   celebratedStars: 0,
   celebratedConstellations: 0,
+  recappedMonths: [],
   goalCheeredOn: null,
   cheeredBestDay: null,
   beatenStreak: 0,

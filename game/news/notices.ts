@@ -2,8 +2,9 @@ import type { News, Notice } from '@/types/news';
 import type { DateKey } from '@/types/time';
 import type { Awards, Walker } from '@/types/walker';
 
+import { withSkyAndMonthsTold } from './owed';
 import { dayOn } from '../days/pastDays';
-import { constellationsAt } from '../sky/nightSky';
+import { marksOn } from '../recap/marks';
 import { daysBetween } from '../time/calendar';
 import { gameStateOf, type GameState } from '../walker/gameState';
 import { keepAwards } from '../walker/judgeDays';
@@ -18,6 +19,8 @@ interface Finding {
   notice: Notice | false;
 }
 
+type Waiting = News['notices'][number];
+
 type Finder = (walker: Walker, game: GameState, before: Walker) => Finding | false;
 
 const countsForRecords = (date: DateKey, { firstDate }: GameState) =>
@@ -30,12 +33,18 @@ const goalMet: Finder = ({ today, progress }) =>
     notice: { kind: 'goal' },
   };
 
-const starLit: Finder = ({ progress }, { stars }) =>
-  stars > progress.celebratedStars && {
-    mark: { celebratedStars: stars },
-    // A constellation's last star has a whole celebration.
-    notice: constellationsAt(stars) === constellationsAt(stars - 1) && { kind: 'star', stars },
-  };
+const starUntold: Finder = ({ progress }) => {
+  const waiting = progress.notices.find((notice) => notice.kind === 'star');
+  return !!waiting && { mark: { celebratedStars: Math.max(0, waiting.stars - 1) }, notice: false };
+};
+
+const calendarMoved: Finder = ({ progress, today, ledger }, _, before) => {
+  const marks = progress.recappedMonths;
+  // Until the clock is read, an upgraded walker's today is the day on which they last looked.
+  if (marks === null && ledger.seenAt === before.ledger.seenAt) return false;
+  const recappedMonths = marksOn(today.date, marks ?? []);
+  return recappedMonths !== marks && { mark: { recappedMonths }, notice: false };
+};
 
 const bestDayBeaten: Finder = ({ today, progress }, game, before) => {
   if (!game.lifetime.bestDay) return false;
@@ -62,6 +71,12 @@ const streakBeaten: Finder = ({ today, pastDays, progress }, game, before) => {
   };
 };
 
+/** A record that fell in a wake may have grown by the time that it is told. */
+const recordGrown: Finder = ({ progress }, { lifetime: { longestStreak: days } }) =>
+  progress.notices.some((notice) => notice.kind === 'streak' && notice.days !== days) && {
+    notice: { kind: 'streak', days },
+  };
+
 function awardsWon(kind: 'challenge' | 'badge', before: Awards, after: Awards): Finding | false {
   if (before === after) return false;
   const ids = Object.keys(after).filter((id) => !before[id]);
@@ -70,15 +85,17 @@ function awardsWon(kind: 'challenge' | 'badge', before: Awards, after: Awards): 
 
 const FINDERS: Finder[] = [
   goalMet,
-  starLit,
+  starUntold,
+  calendarMoved,
   bestDayBeaten,
   streakBeaten,
+  recordGrown,
   (walker, _, before) => awardsWon('challenge', before.completions, walker.completions),
   (walker, _, before) => awardsWon('badge', before.badges, walker.badges),
 ];
 
 /** A notice joins the waiting one of its kind, so that weeks away leave only a few to show. */
-function enqueue(waiting: Notice[], notice: Notice): Notice[] {
+function enqueue(waiting: Waiting[], notice: Notice): Waiting[] {
   const earlier = waiting.find(({ kind }) => kind === notice.kind);
   if (!earlier) return [...waiting, notice];
   const joined =
@@ -88,7 +105,7 @@ function enqueue(waiting: Notice[], notice: Notice): Notice[] {
   return waiting.map((each) => (each === earlier ? joined : each));
 }
 
-function dropNotices(walker: Walker, isDropped: (notice: Notice) => boolean): Walker {
+function dropNotices(walker: Walker, isDropped: (notice: Waiting) => boolean): Walker {
   const { notices } = walker.progress;
   if (!notices.some(isDropped)) return walker;
   return withProgress(walker, { notices: notices.filter((notice) => !isDropped(notice)) });
@@ -97,10 +114,20 @@ function dropNotices(walker: Walker, isDropped: (notice: Notice) => boolean): Wa
 export const withoutNotice = (walker: Walker, kind: Notice['kind']) =>
   dropNotices(walker, (notice) => notice.kind === kind);
 
-/** News of the goal would mislead on any day but its own, and of a star once a later one is lit. */
-const isOutOfDate = (notice: Notice, { progress, today }: Walker) =>
-  (notice.kind === 'goal' && progress.goalCheeredOn !== today.date) ||
-  (notice.kind === 'star' && notice.stars !== progress.celebratedStars);
+/** A notice may wait for days, and goes once it is no longer true. */
+function isOutOfDate(notice: Waiting, { progress, today }: Walker, game: GameState) {
+  const { bestDay, currentStreak, longestEndedStreak } = game.lifetime;
+  switch (notice.kind) {
+    case 'goal':
+      return progress.goalCheeredOn !== today.date || !today.goalMet;
+    case 'bestDay':
+      return notice.date !== bestDay?.date;
+    case 'streak':
+      return game.caughtUp && currentStreak <= longestEndedStreak;
+    default:
+      return notice.kind === 'star';
+  }
+}
 
 function takeNews(walker: Walker, game: GameState, before: Walker, queue: typeof enqueue): Walker {
   let next = keepAwards(walker, game.judged);
@@ -113,7 +140,7 @@ function takeNews(walker: Walker, game: GameState, before: Walker, queue: typeof
       notices: found.notice ? queue(notices, found.notice) : notices,
     });
   }
-  return dropNotices(next, (notice) => isOutOfDate(notice, next));
+  return dropNotices(next, (notice) => isOutOfDate(notice, next, game));
 }
 
 /**
@@ -123,9 +150,9 @@ function takeNews(walker: Walker, game: GameState, before: Walker, queue: typeof
 export const withNews = (walker: Walker, game: GameState, before: Walker) =>
   takeNews(walker, game, before, enqueue);
 
-/** For a restored or repaired walker, whose goal, stars, records and awards are old news. */
+/** For a restored or repaired walker, whose goal, stars, months, records and awards are old news. */
 export const withoutNews = (walker: Walker, game = gameStateOf(walker)) =>
-  withProgress(
+  withSkyAndMonthsTold(
     takeNews(walker, game, walker, (waiting) => waiting),
-    { celebratedConstellations: constellationsAt(game.stars) },
+    game,
   );

@@ -1,54 +1,49 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { BADGES } from '@/config/badges';
 import { CHALLENGES } from '@/config/challenges';
-import { starOf } from '@/game/sky/nightSky';
 import type { Notice } from '@/types/news';
 import type { DateKey } from '@/types/time';
-import { formatCount, formatDay } from '@/utils/format';
+import { formatDay, formatNumber } from '@/utils/format';
 
-const MOST_TITLES = 2;
-
+/** A notice has room for one title. */
 function titlesOf(awards: readonly { id: string; title: string }[], ids: string[]) {
-  const titles = awards.flatMap(({ id, title }) => (ids.includes(id) ? [title] : []));
-  const named = titles.slice(0, MOST_TITLES).join(', ');
-  return titles.length > MOST_TITLES ? `${named} and ${titles.length - MOST_TITLES} more` : named;
+  const title = awards.findLast(({ id }) => ids.includes(id))?.title ?? '';
+  const others = ids.length - 1;
+  const count = formatNumber(others);
+  return others > 0
+    ? plural(others, { one: `${title} and ${count} more`, other: `${title} and ${count} more` })
+    : title;
 }
 
-function describeStar(stars: number) {
-  const star = starOf(stars);
-  if (!star)
-    return { title: 'A new star', detail: `${formatCount(stars, 'star')} over your cairn.` };
-  const { name, place, constellation } = star;
-  return {
-    title: name ? `A new star: ${name}` : 'A new star',
-    detail: `${place} of ${constellation.size} in ${constellation.name}.`,
-  };
+function describeRun(days: number) {
+  const count = formatNumber(days);
+  return plural(days, { one: `${count} day in a row.`, other: `${count} days in a row.` });
+}
+
+function describeRecord(date: DateKey, today: DateKey) {
+  const day = formatDay(date);
+  return date === today ? t`Today beat your record.` : t`${day} beat your record.`;
 }
 
 export function describeNotice(notice: Notice, today: DateKey) {
+  const awards = 'ids' in notice ? notice.ids.length : 0;
   switch (notice.kind) {
     case 'goal':
-      return { title: 'That’s today’s goal', detail: 'Well walked.' };
+      return { title: t`That’s today’s goal`, detail: t`Well walked.` };
     case 'challenge':
       return {
-        title: notice.ids.length > 1 ? 'Challenges completed' : 'Challenge completed',
+        title: plural(awards, { one: 'Challenge completed', other: 'Challenges completed' }),
         detail: titlesOf(CHALLENGES, notice.ids),
       };
     case 'badge':
       return {
-        title: notice.ids.length > 1 ? 'New badges' : 'A new badge',
+        title: plural(awards, { one: 'A new badge', other: 'New badges' }),
         detail: titlesOf(BADGES, notice.ids),
       };
     case 'bestDay':
-      return {
-        title: 'Your best day yet',
-        detail: `${notice.date === today ? 'Today' : formatDay(notice.date)} beat your record.`,
-      };
+      return { title: t`Your best day yet`, detail: describeRecord(notice.date, today) };
     case 'streak':
-      return {
-        title: 'Your longest streak yet',
-        detail: `${formatCount(notice.days, 'day')} in a row.`,
-      };
-    case 'star':
-      return describeStar(notice.stars);
+      return { title: t`Your longest streak yet`, detail: describeRun(notice.days) };
   }
 }

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useMemo } from 'react';
 
 import { TOP_LEVEL } from '@/config/ranks';
@@ -7,8 +8,9 @@ import { constellationsAt, skyAt } from '@/game/sky/nightSky';
 import { datesOfStars } from '@/game/sky/starDates';
 
 import { formatStarDate } from './skyWords';
+import { withWait } from '../celebration/withWait';
 import { useAppState, useEngine } from '../common/useEngine';
-import { describeWayTo, waitFor } from '../levels/estimates';
+import { describeWayTo } from '../levels/estimates';
 
 export const useAtlas = () =>
   useAppState(({ game: { level, stars } }) => {
@@ -29,8 +31,11 @@ export const useNextStar = () =>
     way: describeWayTo(xpOfStar(state.game.stars + 1), state),
   }));
 
-export const useWaitToFinish = (constellation: Constellation) =>
-  useAppState((state) => waitFor(xpOfStar(lastStarOf(constellation)), state));
+export function useWayToFinish(constellation: Constellation) {
+  const { size } = constellation;
+  const stars = plural(size, { one: `${size} star to light`, other: `${size} stars to light` });
+  return useAppState((state) => withWait(stars, xpOfStar(lastStarOf(constellation)), state));
+}
 
 /** They come from the stored days, so they are looked up once and not at each step. */
 export function useStarDates(constellation: Constellation, lit: number) {

@@ -1,63 +1,53 @@
-import { useState } from 'react';
+import { plural, t } from '@lingui/core/macro';
 
 import { xpOfStar } from '@/game/climb/levels';
-import {
-  CONSTELLATIONS,
-  constellationOf,
-  lastStarOf,
-  type Constellation,
-} from '@/game/sky/constellations';
+import { CONSTELLATIONS, constellationOf, lastStarOf } from '@/game/sky/constellations';
 import { datesOfStars } from '@/game/sky/starDates';
 import type { AppState } from '@/stores/state';
-import { formatCount, formatDate } from '@/utils/format';
+import { formatDate, formatNumber } from '@/utils/format';
 import { clamp } from '@/utils/numbers';
 
-import { formatStarDate, ordinal } from './skyWords';
-import { useStaging } from '../celebration/useStaging';
-import { useEngine } from '../common/useEngine';
-import { waitFor } from '../levels/estimates';
-
-const PAUSE_MS = 200;
-
-export const lightingMsOf = ({ size }: Constellation) => clamp(size * 320, 900, 2800);
+import { formatStarDate } from './skyWords';
+import { useShow } from '../celebration/useShow';
+import { withWait } from '../celebration/withWait';
 
 function describeNext(state: AppState, number: number) {
   const next = CONSTELLATIONS[number];
-  if (!next) return 'The whole sky is lit. Your stars go on counting.';
-  const wait = waitFor(xpOfStar(lastStarOf(next)), state);
-  return wait ? `Next: ${next.name}, in ${wait}` : `Next: ${next.name}`;
+  if (!next) return t`The whole sky is lit. Your stars go on counting.`;
+  const { name } = next;
+  return withWait(t`Next: ${name}`, xpOfStar(lastStarOf(next)), state);
+}
+
+function describeOthers(passed: number) {
+  const count = formatNumber(passed);
+  return plural(passed, {
+    one: `Find ${count} more in your atlas, in Levels.`,
+    other: `Find ${count} more in your atlas, in Levels.`,
+  });
 }
 
 function describe(state: AppState, number: number) {
-  const { walker, replayedConstellation } = state;
+  const { walker, replayed } = state;
   const constellation = constellationOf(number);
   const { size, depicts } = constellation;
+  const count = formatNumber(size);
   const dates = datesOfStars(walker, constellation, size);
-  const finishedOn = formatDate(dates.at(-1) ?? walker.today.date);
-  const isReplay = replayedConstellation !== null;
-  const passed = isReplay ? 0 : number - 1 - (walker.progress.celebratedConstellations ?? 0);
+  const date = formatDate(dates.at(-1) ?? walker.today.date);
+  const passed = replayed ? 0 : number - 1 - (walker.progress.celebratedConstellations ?? 0);
   return {
     constellation,
-    place: `${ordinal(number)} constellation`,
-    total: formatCount(isReplay ? lastStarOf(constellation) : state.game.stars, 'star'),
-    story: `The ${depicts}: ${formatCount(size, 'star')}, each lit on foot.`,
-    others: passed > 0 && `Find ${passed} more in your atlas, in Levels.`,
-    outlook: isReplay ? `Finished ${finishedOn}` : describeNext(state, number),
-    dates: dates.map((date) => formatStarDate(date, walker.today.date)),
+    story: plural(size, {
+      one: `${depicts}: ${count} star, lit on foot.`,
+      other: `${depicts}: ${count} stars, each lit on foot.`,
+    }),
+    others: passed > 0 && describeOthers(passed),
+    outlook: replayed ? t`Finished ${date}` : describeNext(state, number),
+    dates: dates.map((each) => formatStarDate(each, walker.today.date)),
     /** A picture is still looked at when its day is over. */
-    pictureDates: dates.map((date) => formatStarDate(date)),
+    pictureDates: dates.map((each) => formatStarDate(each)),
+    buildUpMs: clamp(size * 340, 1100, 3000),
   };
 }
 
-export function useConstellationCelebration(number: number) {
-  const { store, celebrations } = useEngine();
-  // Taken once, so that steps walked while it plays change nothing.
-  const [description] = useState(() => describe(store.getState(), number));
-  return {
-    ...useStaging(lightingMsOf(description.constellation) + PAUSE_MS),
-    description,
-    dismiss: () => celebrations.dismissConstellation(number),
-  };
-}
-
-export type ConstellationDescription = ReturnType<typeof describe>;
+export const useConstellationCelebration = (number: number) =>
+  useShow((state) => describe(state, number));

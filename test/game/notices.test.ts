@@ -1,6 +1,7 @@
 import { withNews } from '@/game/news/notices';
+import { datesFrom } from '@/game/time/calendar';
 import { withProgress } from '@/game/walker/walker';
-import { currentNotice } from '@/stores/celebrations';
+import { currentNotice, isCelebrating } from '@/stores/celebrations';
 
 import { TestPhone, settle } from '../support/TestPhone';
 import { walkDaily } from '../support/walkDaily';
@@ -8,7 +9,7 @@ import { walkDaily } from '../support/walkDaily';
 /** Dismisses any celebration, and lists the notices as they pass. */
 async function readNotices(phone) {
   const { celebrations } = phone.engine;
-  if (phone.celebrating) celebrations.dismiss(phone.celebrating);
+  while (isCelebrating(phone.state)) celebrations.dismiss();
   const notice = currentNotice(phone.state);
   if (!notice) return [];
   celebrations.finishNotice(notice.kind);
@@ -91,6 +92,19 @@ test('a record that ends and falls within one absence is told', async () => {
   phone.walkDays({ '2026-06-05': 8000, '2026-06-06': 8000, '2026-06-07': 8000 });
   await phone.relaunch('2026-06-08 08:00');
   expect(await readNotices(phone)).toContainEqual({ kind: 'streak', days: 3 });
+});
+
+test.each([
+  ['tells all the days that wakes have built', '2026-06-27', [{ kind: 'streak', days: 22 }]],
+  ['is not told once it has ended', '2026-06-28', []],
+])('a longest streak %s', async (_, returnDate, told) => {
+  const phone = await walkDaily(await new TestPhone().onboard(), [8000, 8000, 8000, 100]);
+  for (const date of datesFrom('2026-06-05', 22)) {
+    phone.walkDays({ [date]: 8000 });
+    await phone.wake(`${date} 12:00`);
+  }
+  await phone.relaunch(`${returnDate} 08:00`);
+  expect((await readNotices(phone)).filter(({ kind }) => kind === 'streak')).toEqual(told);
 });
 
 test('records that fell before an upgrade are not news', async () => {
