@@ -14,7 +14,7 @@ interface FillProps {
   colors?: [string, string];
 }
 
-const Fill = memo(function Fill({ filled, colors }: FillProps) {
+export const Fill = memo(function Fill({ filled, colors }: FillProps) {
   const { mint, green } = useTheme();
   const fillStyle = useAnimatedStyle(() => ({ width: `${filled.get()}%` }));
   return (
