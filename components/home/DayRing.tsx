@@ -1,39 +1,50 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import type { RingOutcome } from '@/game/days/ringOutcome';
 import { useTheme } from '@/hooks/common/useTheme';
-import { useDayOutcome, useDayPercent } from '@/hooks/home/useLastSevenDays';
-import { RADIUS, TOUCH } from '@/styles/theme';
+import { useDayOutcome } from '@/hooks/home/useLastSevenDays';
+import { RADIUS } from '@/styles/theme';
 import type { DateKey } from '@/types/time';
 import { formatDay, formatPercent, formatWeekdayInitial } from '@/utils/format';
 
-import { arcOf, arcShapeOf } from './ringShape';
+import { DAY_RING, DayArc } from './DayArc';
 
-const RING = { r: 13.5, strokeWidth: 3 };
-const ARC = arcShapeOf(RING);
+interface Look {
+  words: MessageDescriptor;
+  fill?: 'mint' | 'lemon';
+  icon?: IconName;
+}
 
-const LOOKS: Record<RingOutcome, { words: string; fill?: 'mint' | 'lemon'; icon?: IconName }> = {
-  met: { words: 'goal met', fill: 'mint' },
-  saved: { words: 'streak saved', fill: 'lemon', icon: 'flame' },
-  excused: { words: 'excused', fill: 'lemon', icon: 'shield-checkmark' },
-  unread: { words: 'not read', icon: 'help-circle' },
-  open: { words: 'under way' },
-  short: { words: 'short of the goal' },
-  blank: { words: 'nothing counted' },
+const LOOKS: Record<RingOutcome, Look> = {
+  met: { words: msg`goal met`, fill: 'mint' },
+  saved: { words: msg`streak saved`, fill: 'lemon', icon: 'flame' },
+  excused: { words: msg`excused`, fill: 'lemon', icon: 'shield-checkmark' },
+  unread: { words: msg`not read`, icon: 'help-circle' },
+  open: { words: msg`under way` },
+  short: { words: msg`short of the goal` },
+  blank: { words: msg`nothing counted` },
 };
+
+function describeDay(date: DateKey, outcome: string, finalPercent: number | null) {
+  const day = formatDay(date);
+  if (finalPercent === null)
+    return t({ message: `${day}: ${outcome}`, comment: 'Spoken: "Wed 6 Jan: goal met".' });
+  const percent = formatPercent(finalPercent);
+  return t({
+    message: `${day}: ${outcome}, at ${percent}`,
+    comment: 'Spoken: "Thu 7 Jan: short of the goal, at 65%".',
+  });
+}
 
 interface DayRingProps {
   date: DateKey;
-}
-
-function DayArc({ date }: DayRingProps) {
-  return <Circle {...ARC} {...arcOf(useDayPercent(date) / 100, RING)} stroke={useTheme().green} />;
 }
 
 export const DayRing = memo(function DayRing({ date }: DayRingProps) {
@@ -41,24 +52,20 @@ export const DayRing = memo(function DayRing({ date }: DayRingProps) {
   const { outcome, finalPercent, isToday } = useDayOutcome(date);
   const theme = useTheme();
   const { words, fill, icon } = LOOKS[outcome];
-  const reached = finalPercent === null ? '' : `, at ${formatPercent(finalPercent)}`;
+  const disc = fill
+    ? { backgroundColor: theme[fill] }
+    : { borderWidth: DAY_RING.strokeWidth, borderColor: theme.track };
+  const hasArc = isToday ? outcome !== 'met' : finalPercent !== null;
   return (
     <Touchable
-      aria-label={`${formatDay(date)}: ${words}${reached}`}
-      accessibilityHint="Opens the day"
+      aria-label={describeDay(date, t(words), finalPercent)}
+      accessibilityHint={t`Opens the day`}
       onPress={() => navigate('Day', { date })}
       style={styles.day}
       testID={`ring-${date}`}
     >
-      <Svg width={TOUCH} height={TOUCH} viewBox="-22 -22 44 44" style={styles.ring} aria-hidden>
-        {fill ? (
-          <Circle r={15} fill={theme[fill]} />
-        ) : (
-          <Circle {...RING} fill="none" stroke={theme.track} />
-        )}
-        {outcome !== 'met' && <DayArc date={date} />}
-        {isToday && <Circle cy={18.4} r={1.5} fill={theme.ink} />}
-      </Svg>
+      <View style={[styles.round, styles.disc, disc]} />
+      {hasArc && <DayArc finalPercent={finalPercent} />}
       <AppText
         variant="caption"
         tone={fill ? 'onFill' : 'ink'}
@@ -67,8 +74,9 @@ export const DayRing = memo(function DayRing({ date }: DayRingProps) {
       >
         {formatWeekdayInitial(date)}
       </AppText>
+      {isToday && <View style={[styles.round, styles.dot, { backgroundColor: theme.ink }]} />}
       {icon && (
-        <View style={[styles.mark, { backgroundColor: theme.raised }]}>
+        <View style={[styles.round, styles.mark, { backgroundColor: theme.raised }]}>
           <Icon name={icon} size={12} />
         </View>
       )}
@@ -78,7 +86,9 @@ export const DayRing = memo(function DayRing({ date }: DayRingProps) {
 
 const styles = StyleSheet.create({
   day: { alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute' },
-  mark: { position: 'absolute', top: 2, end: 0, padding: 1.5, borderRadius: RADIUS.round },
+  round: { position: 'absolute', borderRadius: RADIUS.round },
+  disc: { width: DAY_RING.size, height: DAY_RING.size },
+  dot: { bottom: 2, width: 3, height: 3 },
+  mark: { top: 2, end: 0, padding: 1.5 },
   initial: { fontSize: 13, fontWeight: '700' },
 });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,24 +13,24 @@ export function HomeActions() {
   return (
     <View style={[styles.actions, { paddingTop: fit(3, 10), paddingBottom: fit(6, 14) }]}>
       <RoundButton
-        label="Circuit"
+        label={t`Circuit`}
         icon="flag"
         fill="lemon"
         size={fit(56, 78)}
         onPress={() => navigate('Circuit')}
       />
       <RoundButton
-        label="Levels"
+        label={t`Levels`}
         icon="diamond"
         fill="mint"
         size={fit(66, 100)}
         onPress={() => navigate('Levels')}
       />
       <RoundButton
-        label="Duels"
+        label={t`Duels`}
         icon="people"
         fill="pink"
-        news={useIsResultDue() ? 'A result is due' : undefined}
+        news={useIsResultDue() ? { words: t`A result is due`, testID: 'duels-dot' } : undefined}
         size={fit(56, 78)}
         onPress={() => navigate('Duels')}
       />

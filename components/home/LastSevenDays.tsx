@@ -1,22 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Deferred } from '@/components/common/Deferred';
 import { useTheme } from '@/hooks/common/useTheme';
 import { useLastSevenDates } from '@/hooks/home/useLastSevenDays';
 import { RADIUS, TOUCH } from '@/styles/theme';
 
 import { DayRing } from './DayRing';
 
-function DayRings() {
-  return useLastSevenDates().map((date) => <DayRing key={date} date={date} />);
-}
-
 export function LastSevenDays() {
   return (
     <View style={[styles.days, { backgroundColor: useTheme().glass }]}>
-      <Deferred>
-        <DayRings />
-      </Deferred>
+      {useLastSevenDates().map((date) => (
+        <DayRing key={date} date={date} />
+      ))}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { memo, useId } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/common/useTheme';
@@ -8,9 +8,7 @@ import { useGlidingFigure, type LiveFigure } from '@/hooks/home/useLiveFigure';
 import { sparkles } from '@/styles/scene/drawing';
 import { roundTo } from '@/utils/numbers';
 
-import { arcOf, arcShapeOf } from './ringShape';
-
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+import { AnimatedCircle, arcOf, arcShapeOf } from './ringShape';
 
 const RING = { r: 45.5, strokeWidth: 8.6 };
 const ARC = arcShapeOf(RING);

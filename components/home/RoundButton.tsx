@@ -14,7 +14,7 @@ interface RoundButtonProps {
   fill: Fill;
   size: number;
   /** Shown as a dot, and spoken after the label. */
-  news?: string;
+  news?: { words: string; testID: string };
   onPress: () => void;
 }
 
@@ -23,7 +23,7 @@ export function RoundButton({ label, icon, fill, size, news, onPress }: RoundBut
   return (
     <Touchable
       onPress={onPress}
-      accessibilityHint={news}
+      accessibilityHint={news?.words}
       style={[styles.button, { width: size, height: size, backgroundColor: theme[fill] }]}
     >
       <ShrinkToFit width={size * 0.78} height={size * 0.72}>
@@ -34,7 +34,7 @@ export function RoundButton({ label, icon, fill, size, news, onPress }: RoundBut
       </ShrinkToFit>
       {news && (
         <View
-          testID={`${label.toLowerCase()}-dot`}
+          testID={news.testID}
           style={[styles.dot, { backgroundColor: theme.flame, borderColor: theme.paper }]}
         />
       )}

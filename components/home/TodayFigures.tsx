@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Figure } from '@/components/common/Figure';
 import { FigureRow } from '@/components/common/FigureRow';
 import { caloriesOf, distanceCmOf } from '@/game/days/day';
@@ -7,6 +9,16 @@ import { FORMAT_TENTHS_OF, distanceInTenths, formatNumber } from '@/utils/format
 
 import { Counting } from './Counting';
 
+function formatCalories(calories: number) {
+  const count = formatNumber(calories);
+  return t`${count} kcal`;
+}
+
+function formatMinutes(minutes: number) {
+  const count = formatNumber(minutes);
+  return t`${count} min`;
+}
+
 export function TodayFigures() {
   const units = useAppState(({ walker }) => walker.profile.units);
   const fit = useSizeForHeight();
@@ -14,7 +26,7 @@ export function TodayFigures() {
   return (
     <FigureRow minWidth="29%">
       <Figure
-        label="Distance"
+        label={t`Distance`}
         value={
           <Counting
             figure={({ day }) => distanceInTenths(distanceCmOf(day), units)}
@@ -25,24 +37,18 @@ export function TodayFigures() {
         testID="today-distance"
       />
       <Figure
-        label="Calories"
-        value={
-          <Counting
-            figure={({ day }) => caloriesOf(day)}
-            format={(calories) => `${formatNumber(calories)} kcal`}
-          />
-        }
+        label={t`Calories`}
+        value={<Counting figure={({ day }) => caloriesOf(day)} format={formatCalories} />}
         sizes={sizes}
         testID="today-calories"
       />
       <Figure
-        label="Active"
-        value={
-          <Counting
-            figure={({ day }) => day.activeMinutes}
-            format={(minutes) => `${formatNumber(minutes)} min`}
-          />
-        }
+        label={t({
+          message: 'Active',
+          context: 'minutes',
+          comment: 'Under a figure on Home. Short.',
+        })}
+        value={<Counting figure={({ day }) => day.activeMinutes} format={formatMinutes} />}
         sizes={sizes}
         testID="today-active"
       />

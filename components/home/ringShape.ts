@@ -1,3 +1,8 @@
+import Animated from 'react-native-reanimated';
+import { Circle } from 'react-native-svg';
+
+export const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
 export interface RingShape {
   r: number;
   strokeWidth: number;

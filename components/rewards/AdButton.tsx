@@ -1,19 +1,12 @@
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Feedback } from '@/components/common/Feedback';
 import type { IconName } from '@/components/common/Icon';
-import { StorageRefusal } from '@/components/common/StorageRefusal';
 import { useAction } from '@/hooks/common/useAction';
 import { useAdsOnline } from '@/hooks/rewards/useRewards';
 import type { RewardOutcome } from '@/stores/rewards';
 
+import { AdOutcome } from './AdOutcome';
 import { OfflineAdButton } from './OfflineAdButton';
-
-const UNEARNED = {
-  completed: null,
-  skipped: 'The ad was skipped, so nothing changed.',
-  failed: 'The ad failed to load, so nothing changed. Try again in a moment.',
-};
 
 interface AdButtonProps {
   label: string;
@@ -22,11 +15,10 @@ interface AdButtonProps {
   /** Why the reward is not on offer, if it is not. */
   obstacle?: string;
   earn: () => Promise<RewardOutcome | null>;
-  compact?: boolean;
   testID: string;
 }
 
-export function AdButton({ note, obstacle, earn, compact, ...button }: AdButtonProps) {
+export function AdButton({ note, obstacle, earn, ...button }: AdButtonProps) {
   const isOnline = useAdsOnline();
   const { run, isBusy, outcome } = useAction(earn);
   if (!isOnline) return <OfflineAdButton {...button} onPress={run} />;
@@ -34,17 +26,8 @@ export function AdButton({ note, obstacle, earn, compact, ...button }: AdButtonP
   const caption = obstacle ?? note;
   return (
     <>
-      <Button
-        {...button}
-        compact={compact}
-        disabled={isBusy || obstacle !== undefined}
-        onPress={run}
-      />
-      {outcome === 'unsaved' ? (
-        <StorageRefusal />
-      ) : (
-        <Feedback centred text={outcome && UNEARNED[outcome]} />
-      )}
+      <Button {...button} disabled={isBusy || obstacle !== undefined} onPress={run} />
+      <AdOutcome outcome={outcome} />
       {caption && (
         <AppText variant="caption" tone="quiet" centred>
           {caption}

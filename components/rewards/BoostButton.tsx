@@ -1,23 +1,39 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { BOOST_MINUTES } from '@/game/rewards/boost';
 import { useEngine } from '@/hooks/common/useEngine';
 import { useBoost } from '@/hooks/rewards/useRewards';
+import { formatNumber } from '@/utils/format';
 
 import { AdButton } from './AdButton';
 
+function describeObstacle({ minutesLeft, leftToday, cannotCount }: ReturnType<typeof useBoost>) {
+  const minutes = formatNumber(minutesLeft);
+  if (minutesLeft > 0) return t`Boost on for ${minutes} min more`;
+  if (leftToday === 0) return t`Both of today’s boosts are used`;
+  return cannotCount ? t`Needs motion access, to count the steps that it doubles` : undefined;
+}
+
+function describeTerms(leftToday: number) {
+  const [minutes, count] = [formatNumber(BOOST_MINUTES), formatNumber(leftToday)];
+  return t({
+    message: plural(leftToday, {
+      one: `One ad for ${minutes} minutes · ${count} left today`,
+      other: `One ad for ${minutes} minutes · ${count} left today`,
+    }),
+    comment: '{minutes} is always 60, and {count} is the boosts that are left.',
+  });
+}
+
 export function BoostButton() {
   const { rewards } = useEngine();
-  const { minutesLeft, leftToday, cannotCount } = useBoost();
-  const obstacle =
-    (minutesLeft > 0 && `Boost on for ${minutesLeft} min more`) ||
-    (leftToday === 0 && 'Both of today’s boosts are used') ||
-    (cannotCount && 'Needs motion access, to count the steps that it doubles') ||
-    undefined;
+  const boost = useBoost();
   return (
     <AdButton
-      label="2× XP Boost"
+      label={t`2× XP Boost`}
       icon="flash"
-      note={`One ad for ${BOOST_MINUTES} minutes · ${leftToday} left today`}
-      obstacle={obstacle}
+      note={describeTerms(boost.leftToday)}
+      obstacle={describeObstacle(boost)}
       earn={rewards.boost}
       testID="boost-button"
     />

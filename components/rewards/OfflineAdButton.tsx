@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -20,7 +21,7 @@ export function OfflineAdButton({ label, icon, ...rest }: OfflineAdButtonProps) 
         {label}
       </AppText>
       <AppText variant="caption" tone="quiet" style={styles.note}>
-        Needs a connection
+        {t`Needs a connection`}
       </AppText>
     </Touchable>
   );

@@ -1,47 +1,51 @@
-import { Banner } from '@/components/common/Banner';
-import { IconButton } from '@/components/common/IconButton';
-import { DAYS_BETWEEN_SAVERS } from '@/game/rewards/saver';
-import { useEngine } from '@/hooks/common/useEngine';
-import { useSaver } from '@/hooks/rewards/useRewards';
-import { formatCount } from '@/utils/format';
+import { t } from '@lingui/core/macro';
+import { StyleSheet, View } from 'react-native';
 
-import { AdButton } from './AdButton';
+import { Banner } from '@/components/common/Banner';
+import { Card } from '@/components/common/Card';
+import { CloseButton } from '@/components/common/CloseButton';
+import { useEngine } from '@/hooks/common/useEngine';
+import { describeNextSaver } from '@/hooks/rewards/saverWords';
+import { useAdsOnline, useSaver } from '@/hooks/rewards/useRewards';
+
+import { OfflineAdButton } from './OfflineAdButton';
+import { SaverOffer } from './SaverOffer';
 
 export function SaverCard() {
   const { rewards } = useEngine();
-  const { streak, shortfall, wasUsedToday, isDismissed } = useSaver();
-  if (isDismissed) return null;
+  const { streak, wasUsedToday, isDismissed } = useSaver();
+  const isOnline = useAdsOnline();
+  if (isDismissed || (streak === 0 && !wasUsedToday)) return null;
 
-  const dismiss = (
-    <IconButton icon="close" label="Dismiss Streak Saver" onPress={rewards.dismissSaver} />
-  );
+  const closing = { onClose: rewards.dismissSaver, closeLabel: t`Dismiss Streak Saver` };
   if (wasUsedToday)
     return (
       <Banner
         tint="mintWash"
         icon="flame"
-        title="Yesterday is saved"
-        text={`Your streak carries on. The next Saver is ${DAYS_BETWEEN_SAVERS} days away.`}
-        trailing={dismiss}
+        title={t`Yesterday is saved`}
+        text={describeNextSaver()}
+        {...closing}
       />
     );
-  if (!shortfall) return null;
+  if (isOnline) return <SaverOffer {...closing} testID="saver-card" />;
 
   return (
-    <Banner
-      icon="flame"
-      title={`Streak Saver · ${formatCount(streak, 'day')}`}
-      text={`${shortfall} An ad saves it, once in ${DAYS_BETWEEN_SAVERS} days.`}
-      trailing={dismiss}
-      testID="saver-card"
-    >
-      <AdButton
-        label="Keep my streak"
-        icon="play"
-        compact
-        earn={rewards.saveStreak}
-        testID="saver-button"
-      />
-    </Banner>
+    <Card style={styles.line} testID="saver-card">
+      <View style={styles.button}>
+        <OfflineAdButton
+          label={t`Streak Saver`}
+          icon="flame"
+          onPress={rewards.saveStreak}
+          testID="saver-button"
+        />
+      </View>
+      <CloseButton label={closing.closeLabel} onPress={closing.onClose} />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0, paddingEnd: 11 },
+  button: { flex: 1 },
+});

@@ -1,14 +1,8 @@
 import type { DayRecord } from '@/types/day';
 
-/** How a met day's figures, which may now fall short of its goal, came to count. */
-export type GoalMet =
-  | { how: 'plainly' }
-  | { how: 'beforeCorrection'; goal: number }
-  /** Before 1.2, a closed day did not keep the goal that it started with. */
-  | { how: 'beforeRaise'; goal: number | null };
-
-export function howGoalWasMet({ steps, counted, dailyGoal, startingGoal }: DayRecord): GoalMet {
-  if (steps >= dailyGoal) return { how: 'plainly' };
-  if (counted.steps >= dailyGoal) return { how: 'beforeCorrection', goal: dailyGoal };
-  return { how: 'beforeRaise', goal: counted.steps >= startingGoal ? startingGoal : null };
-}
+/**
+ * The goal that a met day reached: its last, or else the one from before a raise. Null for a raised
+ * day that was closed before 1.2, which kept only its last.
+ */
+export const goalThatWasMet = ({ counted, dailyGoal, startingGoal }: DayRecord) =>
+  [dailyGoal, startingGoal].find((goal) => counted.steps >= goal) ?? null;

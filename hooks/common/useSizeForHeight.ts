@@ -2,8 +2,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { clamp } from '@/utils/numbers';
 
-/** Heights between the status bar and the home bar. */
-const SMALLEST_HEIGHT = 568;
+/** Heights between the status bar and the home bar. Up to the first, all spare height is the scene's. */
+const SMALLEST_HEIGHT = 660;
 const FULL_HEIGHT = 820;
 
 /** Gives a size between what suits the smallest phones and what suits tall ones. */

@@ -5,6 +5,8 @@ import { suggestedGoal } from '@/stores/celebrations';
 import { useAction } from '../common/useAction';
 import { useAppState, useEngine } from '../common/useEngine';
 
+export const useHasGoalSuggestion = () => useAppState((state) => suggestedGoal(state) !== null);
+
 export function useGoalSuggestion() {
   const { store, celebrations, saveSettings } = useEngine();
   const suggestion = useAppState(suggestedGoal);
@@ -15,13 +17,20 @@ export function useGoalSuggestion() {
     if (isSeen) celebrations.seeGoalSuggestion();
   }, [isSeen, celebrations]);
 
-  const { run: accept } = useAction(async (dailyGoal: number) => {
+  const { run: accept, outcome } = useAction(async (dailyGoal: number) => {
     const { strideCm, weightKg, units } = store.getState().walker.profile;
-    await saveSettings({ dailyGoal, strideCm, weightKg, units });
-    celebrations.answerGoalSuggestion();
+    const isSaved = await saveSettings({ dailyGoal, strideCm, weightKg, units });
+    if (isSaved) celebrations.answerGoalSuggestion();
+    return isSaved;
   });
 
   return (
-    suggestion && { ...suggestion, current, accept, decline: celebrations.answerGoalSuggestion }
+    suggestion && {
+      ...suggestion,
+      current,
+      accept,
+      isRefused: outcome === false,
+      decline: celebrations.answerGoalSuggestion,
+    }
   );
 }

@@ -1,15 +1,16 @@
 import { nextPrizeAt } from '@/game/climb/comingBack';
 import { climbAt, rankOf } from '@/game/climb/levels';
-import { percentOf } from '@/game/days/day';
+import { dateAt } from '@/game/time/calendar';
 import { skyPhaseAt } from '@/game/time/skyPhase';
 import { currentNotice } from '@/stores/celebrations';
+import { lacksMotion } from '@/stores/rewards';
 import { HOURS } from '@/styles/skies';
-import type { DayRecord } from '@/types/day';
-import { formatCount, formatNumber, formatPercent } from '@/utils/format';
 import { memoizeLast } from '@/utils/memoizeLast';
 
+import { describeToday } from './todayWords';
 import { useAppState } from '../common/useEngine';
 import { useTheme } from '../common/useTheme';
+import { describeGoalMet } from '../goal/describeGoalMet';
 import { nextStarName } from '../sky/skyWords';
 
 // Each part of Home selects its own figures, so that a step redraws only those that it changed.
@@ -26,21 +27,20 @@ export function useHour() {
 export const useGoal = () =>
   useAppState((state) => ({
     goal: state.walker.today.dailyGoal,
-    goalMet: state.walker.today.goalMet,
+    metWords: state.walker.today.goalMet ? describeGoalMet(state.walker.today) : null,
     isCheering: currentNotice(state)?.kind === 'goal',
   }));
 
-function describeToday(day: DayRecord) {
-  const steps = `${formatNumber(day.steps)} of ${formatCount(day.dailyGoal, 'step')}`;
-  const rest = day.goalMet ? 'goal met' : `${formatNumber(day.dailyGoal - day.steps)} to go`;
-  return `Today’s steps: ${steps}, ${formatPercent(percentOf(day))}, ${rest}`;
-}
+export const useTodayInWords = () => describeToday(useAppState(({ walker }) => walker.today));
 
-export const useTodayInWords = () =>
-  useAppState(({ walker: { today } }) => ({ date: today.date, words: describeToday(today) }));
-
-export const useStreak = () =>
-  useAppState(({ game, walker }) => ({ days: game.streak, isGrowing: walker.today.goalMet }));
+/** True while a date's first reading is under way, which may bring a card of its own. */
+export const useMayNewsFollow = () =>
+  useAppState(
+    ({ reading, access, lastVisit, time }) =>
+      reading === 'pending' &&
+      !lacksMotion(access) &&
+      lastVisit.date !== dateAt(time.now, time.zone),
+  );
 
 export const useRank = () =>
   useAppState(({ game }) => ({ rank: rankOf(game.level), stars: game.stars }));

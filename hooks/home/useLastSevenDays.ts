@@ -15,13 +15,7 @@ const recordOn = (walker: Walker, date: DateKey) =>
 
 export const useLastSevenDates = () => useAppState(({ walker }) => weekUpTo(walker.today.date));
 
-export const useDayPercent = (date: DateKey) =>
-  useAppState(({ walker }) => {
-    const day = recordOn(walker, date);
-    return day ? percentOf(day) : 0;
-  });
-
-/** It leaves out today's percent, so that a step redraws no more than the arc. */
+/** It leaves out today's percent, so that a step redraws nothing. */
 export const useDayOutcome = (date: DateKey) =>
   useAppState(({ walker }) => {
     const day = recordOn(walker, date);

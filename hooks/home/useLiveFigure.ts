@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { asLastSeen, type DayAndXp } from '@/game/climb/comingBack';
+import { percentOf } from '@/game/days/day';
 import type { AppState } from '@/stores/state';
 
 import { useCountUp } from '../common/useCountUp';
@@ -10,6 +11,8 @@ import { useFollow } from '../common/useFollow';
 import { GLIDE } from '../common/useGlide';
 
 export type LiveFigure = (now: DayAndXp) => number;
+
+export const percentOfGoal: LiveFigure = ({ day }) => percentOf(day);
 
 const dayAndXpOf = ({ walker, game }: AppState): DayAndXp => ({
   day: walker.today,

@@ -1,6 +1,7 @@
 import { sampleShortOf } from '@/dev/samples/sampleShortOf';
 import { nextPrizeAt } from '@/game/climb/comingBack';
 import { rankOf } from '@/game/climb/levels';
+import { withProgress } from '@/game/walker/walker';
 
 import { LONG_DAY, fresh } from './ways';
 
@@ -26,6 +27,15 @@ const celebrationOf = (level) => async (app) => {
 
 const today = (days, steps) => (app) => app.openSample(days, { outings: [['09:00', 80, steps]] });
 
+const NOTHING_SHOWN_YET = { wereRemindersOffered: false, wasBackupMentioned: false };
+const withEveryCard = (walker) => withProgress(walker, NOTHING_SHOWN_YET);
+
+/** A sample's last six days are met. With 7 January they make a week, which 8 January ends. */
+export async function loseAWeek(app, change = undefined) {
+  await app.openSample(45, { outings: [['09:00', 80, 8080]], change });
+  await app.walkDays({ '2027-01-08': 300 });
+}
+
 export const HOME_SCENES = {
   'home-new': fresh('/'),
   'home-first-day': (app) => app.openSample(0),
@@ -44,6 +54,27 @@ export const HOME_SCENES = {
     await app.openAt('2027-01-08 16:00', '/levels');
     await app.id('boost-button').click();
     await app.tap('Back');
+  },
+  async 'home-four-cards'(app) {
+    await loseAWeek(app, withEveryCard);
+    await app.openAt('2027-01-09 09:00');
+  },
+  async 'home-honoured-run'(app) {
+    await loseAWeek(app);
+    await app.phone('setAds', 'offline');
+    await app.openAt('2027-01-08 12:00');
+    await app.openAt('2027-01-09 09:00');
+  },
+  'home-reminder-offer': (app) => app.openSample(1, { change: withEveryCard }),
+  async 'streak-sheet'(app) {
+    await app.openSample(200, { when: '2027-01-07 18:40' });
+    await app.id('streak-pill').click();
+  },
+  async 'streak-sheet-saved'(app) {
+    await HOME_SCENES['home-saver'](app);
+    await app.id('saver-button').click();
+    await app.id('saver-button').waitFor({ state: 'hidden' });
+    await app.id('streak-pill').click();
   },
   async 'home-lost-days'(app) {
     await app.openSample(3);
