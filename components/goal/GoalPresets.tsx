@@ -5,7 +5,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { GOAL_PRESETS } from '@/config/goals';
 import { useTheme } from '@/hooks/common/useTheme';
 import { RADIUS, SHADOW } from '@/styles/theme';
-import { formatEditable, formatNumber, formatSteps } from '@/utils/format';
+import { formatEditable, formatList, formatNumber, formatSteps } from '@/utils/format';
 
 interface GoalPresetsProps {
   /** The goal field's text. */
@@ -24,7 +24,7 @@ export function GoalPresets({ value, onChangeText }: GoalPresetsProps) {
             key={steps}
             role="radio"
             aria-checked={isChosen}
-            aria-label={`${name}, ${formatSteps(steps)}`}
+            aria-label={formatList([name, formatSteps(steps)])}
             onPress={() => onChangeText(formatEditable(steps))}
             style={[
               styles.preset,

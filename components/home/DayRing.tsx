@@ -12,7 +12,7 @@ import { useTheme } from '@/hooks/common/useTheme';
 import { useDayOutcome } from '@/hooks/home/useLastSevenDays';
 import { RADIUS } from '@/styles/theme';
 import type { DateKey } from '@/types/time';
-import { formatDay, formatPercent, formatWeekdayInitial } from '@/utils/format';
+import { formatDay, formatPercent, formatWeekdayInitial, labelled } from '@/utils/format';
 
 import { DAY_RING, DayArc } from './DayArc';
 
@@ -32,14 +32,12 @@ const LOOKS: Record<RingOutcome, Look> = {
   blank: { words: msg`nothing counted` },
 };
 
-function describeDay(date: DateKey, outcome: string, finalPercent: number | null) {
-  const day = formatDay(date);
-  if (finalPercent === null)
-    return t({ message: `${day}: ${outcome}`, comment: 'Spoken: "Wed 6 Jan: goal met".' });
+function describeOutcome(outcome: string, finalPercent: number | null) {
+  if (finalPercent === null) return outcome;
   const percent = formatPercent(finalPercent);
   return t({
-    message: `${day}: ${outcome}, at ${percent}`,
-    comment: 'Spoken: "Thu 7 Jan: short of the goal, at 65%".',
+    message: `${outcome}, at ${percent}`,
+    comment: 'Spoken: "short of the goal, at 65%".',
   });
 }
 
@@ -58,7 +56,7 @@ export const DayRing = memo(function DayRing({ date }: DayRingProps) {
   const hasArc = isToday ? outcome !== 'met' : finalPercent !== null;
   return (
     <Touchable
-      aria-label={describeDay(date, t(words), finalPercent)}
+      aria-label={labelled(formatDay(date), describeOutcome(t(words), finalPercent))}
       accessibilityHint={t`Opens the day`}
       onPress={() => navigate('Day', { date })}
       style={styles.day}

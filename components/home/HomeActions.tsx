@@ -11,7 +11,10 @@ export function HomeActions() {
   const { navigate } = useNavigation();
   const fit = useSizeForHeight();
   return (
-    <View style={[styles.actions, { paddingTop: fit(3, 10), paddingBottom: fit(6, 14) }]}>
+    <View
+      style={[styles.actions, { paddingTop: fit(3, 10), paddingBottom: fit(6, 14) }]}
+      testID="home-actions"
+    >
       <RoundButton
         label={t`Circuit`}
         icon="flag"

@@ -5,19 +5,9 @@ import { FigureRow } from '@/components/common/FigureRow';
 import { caloriesOf, distanceCmOf } from '@/game/days/day';
 import { useAppState } from '@/hooks/common/useEngine';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
-import { FORMAT_TENTHS_OF, distanceInTenths, formatNumber } from '@/utils/format';
+import { FORMAT_TENTHS_OF, distanceInTenths, formatCalories, formatMinutes } from '@/utils/format';
 
 import { Counting } from './Counting';
-
-function formatCalories(calories: number) {
-  const count = formatNumber(calories);
-  return t`${count} kcal`;
-}
-
-function formatMinutes(minutes: number) {
-  const count = formatNumber(minutes);
-  return t`${count} min`;
-}
 
 export function TodayFigures() {
   const units = useAppState(({ walker }) => walker.profile.units);
