@@ -24,7 +24,7 @@ export interface SeasonLook {
 
 export const SEASON_LOOKS: Record<Season, SeasonLook> = {
   spring: {
-    sky: { light: ['#FFCFE6', '#FFE6EE', '#F6FBE4'], dark: ['#34143C', '#48204C', '#34405C'] },
+    sky: { light: ['#FFC4E0', '#FFDAE9', '#FFF8EA'], dark: ['#34143C', '#48204C', '#34405C'] },
     outline: OUTLINES.Meadow,
     met: ['#96205F', '#CC3585', '#EE5CA6', '#FF8FC6', '#FFC4E1'],
     walked: ['#8A5FB5', '#B08AD9', '#C8A8EA', '#DEC8F7', '#F2E8FF'],
@@ -35,7 +35,7 @@ export const SEASON_LOOKS: Record<Season, SeasonLook> = {
     spoke: '#FF9CF8',
   },
   summer: {
-    sky: { light: ['#9FD8FF', '#CDEEFF', '#FFF8D9'], dark: ['#0B2440', '#0F3A55', '#1A4A54'] },
+    sky: { light: ['#9AD5FF', '#C2E8FF', '#EAFAFF'], dark: ['#0B2440', '#0F3A55', '#1A4A54'] },
     outline: OUTLINES.River,
     met: ['#08603F', '#0E9160', '#1FBC7E', '#55E0A2', '#ADF7D2'],
     walked: ['#2F86A3', '#56B2CC', '#7FCDE0', '#AAE3EF', '#DDF7FB'],
@@ -70,7 +70,7 @@ export const SEASON_LOOKS: Record<Season, SeasonLook> = {
 export const BEST_DAY: Shades = ['#A86A00', '#E8A006', '#FFC531', '#FFDF66', '#FFF5B8'];
 
 export const MONTH_TRAIL = {
-  light: { bed: '#FFFFFFB8', verge: '#FFFFFF4D', pebble: '#B4B0BE', halo: '#FFE27A80' },
+  light: { bed: '#FFFFFFD9', verge: '#FFFFFF66', pebble: '#B4B0BE', halo: '#FFE27A80' },
   dark: { bed: '#FFFFFF1F', verge: '#FFFFFF0D', pebble: '#8F8BA6', halo: '#FFE27A38' },
 } as const;
 

@@ -1,4 +1,4 @@
-import type { Recap } from '@/game/recap/recap';
+import { wasGoalUsual, type Recap } from '@/game/recap/recap';
 import type { Point } from '@/game/sky/constellations';
 import { seasonOn } from '@/game/trail/seasons';
 import type { Size } from '@/hooks/common/useMeasure';
@@ -12,15 +12,16 @@ const HUB = 0.5;
 /** Room around the wheel for the star on its best day. */
 const MARGIN = 12;
 const SHORTEST_SPOKE = 1.5;
-/** Added to a colour for the days that did not meet their goal. */
+/** Added to a colour for the few days that did not meet their goal. */
 const FAINTER = '99';
 
 const lineBetween = (...ends: Point[]) =>
   `M${ends.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 
 /** One spoke for each day, clockwise from the top, longer for more steps and in its season's colour. */
-export function layOutWheel({ days, bestDay }: Recap, box: Size, region: string | null) {
-  const rim = Math.min(box.width, box.height) / 2 - MARGIN;
+export function layOutWheel(recap: Recap, box: Size, region: string | null) {
+  const { days, bestDay } = recap;
+  const rim = Math.min(box.width - 2 * MARGIN, box.height) / 2 - MARGIN;
   const hub = rim * HUB;
   const lineWidth = (2 * Math.PI * hub * 1.02) / days.length;
   function pointAt(day: number, radius: number): Point {
@@ -37,7 +38,8 @@ export function layOutWheel({ days, bestDay }: Recap, box: Size, region: string 
   const spokes = days.map(({ date, goalMet }, day): Mark => {
     const colour = SEASON_LOOKS[seasonOn(date, region)].spoke;
     const length = Math.max(SHORTEST_SPOKE, (shares[day] ?? 0) * (rim - hub) * 0.96);
-    return [goalMet ? colour : `${colour}${FAINTER}`, spoke(day, hub, hub + length), lineWidth];
+    const isBright = goalMet || !wasGoalUsual(recap);
+    return [isBright ? colour : `${colour}${FAINTER}`, spoke(day, hub, hub + length), lineWidth];
   });
   const firsts = [...days.entries()].filter(([, { date }]) => date.endsWith('-01'));
   const best = days.findIndex(({ date }) => date === bestDay?.date);

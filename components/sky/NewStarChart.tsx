@@ -19,9 +19,9 @@ interface NewStarChartProps extends StarShow, Size {}
 /** A line runs to the new star, which flares and outshines the rest of its figure. */
 export function NewStarChart(props: NewStarChartProps) {
   const { constellation, place, staging, buildUpMs, width, height } = props;
-  const size = height * 0.62;
+  const size = height * 0.52;
   const chart = useMemo(
-    () => placeChart(constellation, { width, height }, { x: width / 6, y: height / 6 }),
+    () => placeChart(constellation, { width, height }, { x: width / 6, y: height / 7.5 }),
     [constellation, width, height],
   );
   const { x = 0, y = 0 } = chart.stars[place - 1] ?? {};

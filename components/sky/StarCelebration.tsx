@@ -55,7 +55,7 @@ export function StarCelebration({ star }: StarCelebrationProps) {
     >
       <SkyHeading title={title} name={name} testID="celebration-star" />
       <View style={styles.sky}>
-        <NewStarChart {...show} width={width} height={fit(196, 296)} />
+        <NewStarChart {...show} width={width} height={fit(200, 312)} />
         <Reveal isShown={staging.hasArrived} duration={buildUpMs / 3} style={styles.words}>
           <AppText variant="strong" centred style={{ fontSize: fit(14, 16) }}>
             {sky}

@@ -1,20 +1,29 @@
 import { CONSTELLATIONS } from '@/game/sky/constellations';
 import { test } from '@/test/browser/DemoApp';
+import { CELEBRATION_SCENES } from '@/test/browser/scenes/celebrations';
 
 import { pathFor, shoot } from './shoot';
 
 const ON_A_SHEET = 30;
 
+async function savePicture(app, name) {
+  const download = app.page.waitForEvent('download');
+  await app.tap('Share');
+  await (await download).saveAs(pathFor(`${name}-picture`));
+}
+
 test('the 88 constellations', async ({ app, page }) => {
   test.slow();
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.openSample(4400, { path: '/levels' });
-  await app.tap('Show all 88');
+  await app.id('atlas').waitFor();
   const cells = [];
-  for (const { number, name } of CONSTELLATIONS) {
-    await page.getByLabel(new RegExp(`^${name}, finished`)).press('Enter');
+  for (const { number, name } of CONSTELLATIONS.toReversed()) {
+    const tile = page.getByLabel(new RegExp(`^${name}, finished`));
+    if (!(await tile.count())) await app.button('Earlier constellations').press('Enter');
+    await tile.press('Enter');
     const chart = await page.getByLabel(`The stars of ${name}.`).screenshot();
-    cells.push(
+    cells.unshift(
       `<div><img src="data:image/png;base64,${chart.toString('base64')}">${number} · ${name}</div>`,
     );
     await app.id('celebration-dismiss').press('Enter');
@@ -31,13 +40,18 @@ test('the 88 constellations', async ({ app, page }) => {
   }
 });
 
-test('a constellation, frame by frame', async ({ app, page }) => {
+test('a constellation, frame by frame', async ({ app }) => {
   await app.openSample(87);
   await app.phone('walk', 30_000);
   await app.id('celebration-constellation').waitFor();
   for (const [frame, wait] of [300, 400, 1800].entries())
     await shoot(app, `constellation-frame-${frame + 1}`, wait);
-  const download = page.waitForEvent('download');
-  await app.tap('Share');
-  await (await download).saveAs(pathFor('constellation-picture'));
+  await savePicture(app, 'constellation');
 });
+
+for (const [name, show] of Object.entries(CELEBRATION_SCENES)) {
+  test(`${name}: its picture`, async ({ app }) => {
+    await show(app);
+    await savePicture(app, name);
+  });
+}

@@ -84,3 +84,6 @@ export function recapOf(pastDays: PastDays, period: Period): Recap {
     starsLit: starsAt(totalXp) - starsAt(xpBefore),
   };
 }
+
+/** Goals are worth showing where at least half the days with steps met theirs. */
+export const wasGoalUsual = ({ goalsMet, daysWalked }: Recap) => 2 * goalsMet >= daysWalked;

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 
 import { isYear, yearOf } from '@/game/recap/periods';
-import type { Recap } from '@/game/recap/recap';
+import { wasGoalUsual, type Recap } from '@/game/recap/recap';
 import type { Period } from '@/types/recap';
 import type { DateKey } from '@/types/time';
 import type { Units } from '@/types/walker';
@@ -70,7 +70,7 @@ export function recapFigures(recap: Recap, units: Units) {
   };
   if (!isYear(period)) {
     const met = { label: t`Goal met`, value: formatDays(goalsMet) };
-    return [distance, 2 * goalsMet >= daysWalked ? met : walked, best];
+    return [distance, wasGoalUsual(recap) ? met : walked, best];
   }
   const streak = {
     label: t({ message: 'Best streak', comment: 'Under a number of days. Short.' }),
