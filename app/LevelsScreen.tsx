@@ -1,45 +1,40 @@
-import { Fragment } from 'react';
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { Deferred } from '@/components/common/Deferred';
 import { Screen } from '@/components/common/Screen';
-import { Section } from '@/components/common/Section';
+import { BandSection } from '@/components/levels/BandSection';
 import { CairnHeader } from '@/components/levels/CairnHeader';
-import { RankRow } from '@/components/levels/RankRow';
+import { Stage } from '@/components/levels/Stage';
 import { BoostButton } from '@/components/rewards/BoostButton';
 import { Atlas } from '@/components/sky/Atlas';
-import { LEVELS_PER_BAND, RANKS } from '@/config/ranks';
+import { BANDS, TOP_LEVEL } from '@/config/ranks';
+import { useAppState } from '@/hooks/common/useEngine';
 import { useOpeningPlace } from '@/hooks/levels/useOpeningPlace';
 import { useAdsOnline } from '@/hooks/rewards/useRewards';
 
 export function LevelsScreen() {
-  const { scrollRef, opensOn, scrollHere, atlasRoom } = useOpeningPlace();
+  const { scrollRef, noteLayout, roomPastTheTop } = useOpeningPlace();
+  const isAtTop = useAppState(({ game }) => game.level === TOP_LEVEL);
   const isOnline = useAdsOnline();
 
   return (
     <Screen
-      title="Levels"
+      title={t`Levels`}
       top={<CairnHeader />}
       footer={isOnline && <BoostButton />}
       scrollRef={scrollRef}
     >
       <View>
-        {RANKS.map((rank) => (
-          <Fragment key={rank.level}>
-            {rank.level % LEVELS_PER_BAND === 1 && (
-              <Section
-                title={rank.band}
-                note={`Levels ${rank.level}–${rank.level + LEVELS_PER_BAND - 1}`}
-              />
-            )}
-            <RankRow rank={rank} onLayout={opensOn === rank.level ? scrollHere : undefined} />
-          </Fragment>
+        {BANDS.map((band) => (
+          <BandSection key={band} band={band} onRowLayout={noteLayout} />
         ))}
         <View
-          style={{ minHeight: atlasRoom }}
-          onLayout={opensOn === 'atlas' ? scrollHere : undefined}
+          style={{ minHeight: roomPastTheTop }}
+          onLayout={(event) => noteLayout('pastTheTop', event)}
         >
           <Deferred>
+            {isAtTop && <Stage />}
             <Atlas />
           </Deferred>
         </View>

@@ -14,7 +14,7 @@ interface LandWords {
 export const LAND_WORDS: Record<LandId, LandWords> = {
   Meadow: {
     name: msg({ message: 'Meadow', context: 'land' }),
-    company: msg`A rabbit walks with you.`,
+    company: msg`A rabbit walks with you`,
     landmarks: [
       [msg({ message: 'Cottage', context: 'waymark' }), msg`a cottage with a red door`],
       [msg({ message: 'Apple tree', context: 'waymark' }), msg`a bench under an apple tree`],
@@ -25,7 +25,7 @@ export const LAND_WORDS: Record<LandId, LandWords> = {
   },
   Woodland: {
     name: msg({ message: 'Woodland', context: 'land' }),
-    company: msg`A fox walks with you.`,
+    company: msg`A fox walks with you`,
     landmarks: [
       [msg({ message: 'Old oak', context: 'waymark' }), msg`an old oak`],
       [msg({ message: 'Signpost', context: 'waymark' }), msg`an owl’s signpost`],
@@ -36,7 +36,7 @@ export const LAND_WORDS: Record<LandId, LandWords> = {
   },
   River: {
     name: msg({ message: 'River', context: 'land' }),
-    company: msg`An otter walks with you.`,
+    company: msg`An otter walks with you`,
     landmarks: [
       [msg({ message: 'Stepping stones', context: 'waymark' }), msg`stepping stones`],
       [msg({ message: 'Ford', context: 'waymark' }), msg`a heron’s ford`],
@@ -47,7 +47,7 @@ export const LAND_WORDS: Record<LandId, LandWords> = {
   },
   Canyon: {
     name: msg({ message: 'Canyon', context: 'land' }),
-    company: msg`A roadrunner walks with you.`,
+    company: msg`A roadrunner walks with you`,
     landmarks: [
       [msg({ message: 'Oasis', context: 'waymark' }), msg`an oasis`],
       [msg({ message: 'Mesa', context: 'waymark' }), msg`a mesa`],
@@ -58,7 +58,7 @@ export const LAND_WORDS: Record<LandId, LandWords> = {
   },
   Highland: {
     name: msg({ message: 'Highland', context: 'land' }),
-    company: msg`A shaggy calf walks with you.`,
+    company: msg`A shaggy calf walks with you`,
     landmarks: [
       [msg({ message: 'Sheep hill', context: 'waymark' }), msg`a hill of sheep`],
       [msg({ message: 'Standing stones', context: 'waymark' }), msg`standing stones`],
@@ -69,7 +69,7 @@ export const LAND_WORDS: Record<LandId, LandWords> = {
   },
   Summit: {
     name: msg({ message: 'Summit', context: 'land' }),
-    company: msg`An ibex walks with you.`,
+    company: msg`An ibex walks with you`,
     landmarks: [
       [msg({ message: 'Ice cave', context: 'waymark' }), msg`an ice cave`],
       [msg({ message: 'Balloon', context: 'waymark' }), msg`a hot-air balloon`],
@@ -80,7 +80,7 @@ export const LAND_WORDS: Record<LandId, LandWords> = {
   },
   Coast: {
     name: msg({ message: 'Coast', context: 'land' }),
-    company: msg`A puffin walks with you.`,
+    company: msg`A puffin walks with you`,
     landmarks: [
       [msg({ message: 'Beach huts', context: 'waymark' }), msg`a row of beach huts`],
       [msg({ message: 'Shipwreck', context: 'waymark' }), msg`an old shipwreck`],
@@ -91,7 +91,7 @@ export const LAND_WORDS: Record<LandId, LandWords> = {
   },
   Vineyards: {
     name: msg({ message: 'Vineyards', context: 'land' }),
-    company: msg`A hedgehog walks with you.`,
+    company: msg`A hedgehog walks with you`,
     landmarks: [
       [msg({ message: 'Grape cart', context: 'waymark' }), msg`a cart of grapes`],
       [msg({ message: 'Pergola', context: 'waymark' }), msg`a table under a pergola`],
@@ -102,7 +102,7 @@ export const LAND_WORDS: Record<LandId, LandWords> = {
   },
   Lakes: {
     name: msg({ message: 'Lakes', context: 'land' }),
-    company: msg`A duck walks with you.`,
+    company: msg`A duck walks with you`,
     landmarks: [
       [msg({ message: 'Boathouse', context: 'waymark' }), msg`a red boathouse`],
       [msg({ message: 'Willow', context: 'waymark' }), msg`a swan under a willow`],
@@ -113,7 +113,7 @@ export const LAND_WORDS: Record<LandId, LandWords> = {
   },
   Jungle: {
     name: msg({ message: 'Jungle', context: 'land' }),
-    company: msg`A tiger cub walks with you.`,
+    company: msg`A tiger cub walks with you`,
     landmarks: [
       [msg({ message: 'Giant flower', context: 'waymark' }), msg`a giant flower`],
       [msg({ message: 'Toucan’s perch', context: 'waymark' }), msg`a toucan’s perch`],
@@ -124,7 +124,7 @@ export const LAND_WORDS: Record<LandId, LandWords> = {
   },
   Volcano: {
     name: msg({ message: 'Volcano', context: 'land' }),
-    company: msg`A tortoise walks with you.`,
+    company: msg`A tortoise walks with you`,
     landmarks: [
       [msg({ message: 'Basalt columns', context: 'waymark' }), msg`basalt columns`],
       [msg({ message: 'Geyser', context: 'waymark' }), msg`a geyser`],
@@ -135,7 +135,7 @@ export const LAND_WORDS: Record<LandId, LandWords> = {
   },
   Tundra: {
     name: msg({ message: 'Tundra', context: 'land' }),
-    company: msg`A reindeer walks with you.`,
+    company: msg`A reindeer walks with you`,
     landmarks: [
       [msg({ message: 'Stone giant', context: 'waymark' }), msg`a giant of stacked stones`],
       [msg({ message: 'Dog sled', context: 'waymark' }), msg`a dog sled`],

@@ -52,6 +52,11 @@ export const BAND_STYLES: Record<Band, BandStyle> = {
 /** The XP bar past the top level. */
 export const STAR_BAR: Gradient = ['#FFF0A0', '#FFB818'];
 
+export const WAYMARK_PASSED = { backgroundColor: '#8A5600', borderColor: '#FFD24A' };
+
+/** The silhouette of a landmark that is still to come. */
+export const WAYMARK_AHEAD = { light: '#8C9BB8', dark: '#121A33' } as const;
+
 export const LOCKED_STONE: BandStyle['stone'] = {
   lit: 220,
   shaded: 220,

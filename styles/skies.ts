@@ -10,6 +10,13 @@ export interface Backdrop {
 
 export const NIGHT = { sky: ['#0D0E2B', '#221C55', '#43328A'], ground: '#1B1C3C' } as const;
 
+export interface SkyView {
+  phase: SkyPhase;
+  scheme: Theme['scheme'];
+  /** How many constellations the walker has finished. */
+  finished: number;
+}
+
 export interface Hour {
   /** Overhead, behind the figures and at the horizon. */
   sky: readonly [string, string, string];

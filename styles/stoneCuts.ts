@@ -56,3 +56,6 @@ export const CROWNING_FINISH: Finish = {
   setting: 'gold',
   glints: 3,
 };
+
+/** Under others in a cairn, every stone is of one size and has a single ring of facets. */
+export const PILED_CUT: Partial<Finish> = { radius: 44, rings: [0.68], glints: 0 };

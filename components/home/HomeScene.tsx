@@ -1,42 +1,25 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { Landscape } from '@/components/scene/Landscape';
-import { landOf } from '@/components/scene/pieces';
-import { TOP_LEVEL } from '@/config/ranks';
+import { sceneLayout } from '@/components/scene/sceneLayout';
+import { horizonGradient } from '@/components/scene/skyShapes';
 import { useMeasure } from '@/hooks/common/useMeasure';
-import { useHour, useRank } from '@/hooks/home/useHome';
-import { mixColours } from '@/utils/colours';
+import { useSkyView } from '@/hooks/scene/useScene';
 
 import { Trail } from './Trail';
 
-const LEAST_HEIGHT = { hills: 28, trail: 60 };
-/** How far down the scene the sky turns to the horizon's colour. */
-const GLOW = { overHills: [0, 0.27, 0.6], underStars: [0, 0.48, 0.74] } as const;
-
-/** Fills its parent with as much of the trail as fits. */
+/** Fills its parent with the trail. It is drawn at its full size, and fitted before it is painted. */
 export function HomeScene() {
-  const [, sky, horizon] = useHour().sky;
-  const [measured, onLayout] = useMeasure();
-  // The art follows a new size or rank in slices, so that it never holds up a frame.
-  const size = useDeferredValue(measured);
-  const { rank, stars } = useDeferredValue(useRank());
+  const sky = useSkyView();
+  const fullSize = sceneLayout(useSafeAreaFrame().width, Infinity);
+  const [measured, onLayout, ref] = useMeasure();
+  const { width, height } = measured ?? fullSize;
   return (
-    <View onLayout={onLayout} style={StyleSheet.absoluteFill}>
-      {size && size.height >= LEAST_HEIGHT.hills && (
-        <LinearGradient
-          colors={[sky, mixColours(sky, horizon, 0.25), horizon]}
-          locations={GLOW[rank.level === TOP_LEVEL ? 'underStars' : 'overHills']}
-          style={styles.scene}
-        >
-          {size.height < LEAST_HEIGHT.trail ? (
-            <Landscape land={landOf(rank.level)} {...size} />
-          ) : (
-            <Trail rank={rank} stars={stars} {...size} />
-          )}
-        </LinearGradient>
-      )}
+    <View ref={ref} onLayout={onLayout} style={StyleSheet.absoluteFill}>
+      <LinearGradient {...horizonGradient(sky)} style={styles.scene}>
+        <Trail sky={sky} width={width} height={height} />
+      </LinearGradient>
     </View>
   );
 }

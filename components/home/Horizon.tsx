@@ -1,19 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Layer } from '@/components/scene/Layer';
-import { StarField } from '@/components/scene/StarField';
-import { weatherPieces } from '@/components/scene/pieces';
 import type { SceneLayout } from '@/components/scene/sceneLayout';
+import { horizonShapes } from '@/components/scene/skyShapes';
 import { ConstellationFigure } from '@/components/sky/ConstellationFigure';
 import { skyAt } from '@/game/sky/nightSky';
-import { useTheme } from '@/hooks/common/useTheme';
-import { useHour } from '@/hooks/home/useHome';
-import { LOW_SUN, sunAt } from '@/styles/scene/weather';
+import type { SkyView } from '@/styles/skies';
 
-/** Where the constellation hangs, in the land's own units. */
-const STAR_ROOM = { left: 150, right: 392, bottom: 92 };
+/** Where the constellation hangs, in the land's own units. Every land leaves this corner open. */
+const STAR_ROOM = { left: 290, right: 398, bottom: 62 };
 
 interface HorizonProps {
+  sky: SkyView;
   layout: SceneLayout;
   /** The sky that is free above the scene. */
   headroom: number;
@@ -21,20 +19,13 @@ interface HorizonProps {
   stars: number | null;
 }
 
-/** The sky behind the hills: a rising or setting sun, and the constellation in progress. */
-export function Horizon({ layout: { across, scale }, headroom, stars }: HorizonProps) {
-  const { phase } = useHour();
-  const { scheme } = useTheme();
-  const sunPlace = LOW_SUN[phase];
-  const sunHeight = stars === null ? 50 : 112;
+/** The sky behind the hills, and the constellation in progress. */
+export function Horizon({ sky, layout, headroom, stars }: HorizonProps) {
+  const { across, scale } = layout;
+  const shapes = horizonShapes(sky, layout);
   return (
     <>
-      {phase === 'night' && <StarField />}
-      {sunPlace !== undefined && (
-        <Layer
-          pieces={weatherPieces(sunAt(sunPlace * across, sunHeight * scale, 26 * scale), scheme)}
-        />
-      )}
+      {shapes.length > 0 && <Layer shapes={shapes} />}
       {stars !== null && (
         <View
           style={[styles.constellation, { left: STAR_ROOM.left * across, top: -headroom }]}
@@ -42,7 +33,7 @@ export function Horizon({ layout: { across, scale }, headroom, stars }: HorizonP
         >
           <ConstellationFigure
             {...skyAt(stars)}
-            on={scheme}
+            on={sky.scheme}
             width={(STAR_ROOM.right - STAR_ROOM.left) * across}
             height={STAR_ROOM.bottom * scale + headroom}
           />

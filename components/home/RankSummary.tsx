@@ -1,39 +1,48 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
-import { useNextPrize, useRank } from '@/hooks/home/useHome';
+import { useRank } from '@/hooks/home/useHome';
+import { describeWayOn, formatStars } from '@/hooks/scene/stopWords';
+import { useNextStop } from '@/hooks/scene/useScene';
 import { GUTTER } from '@/styles/theme';
-import { formatCount, formatXp } from '@/utils/format';
+import { formatXp } from '@/utils/format';
 
 import { Counting } from './Counting';
 import { XpBar } from './XpBar';
 
+function describeToday(xpEarned: number) {
+  const xp = formatXp(xpEarned);
+  return t({ message: `+${xp} today`, comment: 'Under the XP bar on Home. Short.' });
+}
+
 export function RankSummary() {
   const { rank, stars } = useRank();
-  const prize = useNextPrize();
+  const { level } = rank;
+  const nextStop = useNextStop();
   const fit = useSizeForHeight();
-  const small = [styles.text, { fontSize: fit(12, 14) }];
+  const small = { fontSize: fit(12, 14) };
   return (
     <View style={{ gap: fit(3, 6), paddingHorizontal: fit(14, GUTTER) }}>
       <View style={styles.row}>
         <AppText variant="title" role="heading" style={[styles.text, { fontSize: fit(17, 22) }]}>
           {rank.rankName}
         </AppText>
-        <AppText variant="strong" style={small}>
-          <Text testID="level">Level {rank.level}</Text>
-          {stars > 0 && ` · ${formatCount(stars, 'star')}`}
+        <AppText variant="strong" style={[styles.text, small]}>
+          <Text testID="level">{t`Level ${level}`}</Text>
+          {stars > 0 && ` · ${formatStars(stars)}`}
         </AppText>
       </View>
-      <XpBar rank={rank} prize={prize.name} />
+      <XpBar rank={rank} />
       <View style={styles.row}>
-        <AppText tone="quiet" style={small} testID="today-xp">
-          <Counting figure={({ day }) => day.xpEarned} format={(xp) => `+${formatXp(xp)} today`} />
+        <AppText tone="quiet" style={[styles.text, small]} testID="today-xp">
+          <Counting figure={({ day }) => day.xpEarned} format={describeToday} />
         </AppText>
-        <AppText tone="quiet" style={small} testID="xp-to-go">
+        <AppText tone="quiet" style={[styles.text, small]} testID="xp-to-go">
           <Counting
             figure={({ totalXp }) => totalXp}
-            format={(xp) => `${formatXp(prize.xp - xp)} to ${prize.name}`}
+            format={(xp) => describeWayOn(nextStop, nextStop - xp)}
           />
         </AppText>
       </View>
@@ -49,5 +58,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 6,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -21,9 +22,9 @@ export function Swatches({ label, swatches, chosen, onChoose }: SwatchesProps) {
       <View role="radiogroup" aria-label={label} style={styles.row}>
         {swatches.map(({ name, colour }, place) => (
           <Touchable
-            key={name}
+            key={colour}
             role="radio"
-            aria-label={`${name} ${label.toLowerCase()}`}
+            aria-label={t(name)}
             aria-checked={place === chosen}
             onPress={() => onChoose(place)}
             style={[styles.swatch, { borderColor: place === chosen ? ink : page }]}

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/common/Touchable';
+import { Companion } from '@/components/scene/Companion';
 import { Footprints } from '@/components/scene/Footprints';
 import { NextPrize } from '@/components/scene/NextPrize';
 import { OnTrail } from '@/components/scene/OnTrail';
@@ -11,66 +13,69 @@ import { SceneCairn } from '@/components/scene/SceneCairn';
 import { Scenery } from '@/components/scene/Scenery';
 import { WalkerFigure } from '@/components/scene/WalkerFigure';
 import { sceneLayout } from '@/components/scene/sceneLayout';
-import { TOP_LEVEL, type Rank } from '@/config/ranks';
+import { TOP_LEVEL } from '@/config/ranks';
+import { rankOf } from '@/game/climb/levels';
 import type { Size } from '@/hooks/common/useMeasure';
-import { useTheme } from '@/hooks/common/useTheme';
-import { useHour } from '@/hooks/home/useHome';
 import { useTrailWalk } from '@/hooks/home/useTrailWalk';
-import { describeSky } from '@/hooks/sky/skyWords';
-import { LANDS } from '@/styles/scene/lands';
-import { formatCount } from '@/utils/format';
+import { describeScene } from '@/hooks/scene/sceneWords';
+import { useSeason, useTrailPosition } from '@/hooks/scene/useScene';
+import { HOURS, type SkyView } from '@/styles/skies';
 
 import { Horizon } from './Horizon';
 import { WalkerSheet } from './WalkerSheet';
 
 interface TrailProps extends Size {
-  rank: Rank;
-  stars: number;
+  sky: SkyView;
 }
 
-function describeScene({ level, band, landmark }: Rank, stars: number) {
-  const land = `The ${band} trail, with your cairn of ${formatCount(level, 'stone')} and ${landmark}`;
-  return level === TOP_LEVEL ? `${land}. ${describeSky(stars)}` : land;
-}
-
-/** The walker on their way from the cairn to the next stone. */
-export const Trail = memo(function Trail({ rank, stars, width, height }: TrailProps) {
+/** The walker on their way from the cairn to the next stone or star. */
+export const Trail = memo(function Trail({ sky, width, height }: TrailProps) {
   const { navigate } = useNavigation();
-  const { light } = useHour();
-  const { scheme } = useTheme();
+  // New art is drawn in slices, so that it never holds up a frame of the celebration that it comes with.
+  const position = useDeferredValue(useTrailPosition());
+  const season = useSeason();
   const { along, paces } = useTrailWalk();
   const [isDressing, setIsDressing] = useState(false);
   const layout = sceneLayout(width, height);
-  const { level, band } = rank;
+  const { level, stars, place, hasCompany } = position;
+  const { band } = rankOf(level);
 
   return (
     <>
       <SceneBox layout={layout}>
         <Horizon
+          sky={sky}
           layout={layout}
           headroom={height - layout.height}
           stars={level === TOP_LEVEL ? stars : null}
         />
         <Touchable
-          aria-label={describeScene(rank, stars)}
-          accessibilityHint="Opens Levels"
+          aria-label={describeScene(position, season, sky)}
+          accessibilityHint={t`Opens Levels`}
           onPress={() => navigate('Levels')}
           style={StyleSheet.absoluteFill}
           testID="scene"
         >
-          <Scenery {...layout} level={level} daylight={light} />
-          <Footprints
-            layout={layout}
-            along={along}
-            colour={scheme === 'dark' ? 'glow' : LANDS[band].footprints}
+          <Scenery
+            {...layout}
+            place={place}
+            season={season}
+            daylight={HOURS[sky.scheme][sky.phase].light}
           />
+          <Footprints {...layout} along={along} land={place.land} />
           <SceneCairn level={level} layout={layout} />
           <NextPrize level={level} layout={layout} along={along} />
         </Touchable>
         <OnTrail layout={layout} along={along}>
+          <Companion
+            land={place.land}
+            isOut={hasCompany}
+            scale={layout.figureScale}
+            paces={paces}
+          />
           <Touchable
-            aria-label="Your walker"
-            accessibilityHint="Offers skin and jacket colours"
+            aria-label={t`Your walker`}
+            accessibilityHint={t`Offers skin and jacket colours`}
             onPress={() => setIsDressing(true)}
             style={styles.figure}
             testID="walker-figure"

@@ -12,8 +12,10 @@ import { TOP_LEVEL } from '@/config/ranks';
 import { useAppState } from '@/hooks/common/useEngine';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useRank } from '@/hooks/home/useHome';
+import { describeCairn } from '@/hooks/scene/sceneWords';
+import { usePlace, useSeason } from '@/hooks/scene/useScene';
 import { GUTTER, RADIUS } from '@/styles/theme';
-import { formatCount, formatXp } from '@/utils/format';
+import { formatXp } from '@/utils/format';
 
 const PADDING = 8;
 
@@ -24,13 +26,13 @@ export function CairnHeader() {
   const cairnHeight = fit(80, 122);
   const roomBeside = useSafeAreaFrame().width - 2 * (GUTTER + PADDING) - cairnWidth(cairnHeight);
   return (
-    <BandScene band={rank.band} style={[styles.scene, { height: fit(96, 160) }]}>
-      <View
-        accessible
-        role="img"
-        aria-label={`Your cairn of ${formatCount(rank.level, 'stone')}`}
-        style={styles.cairn}
-      >
+    <BandScene
+      band={rank.band}
+      land={usePlace().land}
+      season={useSeason()}
+      style={[styles.scene, { height: fit(96, 160) }]}
+    >
+      <View accessible role="img" aria-label={describeCairn(rank.level)} style={styles.cairn}>
         <Cairn level={rank.level} height={cairnHeight} />
       </View>
       <ShrinkToFit width={roomBeside} height={fit(94, 112)}>

@@ -1,10 +1,10 @@
-import { useDeferredValue } from 'react';
+import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { Stone } from '@/components/stones/Stone';
 import type { Rank } from '@/config/ranks';
 import { useEngine } from '@/hooks/common/useEngine';
 import { useTheme } from '@/hooks/common/useTheme';
@@ -12,31 +12,28 @@ import { useRankRow } from '@/hooks/levels/useRankRow';
 import { RADIUS } from '@/styles/theme';
 import { formatXp } from '@/utils/format';
 
-const STONE_SIZE = 48;
+import { ROW_STONE } from './StoneColumn';
 
 interface RankRowProps {
   rank: Rank;
-  onLayout?: (event: LayoutChangeEvent) => void;
+  onLayout: (level: number, event: LayoutChangeEvent) => void;
 }
 
-export function RankRow({ rank, onLayout }: RankRowProps) {
+/** It leaves room for its stone, which the band draws. */
+export const RankRow = memo(function RankRow({ rank, onLayout }: RankRowProps) {
   const { celebrations } = useEngine();
   const { isCurrent, isReached, detail } = useRankRow(rank);
   const theme = useTheme();
-  // The other stones follow the first frame, while the screen is still sliding in.
-  const hasStone = useDeferredValue(true, isCurrent);
 
   const row = {
     testID: `rank-${rank.level}`,
-    onLayout,
+    onLayout: (event: LayoutChangeEvent) => onLayout(rank.level, event),
     style: isCurrent
       ? [styles.row, styles.current, { backgroundColor: theme.mintWash, borderColor: theme.green }]
       : [styles.row, { borderColor: theme.hairline }],
     children: (
       <>
-        <View style={styles.stone}>
-          {hasStone && <Stone level={rank.level} size={STONE_SIZE} isLocked={!isReached} />}
-        </View>
+        <View style={styles.stone} />
         <View style={styles.words}>
           <View style={styles.line}>
             <AppText variant="strong" style={styles.name}>
@@ -54,7 +51,10 @@ export function RankRow({ rank, onLayout }: RankRowProps) {
               <View style={styles.replay}>
                 <Icon name="play-circle" size={16} tone="success" />
                 <AppText variant="label" tone="success">
-                  Replay
+                  {t({
+                    message: 'Replay',
+                    comment: 'A verb: shows a rank’s celebration again. Short.',
+                  })}
                 </AppText>
               </View>
             )}
@@ -67,16 +67,16 @@ export function RankRow({ rank, onLayout }: RankRowProps) {
   return (
     <Touchable
       {...row}
-      accessibilityHint="Replays the celebration"
-      onPress={() => celebrations.replay(rank.level)}
+      accessibilityHint={t`Replays the celebration`}
+      onPress={() => celebrations.showAgain({ kind: 'level', level: rank.level })}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 8, borderBottomWidth: 1 },
   current: { padding: 6, borderWidth: 2, borderBottomWidth: 2, borderRadius: RADIUS.button },
-  stone: { width: STONE_SIZE, height: STONE_SIZE },
+  stone: { width: ROW_STONE.size, height: ROW_STONE.size },
   words: { flex: 1, gap: 2, paddingRight: 4 },
   line: {
     flexDirection: 'row',

@@ -1,7 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { discs, type Paint } from '@/styles/scene/drawing';
+import type { LandId } from '@/config/lands';
+import { useTheme } from '@/hooks/common/useTheme';
+import { discs } from '@/styles/scene/drawing';
+import { artOf } from '@/styles/scene/lands';
 import { indices } from '@/utils/numbers';
 
 import { Layer } from './Layer';
@@ -20,14 +24,14 @@ const PRINTS = discs(
     .join(' '),
 );
 
-interface FootprintsProps {
-  layout: SceneLayout;
+interface FootprintsProps extends SceneLayout {
   along: SharedValue<number>;
-  colour: Paint;
+  land: LandId;
 }
 
 /** The part of the trail that has been walked. */
-export function Footprints({ layout, along, colour }: FootprintsProps) {
+export const Footprints = memo(function Footprints({ along, land, ...layout }: FootprintsProps) {
+  const colour = useTheme().scheme === 'dark' ? 'glow' : artOf(land).footprints;
   const { across } = layout;
   const walked = useAnimatedStyle(() => ({ width: (trailPlaceAt(along.get()) - 4) * across }));
   return (
@@ -39,7 +43,7 @@ export function Footprints({ layout, along, colour }: FootprintsProps) {
       </SceneBox>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   walked: { position: 'absolute', left: 0, top: 0, overflow: 'hidden' },

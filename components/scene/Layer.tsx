@@ -1,29 +1,38 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path, type SvgProps } from 'react-native-svg';
+import Svg, { Path, type SvgProps } from 'react-native-svg';
 
-import { pathPropsOf, type Piece } from './pieces';
+import { shapesOf, type Piece, type Shape } from './shapes';
 
-interface LayerProps extends Pick<SvgProps, 'viewBox' | 'preserveAspectRatio'> {
-  pieces: Piece[];
+interface ShapesProps extends SvgProps {
+  shapes: Shape[];
 }
 
-/** Rows of the art tables, on a sheet that fills its parent. */
-export function Layer({ pieces, ...box }: LayerProps) {
+export function Shapes({ shapes, ...svg }: ShapesProps) {
   return (
-    <View style={styles.layer} aria-hidden>
-      <Svg {...box} width="100%" height="100%">
-        {pieces.map(({ drawing, light, ...group }, piece) => (
-          <G key={piece} {...group} strokeLinecap="round" strokeLinejoin="round">
-            {drawing.map((mark, index) => (
-              <Path key={index} {...pathPropsOf(mark, light)} />
-            ))}
-          </G>
-        ))}
-      </Svg>
+    <Svg {...svg} strokeLinecap="round" strokeLinejoin="round" style={styles.svg} aria-hidden>
+      {shapes.map((shape, index) => (
+        <Path key={index} {...shape} />
+      ))}
+    </Svg>
+  );
+}
+
+interface LayerProps extends Pick<SvgProps, 'viewBox' | 'preserveAspectRatio'> {
+  shapes?: Shape[];
+  /** Drawn over the shapes. */
+  pieces?: Piece[];
+}
+
+/** Art on a sheet that fills its parent. */
+export function Layer({ shapes = [], pieces = [], ...box }: LayerProps) {
+  return (
+    <View style={styles.layer}>
+      <Shapes {...box} width="100%" height="100%" shapes={[...shapes, ...shapesOf(...pieces)]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  svg: { flexShrink: 0 },
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

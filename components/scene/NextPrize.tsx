@@ -29,7 +29,8 @@ export function NextPrize({ level, layout: { across, scale }, along }: NextPrize
   const filled = useAnimatedStyle(() => ({ height: size * (0.14 + 0.72 * along.get()) }));
 
   function draw(isLocked: boolean) {
-    if (level < TOP_LEVEL) return <Stone level={level + 1} size={size} isLocked={isLocked} />;
+    if (level < TOP_LEVEL)
+      return <Stone level={level + 1} size={size} isLocked={isLocked} shades={3} />;
     const { body, edge } = SETTINGS[isLocked ? 'locked' : 'gold'];
     return (
       <View style={{ width: size, height: size }}>

@@ -3,10 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Cairn } from '@/components/stones/Cairn';
 import { TOP_LEVEL } from '@/config/ranks';
-import { TOP_LAND } from '@/styles/scene/lands';
+import { SNOW_LIGHT } from '@/styles/scene/lands';
+import { ABOVE_THE_CLOUDS } from '@/styles/scene/lands/summit';
+import { NIGHT } from '@/styles/skies';
 
-import { Landscape } from './Landscape';
+import { Layer } from './Layer';
+import { SceneBox } from './SceneBox';
 import { WalkerFigure } from './WalkerFigure';
+import { groundPiece } from './pieces';
+import { sceneLayout, stretched } from './sceneLayout';
 
 interface NightCairnProps {
   width: number;
@@ -17,9 +22,13 @@ interface NightCairnProps {
 
 /** The walker beside their cairn on the summit, to stand at the foot of a night sky. */
 export function NightCairn({ width, height, children }: NightCairnProps) {
+  const layout = sceneLayout(width, height * 1.3);
+  const snowfield = { drawing: ABOVE_THE_CLOUDS, transform: stretched(layout), light: SNOW_LIGHT };
   return (
     <View aria-hidden style={[styles.scene, { width, height }]}>
-      <Landscape land={TOP_LAND} width={width} height={height * 1.3} />
+      <SceneBox layout={layout} style={styles.land}>
+        <Layer pieces={[snowfield, groundPiece(NIGHT.ground, layout)]} />
+      </SceneBox>
       <View>{children ?? <Cairn level={TOP_LEVEL} height={height} />}</View>
       <View style={[styles.figure, { left: Math.max(0, width / 2 - height * 1.05) }]}>
         <WalkerFigure band="Summit" scale={Math.min(1.2, height / 130)} />
@@ -30,5 +39,6 @@ export function NightCairn({ width, height, children }: NightCairnProps) {
 
 const styles = StyleSheet.create({
   scene: { alignItems: 'center', justifyContent: 'flex-end', direction: 'ltr' },
+  land: { position: 'absolute', left: 0, bottom: 0 },
   figure: { position: 'absolute', bottom: 4 },
 });

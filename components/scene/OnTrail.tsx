@@ -5,10 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { FIGURE_BOX } from '@/styles/scene/figure';
 import { TOUCH } from '@/styles/theme';
 
-import { trailHeightAt, trailPlaceAt, type SceneLayout } from './sceneLayout';
-
-/** Feet stand a little below the middle of the trail. */
-const FOOTING = 4;
+import { footingAt, type SceneLayout } from './sceneLayout';
 
 interface OnTrailProps {
   layout: SceneLayout;
@@ -25,12 +22,9 @@ export function OnTrail({
 }: OnTrailProps) {
   const width = Math.max(TOUCH, FIGURE_BOX.width * figureScale);
   const place = useAnimatedStyle(() => {
-    const x = trailPlaceAt(along.get());
+    const { x, y } = footingAt(along.get(), { across, scale });
     return {
-      transform: [
-        { translateX: x * across - width / 2 },
-        { translateY: (trailHeightAt(x) + FOOTING) * scale - height },
-      ],
+      transform: [{ translateX: x - width / 2 }, { translateY: y - height }],
     };
   });
   return <Animated.View style={[styles.figure, { width }, place]}>{children}</Animated.View>;

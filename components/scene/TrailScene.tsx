@@ -1,18 +1,26 @@
-import type { Season } from '@/config/lands';
-import { placeAt } from '@/game/trail/places';
+import { memo } from 'react';
 
-import { RankScene } from './RankScene';
-import { levelLike } from './pieces';
+import { useTheme } from '@/hooks/common/useTheme';
+import { useLook } from '@/hooks/home/useHome';
 
-interface TrailSceneProps {
-  xp: number;
-  season: Season;
+import { Layer } from './Layer';
+import { SceneBox } from './SceneBox';
+import { sceneLayout } from './sceneLayout';
+import { stillScene, type StillScene } from './stillScene';
+
+interface TrailSceneProps extends Pick<StillScene, 'xp' | 'season' | 'hasCompany'> {
   width: number;
   height: number;
-  hasCompany?: boolean;
 }
 
 /** A still picture of the trail at any XP, with no sky of its own. */
-export function TrailScene({ xp, width, height }: TrailSceneProps) {
-  return <RankScene level={levelLike(placeAt(xp))} width={width} height={height} />;
-}
+export const TrailScene = memo(function TrailScene({ width, height, ...scene }: TrailSceneProps) {
+  const { scheme } = useTheme();
+  const look = useLook();
+  const layout = sceneLayout(width, height);
+  return (
+    <SceneBox layout={layout}>
+      <Layer shapes={stillScene({ ...scene, scheme, look }, layout)} />
+    </SceneBox>
+  );
+});

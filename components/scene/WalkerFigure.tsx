@@ -7,8 +7,9 @@ import { useLook } from '@/hooks/home/useHome';
 import { FIGURE_BOX, figureParts, type FigurePart } from '@/styles/scene/figure';
 
 import { Layer } from './Layer';
+import { viewBoxOf } from './sceneLayout';
 
-const VIEW_BOX = `${FIGURE_BOX.left} ${FIGURE_BOX.top} ${FIGURE_BOX.width} ${FIGURE_BOX.height}`;
+const VIEW_BOX = viewBoxOf(FIGURE_BOX);
 
 interface SwingingPartProps extends FigurePart {
   scale: number;

@@ -1,72 +1,139 @@
-import type { Season } from '@/config/lands';
-import { BANDS, LEVELS_PER_BAND, TOP_LEVEL } from '@/config/ranks';
-import { rankOf } from '@/game/climb/levels';
+import type { LandId, Season } from '@/config/lands';
 import type { Place } from '@/game/trail/places';
-import { PAINTS, spotsOf, type Drawing, type Mark, type Paint } from '@/styles/scene/drawing';
-import { LANDMARKS } from '@/styles/scene/landmarks';
-import { bandLike, GROUND, LANDS, LAND_BOX, TOP_LAND, type Land } from '@/styles/scene/lands';
+import { PAINTS, spotsOf, type Drawing, type Paint, type Spot } from '@/styles/scene/drawing';
+import { GROUND, LAND_BOX, type Land, type Landmark } from '@/styles/scene/land';
+import { artOf, dimLightOf, groundOf, inSeason } from '@/styles/scene/lands';
+import {
+  SEASONAL_PAINTS,
+  type Art,
+  type Scatter,
+  type SeasonalPaint,
+} from '@/styles/scene/seasons';
 import type { Weather } from '@/styles/scene/weather';
 import type { Theme } from '@/styles/theme';
-import { mixColours, underLight } from '@/utils/colours';
+import { mixColours } from '@/utils/colours';
 
-import { standAt, stretched, trailPath, type SceneLayout } from './sceneLayout';
+import { movePath } from './movePath';
+import { onScreen, standAt, stretched, trailPath, type SceneLayout } from './sceneLayout';
+import { mergeApart, shapesOf, type Piece, type Shape } from './shapes';
 
-/** A drawing in its place, and the light on it. */
-export interface Piece {
-  drawing: Drawing;
-  transform?: string;
-  light?: string;
-  opacity?: number;
+export interface Lighting {
+  season: Season;
+  scheme: Theme['scheme'];
+  /** The light of the hour, where the scene follows the clock. */
+  daylight?: string;
 }
 
-const isNamed = (paint: string): paint is keyof typeof PAINTS => paint in PAINTS;
-
-export function pathPropsOf([paint, d, strokeWidth]: Mark, light = PAINTS.white) {
-  const own = isNamed(paint) ? PAINTS[paint] : paint;
-  const colour = paint === 'glow' || paint === 'flame' ? own : underLight(own, light);
-  return strokeWidth ? { d, fill: 'none', stroke: colour, strokeWidth } : { d, fill: colour };
+export interface Setting extends Lighting {
+  place: Place;
 }
 
-export const landOf = (level: number) =>
-  level === TOP_LEVEL ? TOP_LAND : LANDS[rankOf(level).band];
+/** How much of its own colour a landmark keeps in a dim light. */
+const BRIGHTENING = { newest: 0.78, passed: 0.3, air: 0.45 };
+
+const isSeasonal = (paint: string): paint is SeasonalPaint => paint in SEASONAL_PAINTS;
+
+export const paintFor = (art: Art, { paints }: Land, season: Season): Drawing =>
+  art.flatMap(([name, ...line]): Drawing => {
+    const paint = isSeasonal(name) ? inSeason(paints[name] ?? SEASONAL_PAINTS[name], season) : name;
+    return paint ? [[paint, ...line]] : [];
+  });
 
 /** In the dark a land keeps some light of its own, since a blue sky's alone turns sand to mud. */
-export function lightOn(land: Land, scheme: Theme['scheme'], daylight?: string) {
-  if (scheme === 'light') return daylight ?? PAINTS.white;
-  return daylight ? mixColours(daylight, land.dimLight, 0.45) : land.dimLight;
+export function lightOn(land: Land, { season, scheme, daylight }: Lighting, brightening = 0) {
+  const own = scheme === 'light' ? (daylight ?? PAINTS.white) : dimLightOf(land, season);
+  return mixColours(mixColours(daylight ?? own, own, 0.45), PAINTS.white, brightening);
 }
 
-export function landPieces(land: Land, layout: SceneLayout, light: string): Piece[] {
-  const trail: Mark = [land.trail, trailPath(0, LAND_BOX.width), 13];
-  return [
-    { drawing: [...land.terrain, trail], transform: stretched(layout), light },
-    ...[...land.behind, ...land.inFront].flatMap(([drawing, spots]) =>
-      spotsOf(spots).map((spot) => ({ drawing, transform: standAt(spot, layout), light })),
-    ),
-  ];
-}
-
-/** The band's landmarks so far. The newest is nearest and best lit, and the rest have fallen back. */
-export function landmarksAt(level: number, layout: SceneLayout, light: string) {
-  const place = (level - 1) % LEVELS_PER_BAND;
-  const drawings = LANDMARKS[rankOf(level).band];
-  const [spot = [0, 0, 1], ...passedSpots] = spotsOf(landOf(level).landmarkSpots);
-  const pieceOf = (index: number, at: typeof spot, brightening: number): Piece => ({
-    drawing: drawings[index] ?? [],
-    transform: standAt(at, layout),
-    light: mixColours(light, PAINTS.white, brightening),
-  });
-  return {
-    passed: passedSpots.slice(0, place).map((at, index) => pieceOf(index, at, 0.3)),
-    newest: pieceOf(place, spot, 0.78),
-    spot,
-  };
-}
+/** However many spots there are, each mark of the drawing stays one path. */
+const scatter = ([art, spots]: Scatter, land: Land, season: Season, layout: SceneLayout): Drawing =>
+  paintFor(art, land, season).map(([paint, path, lineWidth]) => [
+    paint,
+    spotsOf(spots)
+      .map((spot) => movePath(path, onScreen(spot, layout)))
+      .join(''),
+    lineWidth && lineWidth * layout.scale,
+  ]);
 
 export const groundPiece = (colour: Paint, layout: SceneLayout): Piece => ({
   drawing: [[colour, GROUND]],
   transform: stretched(layout),
 });
+
+/** A land's terrain, trail, ground and plants. */
+export function landShapes(id: LandId, lighting: Lighting, layout: SceneLayout): Shape[] {
+  const { season, scheme } = lighting;
+  const land = artOf(id);
+  const light = lightOn(land, lighting);
+  const terrain: Art = [...land.terrain, ['trail', trailPath(0, LAND_BOX.width), 13]];
+  return shapesOf(
+    { drawing: paintFor(terrain, land, season), transform: stretched(layout), light },
+    { drawing: land.plants.flatMap((plant) => scatter(plant, land, season, layout)), light },
+    groundPiece(groundOf(id, season, scheme), layout),
+  );
+}
+
+const snowOn = ({ snow }: Landmark): Art => (snow ? [['snow', snow]] : []);
+
+/** A landmark from afar. Its lines come in few widths, so that they can be merged with others. */
+export const distantLandmark = (
+  landmark: Landmark,
+  land: Land,
+  season: Season,
+  spot: Spot,
+): Drawing =>
+  paintFor([...landmark.form, ...snowOn(landmark)], land, season).map(
+    ([paint, path, lineWidth]) => [
+      paint,
+      movePath(path, spot),
+      lineWidth && Math.max(1, Math.round(lineWidth * spot[2] * 2)) / 2,
+    ],
+  );
+
+/** The newest landmark's spot is the first, and the others follow by their numbers. */
+const landmarkSpot = ({ landmarkSpots }: Land, index: number) =>
+  spotsOf(landmarkSpots)[index] ?? [0, 0, 0];
+
+/** The newest landmark alone, and where its foot is in points. */
+export function newestLandmark({ place, ...lighting }: Setting, layout: SceneLayout) {
+  const land = artOf(place.land);
+  const landmark = land.landmarks[place.newest];
+  const spot = landmarkSpot(land, 0);
+  const [x, y] = onScreen(spot, layout);
+  const piece: Piece = {
+    drawing: paintFor(
+      [...landmark.form, ...landmark.detail, ...snowOn(landmark)],
+      land,
+      lighting.season,
+    ),
+    transform: standAt(spot, layout),
+    light: lightOn(land, lighting, BRIGHTENING.newest),
+  };
+  return { piece, foot: { x, y } };
+}
+
+/** A land and its landmarks so far. The newest is nearest and best lit, and the rest have fallen back. */
+export function sceneryShapes(setting: Setting, layout: SceneLayout, lacksNewest = false): Shape[] {
+  const { place, season } = setting;
+  const land = artOf(place.land);
+  const light = lightOn(land, setting, BRIGHTENING.passed);
+  const passed = place.passed.map((number) => {
+    const spot = onScreen(landmarkSpot(land, number + 1), layout);
+    return shapesOf({
+      drawing: distantLandmark(land.landmarks[number], land, season, spot),
+      light,
+    });
+  });
+  return [
+    ...landShapes(place.land, setting, layout),
+    ...mergeApart(passed),
+    ...(lacksNewest ? [] : shapesOf(newestLandmark(setting, layout).piece)),
+    ...shapesOf({
+      drawing: scatter(inSeason(land.air, season), land, season, layout),
+      light: lightOn(land, setting, BRIGHTENING.air),
+    }),
+  ];
+}
 
 export function weatherPieces(
   { halo = [], cloud = [], solid = [] }: Weather,
@@ -74,24 +141,8 @@ export function weatherPieces(
 ): Piece[] {
   const isDark = scheme === 'dark';
   return [
-    ...halo.map((mark) => ({ drawing: [mark], opacity: isDark ? 0.1 : 0.32 })),
+    { drawing: halo, opacity: isDark ? 0.1 : 0.32 },
     { drawing: cloud, opacity: isDark ? 0.16 : 0.8 },
     { drawing: solid },
   ];
-}
-
-export const levelLike = ({ land, newest }: Place) =>
-  BANDS.indexOf(bandLike(land)) * LEVELS_PER_BAND + newest + 1;
-
-export interface Setting {
-  place: Place;
-  season: Season;
-  scheme: Theme['scheme'];
-}
-
-/** The newest landmark alone, and where its foot is in points. */
-export function newestLandmark({ place, scheme }: Setting, layout: SceneLayout) {
-  const level = levelLike(place);
-  const { newest, spot } = landmarksAt(level, layout, lightOn(landOf(level), scheme));
-  return { piece: newest, foot: { x: spot[0] * layout.across, y: spot[1] * layout.scale } };
 }

@@ -1,5 +1,6 @@
+import { CAIRN_BOX, cairnWidth } from '@/components/stones/cairnLayout';
 import type { Spot } from '@/styles/scene/drawing';
-import { LAND_BOX } from '@/styles/scene/lands';
+import { LAND_BOX } from '@/styles/scene/land';
 import { indices } from '@/utils/numbers';
 
 /** Things may be drawn this much larger than the land's width allows before they crowd. */
@@ -25,6 +26,15 @@ export function sceneLayout(width: number, mostHeight: number): SceneLayout {
 
 export const stretched = ({ across, scale }: SceneLayout) => `scale(${across} ${scale})`;
 
+/** A spot of the land, in points. */
+export const onScreen = (
+  [x, y, size]: [...Spot, ...number[]],
+  { across, scale }: SceneLayout,
+): Spot => [x * across, y * scale, size * scale];
+
+export const viewBoxOf = (box: Record<'left' | 'top' | 'width' | 'height', number>) =>
+  `${box.left} ${box.top} ${box.width} ${box.height}`;
+
 export const standAt = ([x, y, size]: [...Spot, ...number[]], { across, scale }: SceneLayout) =>
   `translate(${x * across} ${y * scale}) scale(${size * scale})`;
 
@@ -48,8 +58,29 @@ export function trailPlaceAt(along: number) {
   return TRAIL.start + (TRAIL.end - TRAIL.start) * along;
 }
 
-/** The foot of the cairn, and its height. */
-export const cairnSpot = (level: number): Spot => [82, 172, 44 + 16 * Math.sqrt(level)];
+/** Feet stand a little below the middle of the trail. */
+const FOOTING = 4;
+
+/** Where the figure's feet are, in points. */
+export function footingAt(along: number, { across, scale }: Pick<SceneLayout, 'across' | 'scale'>) {
+  'worklet';
+  const x = trailPlaceAt(along);
+  return { x: x * across, y: (trailHeightAt(x) + FOOTING) * scale };
+}
+
+/** How far behind the figure its animal walks. */
+export const AT_HEEL = 39;
+
+/** The box of a cairn of so many stones, in points, and how much it enlarges the cairn's own. */
+export function cairnFrame(level: number, layout: SceneLayout) {
+  const [x, y, height] = onScreen([80, 172, 48 + 12.5 * Math.sqrt(level)], layout);
+  return {
+    left: x - cairnWidth(height) / 2,
+    top: y - height,
+    height,
+    scale: height / CAIRN_BOX.height,
+  };
+}
 
 /** How far along the trail the figure poses, where it hides neither the cairn nor the landmark. */
 export const PAST_THE_LANDMARK = 0.94;

@@ -3,18 +3,28 @@ import { StyleSheet, type ViewProps } from 'react-native';
 
 import { Landscape } from '@/components/scene/Landscape';
 import { StarField } from '@/components/scene/StarField';
+import type { LandId, Season } from '@/config/lands';
 import type { Band } from '@/config/ranks';
 import { useMeasure } from '@/hooks/common/useMeasure';
 import { useTheme } from '@/hooks/common/useTheme';
 import { BAND_STYLES } from '@/styles/bands';
-import { LANDS } from '@/styles/scene/lands';
 
 interface BandSceneProps extends ViewProps {
   band: Band;
+  /** Past the top, the land is no longer the band's own. */
+  land?: LandId;
+  season?: Season;
 }
 
 /** A band's sky and land, behind whatever stands in it. */
-export function BandScene({ band, style, children, ...rest }: BandSceneProps) {
+export function BandScene({
+  band,
+  land = band,
+  season = 'summer',
+  style,
+  children,
+  ...rest
+}: BandSceneProps) {
   const { scheme } = useTheme();
   const [size, onLayout] = useMeasure();
   return (
@@ -25,7 +35,7 @@ export function BandScene({ band, style, children, ...rest }: BandSceneProps) {
       style={[styles.scene, style]}
     >
       {scheme === 'dark' && <StarField />}
-      {size && <Landscape land={LANDS[band]} {...size} />}
+      {size && <Landscape land={land} season={season} {...size} />}
       {children}
     </LinearGradient>
   );

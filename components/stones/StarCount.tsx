@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { useTheme } from '@/hooks/common/useTheme';
+import { formatStars } from '@/hooks/scene/stopWords';
 import { RADIUS } from '@/styles/theme';
-import { formatCount } from '@/utils/format';
 
 interface StarCountProps {
   stars: number;
@@ -16,7 +16,7 @@ export function StarCount({ stars, testID }: StarCountProps) {
     <View style={[styles.row, { backgroundColor: useTheme().raised }]}>
       <Icon name="star" size={15} tone="gold" />
       <AppText variant="label" style={styles.count} testID={testID}>
-        {formatCount(stars, 'star')}
+        {formatStars(stars)}
       </AppText>
     </View>
   );

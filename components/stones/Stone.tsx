@@ -1,20 +1,21 @@
-import Svg from 'react-native-svg';
+import { memo } from 'react';
 
-import { StoneShape } from './StoneShape';
-import { STONE_BOX } from './stoneLayers';
+import { Shapes } from '@/components/scene/Layer';
+
+import { STONE_BOX, stoneShapes } from './stoneLayers';
 
 interface StoneProps {
   level: number;
   size: number;
   isLocked?: boolean;
+  /** Fewer shades make fewer paths. */
+  shades?: number;
 }
 
 const VIEW_BOX = `${-STONE_BOX / 2} ${-STONE_BOX / 2} ${STONE_BOX} ${STONE_BOX}`;
 
-export function Stone({ size, ...stone }: StoneProps) {
+export const Stone = memo(function Stone({ size, shades, ...stone }: StoneProps) {
   return (
-    <Svg width={size} height={size} viewBox={VIEW_BOX} style={{ flexShrink: 0 }} aria-hidden>
-      <StoneShape {...stone} />
-    </Svg>
+    <Shapes width={size} height={size} viewBox={VIEW_BOX} shapes={stoneShapes([stone], shades)} />
   );
-}
+});

@@ -1,33 +1,42 @@
-import { LEVELS_PER_BAND, TOP_LEVEL } from '@/config/ranks';
+import type { Shape } from '@/components/scene/shapes';
+import { BANDS, LEVELS_PER_BAND, TOP_LEVEL } from '@/config/ranks';
 import { rankOf } from '@/game/climb/levels';
 import { BAND_STYLES, GLINT, LOCKED_STONE, SETTINGS, type BandStyle } from '@/styles/bands';
 import {
   CROWNING_FINISH,
   FINISHES,
   OUTLINES,
+  PILED_CUT,
   around,
   type Finish,
   type Point,
 } from '@/styles/stoneCuts';
-import { clamp, sum } from '@/utils/numbers';
+import { clamp } from '@/utils/numbers';
+
+import { cornerOf, cutFacets, scaled } from './facets';
 
 /** A stone is drawn around the origin, in a square of this size. */
 export const STONE_BOX = 100;
 
-export interface Layer {
-  d: string;
-  fill: string;
-  stroke: string;
-  strokeWidth: number;
+export interface PlacedStone {
+  level: number;
+  isLocked?: boolean;
+  x?: number;
+  y?: number;
+  scale?: number;
+  /** How it lies under others in a cairn. Its tilt is in degrees. */
+  piled?: { tilt: number; flattened: number };
 }
 
-interface Facet {
+/** A polygon of a stone. Those of one depth and colour become one path, whichever stones they are of. */
+interface Part extends Omit<Shape, 'd'> {
   corners: Point[];
-  /** From 0 in shadow to 1 in full light. */
-  light: number;
+  depth: number;
 }
 
-const SHADES = 8;
+/** Each band's facets take the depths from twice its index to one more, the brightest in front. */
+const DEPTH = { sunburst: -3, setting: -2, studs: -1, rim: 20, glint: 21 };
+
 /** How far round the outline each glint sits, and its size. */
 const GLINTS = [
   { turn: 0.3, size: 8 },
@@ -35,126 +44,104 @@ const GLINTS = [
   { turn: 0, size: 5.5 },
 ];
 
-const scaled = (points: Point[], by: number) => points.map(([x, y]): Point => [x * by, y * by]);
 const moved = (points: Point[], [dx, dy]: Point) => points.map(([x, y]): Point => [x + dx, y + dy]);
-const cornerOf = (ring: Point[], index: number): Point => ring[index % ring.length] ?? [0, 0];
 
 export const pathOf = (points: Point[]) =>
-  `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
+  `M${points.map(([x, y]) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`).join('L')}Z`;
 
-const midpoints = (ring: Point[]) =>
-  ring.map(([x, y], index): Point => {
-    const [nextX, nextY] = cornerOf(ring, index + 1);
-    return [(x + nextX) / 2, (y + nextY) / 2];
-  });
-
-/** Light falls from the upper left. */
-function facet(corners: Point[], base: number, contrast = 0.3): Facet {
-  const x = sum(corners.map((corner) => corner[0]));
-  const y = sum(corners.map((corner) => corner[1]));
-  return { corners, light: base - (contrast * (0.6 * x + 0.8 * y)) / (Math.hypot(x, y) || 1) };
+function colourOf(light: number, { lit, shaded, saturation, darkest = 27 }: BandStyle['stone']) {
+  const hue = Math.round(shaded + (lit - shaded) * light);
+  return `hsl(${hue}, ${saturation}%, ${Math.round(darkest + light * (88 - darkest))}%)`;
 }
 
-function cutFacets(outline: Point[], { rings, brilliant, table }: Finish): Facet[] {
-  const facets: Facet[] = [];
-  let outer = outline;
-  rings.forEach((size, depth) => {
-    const inner = scaled(brilliant ? midpoints(outer) : outer, size);
-    const base = 0.32 + depth * 0.14;
-    outer.forEach((corner, index) => {
-      const next = cornerOf(outer, index + 1);
-      const [under, underNext] = [cornerOf(inner, index), cornerOf(inner, index + 1)];
-      if (!brilliant) return facets.push(facet([corner, next, underNext, under], base + 0.08));
-      facets.push(facet([corner, next, under], base), facet([under, next, underNext], base + 0.2));
-    });
-    outer = inner;
-  });
-  if (table === 'flat') return [...facets, facet(outer, 0.88, 0)];
-  if (table === 'rose') {
-    const petals = midpoints(outer).flatMap((middle, index) => [
-      facet([[0, 0], cornerOf(outer, index), middle], 0.92, 0.1),
-      facet([[0, 0], middle, cornerOf(outer, index + 1)], 0.55, 0.15),
-    ]);
-    return [...facets, ...petals];
-  }
-
-  const notches = scaled(midpoints(outer), 0.42);
-  const star = outer.flatMap((corner, index) => [corner, cornerOf(notches, index)]);
-  return [...facets, facet(outer, 0.25, 0), facet(star, 1, 0)];
-}
-
-/** One path for each shade, which keeps a list of thirty stones light to draw. */
-function paintFacets(
-  facets: Facet[],
-  { lit, shaded, saturation, darkest = 27 }: BandStyle['stone'],
-): Layer[] {
-  const paths = new Map<number, string>();
-  const last = facets.at(-1);
-  const shadeOf = ({ light }: Facet) => Math.round(clamp(light, 0, 1) * SHADES) / SHADES;
-  for (const each of facets.slice(0, -1)) {
-    paths.set(shadeOf(each), (paths.get(shadeOf(each)) ?? '') + pathOf(each.corners));
-  }
-  const topmost: [number, string][] = last ? [[shadeOf(last), pathOf(last.corners)]] : [];
-  return [...paths, ...topmost].map(([light, d]) => {
-    const hue = Math.round(shaded + (lit - shaded) * light);
-    const fill = `hsl(${hue}, ${saturation}%, ${Math.round(darkest + light * (88 - darkest))}%)`;
-    // A hairline of the same colour closes the seams between facets.
-    return { d, fill, stroke: fill, strokeWidth: 0.3 };
-  });
-}
-
-function settingLayers(outline: Point[], finish: Finish, isLocked: boolean): Layer[] {
+function settingParts(outline: Point[], finish: Finish, { isLocked, piled }: PlacedStone): Part[] {
   if (!finish.setting) return [];
   const { body, edge } = SETTINGS[isLocked ? 'locked' : finish.setting];
+  if (piled) {
+    return [
+      {
+        corners: scaled(outline, 0.92),
+        depth: DEPTH.rim,
+        fill: 'none',
+        stroke: body,
+        strokeWidth: 4,
+      },
+    ];
+  }
+  const metal = (corners: Point[], depth: number) => ({
+    corners,
+    depth,
+    fill: body,
+    stroke: edge,
+    strokeWidth: 1.2,
+  });
   const rim = scaled(outline, 1.17);
-  const sunburst = around(32, (index) => [49, 39, 45, 39][index % 4] ?? 0);
-  const studs = rim.map((corner) =>
-    pathOf(
-      moved(
-        around(8, () => 4.4),
-        corner,
-      ),
-    ),
-  );
-  return [
-    finish === CROWNING_FINISH ? pathOf(sunburst) : '',
-    pathOf(rim),
-    finish.setting === 'gold' && finish !== CROWNING_FINISH ? studs.join('') : '',
-  ]
-    .filter(Boolean)
-    .map((d) => ({ d, fill: body, stroke: edge, strokeWidth: 1.2 }));
+  const setting = metal(rim, DEPTH.setting);
+  if (finish === CROWNING_FINISH) {
+    const sunburst = around(32, (index) => [49, 39, 45, 39][index % 4] ?? 0);
+    return [metal(sunburst, DEPTH.sunburst), setting];
+  }
+  const stud = around(8, () => 4.4);
+  const studded = finish.setting === 'gold' ? rim : [];
+  return [setting, ...studded.map((corner) => metal(moved(stud, corner), DEPTH.studs))];
 }
 
-function glintLayers(outline: Point[], { glints }: Finish): Layer[] {
-  const d = GLINTS.slice(0, glints)
-    .map(({ turn, size }) => {
-      const spot = cornerOf(scaled(outline, 0.72), Math.floor(turn * outline.length));
-      const sparkle = around(8, (index) => (index % 2 ? size / 4 : size));
-      return pathOf(moved(sparkle, spot));
-    })
-    .join('');
-  return d ? [{ d, fill: GLINT, stroke: GLINT, strokeWidth: 0 }] : [];
-}
+const glintParts = (outline: Point[], { glints }: Finish): Part[] =>
+  GLINTS.slice(0, glints).map(({ turn, size }) => {
+    const spot = cornerOf(scaled(outline, 0.72), Math.floor(turn * outline.length));
+    const sparkle = around(8, (index) => (index % 2 ? size / 4 : size));
+    return { corners: moved(sparkle, spot), depth: DEPTH.glint, fill: GLINT };
+  });
 
-function cutStone(level: number, isLocked: boolean): Layer[] {
+const finishOf = (level: number) =>
+  level === TOP_LEVEL ? CROWNING_FINISH : (FINISHES[(level - 1) % LEVELS_PER_BAND] ?? FINISHES[0]);
+
+function partsOf(stone: PlacedStone, shades: number): Part[] {
+  const { level, isLocked, piled } = stone;
   const { band } = rankOf(level);
-  const finish =
-    level === TOP_LEVEL
-      ? CROWNING_FINISH
-      : (FINISHES[(level - 1) % LEVELS_PER_BAND] ?? FINISHES[0]);
+  const finish = piled ? { ...finishOf(level), ...PILED_CUT } : finishOf(level);
   const outline = scaled(OUTLINES[band], finish.radius);
-  const colours = isLocked ? LOCKED_STONE : BAND_STYLES[band].stone;
+  const depth = 2 * BANDS.indexOf(band);
+  function face(corners: Point[], light: number, strokeWidth: number): Part {
+    const shade = Math.round(clamp(light, 0, 1) * shades) / shades;
+    const fill = colourOf(shade, isLocked ? LOCKED_STONE : BAND_STYLES[band].stone);
+    return { corners, depth: depth + shade, fill, stroke: fill, strokeWidth };
+  }
   return [
-    ...settingLayers(outline, finish, isLocked),
+    ...settingParts(outline, finish, stone),
     // A dark edge keeps a stone clear of a land of its own colour.
-    ...paintFacets([facet(outline, 0, 0)], colours).map((edge) => ({ ...edge, strokeWidth: 4 })),
-    ...paintFacets(cutFacets(outline, finish), colours),
-    ...(isLocked ? [] : glintLayers(outline, finish)),
+    face(outline, 0, 4),
+    // A hairline of the same colour closes the seams between facets.
+    ...cutFacets(outline, finish).map(({ corners, light }) => face(corners, light, 0.3)),
+    ...(isLocked ? [] : glintParts(outline, finish)),
   ];
 }
 
-const stones: Record<string, Layer[]> = {};
+function placing({ x = 0, y = 0, scale = 1, piled }: PlacedStone) {
+  const { tilt = 0, flattened = 1 } = piled ?? {};
+  const [cos, sin] = [Math.cos((tilt * Math.PI) / 180), Math.sin((tilt * Math.PI) / 180)];
+  return ([across, down]: Point): Point => [
+    x + (across * cos - down * sin) * scale,
+    y + (across * sin + down * cos) * scale * flattened,
+  ];
+}
 
-/** A rank's stone as paths, bottom first. Each is cut once, since cairns draw them by the dozen. */
-export const stoneLayers = (level: number, isLocked: boolean) =>
-  (stones[`${level} ${isLocked}`] ??= cutStone(level, isLocked));
+/** Stones of one size, with one path for each shade of a band however many they are. */
+export function stoneShapes(stones: PlacedStone[], shades = 8): Shape[] {
+  const paths = new Map<string, { depth: number; shape: Shape }>();
+  for (const stone of stones) {
+    const place = placing(stone);
+    for (const { corners, depth, fill, stroke, strokeWidth = 0 } of partsOf(stone, shades)) {
+      const d = pathOf(corners.map(place));
+      const key = `${depth} ${stroke}`;
+      const path = paths.get(key);
+      if (path) path.shape.d += d;
+      else
+        paths.set(key, {
+          depth,
+          shape: { d, fill, stroke, strokeWidth: strokeWidth * (stone.scale ?? 1) },
+        });
+    }
+  }
+  return [...paths.values()].sort((a, b) => a.depth - b.depth).map(({ shape }) => shape);
+}

@@ -1,23 +1,27 @@
 import { readFileSync } from 'node:fs';
 
-import { RANKS } from '@/config/ranks';
+import { LAND_IDS } from '@/config/lands';
 import { test } from '@/test/browser/DemoApp';
 import { SCENES } from '@/test/browser/scenes';
 import { openAtLevel, reachLevel } from '@/test/browser/scenes/home';
 
 import { look, pathFor, saveSheet } from './shoot';
+import { animalsSheet, landsSheet } from './trailSheets';
 
 const TIMES = ['07:00', '12:00', '19:00', '22:00'];
 
-test('the thirty scenes', async ({ app, page }) => {
-  test.slow();
-  const pictures = [];
-  for (const { level } of RANKS) {
-    await openAtLevel(app, level, { part: ((level * 3) % 10) / 10 + 0.05 });
-    await page.waitForTimeout(300);
-    pictures.push(await app.id('scene').screenshot());
+test('every land in every season, and the animals', async ({ page, colorScheme, viewport }) => {
+  test.skip(viewport.width !== 390, 'These sheets are the same at every size');
+  await page.setViewportSize({ width: 2000, height: 100 });
+  const sky = { scheme: colorScheme, phase: colorScheme === 'dark' ? 'night' : 'day' };
+  const sheets = [
+    ['animals', animalsSheet()],
+    ...LAND_IDS.map((land) => [land, landsSheet([land], sky)]),
+  ];
+  for (const [name, sheet] of sheets) {
+    await page.setContent(sheet);
+    await page.screenshot({ path: pathFor(`sheet-${name.toLowerCase()}`), fullPage: true });
   }
-  await saveSheet(page, pathFor('sheet-scenes'), pictures, 5);
 });
 
 test('Home from dawn to night', async ({ app, page }) => {

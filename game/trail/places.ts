@@ -1,6 +1,7 @@
 import { LANDMARK_NUMBERS, LAND_IDS, type LandId, type LandmarkNumber } from '@/config/lands';
 import { TOP_LEVEL, XP_PER_STAR } from '@/config/ranks';
 
+import { nextPrizeAt } from '../climb/comingBack';
 import { levelAt, starsAt, xpOfStar } from '../climb/levels';
 
 /** A point on the trail. There is one object for each, so places can be compared with `===`. */
@@ -56,3 +57,6 @@ export const nextWaymarkAt = (xp: number) =>
   levelAt(xp) === TOP_LEVEL
     ? waymarksOfStage(starsAt(xp)).find((waymark) => waymark.xp > xp)
     : undefined;
+
+/** The XP in all of whichever comes next: a rank, a waymark or a star. */
+export const nextStopAt = (xp: number) => nextWaymarkAt(xp)?.xp ?? nextPrizeAt(xp);

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { Rank } from '@/config/ranks';
 import { formatDate } from '@/utils/format';
 
@@ -12,8 +14,11 @@ export function useRankRow({ level, xpRequired }: Rank) {
     today: state.walker.today.date,
     way: level > state.game.level && describeWayTo(xpRequired, state),
   }));
-  const detail = reachedOn
-    ? `${isCurrent ? 'You are here ·' : 'Reached'} ${formatDate(reachedOn, today)}`
-    : way;
-  return { isCurrent, isReached: reachedOn !== undefined, detail };
+  if (!reachedOn) return { isCurrent, isReached: false, detail: way };
+  const date = formatDate(reachedOn, today);
+  return {
+    isCurrent,
+    isReached: true,
+    detail: isCurrent ? t`You are here · ${date}` : t`Reached ${date}`,
+  };
 }

@@ -1,4 +1,14 @@
+/** These give their own light, so the hour never dims them. */
+export const LIGHTS = {
+  glow: '#FFE27A',
+  flame: '#FF8A3C',
+  beam: '#FFE27A80',
+  aurora: '#3DE8B0B3',
+  auroraFringe: '#B98CFF80',
+};
+
 export const PAINTS = {
+  ...LIGHTS,
   white: '#FFFFFF',
   cream: '#FFF3D9',
   sand: '#F3CB85',
@@ -23,15 +33,16 @@ export const PAINTS = {
   slate: '#737A99',
   coal: '#34364F',
   gold: '#FFC531',
-  /** These two give their own light, so the hour never dims them. */
-  glow: '#FFE27A',
-  flame: '#FF8A3C',
+  orange: '#F58A35',
+  teal: '#2FBFB4',
+  grape: '#7B3FA8',
+  basalt: '#544E6B',
 };
 
 export type Paint = keyof typeof PAINTS | `#${string}`;
 
 /** A filled path, or a line where it has a width. */
-export type Mark = [paint: Paint, path: string, lineWidth?: number];
+export type Mark<Colour = Paint> = [paint: Colour, path: string, lineWidth?: number];
 
 /** Marks from the back to the front. Whatever stands on the ground has its foot at the origin. */
 export type Drawing = Mark[];

@@ -1,29 +1,37 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
 import { BANDS, type Band } from '@/config/ranks';
 import { mixColours } from '@/utils/colours';
 
 import { PAINTS, discs, type Drawing, type Paint } from './drawing';
 
 export interface Swatch {
-  name: string;
+  name: MessageDescriptor;
   colour: `#${string}`;
 }
 
 // A profile stores places in these lists, so new colours go at the end.
 export const SKINS: [Swatch, ...Swatch[]] = [
-  { name: 'Tan', colour: '#D19A6B' },
-  { name: 'Fair', colour: '#FAD7BD' },
-  { name: 'Golden', colour: '#EBBB85' },
-  { name: 'Brown', colour: '#A16A43' },
-  { name: 'Deep', colour: '#6B432C' },
+  { name: msg`Tan skin`, colour: '#D19A6B' },
+  { name: msg`Fair skin`, colour: '#FAD7BD' },
+  { name: msg`Golden skin`, colour: '#EBBB85' },
+  { name: msg`Brown skin`, colour: '#A16A43' },
+  { name: msg`Deep skin`, colour: '#6B432C' },
 ];
 
 export const JACKETS: [Swatch, ...Swatch[]] = [
-  { name: 'Red', colour: '#F0484E' },
-  { name: 'Blue', colour: '#2F7DE1' },
-  { name: 'Teal', colour: '#0FA396' },
-  { name: 'Violet', colour: '#8A55E0' },
-  { name: 'Pink', colour: '#F86FC5' },
+  { name: msg`Red jacket`, colour: '#F0484E' },
+  { name: msg`Blue jacket`, colour: '#2F7DE1' },
+  { name: msg`Teal jacket`, colour: '#0FA396' },
+  { name: msg`Violet jacket`, colour: '#8A55E0' },
+  { name: msg`Pink jacket`, colour: '#F86FC5' },
 ];
+
+export interface Look {
+  skin: number;
+  jacket: number;
+}
 
 /** The figure faces right, with its feet at the origin of this box. */
 export const FIGURE_BOX = { left: -24, top: -58, width: 48, height: 60 };
@@ -41,7 +49,7 @@ const legAt = (x: number, cloth: Paint): Drawing => [
 ];
 
 /** The figure's parts from the back to the front, with the kit of every band up to its own. */
-export function figureParts(band: Band, look: { skin: number; jacket: number }): FigurePart[] {
+export function figureParts(band: Band, look: Look): FigurePart[] {
   const skin = (SKINS[look.skin] ?? SKINS[0]).colour;
   const jacket = (JACKETS[look.jacket] ?? JACKETS[0]).colour;
   const sleeve = mixColours(jacket, PAINTS.coal, 0.22);

@@ -1,4 +1,5 @@
 import type { SkyPhase } from '@/types/time';
+import { indices } from '@/utils/numbers';
 
 import { discs, sparkles, spotsOf, type Drawing } from './drawing';
 
@@ -43,15 +44,38 @@ export const SKY_SIDES: Record<SkyPhase, [Weather, Weather]> = {
     },
     {
       solid: [
-        ['white', discs('12,14,1 66,70,1 34,112,.8 60,150,1.2 16,220,.8')],
-        ['white', sparkles('40,34,5.5 52,196,4')],
+        [
+          'white',
+          discs('12,14,1 66,20,1 34,112,.8 68,200,1.2 16,224,.8') + sparkles('60,72,5 62,156,3.6'),
+        ],
       ],
     },
   ],
 };
 
+/** So many stars, scattered across the land's width and down to `depth`, which is best a prime. */
+export const farStars = (count: number, depth: number) =>
+  discs(
+    indices(count)
+      .map((star) => [
+        (star * star * 37 + star * 91) % 397,
+        (star * 263) % depth,
+        0.6 + (star % 3) * 0.25,
+      ])
+      .join(' '),
+  );
+
+/** Where finished constellations stand, as "left,top,width,height": over the land, and beside the ring. */
+export const FINISHED_STAR_ROOMS = {
+  overLand: '98,0,80,50 2,0,76,42',
+  right: '14,164,62,60 22,84,56,64 4,0,70,62',
+  left: '4,164,62,60 2,84,56,64',
+};
+
+export const FAINT_STARLIGHT = { light: '#4B3F9E', dark: '#FFF3C8' };
+
 /** How far across the land the sun rises and sets. */
-export const LOW_SUN: Partial<Record<SkyPhase, number>> = { dawn: 34, dusk: 350 };
+export const LOW_SUN: Partial<Record<SkyPhase, number>> = { dawn: 34, dusk: 140 };
 
 /** The clouds that part in the finale. */
 export const CLOUD_BANKS: Record<'left' | 'right', Drawing> = {

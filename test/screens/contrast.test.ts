@@ -1,8 +1,9 @@
-import { lightOn } from '@/components/scene/pieces';
+import { lightOn, paintFor } from '@/components/scene/pieces';
+import { LAND_IDS, SEASONS } from '@/config/lands';
 import { BANDS } from '@/config/ranks';
 import { BAND_STYLES } from '@/styles/bands';
 import { PAINTS } from '@/styles/scene/drawing';
-import { LANDS } from '@/styles/scene/lands';
+import { artOf, groundOf } from '@/styles/scene/lands';
 import { HOURS } from '@/styles/skies';
 import { DARK, LIGHT } from '@/styles/theme';
 import { channelsOf, underLight } from '@/utils/colours';
@@ -17,6 +18,9 @@ function luminance(colour) {
 const contrast = (a, b) =>
   Math.max(luminance(a), luminance(b)) / Math.min(luminance(a), luminance(b));
 
+const inEverySeason = (coloursOf) =>
+  LAND_IDS.flatMap((land) => SEASONS.flatMap((season) => coloursOf(land, season)));
+
 // axe cannot judge text on a gradient, so these pairs are checked from the tokens.
 test.each([LIGHT, DARK])('text keeps 4.5:1 in the $scheme theme', (theme) => {
   const surfaces = [
@@ -30,15 +34,19 @@ test.each([LIGHT, DARK])('text keeps 4.5:1 in the $scheme theme', (theme) => {
   const hours = Object.values(HOURS[theme.scheme]);
   const underFigures = [
     ...hours.map(({ sky }) => sky[1]),
-    ...BANDS.map((band) => LANDS[band].ground[theme.scheme]),
+    ...inEverySeason((land, season) => groundOf(land, season, theme.scheme)),
   ];
   // Snow is the hard case in the dark.
-  const scenery = BANDS.flatMap((band) => [
-    ...BAND_STYLES[band].sky[theme.scheme],
-    ...LANDS[band].terrain.map(([paint]) =>
-      underLight(PAINTS[paint] ?? paint, lightOn(LANDS[band], theme.scheme)),
-    ),
-  ]);
+  const scenery = [
+    ...BANDS.flatMap((band) => BAND_STYLES[band].sky[theme.scheme]),
+    ...inEverySeason((id, season) => {
+      const land = artOf(id);
+      const light = lightOn(land, { season, scheme: theme.scheme });
+      return paintFor(land.terrain, land, season).map(([paint]) =>
+        underLight(PAINTS[paint] ?? paint, light),
+      );
+    }),
+  ];
   const grounds = {
     ink: [...surfaces, ...hours.map(({ sky }) => sky[0]), ...underFigures, ...scenery],
     quiet: [...surfaces, ...underFigures],

@@ -1,6 +1,22 @@
+import { sampleShortOf } from '@/dev/samples/sampleShortOf';
 import { withProgress } from '@/game/walker/walker';
 
 import { fresh, onboardingStep, sample } from './ways';
+
+export const MIDSEASON = {
+  spring: '2027-04-15',
+  summer: '2027-07-15',
+  autumn: '2027-10-15',
+  winter: '2027-01-15',
+};
+
+/** Opens Home on a sample walker with exactly so much XP. */
+export function openAtXp(app, xp, { when, meetsGoal = false }) {
+  const goal = meetsGoal ? 8000 : 0;
+  const short = sampleShortOf(xp - goal, { now: app.instant(when), zone: app.zone });
+  const steps = short.steps + goal;
+  return app.openSample(short.days, { when, outings: [['02:00', Math.ceil(steps / 110), steps]] });
+}
 
 const withNews = (days, news, path) => (app) =>
   app.openSample(days, { path, change: (walker) => withProgress(walker, news) });
