@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { BackupSettings } from '@/components/backup/BackupSettings';
@@ -9,6 +10,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { StorageRefusal } from '@/components/common/StorageRefusal';
+import { HealthSwitch } from '@/components/counting/HealthSwitch';
 import { StorageBanner } from '@/components/counting/StorageBanner';
 import { DeleteData } from '@/components/settings/DeleteData';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
@@ -19,21 +21,26 @@ export function SettingsScreen() {
   const { navigate } = useNavigation();
   const { form, save, isSaved, isRefused, isUnread } = useSettings();
   return (
-    <Screen title="Settings">
+    <Screen title={t`Settings`}>
       {isUnread && <StorageBanner />}
       <SettingsFields form={form} />
-      <Button label="Save" onPress={save} testID="settings-save" />
-      <Feedback centred tone="success" text={isSaved && 'Saved.'} />
+      <Button label={t`Save`} onPress={save} testID="settings-save" />
+      <Feedback centred tone="success" text={isSaved && t`Saved.`} />
       {isRefused && <StorageRefusal />}
       <AppText variant="label" tone="quiet" centred>
-        Changes apply from today. Earlier days keep theirs.
+        {t`Changes apply from today. Earlier days keep theirs.`}
       </AppText>
       <ReminderSettings />
       <BackupSettings />
-      <Section title="This phone">
-        <ListRow title="Counting status" icon="pulse" onPress={() => navigate('CountingStatus')} />
+      <Section title={t`This phone`}>
+        <HealthSwitch />
         <ListRow
-          title="About"
+          title={t`Counting status`}
+          icon="pulse"
+          onPress={() => navigate('CountingStatus')}
+        />
+        <ListRow
+          title={t`About`}
           icon="information-circle-outline"
           onPress={() => navigate('About')}
         />

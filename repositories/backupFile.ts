@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { totalOf } from '@/game/days/count';
 import { NO_HOURS, settingsOf } from '@/game/days/day';
 import type { Backup } from '@/types/backup';
-import type { Day } from '@/types/day';
+import { EXCUSES, type Day } from '@/types/day';
 import { fail, succeed, type Result } from '@/utils/result';
 
 import { AWARD_SCHEMAS, awardRows, awardsFrom } from './awards';
@@ -12,11 +12,12 @@ import { diarySchema } from './diary';
 import { duelSchema } from './duels';
 import { FORMAT, parseJson } from './envelope';
 import { completeFormat1 } from './format1/backup';
-import { gapSchema } from './gaps';
+import { completeFormat2 } from './format2/backup';
 import { packedHours } from './looseDay';
 import { packHours } from './packedDays';
 import { progressSchema } from './progress';
-import { count, hour, instant, profileSchema, shortList } from './schemas';
+import { count, daySettings, hour, instant, profileSchema, shortList } from './schemas';
+import { packTimeline, savedTimelineSchema } from './timeline';
 
 const APP = 'cairnstep';
 const MOST_STEPS_IN_A_DAY = 100_000_000;
@@ -30,9 +31,12 @@ const correction = v.object({ hour, steps: count, activeMinutes: count, madeAt: 
 const daySchema = v.pipe(
   v.object({
     ...dayFigures,
-    isDisrupted: flag,
+    startingGoal: v.optional(daySettings.dailyGoal),
+    excuse: v.optional(v.nullable(v.picklist(EXCUSES)), null),
+    stepsGuessedAway: v.optional(count, 0),
     isEstimated: flag,
-    hasInferredHours: flag,
+    hasForeignHours: flag,
+    hasHealthSteps: flag,
     hours: v.optional(packedHours),
     boostHours: v.optional(shortList(hour)),
     corrections: v.optional(shortList(correction)),
@@ -43,12 +47,18 @@ const daySchema = v.pipe(
     return timed.steps <= steps && steps <= MOST_STEPS_IN_A_DAY && isXpSound;
   }),
   v.transform(({ hours = NO_HOURS, boostHours = [], corrections = [], ...day }) =>
-    dayFrom(day, { ...day, hours, boostHours, corrections }),
+    dayFrom(day, {
+      ...day,
+      startingGoal: day.startingGoal ?? day.dailyGoal,
+      hours,
+      boostHours,
+      corrections,
+    }),
   ),
 );
 
 const backupSchema = v.object({
-  format: v.picklist([1, FORMAT]),
+  format: v.picklist([1, 2, FORMAT]),
   savedAt: instant,
   countingSince: instant,
   profile: profileSchema,
@@ -57,7 +67,7 @@ const backupSchema = v.object({
   badges: v.array(AWARD_SCHEMAS.badges),
   duels: v.array(duelSchema),
   days: v.pipe(v.array(daySchema), v.nonEmpty()),
-  gaps: v.optional(v.array(gapSchema), []),
+  timeline: v.optional(savedTimelineSchema),
   diary: v.optional(diarySchema, { batches: [], removedAt: 0 }),
 });
 
@@ -72,9 +82,12 @@ const spellOut = (day: Day): v.InferInput<typeof daySchema> => ({
   goalMet: day.goalMet,
   savedByStreakSaver: day.savedByStreakSaver,
   ...settingsOf(day),
-  isDisrupted: day.isDisrupted || undefined,
+  startingGoal: day.startingGoal === day.dailyGoal ? undefined : day.startingGoal,
+  excuse: day.excuse ?? undefined,
+  stepsGuessedAway: day.stepsGuessedAway || undefined,
   isEstimated: day.isEstimated || undefined,
-  hasInferredHours: day.hasInferredHours || undefined,
+  hasForeignHours: day.hasForeignHours || undefined,
+  hasHealthSteps: day.hasHealthSteps || undefined,
   hours: day.hours === NO_HOURS ? undefined : packHours(day.hours),
   boostHours: unlessEmpty(day.boostHours),
   corrections: unlessEmpty(day.corrections),
@@ -84,6 +97,7 @@ export function writeBackupFile({ completions, badges, days, ...rest }: Backup):
   const file: v.InferInput<typeof backupSchema> = {
     format: FORMAT,
     ...rest,
+    timeline: packTimeline(rest.timeline),
     challenges: awardRows(completions),
     badges: awardRows(badges),
     days: days.map(spellOut),
@@ -112,9 +126,11 @@ export function readBackupFile(text: string, zone: string): Result<Backup, FileP
 
   const file = v.safeParse(backupSchema, json, { abortEarly: true });
   if (!file.success) return fail('damaged');
-  const { format, challenges, badges, ...rest } = file.output;
+  const { format, challenges, badges, timeline, ...rest } = file.output;
   const read = { ...rest, completions: awardsFrom(challenges), badges: awardsFrom(badges) };
-  const backup = format === 1 ? completeFormat1(read, json, zone) : read;
+  const completeOlder = format === 1 ? completeFormat1 : completeFormat2;
+  const backup =
+    format === FORMAT ? timeline && { ...read, timeline } : completeOlder(read, json, zone);
   const isInOrder = read.days.every((day, index, days) => day.date > (days[index - 1]?.date ?? ''));
   return backup && isInOrder ? succeed(backup) : fail('damaged');
 }

@@ -1,3 +1,4 @@
+import { otherDaysOf } from '@/game/days/pastDays';
 import type { Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
@@ -6,23 +7,46 @@ import { KEY_PREFIX, type Collection } from './collection';
 import { encodePastDays } from './days';
 import { diaryCollection } from './diary';
 import { duelsCollection } from './duels';
-import { seal } from './envelope';
-import { gapsCollection } from './gaps';
+import { seal, type Envelope } from './envelope';
 import { profileCollection } from './profile';
 import { progressCollection } from './progress';
+import { timelineCollection } from './timeline';
 import { todayCollection } from './today';
 
-/** All but the closed days, which take several values. */
-export const COLLECTIONS: readonly Collection[] = [
+/** From one format to the next, these differ only by fields that have defaults. */
+const UNCHANGED = [
   profileCollection,
   progressCollection,
-  todayCollection,
-  gapsCollection,
   diaryCollection,
   challengesCollection,
   badgesCollection,
   duelsCollection,
 ];
+
+/** All but the closed days, which take several values. */
+export const COLLECTIONS: readonly Collection[] = [
+  ...UNCHANGED,
+  todayCollection,
+  timelineCollection,
+];
+
+/** The first step in opening an earlier format. */
+export function decodeUnchanged(values: ReadonlyMap<string, Envelope>) {
+  const parts: Partial<Walker> = {};
+  const damaged: string[] = [];
+  for (const { name, decode } of UNCHANGED) {
+    const value = values.get(name);
+    const decoded = value && decode(value.data, value.text, false);
+    Object.assign(parts, decoded?.parts);
+    if (decoded?.damaged) damaged.push(name);
+  }
+  return { parts, damaged };
+}
+
+function changedDays(walker: Walker, { pastDays = [], laterDays = [] }: Partial<Walker>) {
+  if (walker.pastDays === pastDays && walker.laterDays === laterDays) return [];
+  return encodePastDays(otherDaysOf(walker), otherDaysOf({ pastDays, laterDays }));
+}
 
 /** By key, the text of each value that holds a part which differs from what is `stored`. */
 export function storedValuesOf(walker: Walker, stored: Partial<Walker> = {}): [string, string][] {
@@ -31,9 +55,7 @@ export function storedValuesOf(walker: Walker, stored: Partial<Walker> = {}): [s
   );
   return changed
     .map(({ name, encode }): [string, unknown] => [name, encode(walker)])
-    .concat(
-      walker.pastDays === stored.pastDays ? [] : encodePastDays(walker.pastDays, stored.pastDays),
-    )
+    .concat(changedDays(walker, stored))
     .map(([name, data]) => [KEY_PREFIX + name, seal(data)]);
 }
 

@@ -4,7 +4,6 @@ import { isRealDate } from '@/game/time/calendar';
 import { DIARY_SOURCES, type Diary } from '@/types/diary';
 
 import { soundFields, type Collection } from './collection';
-import { looseDay, packLooseDay } from './looseDay';
 import { count, instant } from './schemas';
 
 const fitsItsMonth = ([month, steps]: [string, number[]]) =>
@@ -20,23 +19,15 @@ export const diarySchema = v.object({
   removedAt: instant,
 });
 
-const earlier = v.object({
-  answer: v.nullable(v.picklist(['accepted', 'declined'])),
-  days: v.array(looseDay),
-});
-
 /** All that came before the first day. */
 export const diaryCollection: Collection = {
   name: 'diary',
-  holds: ['diary', 'earlier'],
-  encode: (walker) => ({
-    diary: walker.diary,
-    earlier: { ...walker.earlier, days: walker.earlier.days.map(packLooseDay) },
-  }),
+  holds: ['diary'],
+  encode: ({ diary }) => ({ diary }),
   decode(data, _text, isIntact) {
     // Years of imported days are not checked one by one at each launch.
     const diary = isIntact ? v.custom<Diary>(Boolean) : diarySchema;
-    const { fields, damaged } = soundFields({ diary, earlier }, data);
+    const { fields, damaged } = soundFields({ diary }, data);
     return { parts: fields, damaged };
   },
 };

@@ -18,7 +18,7 @@ export const duelSchema = v.object({
   endDate: dateKey,
   mySteps: v.nullable(count),
   opponentSteps: v.nullable(count),
-  countsEarlierSteps: v.optional(v.boolean(), false),
+  earlierSteps: v.optional(count, 0),
   isRemoved: v.optional(v.boolean(), false),
   listChangedAt: v.optional(instant, 0),
 });
@@ -37,7 +37,7 @@ const pack = (duel: Duel) => ({
     duel.endDate,
     duel.mySteps,
     duel.opponentSteps,
-    Number(duel.countsEarlierSteps),
+    duel.earlierSteps,
     Number(duel.isRemoved),
     duel.listChangedAt,
   ],
@@ -58,7 +58,7 @@ const unpack = ({ row }: Packed) =>
     endDate: row[7],
     mySteps: row[8],
     opponentSteps: row[9],
-    countsEarlierSteps: row[10] === 1,
+    earlierSteps: row[10],
     isRemoved: row[11] === 1,
     listChangedAt: row[12],
   }) as Duel;

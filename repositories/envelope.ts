@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { checksumOf } from './checksum';
 
-export const FORMAT = 2;
+export const FORMAT = 3;
 
 const envelopeSchema = v.object({ format: v.number(), data: v.optional(v.unknown()) });
 
@@ -14,7 +14,8 @@ export function parseJson(text: string): unknown {
   }
 }
 
-const headOf = (json: string) => `{"format":${FORMAT},"check":"${checksumOf(json)}","data":`;
+const headOf = (json: string, format = FORMAT) =>
+  `{"format":${format},"check":"${checksumOf(json)}","data":`;
 const HEAD_LENGTH = headOf('').length;
 
 export function seal(data: unknown) {
@@ -28,13 +29,13 @@ export interface Envelope {
   /** Both undefined when the text is not JSON of the expected shape. */
   format: number | undefined;
   data: unknown;
-  /** It is exactly as this format wrote it. */
+  /** It is exactly as it was written. Format 1 has no checksum, so it never is. */
   isIntact: boolean;
 }
 
 export function unseal(text: string): Envelope {
   const envelope = v.safeParse(envelopeSchema, parseJson(text));
   const { format, data } = envelope.success ? envelope.output : {};
-  const isIntact = format === FORMAT && text.startsWith(headOf(text.slice(HEAD_LENGTH, -1)));
+  const isIntact = text.startsWith(headOf(text.slice(HEAD_LENGTH, -1), format ?? 0));
   return { text, format, data, isIntact };
 }

@@ -6,7 +6,7 @@ import { packDay, packHours, unpackDay, unpackHours } from './packedDays';
 import { count } from './schemas';
 
 const COUNT = String.raw`(\d{1,9}(:\d{1,9}){0,2})?`;
-const ROW = String.raw`^\d{4}-\d\d-\d\d,${COUNT},\d+(,[1-9][\d.]*){3}(,[\d:]*)+$`;
+const ROW = String.raw`^\d{4}-\d\d-\d\d,${COUNT},\d[\d:]*(,[1-9][\d.:]*){3}(,[\d:]*)+$`;
 
 export const packedHours = v.pipe(
   v.string(),
@@ -15,9 +15,12 @@ export const packedHours = v.pipe(
 );
 
 /** A day that is kept outside the closed ones, with its hours beside it. */
-export const packLooseDay = (day: Day) => [packDay(day), packHours(day.hours), day.startingGoal];
+export const packLooseDay = (day: Day) => [packDay(day), packHours(day.hours)];
 
 export const looseDay = v.pipe(
-  v.tuple([v.pipe(v.string(), v.regex(new RegExp(ROW))), packedHours, count]),
-  v.transform(([row, hours, startingGoal]) => unpackDay(row, { hours, startingGoal })),
+  v.tuple([v.pipe(v.string(), v.regex(new RegExp(ROW))), packedHours, v.optional(count)]),
+  // Format 2 has the starting goal beside the row.
+  v.transform(([row, hours, startingGoal]) =>
+    unpackDay(row, { hours, ...(startingGoal && { startingGoal }) }),
+  ),
 );

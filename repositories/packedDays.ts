@@ -1,6 +1,6 @@
 import { NO_COUNT } from '@/game/days/count';
 import { NO_HOURS, blankDay, revise } from '@/game/days/day';
-import type { Count, Day, DayRecord } from '@/types/day';
+import { EXCUSES, type Count, type Day, type DayRecord } from '@/types/day';
 import type { DateKey } from '@/types/time';
 
 import { checksumOf } from './checksum';
@@ -9,19 +9,10 @@ import { checksumOf } from './checksum';
 const DAY_FLAGS = [
   'goalMet',
   'savedByStreakSaver',
-  'isDisrupted',
+  'hasHealthSteps',
   'isEstimated',
-  'hasInferredHours',
+  'hasForeignHours',
 ] as const;
-
-export const packFlags = <Name extends string>(names: readonly Name[], of: Record<Name, boolean>) =>
-  names.reduce((bits, name, bit) => (of[name] ? bits | (1 << bit) : bits), 0);
-
-export function unpackFlags<Name extends string>(names: readonly Name[], bits: number) {
-  const flags: Partial<Record<Name, boolean>> = {};
-  names.forEach((name, bit) => (flags[name] = (bits & (1 << bit)) > 0));
-  return flags;
-}
 
 const numbersIn = (text: string | undefined) => (text ? text.split(':').map(Number) : []);
 
@@ -40,13 +31,31 @@ export const packHours = (hours: readonly Count[]) => hours.map(packCount).join(
 export const unpackHours = (text: string | undefined) =>
   text ? text.split(',').map(unpackCount) : NO_HOURS;
 
+/** `flags:excuse:unreadSeconds:stepsGuessedAway`, without its trailing zeros. */
+function packMarks(day: DayRecord) {
+  const flags = DAY_FLAGS.reduce((bits, name, bit) => (day[name] ? bits | (1 << bit) : bits), 0);
+  const excuse = day.excuse ? EXCUSES.indexOf(day.excuse) + 1 : 0;
+  return `${flags}:${excuse}:${day.unreadSeconds}:${day.stepsGuessedAway}`.replace(/(:0)+$/, '');
+}
+
+function unpackMarks(text: string | undefined) {
+  const [flags = 0, excuse = 0, unreadSeconds = 0, stepsGuessedAway = 0] = numbersIn(text);
+  const marks: Partial<Day> = {
+    excuse: EXCUSES[excuse - 1] ?? null,
+    unreadSeconds,
+    stepsGuessedAway,
+  };
+  DAY_FLAGS.forEach((name, bit) => (marks[name] = (flags & (1 << bit)) > 0));
+  return marks;
+}
+
 export function packDay(day: DayRecord) {
   const { date, counted, dailyGoal, strideCm, weightKg, boostHours, corrections } = day;
   return [
     date,
     packCount(counted),
-    packFlags(DAY_FLAGS, day),
-    dailyGoal,
+    packMarks(day),
+    day.startingGoal === dailyGoal ? dailyGoal : `${dailyGoal}:${day.startingGoal}`,
     strideCm,
     weightKg,
     boostHours.join(':'),
@@ -57,9 +66,10 @@ export function packDay(day: DayRecord) {
 }
 
 export function unpackDay(row: string, rest: Partial<Day> = { isClosed: true }): Day {
-  const [date = '', counted, flags, goal, stride, weight, boostHours, ...corrections] =
+  const [date = '', counted, marks, goals, stride, weight, boostHours, ...corrections] =
     row.split(',');
-  const settings = { dailyGoal: Number(goal), strideCm: Number(stride), weightKg: Number(weight) };
+  const [dailyGoal = 0, startingGoal = dailyGoal] = numbersIn(goals);
+  const settings = { dailyGoal, strideCm: Number(stride), weightKg: Number(weight) };
   return revise(blankDay(date, settings), {
     counted: unpackCount(counted),
     boostHours: numbersIn(boostHours),
@@ -71,7 +81,8 @@ export function unpackDay(row: string, rest: Partial<Day> = { isClosed: true }):
         activeMinutes,
         madeAt,
       })),
-    ...unpackFlags(DAY_FLAGS, Number(flags)),
+    startingGoal,
+    ...unpackMarks(marks),
     ...rest,
   });
 }

@@ -26,6 +26,9 @@ export const progressSchema = v.object({
   lastBackupAt: v.optional(v.nullable(instant), null),
   hasUnseenRepair: v.optional(v.boolean(), false),
   wasBackupMentioned: v.optional(v.boolean(), false),
+  earlierStepsAnswer: v.optional(v.nullable(v.picklist(['accepted', 'declined'])), 'declined'),
+  isHealthNewsDue: v.optional(v.boolean(), true),
+  wereRestartsExplained: v.optional(v.boolean(), false),
   honouredRunEnd: v.optional(v.nullable(dateKey), null),
   wereRemindersOffered: v.optional(v.boolean(), false),
 });

@@ -1,4 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
+import { splitAround } from '@/game/days/pastDays';
 import type { KeyValueStorage } from '@/services/storage';
 import type { Walker } from '@/types/walker';
 import { fail, succeed, type Result } from '@/utils/result';
@@ -8,6 +9,7 @@ import { COLLECTIONS } from './collections';
 import { DAYS, HOURS, decodePastDays, salvagePastDays } from './days';
 import { FORMAT, unseal, type Envelope } from './envelope';
 import { decodeFormat1 } from './format1/storage';
+import { decodeFormat2 } from './format2/storage';
 import { JOURNAL, readJournal, type JournalEntry } from './journal';
 
 export interface Stored {
@@ -37,11 +39,12 @@ function decodeCurrent(values: Values) {
   const damagedDays = [...values.keys()].filter(
     (name) => (name === DAYS || name.startsWith(HOURS)) && !values.get(name)?.isIntact,
   );
-  parts.pastDays =
+  const months =
     damagedDays.length > 0
       ? salvagePastDays(values, parts.profile ?? DEFAULT_SETTINGS)
       : decodePastDays(values);
-  return { parts, damaged: [...damaged, ...damagedDays] };
+  const days = parts.today ? splitAround(months, parts.today.date) : { pastDays: months };
+  return { parts: { ...parts, ...days }, damaged: [...damaged, ...damagedDays] };
 }
 
 function decode(values: Values, zone: string): Result<Stored, ReadProblem> {
@@ -66,7 +69,8 @@ function decode(values: Values, zone: string): Result<Stored, ReadProblem> {
   if (!values.has(DAYS)) return fail('unreadable');
 
   const isOlder = !formats.includes(FORMAT);
-  const { parts, damaged } = isOlder ? decodeFormat1(values, zone) : decodeCurrent(values);
+  const decodeOlder = formats.includes(2) ? decodeFormat2 : decodeFormat1;
+  const { parts, damaged } = isOlder ? decodeOlder(values, zone) : decodeCurrent(values);
   damaged.forEach(setAside);
   return succeed({ ...stored, parts, isCurrent: !isOlder && damaged.length === 0 });
 }

@@ -1,33 +1,24 @@
 import * as v from 'valibot';
 
 import { soundFields, type Collection } from './collection';
-import { ledgerSchema, packLedger } from './ledger';
+import { ledgerSchema } from './ledger';
 import { looseDay, packLooseDay } from './looseDay';
 import { count, dateKey, instant } from './schemas';
 
-const entries = {
-  today: looseDay,
-  laterDays: v.array(looseDay),
-  ledger: ledgerSchema,
-  lastVisit: v.object({ at: instant, date: dateKey, steps: count, totalXp: count }),
-};
+export const visitSchema = v.object({ at: instant, date: dateKey, steps: count, totalXp: count });
 
-/** The only value that a live step rewrites. */
+const entries = { today: looseDay, ledger: ledgerSchema, lastVisit: visitSchema };
+
+/** All that an ordinary live step changes. */
 export const todayCollection: Collection = {
   name: 'today',
-  holds: ['today', 'laterDays', 'ledger', 'lastVisit'],
-
-  encode: ({ today, laterDays, ledger, lastVisit }) => ({
-    today: packLooseDay(today),
-    laterDays: laterDays.map(packLooseDay),
-    ledger: packLedger(ledger),
-    lastVisit,
-  }),
+  holds: ['today', 'ledger', 'lastVisit'],
+  encode: ({ today, ledger, lastVisit }) => ({ today: packLooseDay(today), ledger, lastVisit }),
 
   decode(data, _text, isIntact) {
     const { fields, damaged } = soundFields(entries, data);
-    const { ledger, ...days } = fields;
+    const { ledger, ...day } = fields;
     // One wrong figure in the ledger would lose or double steps, and a new one does neither.
-    return { parts: isIntact && !damaged ? fields : days, damaged };
+    return { parts: isIntact && !damaged ? fields : day, damaged };
   },
 };

@@ -11,9 +11,9 @@ import type { Stored } from './reader';
 /** The one queue that all writes go through. Each call resolves to whether it reached storage. */
 export interface Writer {
   /** Takes the walker that the next `flush` is to save. */
-  hold(walker: Walker | undefined): void;
+  setLatest(walker: Walker | undefined): void;
   /** Saves a walker now, and writes even if nothing has changed. */
-  prove(walker: Walker): Promise<boolean>;
+  saveOrFail(walker: Walker): Promise<boolean>;
   /** True once the order is stored. If removal then fails, `flush` or a launch finishes it. */
   erase(): Promise<boolean>;
   /** Finishes whatever is still unwritten. */
@@ -37,7 +37,7 @@ export function createWriter(
     return queue;
   }
 
-  function oweAWrite() {
+  function markUnsaved() {
     written = { ...written, ledger: undefined };
   }
 
@@ -67,7 +67,7 @@ export function createWriter(
 
     const changes = storedValuesOf(walker, written);
     // Should this fail, only a real write may say that storage works again.
-    if (changes.length > 0) oweAWrite();
+    if (changes.length > 0) markUnsaved();
     if (changes.length > 1) await begin(changes);
     else if (changes[0]) await storage.set(...changes[0]);
     written = walker;
@@ -79,9 +79,9 @@ export function createWriter(
 
   return {
     flush,
-    hold: (walker) => void (latest = walker),
-    prove(walker) {
-      oweAWrite();
+    setLatest: (walker) => void (latest = walker),
+    saveOrFail(walker) {
+      markUnsaved();
       latest = walker;
       return flush();
     },

@@ -5,13 +5,12 @@ import { datesOfGaps } from '@/game/counting/gaps';
 import { stepsOf } from '@/game/counting/points';
 import { allDays } from '@/game/days/pastDays';
 import { withoutNews } from '@/game/news/notices';
-import { MOST_DATES_APART, daysBetween } from '@/game/time/calendar';
-import { withLedger, withProgress } from '@/game/walker/walker';
+import { DAY } from '@/game/time/calendar';
+import { withProgress } from '@/game/walker/walker';
 import { readBackupFile, writeBackupFile, type FileProblem } from '@/repositories/backupFile';
 import { fitsInStorage } from '@/repositories/collections';
 import { writeDaysCsv } from '@/repositories/daysCsv';
 import type { Phone } from '@/services/phone';
-import { builtInHistoryOf } from '@/services/steps/StepSource';
 import type { Backup } from '@/types/backup';
 import type { DateRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
@@ -23,6 +22,9 @@ import type { Records } from './records';
 import type { Reminders } from './reminders';
 
 export const LARGEST_BACKUP_MB = 10;
+
+/** A backup from a clock that is less ahead than this only waits for its dates. */
+const MOST_AHEAD = 2 * DAY;
 
 export type BackupProblem =
   | FileProblem
@@ -52,25 +54,20 @@ export function createBackups(
   reminders: Reminders,
 ) {
   const { store } = records;
-  const builtIn = builtInHistoryOf(steps);
 
   /** During Onboarding, the walker that it would make with nothing typed. */
   const heldNow = (walker: Walker) =>
-    records.isWalking()
-      ? followClock(walker, records.time())
-      : withLedger(records.blankWalker(), { historyDays: builtIn?.days ?? 0 });
+    records.isWalking() ? followClock(walker, records.time()) : records.blankWalker();
 
-  const merge = (held: Walker, backup: Backup) =>
-    mergeBackup(held, backup, { defaults: records.defaults(), remembersEarlier: !!builtIn });
+  const merge = (held: Walker, backup: Backup) => mergeBackup(held, backup, records.defaults());
 
   async function readPicked(): Promise<Result<Backup | null, BackupProblem>> {
     const file = await files.pick();
     if (!file) return succeed(null);
     if (file.size > LARGEST_BACKUP_MB * 1_000_000) return fail('tooLarge');
-    const backup = readBackupFile(await file.text(), records.time().zone);
-    const last = backup.ok && backup.value.days.at(-1);
-    const isAhead =
-      last && daysBetween(heldNow(records.walker()).today.date, last.date) > MOST_DATES_APART;
+    const { now, zone } = records.time();
+    const backup = readBackupFile(await file.text(), zone);
+    const isAhead = backup.ok && backup.value.savedAt - now > MOST_AHEAD;
     return isAhead ? fail('fromTheFuture') : backup;
   }
 
@@ -117,11 +114,12 @@ export function createBackups(
     /** During Onboarding, this also ends it. */
     async restore(backup: Backup): Promise<Result<null, BackupProblem>> {
       await (records.isWalking() ? counting.sync() : succeeds(steps.requestAccess()));
-      const restored = memoizeLast((walker: Walker) => withoutNews(merge(heldNow(walker), backup)));
-      if (!fitsInStorage(restored(records.walker()))) return fail('tooMuch');
-      if (!(await records.replaceIfSaved(restored))) return fail('unsaved');
+      const mergedInto = memoizeLast((held: Walker) => withoutNews(merge(heldNow(held), backup)));
+      const restored = () => mergedInto(records.walker());
+      if (!fitsInStorage(restored())) return fail('tooMuch');
+      if (!(await records.updateIfSaved(restored, { isRestore: true }))) return fail('unsaved');
       store.setState({ wasRepaired: false });
-      await Promise.all([counting.syncAfresh(), reminders.askIfWanted()]);
+      await Promise.all([counting.sync(), reminders.askIfWanted()]);
       return succeed(null);
     },
   };

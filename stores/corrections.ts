@@ -1,11 +1,11 @@
 import { correctHour, undoCorrection } from '@/game/days/corrections';
 import type { DayHour } from '@/types/ledger';
 
-import type { Counting } from './counting/counting';
+import type { Records } from './records';
 
 /** Each resolves to false, with nothing changed, if storage refuses. */
-export const createCorrections = ({ changeOrRefuse }: Counting) => ({
+export const createCorrections = ({ updateIfSaved }: Records) => ({
   save: (hour: DayHour, steps: number) =>
-    changeOrRefuse((walker) => correctHour(walker, hour, steps)),
-  undo: (hour: DayHour) => changeOrRefuse((walker) => undoCorrection(walker, hour)),
+    updateIfSaved((walker) => correctHour(walker, hour, steps)),
+  undo: (hour: DayHour) => updateIfSaved((walker) => undoCorrection(walker, hour)),
 });

@@ -1,4 +1,5 @@
-import { carryOverSteps } from '@/game/counting/lumps';
+import { followClock } from '@/game/clock/followClock';
+import { carryOverSteps } from '@/game/counting/live';
 import { changeSettings, withProfile } from '@/game/walker/walker';
 import type { Phone } from '@/services/phone';
 import type { Profile, WalkSettings } from '@/types/walker';
@@ -11,6 +12,8 @@ import { createCelebrations } from './celebrations';
 import { createCorrections } from './corrections';
 import { createCounting } from './counting/counting';
 import { createDuels } from './duels';
+import { createEarlierSteps } from './earlierSteps';
+import { createHealth } from './health';
 import { createImports } from './imports';
 import { createMotion } from './motion';
 import { createRecords } from './records';
@@ -55,10 +58,13 @@ export function createEngine(phone: Phone) {
 
   const loadIfUnread = oneAtATime(async () => {
     if (!store.getState().readProblem) return;
-    await records.load((stored) => carryOverSteps(stored, records.walker(), records.time()));
+    await records.load((stored) =>
+      carryOverSteps(followClock(stored, records.time()), records.walker()),
+    );
   });
 
   function setPresence(inForeground: boolean) {
+    if (inForeground) celebrations.noteOpening();
     store.setState({ inForeground });
     if (!inForeground) celebrations.dismissAway();
     // A wake may have found storage locked.
@@ -70,13 +76,15 @@ export function createEngine(phone: Phone) {
     store,
     celebrations,
     motion,
+    health: createHealth(phone, records, counting),
+    earlierSteps: createEarlierSteps(records, counting),
     rewards,
     reminders,
     cards: createCards(records),
     duels: createDuels(phone, records, counting),
     backups: createBackups(phone, records, counting, reminders),
-    corrections: createCorrections(counting),
-    imports: createImports(phone, records, counting),
+    corrections: createCorrections(records),
+    imports: createImports(phone, records),
     shareFile: phone.files.share,
 
     /** Resolves to false where the system has no settings page to open. */
@@ -98,18 +106,18 @@ export function createEngine(phone: Phone) {
       await firstLoad;
       await loadIfUnread();
       if (store.getState().readProblem) return false;
-      const isRead = await counting.syncAfresh();
+      const isRead = await counting.sync();
       await reminders.replan();
       return (await records.flush()) && isRead;
     },
 
     async finishOnboarding(settings: WalkSettings) {
       await motion.ask();
-      if (!records.isWalking()) void records.replace(records.blankWalker(settings));
+      if (!records.isWalking()) void records.create(settings);
     },
 
     saveSettings: (settings: WalkSettings) =>
-      counting.changeOrRefuse((walker) => changeSettings(walker, settings)),
+      records.updateIfSaved((walker) => changeSettings(walker, settings)),
 
     dressWalker: (look: Pick<Profile, 'skin' | 'jacket'>) =>
       records.updateAndSave((walker) => withProfile(walker, look)),

@@ -1,5 +1,5 @@
 import { addToDiary, removeImportedDays } from '@/game/days/diary';
-import { daysOfSums, timeBeforeFirstDay } from '@/game/importing/healthDays';
+import { possibleDays, timeBeforeFirstDay } from '@/game/importing/healthDays';
 import { planImport, type ImportPlan } from '@/game/importing/planImport';
 import { readDaysFile, type TextFile } from '@/game/importing/readDaysFile';
 import { earlierHistoryOf } from '@/game/stats/earlierHistory';
@@ -11,7 +11,6 @@ import type { Answers, FileRefusal, FoundDays, Question } from '@/types/importin
 import type { Walker } from '@/types/walker';
 import { withDeadline } from '@/utils/deadline';
 
-import type { Counting } from './counting/counting';
 import type { Records } from './records';
 
 export const LARGEST_IMPORT_MB = 10;
@@ -22,6 +21,7 @@ type PhoneRefusal =
   | 'tooLarge'
   | 'fileFailed'
   | 'healthFailed'
+  | 'healthRefused'
   | 'healthEmpty'
   | 'storageUnread'
   | 'tooMuch'
@@ -40,13 +40,11 @@ export type ImportStage =
   | ImportOffer
   | ImportRefusal
   | { kind: 'question'; question: Question; answer: (answer: Answers) => ImportStage }
-  | { kind: 'added'; days: number }
-  /** Health had nothing earlier, but it had days that the phone could not read. */
-  | { kind: 'gapsFilled' };
+  | { kind: 'added'; days: number };
 
 const refuse = (cause: PhoneRefusal): ImportRefusal => ({ kind: 'refused', cause });
 
-export function createImports({ files, health }: Phone, records: Records, counting: Counting) {
+export function createImports({ files, health }: Phone, records: Records) {
   const { store } = records;
 
   function offer(source: DiarySource, { days, leftOut }: FoundDays): ImportOffer {
@@ -68,21 +66,15 @@ export function createImports({ files, health }: Phone, records: Records, counti
   }
 
   async function readHealth(): Promise<ImportStage> {
-    const { gaps } = records.walker();
-    await health.requestAccess();
-    // Health's days since the first are walked days, so counting takes them and the diary does not.
-    await counting.syncAfresh();
+    if ((await health.requestAccess()) !== 'asked') return refuse('healthRefused');
     const { zone } = records.time();
-    const range = timeBeforeFirstDay(store.getState().game.firstDate, zone);
-    const sums = health.readSums(range, 'day');
-    const days = daysOfSums(
-      await withDeadline(sums, HEALTH_PATIENCE, new AbortController().signal),
+    const reading = health.readDays(
+      timeBeforeFirstDay(store.getState().game.firstDate, zone),
       zone,
     );
-    if (days.length > 0) return offer('health', { days, leftOut: [] });
-    return records.walker().gaps.length < gaps.length
-      ? { kind: 'gapsFilled' }
-      : refuse('healthEmpty');
+    const found = await withDeadline(reading, HEALTH_PATIENCE, new AbortController().signal);
+    const days = possibleDays(found);
+    return days.length > 0 ? offer('health', { days, leftOut: [] }) : refuse('healthEmpty');
   }
 
   const looking = (look: () => Promise<ImportStage | null>, failure: PhoneRefusal) => async () =>
@@ -92,22 +84,17 @@ export function createImports({ files, health }: Phone, records: Records, counti
     /** Changes nothing. Null if the walker backs out. */
     pickFile: looking(pickFile, 'fileFailed'),
     readHealth: looking(readHealth, 'healthFailed'),
-    hasHealth: () =>
-      health.access().then(
-        (access) => access !== 'unavailable',
-        () => false,
-      ),
 
     async add({ source, days }: ImportOffer): Promise<ImportStage> {
       const withDays = (walker: Walker) => addToDiary(walker, source, days);
       const daysHeld = () => earlierHistoryOf(records.walker()).days;
       const before = daysHeld();
       if (!fitsInStorage(withDays(records.walker()))) return refuse('tooMuch');
-      const isSaved = await counting.changeOrRefuse(withDays);
+      const isSaved = await records.updateIfSaved(withDays);
       return isSaved ? { kind: 'added', days: daysHeld() - before } : refuse('unsaved');
     },
 
     /** Resolves to false, with nothing changed, if storage refuses. */
-    remove: () => counting.changeOrRefuse(removeImportedDays),
+    remove: () => records.updateIfSaved(removeImportedDays),
   };
 }

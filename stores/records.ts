@@ -3,7 +3,7 @@ import { followClock } from '@/game/clock/followClock';
 import { visitOf } from '@/game/news/absence';
 import { withNews } from '@/game/news/notices';
 import { gameStateOf } from '@/game/walker/gameState';
-import { newWalker, withLedger } from '@/game/walker/walker';
+import { newWalker } from '@/game/walker/walker';
 import { createReader } from '@/repositories/reader';
 import { walkerFrom } from '@/repositories/repair';
 import { createWriter, type Writer } from '@/repositories/writer';
@@ -16,8 +16,8 @@ import { createAppStore, freshState } from './state';
 
 type Change = (walker: Walker) => Walker;
 
-/** The walker's facts in memory and in storage. Every change goes through `show`. */
-export function createRecords({ storage, clock, system, steps }: Phone) {
+/** The walker's facts in memory and in storage. The three `update…` calls are the only ways to change them. */
+export function createRecords({ storage, clock, system }: Phone) {
   const read = createReader(storage);
   /** Absent while storage is unread, so that nothing can be written over it. */
   let writer: Writer | undefined;
@@ -38,54 +38,24 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
 
   const flush = () => report(writer?.flush());
 
-  /** Judges and shows a changed walker. The next `flush` saves it. */
-  function show(changed: Walker) {
-    const { walker: before, inForeground, away } = store.getState();
+  /** Judges a changed walker, finds what is news since `before`, and gives it to screens and writer. */
+  function publish(changed: Walker, before = current()) {
+    const { inForeground, away } = store.getState();
     const game = gameStateOf(changed);
     let walker = withNews(changed, game, before);
     if (inForeground && walker !== before) {
       walker = { ...walker, lastVisit: visitOf(walker, game.lifetime.totalXp) };
     }
-    writer?.hold(walker);
-    if (walker !== before) {
-      store.setState({ walker, game, away: walker.today.date === before.today.date ? away : null });
-    }
+    writer?.setLatest(walker);
+    const isSameDay = walker.today.date === before.today.date;
+    store.setState({ phase: 'walking', walker, game, away: isSameDay ? away : null });
   }
 
-  /** Shows and saves a changed walker. Resolves to whether the change reached storage. */
-  function commit(changed: Walker) {
-    show(changed);
-    return flush();
-  }
-
-  /** Applies a rule to the walker, for a later `flush`. One that arrives after "Delete all" is dropped. */
-  function apply(change: Change) {
+  /** Applies a rule to the walker as of now. One that arrives after "Delete all" is dropped. */
+  function updateInMemory(change: Change) {
     if (!isWalking()) return;
-    const changed = change(current());
-    if (changed !== current()) show(changed);
-  }
-
-  function updateAndSave(change: Change) {
-    apply(change);
-    return flush();
-  }
-
-  /** Puts another walker in place of the present one, with no news of how the two differ. */
-  function replace(walker: Walker) {
-    store.setState({ phase: 'walking', walker, game: gameStateOf(walker) });
-    return commit(current());
-  }
-
-  /** Stores what a rule makes of the walker, and only then hands it to `adopt`. */
-  async function saveFirst(change: Change, adopt: typeof commit) {
-    const before = current();
-    const changed = change(before);
-    const owner = writer;
-    const isSaved = await report(owner?.prove(changed));
-    if (writer !== owner) return false;
-    if (isSaved) await adopt(current() === before ? changed : change(current()));
-    else writer?.hold(isWalking() ? current() : undefined);
-    return isSaved;
+    const changed = change(followClock(current(), time()));
+    if (changed !== current()) publish(changed);
   }
 
   return {
@@ -93,27 +63,48 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
     time,
     defaults,
     blankWalker,
-    commit,
-    replace,
-    apply,
-    updateAndSave,
     flush,
     isWalking,
     walker: current,
 
-    /** Like `apply`, for a rule that depends on today's date or the time. */
-    applyNow(change: Change) {
-      const now = time();
-      store.setState({ time: now });
-      apply((walker) => change(followClock(walker, now)));
+    /** The next `flush` saves it. */
+    updateInMemory,
+
+    /** The change stands whether or not it reaches storage. Resolves to whether it did. */
+    updateAndSave(change: Change) {
+      updateInMemory(change);
+      return flush();
     },
 
-    /** Like `update` and `replace`, but if storage refuses the change, nothing is changed. */
-    updateIfSaved: async (change: Change) => isWalking() && saveFirst(change, commit),
-    replaceIfSaved: (change: Change) => saveFirst(change, replace),
+    /**
+     * Resolves to false, with nothing changed, if storage refuses. The rule may run twice. What a
+     * restore brings is no news, and it also ends onboarding.
+     */
+    async updateIfSaved(change: Change, { isRestore = false } = {}) {
+      if (!isWalking() && !isRestore) return false;
+      const [before, owner] = [current(), writer];
+      const saved = change(followClock(before, time()));
+      const isSaved = await report(owner?.saveOrFail(saved));
+      if (writer !== owner) return false;
+      if (!isSaved) {
+        writer?.setLatest(isWalking() ? current() : undefined);
+        return false;
+      }
+      const changed = current() === before ? saved : change(followClock(current(), time()));
+      publish(changed, isRestore ? changed : current());
+      await flush();
+      return true;
+    },
 
     /** Whether storage takes a write just now. */
-    canSave: () => report(isWalking() ? writer?.prove(current()) : undefined),
+    canSave: () => report(isWalking() ? writer?.saveOrFail(current()) : undefined),
+
+    /** Ends onboarding with a new walker. */
+    create(settings: WalkSettings) {
+      const walker = blankWalker(settings);
+      publish(walker, walker);
+      return flush();
+    },
 
     /** `adopt` may add to a stored walker before it replaces the one in memory. */
     async load(adopt = (stored: Walker) => stored) {
@@ -129,11 +120,11 @@ export function createRecords({ storage, clock, system, steps }: Phone) {
         store.setState(freshState('onboarding', blank, time()));
         return void flush();
       }
-      const historyDays = steps.history?.days ?? 0;
-      const walker = adopt(walkerFrom(result.value, withLedger(blank, { historyDays })));
+      const walker = adopt(walkerFrom(result.value, blank));
       const wasRepaired = walker.progress.hasUnseenRepair;
       store.setState({ ...freshState('walking', walker, time()), wasRepaired });
-      void commit(current());
+      publish(current());
+      void flush();
     },
 
     /** False, with nothing changed, if the order could not be stored. */

@@ -11,7 +11,6 @@ import type { AppState } from './state';
 const needsNewPlan = (a: AppState, b: AppState) =>
   a.phase !== b.phase ||
   a.time.zone !== b.time.zone ||
-  !a.walker.ledger.doubt !== !b.walker.ledger.doubt ||
   a.walker.profile !== b.walker.profile ||
   a.walker.today.date !== b.walker.today.date ||
   a.walker.today.goalMet !== b.walker.today.goalMet;

@@ -18,7 +18,7 @@ export const lacksMotion = (access: MotionAccess | null) => access !== null && a
 /** The two things that an ad can earn. Each resolves to null when it is not on offer. */
 export function createRewards(
   phone: Phone,
-  { store, updateAndSave, canSave }: Records,
+  { store, updateAndSave, updateIfSaved, canSave }: Records,
   counting: Counting,
   celebrations: Celebrations,
 ) {
@@ -30,7 +30,9 @@ export function createRewards(
     if (!(await canSave())) return 'unsaved';
     const result = await ads.play();
     if (result !== 'completed' || store.getState().walker.profile.id !== id) return result;
-    return (await counting.changeOrRefuse(reward)) ? result : 'unsaved';
+    // A counter knows only the time between two readings, so one has to part the two XP rates.
+    if (store.getState().walker.ledger.counter) await counting.sync();
+    return (await updateIfSaved(reward)) ? result : 'unsaved';
   }
 
   async function earn(reward: Reward) {

@@ -5,6 +5,7 @@ import { gameStateOf, type GameState } from '@/game/walker/gameState';
 import type { ReadProblem } from '@/repositories/reader';
 import type { HealthAccess } from '@/services/health/Health';
 import type { NotificationAccess } from '@/services/reminders/Notifier';
+import type { EarlierSteps } from '@/types/diary';
 import type { MotionAccess } from '@/types/ledger';
 import type { LocalTime } from '@/types/time';
 import type { Visit, Walker } from '@/types/walker';
@@ -12,6 +13,9 @@ import type { Visit, Walker } from '@/types/walker';
 import { freshCelebrationState, type CelebrationState } from './celebrationState';
 
 export type StorageProblem = ReadProblem | 'unsaved' | 'repaired';
+
+/** The steps that it added, or why it is not on or gave none. */
+export type HealthOutcome = number | 'reading' | 'refused' | 'needsUpdate' | 'failed' | 'unsaved';
 
 export interface AppState extends CelebrationState {
   phase: 'loading' | 'onboarding' | 'walking';
@@ -26,8 +30,10 @@ export interface AppState extends CelebrationState {
   wasRepaired: boolean;
   /** Null until the phone has answered. */
   access: MotionAccess | null;
-  /** Null until there is a gap to ask about. */
   healthAccess: HealthAccess | null;
+  /** How switching Health on went, until the walker has seen it. */
+  healthOutcome: HealthOutcome | null;
+  earlier: EarlierSteps | null;
   /** How the phone has answered since the app last came on screen or woke. */
   reading: 'pending' | 'good' | 'failed';
   /** Taken as the app comes on screen, before it catches up. */
@@ -53,6 +59,8 @@ export const freshState = (phase: AppState['phase'], walker: Walker, time: Local
     writeFailed: false,
     wasRepaired: false,
     access: null,
+    healthOutcome: null,
+    earlier: null,
     reading: 'pending',
     lastVisit: walker.lastVisit,
     away: null,

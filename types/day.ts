@@ -23,33 +23,44 @@ export interface Correction {
   madeAt: Instant;
 }
 
-export type PassOver = 'unread' | 'estimated' | 'travel' | 'clock' | 'newPhone' | 'earlierRelease';
-
-export interface DayRecord extends DaySettings {
+/** What one source, or all of them together, say that a day held at least. */
+export interface Tally {
   date: DateKey;
-  isClosed: boolean;
   /** Before corrections. */
   counted: Count;
+  /** By the 24 hours of the clock. They fall short of `counted` where only a total is known. */
+  hours: readonly Count[];
+  /** It holds a share of steps whose time is not known. */
+  isEstimated: boolean;
+  /** Its hours were named by a time zone that may not be the log's. */
+  hasForeignHours: boolean;
+}
+
+/** What happened to a day that keeps it from ending a streak. */
+export const EXCUSES = ['earlierRelease', 'travel', 'clock', 'newPhone'] as const;
+export type Excuse = (typeof EXCUSES)[number];
+export type PassOver = Excuse | 'unread' | 'estimated';
+
+export interface DayRecord extends DaySettings, Omit<Tally, 'hours'> {
+  isClosed: boolean;
   corrections: readonly Correction[];
-  /** These three follow from the three above. Corrections apply once the day is closed. */
+  /** These three follow from `counted`, and from the corrections once the day is closed. */
   steps: number;
   xpEarned: number;
   activeMinutes: number;
-  /** The goal with which the open day began. A closed day has only its last. */
+  /** The goal with which it began. A closed day keeps it only if that is the goal that it met. */
   startingGoal: number;
   goalMet: boolean;
   savedByStreakSaver: boolean;
-  /** Travel or a wrong clock took a good part of it. */
-  isDisrupted: boolean;
-  /** It holds a share of steps whose time is not known. */
-  isEstimated: boolean;
-  /** Its hours were put in a time zone by inference, so another phone may name them otherwise. */
-  hasInferredHours: boolean;
+  excuse: Excuse | null;
+  /** How much of a closed day's waking hours no source has covered. */
+  unreadSeconds: number;
+  /** Steps of the counter that were put on other dates, and may have been this one's. */
+  stepsGuessedAway: number;
+  /** Health had steps for it that no other source had. */
+  hasHealthSteps: boolean;
   /** The hours in which a boost began. */
   boostHours: readonly number[];
 }
 
-export interface Day extends DayRecord {
-  /** By the 24 hours of the clock. They fall short of `counted` where only a total is known. */
-  hours: readonly Count[];
-}
+export interface Day extends DayRecord, Tally {}

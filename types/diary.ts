@@ -1,4 +1,3 @@
-import type { Day } from './day';
 import type { DateKey, Instant } from './time';
 
 export interface DatedSteps {
@@ -24,8 +23,10 @@ export interface Diary {
   removedAt: Instant;
 }
 
-/** What the phone itself had counted before onboarding. */
+/** What the phone holds from before the walker's start. It is asked for, and never stored. */
 export interface EarlierSteps {
-  answer: 'accepted' | 'declined' | null;
-  days: Day[];
+  /** On the first day. */
+  morning: number;
+  /** The whole days before it that have steps. */
+  days: DatedSteps[];
 }

@@ -27,8 +27,8 @@ export interface Duel extends DuelNames {
   /** Null until it is frozen. Before that it is the sum of the days. */
   mySteps: number | null;
   opponentSteps: number | null;
-  /** My total takes in what the phone counted on its dates before onboarding. */
-  countsEarlierSteps: boolean;
+  /** What the phone counted on its dates before the walker's start, if they took that in. */
+  earlierSteps: number;
   /** Off the list, and kept so that its win counts once and a restore does not bring it back. */
   isRemoved: boolean;
   /** When it was last removed or brought back. 0 if never. */

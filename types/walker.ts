@@ -1,9 +1,10 @@
 import type { Day, DayRecord, DaySettings } from './day';
-import type { Diary, EarlierSteps } from './diary';
+import type { Diary } from './diary';
 import type { Duel } from './duel';
-import type { Gap, Ledger } from './ledger';
+import type { Ledger } from './ledger';
 import type { News } from './news';
 import type { DateKey, DateRange, Instant, TimeRange } from './time';
+import type { Timeline } from './timeline';
 import type { Totals } from './totals';
 
 export type Units = 'metric' | 'imperial';
@@ -22,7 +23,7 @@ export interface Profile extends WalkSettings {
   remindersOn: boolean;
   /** "HH:MM" */
   reminderTime: string;
-  /** ISO instant */
+  /** The walker's start, as an ISO instant. No step from before it counts. */
   createdAt: string;
 }
 
@@ -39,6 +40,11 @@ export interface Progress extends News {
   saverDismissedOn: DateKey | null;
   boosts: Boost[];
   winningDays: WinningDays;
+  earlierStepsAnswer: 'accepted' | 'declined' | null;
+  /** The walker came from a release that used Health without a switch, and has yet to hear of it. */
+  isHealthNewsDue: boolean;
+  /** Home has said that this phone loses its unread steps when it is switched off. */
+  wereRestartsExplained: boolean;
   lastBackupAt: Instant | null;
   /** Home has said that the last backup is old. */
   wasBackupMentioned: boolean;
@@ -72,11 +78,10 @@ export interface Walker {
   profile: Profile;
   pastDays: PastDays;
   today: Day;
-  /** Days that a backup brought from further east. They wait for their dates. */
-  laterDays: Day[];
-  gaps: Gap[];
+  /** Days after the phone's date, left by a flight west or a wrong clock. They wait for their dates. */
+  laterDays: PastDays;
   diary: Diary;
-  earlier: EarlierSteps;
+  timeline: Timeline;
   ledger: Ledger;
   lastVisit: Visit;
   progress: Progress;

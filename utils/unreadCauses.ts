@@ -1,10 +1,14 @@
-import type { UnreadCause } from '@/types/ledger';
+import { msg } from '@lingui/core/macro';
 
-/** Each ends a sentence such as "It could not be read: …". */
-export const UNREAD_CAUSES: Record<UnreadCause, string> = {
-  forgotten: 'the phone had forgotten',
-  accessOff: 'motion access was off',
-  recorderStopped: 'the phone’s recorder had stopped',
-  betweenPhones: 'no phone or backup has that time',
-  late: 'the phone has yet to answer',
-};
+import type { UnreadCause } from '@/types/timeline';
+
+import { translated } from './translated';
+
+export const UNREAD_CAUSES: Record<UnreadCause, string> = translated({
+  forgotten: msg`The phone had forgotten that time.`,
+  accessOff: msg`Motion access was off.`,
+  recorderStopped: msg`The phone’s recorder had stopped.`,
+  betweenPhones: msg`No phone or backup has that time.`,
+  restarted: msg`This phone loses the steps since Cairnstep was last open whenever it is switched off.`,
+  late: msg`The phone has yet to answer.`,
+});

@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
+
+import { lostTime } from '@/game/counting/gaps';
 import { useAppState } from '@/hooks/common/useEngine';
 import { useCountingAdvice } from '@/hooks/counting/useCountingAdvice';
-import { canAskHealth } from '@/stores/motion';
 import { storageProblemOf } from '@/stores/state';
 
 import { CountingStatusLink } from './CountingStatusLink';
@@ -17,7 +19,7 @@ interface CountingAdviceProps {
 export function CountingAdvice({ place }: CountingAdviceProps) {
   const advice = useCountingAdvice();
   const hasOtherProblem = useAppState(
-    (state) => !!(storageProblemOf(state) ?? state.walker.ledger.doubt) || canAskHealth(state),
+    (state) => !!storageProblemOf(state) || lostTime(state.walker).length > 0,
   );
   const isHome = place === 'home';
   if (!advice) {
@@ -26,8 +28,8 @@ export function CountingAdvice({ place }: CountingAdviceProps) {
       <Banner
         tint="mintWash"
         icon="checkmark-circle"
-        title="All is well"
-        text="There is nothing to do but walk."
+        title={t`All is well`}
+        text={t`There is nothing to do but walk.`}
       />
     );
   }
@@ -42,7 +44,7 @@ export function CountingAdvice({ place }: CountingAdviceProps) {
         </ButtonRow>
       )}
       <Feedback
-        text={settingsFailed && 'That didn’t open. Find Cairnstep in your phone’s own settings.'}
+        text={settingsFailed && t`That didn’t open. Find Cairnstep in your phone’s own settings.`}
       />
     </Banner>
   );

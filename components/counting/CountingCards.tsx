@@ -1,7 +1,10 @@
+import { useAppState } from '@/hooks/common/useEngine';
+import { countingNewsOf } from '@/stores/countingNews';
+
 import { AwayCard } from './AwayCard';
-import { ClockCard } from './ClockCard';
 import { CountingAdvice } from './CountingAdvice';
 import { EarlierStepsCard } from './EarlierStepsCard';
+import { HealthCard } from './HealthCard';
 import { StorageBanner } from './StorageBanner';
 
 /** What stands in the way of counting or saving. */
@@ -10,17 +13,14 @@ export function CountingProblems() {
     <>
       <StorageBanner place="home" />
       <CountingAdvice place="home" />
-      <ClockCard />
     </>
   );
 }
 
 /** What counting has to tell or offer. */
 export function CountingNews() {
-  return (
-    <>
-      <AwayCard />
-      <EarlierStepsCard />
-    </>
-  );
+  const news = useAppState(countingNewsOf);
+  if (news === 'health') return <HealthCard />;
+  if (news === 'earlier') return <EarlierStepsCard />;
+  return news && <AwayCard />;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../common/Button';
@@ -6,7 +7,7 @@ export function CountingStatusLink() {
   const { navigate } = useNavigation();
   return (
     <Button
-      label="Counting status"
+      label={t`Counting status`}
       kind="plain"
       compact
       onPress={() => navigate('CountingStatus')}

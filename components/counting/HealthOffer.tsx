@@ -1,33 +1,36 @@
+import { t } from '@lingui/core/macro';
+
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
-import { Feedback } from '@/components/common/Feedback';
-import { useAction } from '@/hooks/common/useAction';
-import { useAppState, useEngine } from '@/hooks/common/useEngine';
-import { canAskHealth } from '@/stores/motion';
+import { useHealth } from '@/hooks/counting/useHealth';
 
-// iOS does not tell an app that it was refused.
-const NOTHING_FOUND =
-  'Health gave no steps for those days. To allow it, open Settings → Privacy & Security → Health → Cairnstep and switch on Steps.';
+import { HealthFeedback } from './HealthFeedback';
 
 interface HealthOfferProps {
   testID?: string;
 }
 
+/** Turns on the same switch as Settings has, wherever days are missing. */
 export function HealthOffer({ testID }: HealthOfferProps) {
-  const { run, isBusy, outcome } = useAction(useEngine().motion.fillFromHealth);
-  if (!useAppState(canAskHealth)) return null;
+  const { isAvailable, isOn, outcome, name: health, effect, turnOn } = useHealth();
   return (
     <>
-      <ButtonRow>
-        <Button
-          label="Fill from Apple Health"
-          compact
-          disabled={isBusy}
-          onPress={run}
-          testID={testID}
-        />
-      </ButtonRow>
-      <Feedback text={outcome === false && NOTHING_FOUND} />
+      {isAvailable && !isOn && (
+        <>
+          <ButtonRow>
+            <Button
+              label={t`Fill from ${health}`}
+              compact
+              disabled={outcome === 'reading'}
+              onPress={turnOn}
+              testID={testID}
+            />
+          </ButtonRow>
+          <AppText variant="label">{effect}</AppText>
+        </>
+      )}
+      <HealthFeedback />
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { Restore } from '@/components/backup/Restore';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
@@ -6,6 +8,7 @@ import { HealthOffer } from '@/components/counting/HealthOffer';
 import { useEngine } from '@/hooks/common/useEngine';
 import { useShortfall } from '@/hooks/duels/useShortfall';
 import type { Duel } from '@/types/duel';
+import { formatNumber } from '@/utils/format';
 
 interface ShortTotalProps {
   duel: Duel;
@@ -16,22 +19,31 @@ interface ShortTotalProps {
 export function ShortTotal({ duel, onAccept }: ShortTotalProps) {
   const { motion } = useEngine();
   const { lacks, total, isInGap, mayBeInBackup, mayBeOnPhone } = useShortfall(duel);
+  const count = formatNumber(total);
   return (
     <Banner
       icon="warning"
-      title="Your total may be short"
-      text={`${lacks} Once you go on, your total can’t change.`}
+      title={t`Your total may be short`}
+      text={[lacks, t`Once you go on, your total can’t change.`].join(' ')}
       testID="duel-short"
     >
       {isInGap && <HealthOffer />}
       {mayBeInBackup && (
         <Restore>
-          {(pick) => <Button label="Restore a newer backup" compact onPress={pick} />}
+          {(pick) => <Button label={t`Restore a newer backup`} compact onPress={pick} />}
         </Restore>
       )}
-      {mayBeOnPhone && <Button label="Read again" compact onPress={motion.readAgain} />}
+      {mayBeOnPhone && <Button label={t`Read again`} compact onPress={motion.readAgain} />}
       {mayBeOnPhone && <CountingStatusLink />}
-      <Button label={`Go on with ${total}`} kind="second" compact onPress={onAccept} />
+      <Button
+        label={plural(total, {
+          one: `Go on with ${count} step`,
+          other: `Go on with ${count} steps`,
+        })}
+        kind="second"
+        compact
+        onPress={onAccept}
+      />
     </Banner>
   );
 }

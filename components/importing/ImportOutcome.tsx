@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Feedback } from '@/components/common/Feedback';
 import { BringIntoViewContext } from '@/components/common/FormScrollView';
+import { useHealth } from '@/hooks/counting/useHealth';
 import type { ImportStage } from '@/stores/imports';
 
 import { describeRefusal, describeSuccess } from './importMessages';
@@ -15,8 +16,9 @@ interface ImportOutcomeProps {
 export function ImportOutcome({ stage }: ImportOutcomeProps) {
   const view = useRef<View>(null);
   const bringIntoView = useContext(BringIntoViewContext);
+  const { kind } = useHealth();
   const isRefused = stage.kind === 'refused';
-  const text = isRefused ? describeRefusal(stage) : describeSuccess(stage);
+  const text = isRefused ? describeRefusal(stage, kind) : describeSuccess(stage);
   if (!text) return null;
   return (
     <View

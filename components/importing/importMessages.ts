@@ -1,9 +1,13 @@
+import { t } from '@lingui/core/macro';
+
 import type { ImportPlan } from '@/game/importing/planImport';
+import { HEALTH_NAMES, HOW_TO_ALLOW, describeHealthOutcome } from '@/hooks/counting/healthWords';
+import type { Health } from '@/services/health/Health';
 import { LARGEST_IMPORT_MB, type ImportRefusal, type ImportStage } from '@/stores/imports';
 import type { LeftOutRows, RowFault } from '@/types/importing';
 import { formatCount } from '@/utils/format';
 
-const REFUSALS: Record<Exclude<ImportRefusal['cause'], 'openQuote'>, string> = {
+const REFUSALS: Record<Exclude<ImportRefusal['cause'], 'openQuote' | `health${string}`>, string> = {
   tooLarge: `That file is too large: an import is at most ${LARGEST_IMPORT_MB} MB. Look for the export with one row for each day.`,
   empty: 'That file is empty.',
   notText:
@@ -21,19 +25,23 @@ const REFUSALS: Record<Exclude<ImportRefusal['cause'], 'openQuote'>, string> = {
   periods:
     'That file holds weekly or monthly totals. Export it by day, a shorter stretch at a time if need be.',
   fileFailed: 'The phone couldn’t open that file. Try again.',
-  healthFailed: 'Apple Health didn’t answer. Try again.',
-  healthEmpty:
-    'Apple Health gave no steps from before your first day. If it has some, open Settings → Privacy & Security → Health → Cairnstep and switch on Steps.',
   storageUnread: 'Your history on this phone has to be read first. Home says what is wrong.',
   tooMuch: 'Those days are more than this phone can store. Nothing was changed.',
   unsaved:
     'The phone couldn’t save those days, so nothing was changed. Check its free space and try again.',
 };
 
-export const describeRefusal = (refusal: ImportRefusal) =>
-  refusal.cause === 'openQuote'
+export function describeRefusal(refusal: ImportRefusal, kind: Health['kind']) {
+  const { cause } = refusal;
+  const health = HEALTH_NAMES[kind];
+  if (cause === 'healthFailed') return describeHealthOutcome('failed', kind);
+  if (cause === 'healthRefused') return describeHealthOutcome('refused', kind);
+  if (cause === 'healthEmpty')
+    return [t`${health} gave no steps from before your first day.`, HOW_TO_ALLOW[kind]].join(' ');
+  return cause === 'openQuote'
     ? `Row ${refusal.row} of that file opens a quotation mark and doesn’t close it. Mend that row, or export the file again.`
-    : REFUSALS[refusal.cause];
+    : REFUSALS[cause];
+}
 
 const ROW_FAULTS: Record<RowFault, (firstRow: number) => string> = {
   noSteps: () => 'no steps',
@@ -55,11 +63,5 @@ export const describePassedOver = ({ counted, imported, notOver }: ImportPlan) =
     .filter(([, count]) => count > 0)
     .map(([why, count]) => `${formatCount(count, 'day')} left out: ${why}.`);
 
-export function describeSuccess(stage: ImportStage) {
-  if (stage.kind === 'added')
-    return `${formatCount(stage.days, 'day')} added to your calendar, in Stats.`;
-  return (
-    stage.kind === 'gapsFilled' &&
-    'Apple Health filled the days that were not read. It had no earlier ones.'
-  );
-}
+export const describeSuccess = (stage: ImportStage) =>
+  stage.kind === 'added' && `${formatCount(stage.days, 'day')} added to your calendar, in Stats.`;

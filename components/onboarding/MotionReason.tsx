@@ -1,31 +1,35 @@
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { BandPill } from '@/components/stones/BandPill';
 import { rankOf } from '@/game/climb/levels';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
-import { formatCount } from '@/utils/format';
+import { formatNumber } from '@/utils/format';
 
 import { CairnScene } from './CairnScene';
 import { Points } from './Points';
 
-const POINTS = [
-  {
-    icon: 'walk',
-    fill: 'mint',
-    title: 'Counting needs motion access',
-    text: 'It lets Cairnstep read the phone’s step sensor. Your phone asks next.',
-  },
-  {
-    icon: 'eye-off',
-    fill: 'lemon',
-    title: 'Steps, and nothing else',
-    text: 'It never sees where you walk, or any step from before now.',
-  },
-] as const;
+const points = () =>
+  [
+    {
+      icon: 'walk',
+      fill: 'mint',
+      title: t`Counting needs motion access`,
+      text: t`It lets Cairnstep read the phone’s step sensor. Your phone asks next.`,
+    },
+    {
+      icon: 'eye-off',
+      fill: 'lemon',
+      title: t`Steps, and nothing else`,
+      text: t`It never sees where you walk, and keeps no step from before now unless you add it.`,
+    },
+  ] as const;
 
 export function MotionReason() {
   const fit = useSizeForHeight();
+  const steps = rankOf(2).xpRequired;
+  const count = formatNumber(steps);
   return (
     <>
       <CairnScene
@@ -37,12 +41,16 @@ export function MotionReason() {
         <View style={styles.words}>
           <BandPill rank={rankOf(1)} names="rankName" />
           <AppText variant="section" centred>
-            Here is your first stone.{'\n'}The next is {formatCount(rankOf(2).xpRequired, 'step')}{' '}
-            away.
+            {t`Here is your first stone.`}
+            {'\n'}
+            {plural(steps, {
+              one: `The next is ${count} step away.`,
+              other: `The next is ${count} steps away.`,
+            })}
           </AppText>
         </View>
       </CairnScene>
-      <Points points={POINTS} />
+      <Points points={points()} />
     </>
   );
 }

@@ -1,7 +1,15 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { advance } from '@/game/counting/advance';
-import { applyMinutes } from '@/game/counting/minutes';
-import { applyReading, markRead } from '@/game/counting/reading';
+import { followClock } from '@/game/clock/followClock';
+import {
+  beginHistory,
+  finishHistory,
+  planHistory,
+  planMinutes,
+  takeHistory,
+  takeMinutes,
+} from '@/game/counting/history';
+import { markRead } from '@/game/counting/readTime';
+import { afterAnswer } from '@/game/counting/settle';
 import { NO_COUNT, countOfSteps, totalOf } from '@/game/days/count';
 import { blankDay, revise } from '@/game/days/day';
 import { pastDaysOf } from '@/game/days/pastDays';
@@ -10,7 +18,7 @@ import { withoutNews } from '@/game/news/notices';
 import { MINUTE, dateAt, datesFrom, instantOf, shiftDate, startOfDate } from '@/game/time/calendar';
 import { gameStateOf } from '@/game/walker/gameState';
 import { rebuildAwards } from '@/game/walker/judgeDays';
-import { newWalker, withLedger, withProfile, withProgress } from '@/game/walker/walker';
+import { newWalker, withProfile, withProgress } from '@/game/walker/walker';
 import type { StepPoint } from '@/types/ledger';
 import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
@@ -53,6 +61,18 @@ const pastDays = (count: number, today: DateKey) =>
     return revise(blankDay(date, DEFAULT_SETTINGS), { hours, counted: totalOf(hours) });
   });
 
+/** The walker after a sync in which an iPhone's history held these walks. */
+export function afterReading(before: Walker, time: LocalTime, walks: StepPoint[]): Walker {
+  const walker = followClock(before, time);
+  const plan = planHistory(walker);
+  const counted = afterAnswer(takeHistory(walker, plan, walks), time.now);
+  const timed = planMinutes(counted, walks).reduce(
+    (next, slots) => takeMinutes(next, slots, walks),
+    counted,
+  );
+  return finishHistory(timed, plan);
+}
+
 /** A made-up walker with `days` behind them and nothing owed, and the walks of their today. */
 export function sampleWalker(days: number, time: LocalTime, outings = USUAL_OUTINGS) {
   const { now, zone } = time;
@@ -70,14 +90,18 @@ export function sampleWalker(days: number, time: LocalTime, outings = USUAL_OUTI
     { now: startOfDate(today, zone), zone },
   );
   const createdAt = new Date(startOfDate(shiftDate(today, -days), zone)).toISOString();
-  const started = withLedger(
-    { ...withProfile(fresh, { createdAt }), pastDays: pastDaysOf(pastDays(days, today)) },
-    { historyDays: 7, looksBackUntil: null },
-  );
-  const counted = applyReading(advance(started, time), walks);
-  const read = rebuildAwards(markRead(applyMinutes(counted, { from: 0, to: now }, walks), now));
+  const lived = {
+    ...withProfile(fresh, { createdAt }),
+    pastDays: pastDaysOf(pastDays(days, today)),
+  };
+  const started = beginHistory(markRead(lived, [{ from: 0, to: now }]), 7, fresh.ledger.seenAt);
+  const read = rebuildAwards(afterReading(started, time, walks));
   const game = gameStateOf(read);
-  const settled = withProgress(read, { celebratedLevel: game.level, wasBackupMentioned: true });
+  const settled = withProgress(read, {
+    celebratedLevel: game.level,
+    wasBackupMentioned: true,
+    wereRemindersOffered: true,
+  });
   const walker: Walker = {
     ...withoutNews(settled, game),
     lastVisit: visitOf(read, game.lifetime.totalXp),

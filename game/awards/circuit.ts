@@ -11,7 +11,8 @@ import type { Awards, WinningDays } from '@/types/walker';
 import { memoizeLast } from '@/utils/memoizeLast';
 
 import { award } from './awards';
-import { distanceCmOf, isExcused } from '../days/day';
+import { distanceCmOf } from '../days/day';
+import { isPassedOver } from '../days/passOver';
 import { daysBetween, shiftDate } from '../time/calendar';
 
 /** One window of a challenge, and how far the walker has come in it. */
@@ -73,7 +74,7 @@ function attemptAfter(
     ? earlier
     : windowAround(challenge, inARow ? day.date : tierStart, day.date);
   if (inARow && day.isClosed && !day.goalMet) {
-    return { ...attempt, last: isExcused(day) ? shiftDate(attempt.last, 1) : day.date };
+    return { ...attempt, last: isPassedOver(day) ? shiftDate(attempt.last, 1) : day.date };
   }
   return { ...attempt, progress: attempt.progress + contributionOf(challenge, day) };
 }

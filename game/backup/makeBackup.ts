@@ -2,19 +2,23 @@ import type { Backup } from '@/types/backup';
 import type { Walker } from '@/types/walker';
 
 import { levelAt, starsAt } from '../climb/levels';
-import { tidyGaps, unreadBefore } from '../counting/gaps';
+import { gapsIn } from '../counting/gaps';
 import { allDays } from '../days/pastDays';
 import { totalsOfDays } from '../days/totals';
 import { DAY } from '../time/calendar';
+import { joined } from '../time/ranges';
 
 const MENTION_AFTER = 30 * DAY;
 
 /** The time that the phone still holds, and that a backup made now would lack. */
 export const stillUnread = (walker: Walker) =>
-  unreadBefore(walker, walker.ledger.seenAt, 'betweenPhones');
+  gapsIn(walker, { from: walker.ledger.readAt, to: Infinity });
 
 export function makeBackup(walker: Walker): Backup {
   const { profile, progress, completions, badges, duels, diary, ledger } = walker;
+  const { zones, read, unzoned, lapses, toldUntil, falls } = walker.timeline;
+  const thisInstall = { from: ledger.countingSince, to: ledger.seenAt };
+  const installs = joined([...walker.timeline.installs, thisInstall]);
   return {
     profile,
     progress,
@@ -25,7 +29,7 @@ export function makeBackup(walker: Walker): Backup {
     savedAt: ledger.seenAt,
     countingSince: ledger.countingSince,
     days: allDays(walker),
-    gaps: tidyGaps([...walker.gaps, ...stillUnread(walker)]),
+    timeline: { zones, read, unzoned, installs, lapses, toldUntil, falls },
   };
 }
 

@@ -4,12 +4,10 @@ import type { Boost, Profile, Progress, WalkSettings, Walker } from '@/types/wal
 
 import { summariseBackup } from './makeBackup';
 import { mergeDays } from './mergeDays';
-import { mergeLedger } from './mergeLedger';
+import { mergeTimeline } from './mergeTimeline';
 import { joinAwards } from '../awards/awards';
 import { joinWinningDays } from '../awards/circuit';
-import { cutSpan } from '../counting/advance';
 import { stepsOf } from '../counting/points';
-import { settleMove } from '../counting/travel';
 import { revise, settingsOf } from '../days/day';
 import { joinDiaries } from '../days/diary';
 import { allDays, dayOn, withAllDays } from '../days/pastDays';
@@ -59,6 +57,8 @@ function mergeProgress({ progress: held, ledger, completions }: Walker, backup: 
   return {
     ...held,
     celebratedLevel: Math.max(held.celebratedLevel, summariseBackup(backup).level),
+    honouredRunEnd: later(held.honouredRunEnd, saved.honouredRunEnd),
+    wereRemindersOffered: held.wereRemindersOffered || saved.wereRemindersOffered,
     goalSuggestedOn: later(held.goalSuggestedOn, saved.goalSuggestedOn),
     lastSaverUsedDate: later(held.lastSaverUsedDate, saved.lastSaverUsedDate),
     lastReminderAt: later(held.lastReminderAt, saved.lastReminderAt),
@@ -75,31 +75,27 @@ function mergeProgress({ progress: held, ledger, completions }: Walker, backup: 
   };
 }
 
-export interface ThisPhone {
-  /** What onboarding offers on it. */
-  defaults: WalkSettings;
-  /** It holds steps from before the app was installed. */
-  remembersEarlier: boolean;
-}
-
-/** Adds a backup to what the phone holds. Doing it again changes nothing. */
-export function mergeBackup(before: Walker, backup: Backup, phone: ThisPhone): Walker {
-  // A boost that was running on the old phone runs on from here.
-  const walker = settleMove(cutSpan({ ...before, progress: mergeProgress(before, backup) }), []);
-  const { profile, days } = takeSettings(walker, backup.profile, phone.defaults);
+/** Adds a backup to what the phone holds. Doing it again changes no day. `defaults` are onboarding's. */
+export function mergeBackup(walker: Walker, backup: Backup, defaults: WalkSettings): Walker {
+  const { profile, days } = takeSettings(walker, backup.profile, defaults);
+  // The steps from before a later start are now inside the walker's own time.
+  const [own, saved] = [walker, backup].map(({ profile: { createdAt }, duels }) =>
+    createdAt === profile.createdAt ? duels : duels.map((duel) => ({ ...duel, earlierSteps: 0 })),
+  );
+  const earlierStepsAnswer =
+    profile.createdAt === walker.profile.createdAt
+      ? walker.progress.earlierStepsAnswer
+      : (backup.progress.earlierStepsAnswer ?? 'declined');
   const merged: Walker = {
-    ...mergeLedger(walker, backup, phone.remembersEarlier),
+    ...withAllDays(walker, mergeDays(walker, days, backup)),
     profile,
-    earlier:
-      profile.createdAt < walker.profile.createdAt
-        ? { answer: 'declined', days: [] }
-        : walker.earlier,
+    progress: { ...mergeProgress(walker, backup), earlierStepsAnswer },
     diary: joinDiaries(walker.diary, backup.diary),
     completions: joinAwards(walker.completions, backup.completions),
     badges: joinAwards(walker.badges, backup.badges),
-    duels: mergeDuels(walker.duels, backup.duels),
+    duels: mergeDuels(own ?? [], saved ?? []),
   };
-  return rebuildAwards(withAllDays(merged, mergeDays(walker, days, backup), walker.today.date));
+  return rebuildAwards(mergeTimeline(merged, backup));
 }
 
 /** One walker's two phones agree on the days that both counted. Two walkers' add up. */

@@ -1,78 +1,86 @@
 import type { Backup } from '@/types/backup';
-import type { Count, Day } from '@/types/day';
+import type { Day, Tally } from '@/types/day';
+import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { readTime } from './mergeLedger';
-import { spansOf } from '../counting/ledger';
-import { countOfSpans, sameHour } from '../counting/spans';
+import { countedTimeOf, ownTimeOf } from './mergeTimeline';
+import { timeAround, timeOn, zoneAt, type ZoneLog } from '../clock/zoneLog';
+import { slotsOver } from '../counting/slots';
+import { atLeast, hasExactHours, tallyOf, withMore } from '../counting/tally';
 import { latestCorrections } from '../days/corrections';
-import { larger, plus, totalOf } from '../days/count';
-import { NO_HOURS, combineCounts, hasExactHours, revise, settingsOf } from '../days/day';
-import { HOUR, dateAt, endOfHourAt, hourAt } from '../time/calendar';
-import { within } from '../time/ranges';
+import { plus } from '../days/count';
+import { hourOf, revise, settingsOf } from '../days/day';
+import { offsetAt } from '../time/calendar';
+import { holesIn, inBoth, within } from '../time/ranges';
 
-/** Of the past hours in which the backup's time begins and ends, those that this phone did not share. */
-function unsharedHours({ ledger: { zone, seenAt }, profile, gaps }: Walker, backup: Backup) {
-  const saved = { from: Date.parse(backup.profile.createdAt), to: backup.savedAt };
-  const shared = within(readTime(profile, seenAt, gaps), saved);
-  return [saved.from, saved.to].flatMap((at) => {
-    const to = endOfHourAt(at, zone);
-    const [part] = at <= seenAt ? within([saved], { from: to - HOUR, to }) : [];
-    const isUnshared = part && within(shared, part).length === 0;
-    return isUnshared ? [{ date: dateAt(at, zone), hour: hourAt(at, zone) }] : [];
-  });
+/** One phone's count of a day, and the time in which it was counting. */
+interface Side {
+  tally: Tally;
+  time: TimeRange[];
 }
 
-/** By hour, what a day holds that is known to lie outside the backup's time. */
-function countedApart(walker: Walker, backup: Backup) {
-  const [{ ledger, profile }, { savedAt }] = [walker, backup];
-  const unshared = unsharedHours(walker, backup);
-  const [savedOn, savedIn] = [dateAt(savedAt, ledger.zone), hourAt(savedAt, ledger.zone)];
-  const later = spansOf(ledger).filter((span) => span.from >= savedAt);
-
-  return (held: Day, saved: Day): readonly Count[] => {
-    if (Date.parse(profile.createdAt) >= savedAt) return held.hours;
-    if (held.date < savedOn && held.date !== unshared[0]?.date) return NO_HOURS;
-    return held.hours.map((count, hour) => {
-      if (unshared.some((each) => sameHour(each, { date: held.date, hour }))) return count;
-      const isLater = held.date === savedOn ? hour > savedIn : held.date > savedOn;
-      if (isLater && !saved.hours[hour]?.steps) return count;
-      const spans = later.filter((span) => span.date === held.date && span.hour === hour);
-      return countOfSpans(spans);
-    });
-  };
+/** One side's count, and on top of it those of the other's steps that it cannot have seen. */
+function withUnseen(walker: Walker, side: Side, other: Side): Tally {
+  const hoursOf = (time: TimeRange[]) => new Set(slotsOver(walker, time).map(({ hour }) => hour));
+  const [own, others, shared] = [side.time, other.time, inBoth(side.time, other.time)].map(hoursOf);
+  const all = other.tally.hours.map((count, hour) => ({ hour, count }));
+  if (!own?.size || !others?.size) return side.tally;
+  if (shared?.size === 0) {
+    const loose = hasExactHours(side.tally) ? other.tally : side.tally;
+    const counted = plus(side.tally.counted, other.tally.counted);
+    return { ...tallyOf(loose), hours: withMore(side.tally, all).hours, counted };
+  }
+  // Steps outside a side's own time were filed by a wrong clock, and could be any.
+  const isUnseen = ({ hour }: { hour: number }) =>
+    others.has(hour) && !shared?.has(hour) && (own.has(hour) || !hourOf(side.tally, hour).steps);
+  return hasExactHours(other.tally) ? withMore(side.tally, all.filter(isUnseen)) : side.tally;
 }
 
-/** Each hour keeps its larger count. Where hours cannot be trusted, the day does. */
-function mergeDay(held: Day, saved: Day, apart: readonly Count[]): Day {
-  const joined = {
-    ...saved,
-    ...combineCounts(saved, { hours: apart, counted: totalOf(apart) }, plus),
-  };
-  const fuller = joined.counted.steps > held.counted.steps ? joined : held;
-  const { hours, counted } =
-    hasExactHours(held) && hasExactHours(saved) ? combineCounts(held, joined, larger) : fuller;
-  return revise(held, {
-    ...(held.isClosed && settingsOf(fuller)),
-    hours,
-    counted: larger(counted, totalOf(hours)),
-    isEstimated: fuller.isEstimated,
-    hasInferredHours: fuller.hasInferredHours,
-    isDisrupted: held.isDisrupted || saved.isDisrupted,
-    goalMet: held.goalMet || saved.goalMet,
-    savedByStreakSaver: held.savedByStreakSaver || saved.savedByStreakSaver,
-    corrections: latestCorrections([...held.corrections, ...saved.corrections]),
-    boostHours: [...new Set([...held.boostHours, ...saved.boostHours])].sort((a, b) => a - b),
-  });
+function disagreeOn(date: string, a: ZoneLog, b: ZoneLog, during: TimeRange[]) {
+  const time = inBoth(timeOn(a, date), during);
+  const changes = [...a, ...b].map(({ from }) => ({ from, to: from + 1 }));
+  return [...time, ...inBoth(changes, time)].some(
+    ({ from }) => offsetAt(from, zoneAt(a, from)) !== offsetAt(from, zoneAt(b, from)),
+  );
 }
 
+/** `walker` is as before the restore, and `held` its days with the settings that they now take. */
 export function mergeDays(walker: Walker, held: readonly Day[], backup: Backup): Day[] {
-  const isOwn = walker.ledger.countingSince === backup.countingSince;
-  const apart = isOwn ? () => NO_HOURS : countedApart(walker, backup);
+  const [zones, savedZones] = [walker.timeline.zones, backup.timeline.zones];
+  const [ownTime, savedTime] = [ownTimeOf(walker), countedTimeOf(backup.timeline)];
+  const sharedTime = inBoth(ownTime, savedTime);
+  const isOneZone = new Set([...zones, ...savedZones].map(({ zone }) => zone)).size === 1;
+
+  function mergeCounts(own: Tally, saved: Tally): Tally {
+    const around = timeAround(own.date);
+    const isForeign =
+      !isOneZone && disagreeOn(own.date, zones, savedZones, within(sharedTime, around));
+    const theirs = isForeign ? { ...saved, hasForeignHours: true } : saved;
+    if (holesIn(sharedTime, around).length === 0) return atLeast(own, theirs);
+    const a = { tally: own, time: inBoth(timeOn(zones, own.date), ownTime) };
+    const b = { tally: theirs, time: inBoth(timeOn(savedZones, own.date), savedTime) };
+    return atLeast(withUnseen(walker, a, b), withUnseen(walker, b, a));
+  }
+
+  function mergeDay(own: Day, saved: Day): Day {
+    const fuller = saved.counted.steps > own.counted.steps ? saved : own;
+    return revise(own, {
+      ...(own.isClosed && { ...settingsOf(fuller), startingGoal: fuller.startingGoal }),
+      ...tallyOf(mergeCounts(own, saved)),
+      goalMet: own.goalMet || saved.goalMet,
+      savedByStreakSaver: own.savedByStreakSaver || saved.savedByStreakSaver,
+      excuse: saved.excuse === 'earlierRelease' ? saved.excuse : (own.excuse ?? saved.excuse),
+      stepsGuessedAway: Math.max(own.stepsGuessedAway, saved.stepsGuessedAway),
+      hasHealthSteps: own.hasHealthSteps || saved.hasHealthSteps,
+      corrections: latestCorrections([...own.corrections, ...saved.corrections]),
+      boostHours: [...new Set([...own.boostHours, ...saved.boostHours])].sort((a, b) => a - b),
+    });
+  }
+
   const days = new Map(held.map((day) => [day.date, day]));
   for (const saved of backup.days) {
-    const day = days.get(saved.date);
-    days.set(saved.date, day ? mergeDay(day, saved, apart(day, saved)) : saved);
+    const own = days.get(saved.date);
+    days.set(saved.date, own ? mergeDay(own, saved) : saved);
   }
   return [...days.values()];
 }

@@ -1,77 +1,55 @@
-import type { Ledger } from '@/types/ledger';
-import type { Instant, LocalTime } from '@/types/time';
+import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { WRONG_DATE, comeRight, excuseFrom, hasComeRight, reclaimGaps, reopen } from './doubt';
-import { rewindBoosts } from './redate';
-import { advance, layFrom } from '../counting/advance';
-import { lastWalkingAt, spansOf } from '../counting/ledger';
-import { stepsOf } from '../counting/points';
-import { DISRUPTION } from '../counting/travel';
-import { allDays } from '../days/pastDays';
-import { dateAt, startOfDate } from '../time/calendar';
-import { inOrder } from '../time/ranges';
-import { withLedger } from '../walker/walker';
+import { noteAdvance, noteFall } from './falls';
+import { excuseTravel, logMove } from './travel';
+import { zoneAt } from './zoneLog';
+import { DISRUPTION } from '../counting/excuses';
+import { withLedger } from '../counting/ledger';
+import { noteUnreadTime } from '../counting/readTime';
+import { withSettings } from '../days/day';
+import { daysOf, pastDaysOf, withOpenDate } from '../days/pastDays';
+import { rewindBoosts } from '../rewards/boost';
+import { dateAt } from '../time/calendar';
+import { holdsInstant } from '../time/ranges';
 
-/** A leap leaves as long a time without steps, so all since the last such time came after it. */
-function aheadSince(ledger: Ledger, fall: number) {
-  const walked = inOrder([...ledger.retired, ...spansOf(ledger)]).filter(
-    ({ from, steps }) => steps > 0 && from >= ledger.countingSince && from < ledger.seenAt,
-  );
-  const starts = [...walked.map(({ from }) => from), ledger.seenAt];
-  return (
-    starts.findLast((at, index) => at - (walked[index - 1]?.to ?? 0) >= fall - DISRUPTION) ??
-    ledger.seenAt
-  );
-}
-
-/** Nothing is moved. Where the date has gone back, counting goes on in doubt. */
-function fallBack(before: Walker, { now, zone }: LocalTime): Walker {
-  const { seenAt, readAt } = before.ledger;
-  const [date, fall] = [dateAt(now, zone), seenAt - now];
-  const walker = withLedger(rewindBoosts(before, now), {
-    seenAt: now,
-    zone,
-    readAt: Math.min(readAt, now),
-    looksBackUntil: null,
-    move: null,
-  });
-  if (walker.ledger.doubt) return layFrom(walker, now);
-  if (fall < DISRUPTION) return reclaimGaps(layFrom(walker, now));
-
-  const doubt = {
-    fellFrom: seenAt,
-    fellTo: now,
-    aheadSince: aheadSince(before.ledger, fall),
-    readAt,
-    days: [],
-  };
-  const days = allDays(walker);
-  const kept = days.filter((day) => day.date <= date || day.date > walker.today.date);
-  const leftAt = walker.ledger.absence?.from ?? Infinity;
-  const undoesAnEmptyLeap =
-    (fall < WRONG_DATE || leftAt <= now + DISRUPTION) &&
-    stepsOf(kept) === stepsOf(days) &&
-    !spansOf(walker.ledger).some((span) => span.from > now && span.steps > 0);
-  if ((date < walker.today.date || fall >= WRONG_DATE) && !undoesAnEmptyLeap) {
-    return layFrom(withLedger(walker, { doubt }), startOfDate(date, zone));
+/** Makes the date that the phone shows the open one, be it later or earlier. */
+function openDate(before: Walker, date: DateKey): Walker {
+  const walker = withOpenDate(before, date);
+  if (date < before.today.date) {
+    const later = daysOf(walker.laterDays);
+    const inUse = later.findLastIndex(
+      (day) => day.xpEarned > 0 || day.savedByStreakSaver || day.excuse,
+    );
+    return { ...walker, laterDays: pastDaysOf(later.slice(0, inUse + 1)) };
   }
-  return excuseFrom(reopen(walker, doubt, kept), doubt, date);
+  // A day that a wrong clock passes again keeps the settings that it was lived with.
+  const isRelived = walker.today.steps > 0 && walker.ledger.seenAt < walker.ledger.filedUntil;
+  const today = isRelived ? walker.today : withSettings(walker.today, walker.profile);
+  return noteUnreadTime({ ...walker, today }, { first: before.today.date, last: date });
 }
 
-/** Absences with no step between them are one. */
-function noteAbsence(walker: Walker, now: Instant): Walker {
-  const { absence, seenAt, retired } = walker.ledger;
-  const lastSteps = lastWalkingAt(walker.ledger) ?? retired.at(-1)?.to ?? 0;
-  const from = absence && lastSteps <= absence.from ? absence.from : seenAt;
-  return withLedger(walker, { absence: { from, to: now } });
+function followZone(walker: Walker, last: LocalTime, time: LocalTime): Walker {
+  const { zones, read } = walker.timeline;
+  const excused = last.zone === time.zone ? walker : excuseTravel(walker, last, time);
+  if (zoneAt(zones, time.now) === time.zone) return excused;
+  // Time that the clock passes again keeps the zone by which its steps were filed.
+  if (read.some((range) => holdsInstant(range, time.now))) return excused;
+  return logMove(excused, { from: last.now, to: time.now }, time.zone);
 }
 
-/** Brings the walker to what the clock says now, forward or back. */
-export function followClock(walker: Walker, time: LocalTime): Walker {
-  const { seenAt, doubt } = walker.ledger;
-  if (time.now < seenAt) return fallBack(walker, time);
-  if (doubt && !hasComeRight(walker, doubt, time)) return advance(walker, time);
-  const noted = time.now - seenAt < WRONG_DATE ? walker : noteAbsence(walker, time.now);
-  return doubt ? comeRight(noted, doubt, time) : advance(noted, time);
+/** Brings the walker to what the clock shows, forward or back. It reads no steps, so it never waits. */
+export function followClock(before: Walker, time: LocalTime): Walker {
+  const last = { now: before.ledger.seenAt, zone: before.ledger.zone };
+  const { now, zone } = time;
+  const date = dateAt(now, zone);
+  if (now === last.now && zone === last.zone && date === before.today.date) return before;
+
+  const readAt = Math.min(before.ledger.readAt, now);
+  let walker = withLedger(before, { seenAt: now, zone, readAt });
+  if (now < last.now) walker = rewindBoosts(walker, last.now - now);
+  if (date !== walker.today.date) walker = openDate(walker, date);
+  if (now <= last.now - DISRUPTION) walker = noteFall(walker, last.now);
+  else if (walker.timeline.falls.length > 0) walker = noteAdvance(walker, last.now);
+  return followZone(walker, last, time);
 }

@@ -1,67 +1,89 @@
-import type { Ledger, Span, StepPoint } from '@/types/ledger';
-import type { DateKey, LocalTime } from '@/types/time';
+import type { Ledger } from '@/types/ledger';
+import type { Instant, LocalTime, TimeRange } from '@/types/time';
+import type { Timeline } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
+import { memoizeLast } from '@/utils/memoizeLast';
 
-import { newSpan } from './spans';
-import { DAY, dateAt, earlierDate, hourAt } from '../time/calendar';
-import { inOrder } from '../time/ranges';
-
-/** Every hour of the longest that a phone remembers. */
-const RETIRED_KEPT = 240;
+import { loggedDateAt } from '../clock/zoneLog';
+import { DAY, earlierDate } from '../time/calendar';
+import { within, without } from '../time/ranges';
 
 export const newLedger = ({ now, zone }: LocalTime): Ledger => ({
   countingSince: now,
+  installId: null,
   seenAt: now,
   zone,
-  past: [],
-  current: newSpan({ from: now, to: now, steps: 0 }, dateAt(now, zone), hourAt(now, zone)),
-  retired: [],
   readAt: now,
-  historyDays: 0,
-  counter: null,
-  installId: null,
+  filedUntil: now,
   lostAccess: false,
-  failures: null,
-  silentSince: null,
-  looksBackUntil: now + DAY,
+  history: null,
+  recorder: null,
+  counter: null,
+  health: null,
+});
+
+export const newTimeline = ({ now, zone }: LocalTime): Timeline => ({
+  zones: [{ from: now, zone }],
+  read: [],
+  unzoned: [],
+  installs: [],
+  lapses: [],
+  toldUntil: 0,
+  falls: [],
   move: null,
-  handovers: [],
-  absence: null,
-  doubt: null,
-  leftBehind: null,
+  cuts: [],
+  barred: [],
+  revision: 0,
+  answers: [],
 });
 
-export const spansOf = (ledger: Ledger) => [...ledger.past, ledger.current];
-
-/** The reverse of `spansOf`. */
-export const asLedgerSpans = (ledger: Ledger, spans: readonly Span[]) => ({
-  past: spans.slice(0, -1),
-  current: spans.at(-1) ?? ledger.current,
+export const withLedger = (walker: Walker, changes: Partial<Ledger>): Walker => ({
+  ...walker,
+  ledger: { ...walker.ledger, ...changes },
 });
 
-export const startOf = (ledger: Ledger) => (ledger.past[0] ?? ledger.current).from;
+export const withTimeline = (walker: Walker, changes: Partial<Timeline>): Walker => ({
+  ...walker,
+  timeline: { ...walker.timeline, ...changes },
+});
 
-export const keepsHistory = (ledger: Ledger) => ledger.historyDays > 0;
+/** Has every source asked again for all that it holds. */
+export const askAfresh = (walker: Walker) =>
+  withTimeline(walker, { revision: walker.timeline.revision + 1 });
 
-/** The earliest instant that the phone still remembers. */
-export const horizonOf = (ledger: Ledger) => ledger.seenAt - ledger.historyDays * DAY;
+/** Opened on 9 June at 12:00, an iPhone still holds 2 June from 12:00. */
+export const oldestRememberedAt = ({ seenAt, history }: Ledger) =>
+  seenAt - (history?.days ?? 0) * DAY;
+
+/** Whether a reading will bring in whatever the live sensor misses. */
+export const hasSecondSource = ({ history, counter }: Ledger) => !!(history ?? counter);
+
+/** The earliest time that the clock has fallen to. A fall that was undone counts until it is read. */
+const earliestFallTo = ({ timeline, ledger }: Walker) =>
+  Math.min(
+    ...timeline.falls.flatMap(({ to, backAt, isUndone }) =>
+      isUndone && (backAt ?? 0) <= ledger.readAt ? [] : to,
+    ),
+  );
+
+/** No step from before this counts. */
+export const startOf = (walker: Walker): Instant =>
+  Math.min(Date.parse(walker.profile.createdAt), earliestFallTo(walker));
+
+/** The time that earlier releases counted, unless the clock is passing through it again. */
+export const unzonedTime = (walker: Walker) =>
+  within(walker.timeline.unzoned, { from: -Infinity, to: earliestFallTo(walker) });
+
+/** The time for which a source may give steps. */
+export const countableTime = (walker: Walker): TimeRange[] =>
+  without(
+    [{ from: startOf(walker), to: Infinity }],
+    [...unzonedTime(walker), ...walker.timeline.barred],
+  );
+
+// Every live step asks.
+const dateOfLastReading = memoizeLast(loggedDateAt);
 
 /** The first date that still waits to be read: the open one, unless a closed one does. */
-export const firstWaitingDate = ({ ledger, today }: Pick<Walker, 'ledger' | 'today'>): DateKey =>
-  ledger.past
-    .slice(ledger.past.findLastIndex((span) => span.to <= ledger.readAt) + 1)
-    .reduce((first, span) => (span.isDoubted ? first : earlierDate(first, span.date)), today.date);
-
-/** The ledger's retired spans with these added, or put in place of their earlier selves. */
-export function retire({ retired, seenAt }: Ledger, spans: readonly StepPoint[]): StepPoint[] {
-  const points = [...retired, ...spans]
-    .filter(({ steps }) => steps > 0)
-    .map(({ from, to, steps }) => [from, { from, to, steps }] as const);
-  const all = inOrder([...new Map(points).values()]);
-  const present = all.findLastIndex(({ from }) => from < seenAt) + 1;
-  return all.slice(Math.max(0, present - RETIRED_KEPT), present + 2 * RETIRED_KEPT);
-}
-
-/** The latest that the walker is known to have been walking, to within the hour. */
-export const lastWalkingAt = (ledger: Ledger) =>
-  spansOf(ledger).findLast(({ steps }) => steps > 0)?.to;
+export const firstWaitingDate = ({ ledger, timeline, today }: Walker) =>
+  earlierDate(today.date, dateOfLastReading(timeline.zones, ledger.readAt));

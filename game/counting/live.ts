@@ -1,83 +1,88 @@
-import type { Ledger, StepPoint } from '@/types/ledger';
+import type { Tally } from '@/types/day';
+import type { Slot, StepPoint } from '@/types/ledger';
 import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { credit } from './credit';
-import { keepsHistory, spansOf } from './ledger';
-import { countActive, minuteOf, minutesOf } from './minutes';
+import { spreadLump } from './counter';
+import { hasSecondSource, withLedger } from './ledger';
+import { ACTIVE_MINUTE_STEPS, countActive, minuteOf, minutesOf } from './minutes';
+import { stepsOf } from './points';
+import { slotFrom } from './slots';
+import { LARGEST_BATCH, isPlausible, isPossible } from './spikes';
+import { raiseDay, withMore } from './tally';
 import { countOfSteps } from '../days/count';
-import { MINUTE, SECOND } from '../time/calendar';
-import { withLedger } from '../walker/walker';
-
-const FASTEST_STEPS_PER_SECOND = 6;
-/** A sensor may hold back this many steps and then deliver them at once. */
-export const LARGEST_BATCH = 360;
-/** It also waits for about this many before it believes that a walk has begun. */
-const FIRST_STEPS = 20;
+import { hourOf } from '../days/day';
+import { allDays, dayOrBlank } from '../days/pastDays';
+import { MINUTE } from '../time/calendar';
 
 /** One subscription to the live sensor, whose values are totals since it began. */
 export interface LiveCount {
+  slot: Slot;
+  /** What the day held at the subscription, and all that the sensor has seen since. */
+  said: Tally;
   value: number;
   changedAt: Instant;
-  /** The start of the span that it counts for, and its own count of that span. */
-  spanFrom: Instant;
-  spanSteps: number;
-  /** What the counter, if there is one, stood at when this value was 0. */
-  counterBase: number | null;
+  /** The steps in the minute of the latest change. */
+  minute: StepPoint;
 }
 
-const counterBaseOf = ({ counter }: Ledger, value: number) => counter && counter.steps - value;
+const atInstant = (to: Instant, steps: number): StepPoint => ({ from: to - 1, to, steps });
 
-export const newLiveCount = (ledger: Ledger, value = 0, changedAt = ledger.seenAt): LiveCount => ({
-  value,
-  changedAt,
-  spanFrom: ledger.current.from,
-  spanSteps: ledger.current.steps,
-  counterBase: counterBaseOf(ledger, value),
-});
+export function beginLive(walker: Walker): LiveCount {
+  const now = walker.ledger.seenAt;
+  const slot = slotFrom(walker, now);
+  const said = dayOrBlank(walker, slot.date);
+  // This minute may be one of the hour's active minutes already.
+  const steps = hourOf(said, slot.hour).activeMinutes > 0 ? ACTIVE_MINUTE_STEPS : 0;
+  return { slot, said, value: 0, changedAt: now, minute: atInstant(now, steps) };
+}
 
-/** If not, its next batch could hold steps of an earlier span, or some that the counter has given. */
-export const isInStep = (count: LiveCount, ledger: Ledger) =>
-  count.spanFrom === ledger.current.from &&
-  count.counterBase === counterBaseOf(ledger, count.value);
+/** If not, its next value could hold steps of another slot, or some that another source has given. */
+export function isInStep({ slot, said }: LiveCount, walker: Walker) {
+  const { to, hour, isBoosted } = slotFrom(walker, walker.ledger.seenAt);
+  const isSameSlot = to === slot.to && hour === slot.hour && isBoosted === slot.isBoosted;
+  return isSameSlot && dayOrBlank(walker, slot.date).counted.steps === said.counted.steps;
+}
 
-/** Whether a reading will bring in whatever the live sensor misses. */
-export const hasSecondSource = (ledger: Ledger) => keepsHistory(ledger) || ledger.counter !== null;
-
-const mostWalkable = (duration: number) =>
-  (Math.max(0, duration) / SECOND) * FASTEST_STEPS_PER_SECOND;
-
-/** Anything more is a sensor's fault. */
-export const isPossible = (steps: number, duration: number) =>
-  steps <= mostWalkable(duration) + LARGEST_BATCH;
-
-/** Anything else is left for the second source to confirm. */
-export const isPlausible = (rise: number, duration: number) =>
-  rise > 0 && rise <= Math.min(LARGEST_BATCH, mostWalkable(duration) + FIRST_STEPS);
-
-/**
- * Places a batch in its clock minutes. `latest` holds the steps already seen in the latest one.
- * The batch was walked just now, however long the sensor had been still.
- */
-export function placeBatch(latest: StepPoint[], { from, to, steps }: StepPoint) {
-  const batch = { from: Math.min(to - 1, Math.max(from, to - MINUTE)), to, steps };
-  const minutes = minutesOf([...latest, batch]);
-  const last = minuteOf(to - 1);
+/** A batch was walked just now, however long the sensor had been still. */
+function takeBatch(walker: Walker, live: LiveCount, steps: number) {
+  const { seenAt: now, filedUntil } = walker.ledger;
+  const from = Math.min(now - 1, Math.max(live.changedAt, now - MINUTE));
+  const minutes = minutesOf([live.minute, { from, to: now, steps }]);
+  const active = countActive(minutes.values()) - countActive([live.minute.steps]);
+  const { hour, isBoosted } = live.slot;
+  const said = withMore(live.said, [{ hour, count: countOfSteps(steps, isBoosted, active) }]);
+  const minute = atInstant(now, minutes.get(minuteOf(now - 1)) ?? 0);
   return {
-    activeMinutes: countActive(minutes.values()) - countActive(latest.map((each) => each.steps)),
-    latest: [{ from: last * MINUTE, to: (last + 1) * MINUTE, steps: minutes.get(last) ?? 0 }],
+    walker: withLedger(raiseDay(walker, said), { filedUntil: Math.max(filedUntil, now) }),
+    live: { slot: live.slot, said, value: live.value + steps, changedAt: now, minute },
   };
 }
 
-/** The live sensor proposes `steps` for the current span. */
-export function applyLive(walker: Walker, steps: number, activeMinutes: number): Walker {
-  const { current, counter } = walker.ledger;
-  const rise = steps - current.steps;
-  if (rise <= 0) return walker;
-  const raised = withLedger(walker, {
-    current: { ...current, steps },
-    counter: counter && { ...counter, steps: counter.steps + rise },
-  });
-  const gain = countOfSteps(rise, current.isBoosted, activeMinutes);
-  return credit(raised, current, gain, () => spansOf(raised.ledger));
+/** Takes the sensor's next value. Null if it needs a new subscription and a second source's word. */
+export function takeLive(walker: Walker, live: LiveCount, value: number) {
+  const now = walker.ledger.seenAt;
+  const [steps, duration] = [value - live.value, now - live.changedAt];
+  if (hasSecondSource(walker.ledger)) {
+    const isBelieved = isInStep(live, walker) && isPlausible(steps, duration);
+    return isBelieved ? takeBatch(walker, live, steps) : null;
+  }
+
+  // With nothing to check them against, all steps that are possible count.
+  if (steps > 0 && steps <= LARGEST_BATCH) {
+    const { slot, said } = beginLive(walker);
+    return takeBatch(walker, { ...live, slot, said }, steps);
+  }
+  const isLump = steps > 0 && isPossible(steps, duration);
+  return {
+    walker: isLump ? spreadLump(walker, { from: live.changedAt, to: now, steps }) : walker,
+    live: { ...live, value, changedAt: now },
+  };
+}
+
+/** Keeps the steps counted in memory while storage was unread, where no reading will bring them. */
+export function carryOverSteps(stored: Walker, inMemory: Walker): Walker {
+  const { countingSince, seenAt } = inMemory.ledger;
+  const lump = { from: countingSince, to: seenAt, steps: stepsOf(allDays(inMemory)) };
+  return lump.steps === 0 || hasSecondSource(stored.ledger) ? stored : spreadLump(stored, lump);
 }

@@ -1,60 +1,100 @@
-import type { StepPoint } from '@/types/ledger';
+import type { Tally } from '@/types/day';
+import type { Slot, StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
+import type { Walker } from '@/types/walker';
+import { groupBy } from '@/utils/groupBy';
 import { apportion, sum } from '@/utils/numbers';
 
-import { lengthOf, overlap } from '../time/ranges';
+import { slotsOver } from './slots';
+import { totalOnly, withMore, type HourCount } from './tally';
+import { countOfSteps } from '../days/count';
+import { hourOf } from '../days/day';
+import { dayOn } from '../days/pastDays';
+import { lengthOf, overlap, within } from '../time/ranges';
+
+/** One source's count for one slot. */
+export type SlotCount = Slot & HourCount;
 
 export const stepsOf = (points: readonly { steps: number }[]) =>
   sum(points.map(({ steps }) => steps));
 
-/** The steps of the points that lie wholly in the range. */
-export const stepsInside = (range: TimeRange, points: readonly StepPoint[]) =>
-  stepsOf(points.filter(({ from, to }) => range.from <= from && to <= range.to));
+export const liesIn = (point: TimeRange, range: TimeRange) =>
+  range.from <= point.from && point.to <= range.to;
 
-interface Account {
-  span: StepPoint;
-  share: number;
-}
+/** The points that have steps, and of one across the edge of the `allowed` time, its share by time. */
+export const trimPoints = (points: readonly StepPoint[], allowed: readonly TimeRange[]) =>
+  points
+    .flatMap((point) =>
+      allowed.some((range) => liesIn(point, range))
+        ? point
+        : within(allowed, point).map((part) => ({
+            ...part,
+            steps: Math.floor((point.steps * lengthOf(part)) / lengthOf(point)),
+          })),
+    )
+    .filter(({ steps }) => steps > 0);
 
-function splitPoint(point: StepPoint, accounts: readonly Account[]) {
-  let left = point.steps;
-  const give = (account: Account, wanted: number) => {
-    const steps = Math.min(left, Math.max(0, wanted));
-    account.share += steps;
-    left -= steps;
-    return steps;
+type Share = Slot & { steps: number };
+
+/** What a slot's hour holds at its XP rate and on its side of any cut, beyond the shares so far. */
+function unexplainedIn(walker: Walker, slot: Slot, shares: readonly Share[]) {
+  const cuts = walker.timeline.cuts.filter(({ date }) => date === slot.date);
+  const before = cuts.findLast(({ at }) => at <= slot.from);
+  const after = cuts.find(({ at }) => at > slot.from);
+  const atItsRate = (tally: Tally | undefined) => {
+    const { steps, bonusXp } = hourOf(tally, slot.hour);
+    return slot.isBoosted ? bonusXp : steps - bonusXp;
   };
-  const placed = accounts.map((account) => give(account, account.span.steps - account.share));
-  const byTime = apportion(
-    point.steps,
-    accounts.map(({ span }) => overlap(span, point)),
+  const side = { from: before?.at ?? -Infinity, to: after?.at ?? Infinity };
+  const alike = shares.filter(
+    (each) => each.hour === slot.hour && each.isBoosted === slot.isBoosted && liesIn(each, side),
   );
-  accounts.forEach((account, index) => give(account, (byTime[index] ?? 0) - (placed[index] ?? 0)));
+  return atItsRate(after ?? dayOn(walker, slot.date)) - atItsRate(before) - stepsOf(alike);
 }
 
 /**
- * Shares points among spans, both oldest first. A point across an edge first covers the steps that
- * each side already holds, and only the rest is split by time. Otherwise a step that was counted
- * live on one side would be counted again on the other.
+ * Shares one source's points, oldest first, among slots. Say a point has 700 steps from 10:57 to 11:04.
+ * By time, 300 are before 11:00. But if the live sensor saw 380 there, 380 it is, or 700 would be 780.
  */
-export function sharePoints(points: readonly StepPoint[], spans: readonly StepPoint[]): number[] {
-  const accounts = spans.map((span) => ({ span, share: 0 }));
-  const crossing: StepPoint[] = [];
-  let place = 0;
+export function countBySlot(walker: Walker, points: readonly StepPoint[]): SlotCount[] {
+  const shares = slotsOver(walker, points).map((slot): Share => ({ ...slot, steps: 0 }));
+  const crossing: [StepPoint, Share[]][] = [];
+  let first = 0;
   for (const point of points) {
-    while ((accounts[place]?.span.to ?? Infinity) <= point.from) place++;
-    const account = accounts[place];
-    if (account && point.to <= account.span.to && point.from >= account.span.from) {
-      account.share += point.steps;
-    } else {
-      crossing.push(point);
-    }
+    while ((shares[first]?.to ?? Infinity) <= point.from) first++;
+    let end = first + 1;
+    while ((shares[end]?.from ?? Infinity) < point.to) end++;
+    const share = shares[first];
+    if (share && end === first + 1) share.steps += point.steps;
+    else crossing.push([point, shares.slice(first, end)]);
   }
-  for (const point of crossing) {
-    const touched = accounts.filter(({ span }) => span.from < point.to && point.from < span.to);
-    const isCovered = sum(touched.map(({ span }) => overlap(span, point))) === lengthOf(point);
-    // The rest of such a point was shared out by an earlier reading, or will be by a later one.
-    if (isCovered) splitPoint(point, touched);
+
+  const byDate = groupBy(shares, ({ date }) => date);
+  for (const [point, touched] of crossing) {
+    let left = point.steps;
+    const give = (share: Share, wanted: number) => {
+      const steps = Math.min(left, Math.max(0, wanted));
+      share.steps += steps;
+      left -= steps;
+      return steps;
+    };
+    const covered = touched.map((share) =>
+      give(share, unexplainedIn(walker, share, byDate.get(share.date) ?? [])),
+    );
+    const lengths = touched.map((share) => overlap(share, point));
+    const byTime = apportion(point.steps, lengths);
+    touched.forEach((share, index) => give(share, (byTime[index] ?? 0) - (covered[index] ?? 0)));
   }
-  return accounts.map(({ share }) => share);
+  return shares.map((share) => ({ ...share, count: countOfSteps(share.steps, share.isBoosted) }));
 }
+
+/** What one source says of each day: its own whole count, and each cut with the steps after it. */
+export const talliesOf = ({ timeline }: Walker, counts: readonly SlotCount[]): Tally[] =>
+  [...groupBy(counts, ({ date }) => date)].flatMap(([date, ofDate]) =>
+    [{ ...totalOnly(date), at: -Infinity }, ...timeline.cuts]
+      .filter((cut) => cut.date === date)
+      .map((cut) => {
+        const after = ofDate.filter(({ from }) => from >= cut.at);
+        return withMore(cut, after);
+      }),
+  );

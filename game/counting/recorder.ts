@@ -1,76 +1,84 @@
-import type { GapCause, Ledger } from '@/types/ledger';
+import type { Ledger, RecorderMemory, StepPoint } from '@/types/ledger';
+import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { cutSpan } from './advance';
-import { giveUpBefore } from './gaps';
-import { horizonOf, spansOf, startOf } from './ledger';
-import { settleMove } from './travel';
+import { beginHistory } from './history';
+import { withLedger, withTimeline } from './ledger';
+import { cutAfterLastSteps, explainUnread, withReadTime } from './readTime';
 import { DAY, HOUR } from '../time/calendar';
-import { holdsInstant } from '../time/ranges';
-import { withLedger } from '../walker/walker';
+import { joined, without } from '../time/ranges';
 
-/** About a day of wakes. A recorder that fails for this long is as good as none. */
+/** About a day of wakes. A recorder that fails for this long needs the counter beside it. */
 const MOST_FAILED_HOURS = 12;
 
-export function noteFailure(walker: Walker): Walker {
-  const { failures, seenAt } = walker.ledger;
-  if (failures && Math.abs(seenAt - failures.lastAt) < HOUR) return walker;
-  return withLedger(walker, {
-    failures: {
-      hours: (failures?.hours ?? 0) + 1,
-      firstAt: Math.min(failures?.firstAt ?? seenAt, seenAt),
-      lastAt: seenAt,
-    },
+const newRecorder = (lastStepAt: Instant): RecorderMemory => ({
+  failedHours: 0,
+  failedAt: 0,
+  lastStepAt,
+  foundSilentAt: null,
+});
+
+const withRecorder = (walker: Walker, change: (recorder: RecorderMemory) => RecorderMemory) =>
+  withLedger(walker, {
+    recorder: change(walker.ledger.recorder ?? newRecorder(walker.ledger.readAt)),
   });
-}
 
-export const keepsFailing = ({ failures }: Ledger) => (failures?.hours ?? 0) >= MOST_FAILED_HOURS;
+export const noteFailure = (walker: Walker) =>
+  withRecorder(walker, (recorder) =>
+    Math.abs(walker.ledger.seenAt - recorder.failedAt) < HOUR
+      ? recorder
+      : { ...recorder, failedHours: recorder.failedHours + 1, failedAt: walker.ledger.seenAt },
+  );
 
-const isSilentFor = (ledger: Ledger, duration: number) =>
-  spansOf(ledger).every(({ to, recorded }) => recorded === 0 || to < ledger.seenAt - duration);
+export const keepsFailing = ({ recorder }: Ledger) =>
+  (recorder?.failedHours ?? 0) >= MOST_FAILED_HOURS;
 
-export function noteSilence(walker: Walker): Walker {
-  const { ledger } = walker;
-  const { seenAt, silentSince } = ledger;
-  const isSilent = seenAt - startOf(ledger) >= DAY && isSilentFor(ledger, DAY);
-  // A clock that leapt finds silence too, so that starts the wait again.
-  const recorded = spansOf(ledger).findLast((span) => span.recorded > 0);
-  const lastStepsAt = Math.max(recorded?.to ?? 0, ledger.retired.at(-1)?.to ?? 0);
-  const quiet = { from: Math.max(horizonOf(ledger), lastStepsAt), to: seenAt };
-  const goesOn = silentSince !== null && holdsInstant(quiet, silentSince);
-  return withLedger(walker, { silentSince: isSilent ? (goesOn ? silentSince : seenAt) : null });
-}
+/** A recorder that answers needs no counter. */
+export const noteAnswer = (walker: Walker, points: readonly StepPoint[]) =>
+  withRecorder(withLedger(walker, { counter: null }), (recorder) => {
+    const now = walker.ledger.seenAt;
+    const latest = points.findLast(({ from }) => from < now)?.to ?? 0;
+    const lastStepAt = Math.min(now, Math.max(recorder.lastStepAt, latest));
+    // A clock that leapt finds silence too, so that starts the wait again.
+    const since = recorder.foundSilentAt ?? now;
+    const goesOn = lastStepAt < since && since <= now;
+    const foundSilentAt = now - lastStepAt < DAY ? null : goesOn ? since : now;
+    return { failedHours: 0, failedAt: 0, lastStepAt, foundSilentAt };
+  });
 
 /** Starting the recorder again may erase what it holds, so one silent reading is not enough. */
-export const seemsStopped = (ledger: Ledger) =>
-  ledger.lostAccess
-    ? isSilentFor(ledger, HOUR)
-    : ledger.seenAt - (ledger.silentSince ?? Infinity) >= DAY;
-
-/** Nothing before now can be read any more. What was still unread becomes a gap. */
-export function startAfresh(walker: Walker, cause: GapCause, changes: Partial<Ledger>): Walker {
-  const settled = settleMove(cutSpan(walker), []);
-  return withLedger(giveUpBefore(settled, walker.ledger.seenAt, cause), changes);
+export function seemsStopped({ recorder, lostAccess, seenAt }: Ledger) {
+  if (!recorder) return false;
+  if (lostAccess) return seenAt - recorder.lastStepAt >= HOUR;
+  return seenAt - (recorder.foundSilentAt ?? Infinity) >= DAY;
 }
 
-/** The counter, if it was noted as the failures began, still has the steps since then. */
-export const loseHistory = (walker: Walker) =>
-  walker.ledger.counter
-    ? withLedger(giveUpBefore(walker, walker.ledger.failures?.firstAt ?? 0, 'recorderStopped'), {
-        historyDays: 0,
-      })
-    : startAfresh(walker, 'recorderStopped', { historyDays: 0 });
+/** It is not running, and what it held is gone. */
+export const loseRecorder = (walker: Walker) =>
+  withLedger(walker, { history: null, recorder: null });
 
-/** Android's transfer carries the ledger to a new phone, whose recorder and counter start anew. */
-export function noteInstall(walker: Walker, installId: string | null): Walker {
-  const known = walker.ledger.installId;
-  if (installId === known) return walker;
-  return known === null
-    ? withLedger(walker, { installId })
-    : startAfresh(walker, 'betweenPhones', {
-        installId,
-        countingSince: walker.ledger.seenAt,
-        historyDays: 0,
-        counter: null,
-      });
+/** It was started just now, so it holds no step that the days do. */
+export function beginRecorder(walker: Walker, days: number): Walker {
+  const now = walker.ledger.seenAt;
+  const ended = explainUnread(cutAfterLastSteps(loseRecorder(walker)), now, 'recorderStopped');
+  return withLedger(beginHistory(ended, days, now), { recorder: newRecorder(now), counter: null });
+}
+
+/** Its zeros were no readings after all, so the time of its silence is unread. */
+export function distrustSilence(walker: Walker): Walker {
+  const { recorder, lostAccess, readAt, seenAt } = walker.ledger;
+  const from = Math.max(recorder?.lastStepAt ?? seenAt, lostAccess ? readAt : 0);
+  const silence = [{ from, to: seenAt }];
+  return withReadTime(walker, without(walker.timeline.read, silence), silence);
+}
+
+/** Android's transfer carries all that is stored to a new phone, where every source starts anew. */
+export function noteInstall(walker: Walker, installId: string): Walker {
+  const { installId: known, countingSince, filedUntil, seenAt } = walker.ledger;
+  if (known === installId) return walker;
+  if (known === null) return withLedger(walker, { installId });
+  const installs = joined([...walker.timeline.installs, { from: countingSince, to: filedUntil }]);
+  const moved = explainUnread(withTimeline(walker, { installs }), seenAt, 'betweenPhones');
+  const fresh = { installId, countingSince: seenAt, counter: null, health: null };
+  return withLedger(loseRecorder(moved), fresh);
 }

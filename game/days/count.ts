@@ -2,23 +2,27 @@ import type { Count } from '@/types/day';
 
 export const NO_COUNT: Count = { steps: 0, bonusXp: 0, activeMinutes: 0 };
 
-export type Combine = (a: Count, b: Count) => Count;
+export const plus = (a: Count, b: Count): Count => (b === NO_COUNT ? a : totalOf([a, b]));
 
-const figureByFigure =
-  (combine: (a: number, b: number) => number): Combine =>
-  (a, b) => ({
-    steps: combine(a.steps, b.steps),
-    bonusXp: combine(a.bonusXp, b.bonusXp),
-    activeMinutes: combine(a.activeMinutes, b.activeMinutes),
-  });
+/** Figure by figure. It is `a` itself unless `b` has more of something. */
+export const larger = (a: Count, b: Count): Count =>
+  a.steps >= b.steps && a.bonusXp >= b.bonusXp && a.activeMinutes >= b.activeMinutes
+    ? a
+    : {
+        steps: Math.max(a.steps, b.steps),
+        bonusXp: Math.max(a.bonusXp, b.bonusXp),
+        activeMinutes: Math.max(a.activeMinutes, b.activeMinutes),
+      };
 
-export const plus = figureByFigure((a, b) => a + b);
-export const minus = figureByFigure((a, b) => Math.max(0, a - b));
-export const larger = figureByFigure(Math.max);
-export const smaller = figureByFigure(Math.min);
-
-export const totalOf = (counts: readonly Count[]) =>
-  counts.reduce((total, count) => (count === NO_COUNT ? total : plus(total, count)), NO_COUNT);
+export function totalOf(counts: readonly Count[]): Count {
+  const total = { ...NO_COUNT };
+  for (const count of counts) {
+    total.steps += count.steps;
+    total.bonusXp += count.bonusXp;
+    total.activeMinutes += count.activeMinutes;
+  }
+  return total;
+}
 
 /** A boost doubles a step's XP. */
 export const countOfSteps = (steps: number, isBoosted = false, activeMinutes = 0): Count => ({

@@ -9,6 +9,7 @@ import { NO_TOTALS, joinTotals, totalsOfDays } from './totals';
 import { holdsDate, monthOf } from '../time/calendar';
 
 type Days = Pick<Walker, 'pastDays' | 'today'>;
+type EveryDay = Days & Pick<Walker, 'laterDays'>;
 
 const newMonth = (key: string, days: readonly Day[]): Month => ({
   key,
@@ -20,6 +21,7 @@ const newMonth = (key: string, days: readonly Day[]): Month => ({
 const withClosed = (isClosed: boolean) => (day: Day) =>
   day.isClosed === isClosed ? day : revise(day, { isClosed });
 const closed = withClosed(true);
+const opened = withClosed(false);
 
 const byDate = (days: readonly Day[]) =>
   [...new Map(days.map((day) => [day.date, day])).values()].sort((a, b) =>
@@ -32,7 +34,7 @@ export const pastDaysOf = (days: readonly Day[]): PastDays =>
     newMonth(key, ofMonth),
   );
 
-export function withPastDay(pastDays: PastDays, day: Day): PastDays {
+function withPastDay(pastDays: PastDays, day: Day): PastDays {
   const key = monthOf(day.date);
   const place = pastDays.findLastIndex((month) => month.key < key) + 1;
   const held = pastDays[place]?.key === key ? pastDays[place].days() : [];
@@ -46,34 +48,58 @@ export function withPastDay(pastDays: PastDays, day: Day): PastDays {
   return months;
 }
 
-/** Unpacks every year, so it is only for backups, repairs and a corrected clock. */
-export const allDays = ({ pastDays, today, laterDays }: Walker) => [
-  ...pastDays.flatMap((month) => month.days()),
+export const daysOf = (months: PastDays) => months.flatMap((month) => month.days());
+
+/** Unpacks every year, so it is only for backups and repairs. */
+export const allDays = ({ pastDays, today, laterDays }: EveryDay) => [
+  ...daysOf(pastDays),
   today,
-  ...laterDays,
+  ...daysOf(laterDays),
 ];
 
-/** Replaces every day, with `date` as the open one. */
-export function withAllDays(walker: Walker, days: readonly Day[], date: DateKey): Walker {
-  const [today = walker.today, ...laterDays] = byDate([
-    blankDay(date, walker.profile),
-    ...days.filter((day) => day.date >= date).map(withClosed(false)),
-  ]);
+/** The months of every day but the open one. Only a month that has days on both sides is unpacked. */
+export function otherDaysOf({ pastDays, laterDays }: Omit<EveryDay, 'today'>): PastDays {
+  if (laterDays.length === 0) return pastDays;
+  if (pastDays.at(-1)?.key !== laterDays[0]?.key) return [...pastDays, ...laterDays];
+  const shared = pastDaysOf(daysOf([...pastDays.slice(-1), ...laterDays.slice(0, 1)]));
+  return [...pastDays.slice(0, -1), ...shared, ...laterDays.slice(1)];
+}
+
+/** The reverse of `otherDaysOf`: the days before a date, and those after it. */
+export function splitAround(months: PastDays, date: DateKey): Omit<EveryDay, 'today'> {
+  const before = months.filter((month) => (month.totals().lastDate ?? date) < date);
+  const after = months.filter((month) => (month.totals().firstDate ?? date) > date);
+  const rest = daysOf(months.slice(before.length, months.length - after.length));
   return {
-    ...walker,
-    pastDays: pastDaysOf(days.filter((day) => day.date < date)),
-    today,
-    laterDays,
+    pastDays: [...before, ...pastDaysOf(rest.filter((day) => day.date < date))],
+    laterDays: [...pastDaysOf(rest.filter((day) => day.date > date)), ...after],
   };
+}
+
+/** Makes any date the open one. No day is lost or changed. */
+export function withOpenDate(walker: Walker, date: DateKey): Walker {
+  const today = opened(dayOn(walker, date) ?? blankDay(date, walker.profile));
+  const months = withPastDay(otherDaysOf(walker), walker.today);
+  return { ...walker, ...splitAround(months, date), today };
+}
+
+/** Replaces every day. */
+export function withAllDays(walker: Walker, days: readonly Day[]): Walker {
+  const { date } = walker.today;
+  const today = opened(days.findLast((day) => day.date === date) ?? walker.today);
+  return { ...walker, ...splitAround(pastDaysOf(days), date), today };
 }
 
 export const firstDateOf = ({ pastDays, today }: Days) =>
   pastDays[0]?.totals().firstDate ?? today.date;
 
-export function dayOn({ pastDays, today }: Days, date: DateKey): Day | undefined {
-  if (date >= today.date) return date === today.date ? today : undefined;
+export function dayOn(
+  { pastDays, today, laterDays = [] }: Days & Partial<EveryDay>,
+  date: DateKey,
+): Day | undefined {
+  if (date === today.date) return today;
   const key = monthOf(date);
-  const month = pastDays.findLast((each) => each.key <= key);
+  const month = (date < today.date ? pastDays : laterDays).findLast((each) => each.key <= key);
   return month?.key === key ? month.days().find((day) => day.date === date) : undefined;
 }
 
@@ -106,18 +132,16 @@ function settingsOn({ pastDays, today }: Days, date: DateKey) {
   return records.findLast((day) => day.date < date) ?? records[0] ?? today;
 }
 
-/** Changes any day up to the open one, however old. A date without a record is given one. */
+/** A date's record, or the blank one that it would be given. */
+export const dayOrBlank = (walker: Walker, date: DateKey) =>
+  dayOn(walker, date) ??
+  closed(blankDay(date, date < walker.today.date ? settingsOn(walker, date) : walker.profile));
+
+/** Changes the day of any date. A date without a record is given one. */
 export function changeDay(walker: Walker, date: DateKey, change: (day: Day) => Day): Walker {
-  if (date >= walker.today.date) return { ...walker, today: change(walker.today) };
-  const held = dayOn(walker, date);
-  const changed = change(held ?? closed(blankDay(date, settingsOn(walker, date))));
-  return changed === held ? walker : { ...walker, pastDays: withPastDay(walker.pastDays, changed) };
+  const day = change(dayOrBlank(walker, date));
+  if (day === dayOn(walker, date)) return walker;
+  if (date === walker.today.date) return { ...walker, today: day };
+  const side = date < walker.today.date ? 'pastDays' : 'laterDays';
+  return { ...walker, [side]: withPastDay(walker[side], day) };
 }
-
-type Mark = 'isDisrupted' | 'isEstimated' | 'hasInferredHours';
-
-export const markDays = (walker: Walker, dates: readonly DateKey[], mark: Mark) =>
-  dates.reduce(
-    (next, date) => changeDay(next, date, (day) => (day[mark] ? day : { ...day, [mark]: true })),
-    walker,
-  );

@@ -1,6 +1,6 @@
 import type { DayRecord } from '@/types/day';
 
-import { isExcused } from './day';
+import { isPassedOver } from './passOver';
 
 export type RingOutcome = 'met' | 'saved' | 'unread' | 'excused' | 'open' | 'short' | 'blank';
 
@@ -11,5 +11,5 @@ export function ringOutcomeOf(day: DayRecord | undefined, isUnread: boolean): Ri
   if (isUnread) return 'unread';
   if (!day) return 'blank';
   if (!day.isClosed) return 'open';
-  return isExcused(day) ? 'excused' : 'short';
+  return isPassedOver(day) ? 'excused' : 'short';
 }

@@ -57,7 +57,7 @@ export const newDuel = (terms: DuelTerms): Duel => ({
   endDate: shiftDate(terms.startDate, terms.days - 1),
   mySteps: null,
   opponentSteps: null,
-  countsEarlierSteps: false,
+  earlierSteps: 0,
   isRemoved: false,
   listChangedAt: 0,
 });

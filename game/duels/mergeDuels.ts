@@ -10,7 +10,7 @@ function joinDuels(saved: Duel, held: Duel): Duel {
     // The old phone's total is the one that the friend was sent.
     mySteps: saved.mySteps ?? held.mySteps,
     opponentSteps: held.opponentSteps ?? saved.opponentSteps,
-    countsEarlierSteps: held.countsEarlierSteps || saved.countsEarlierSteps,
+    earlierSteps: Math.max(held.earlierSteps, saved.earlierSteps),
     isRemoved,
     listChangedAt,
   };

@@ -1,9 +1,8 @@
 import type { DatedSteps } from '@/types/diary';
-import type { StepPoint } from '@/types/ledger';
 import type { DateKey, TimeRange } from '@/types/time';
 
 import { MOST_STEPS_IN_A_DAY } from './countCells';
-import { dateAt, startOfDate } from '../time/calendar';
+import { startOfDate } from '../time/calendar';
 
 /** Health dates from 2014, but a tracker's app may have put its older years into it. */
 const FIRST_TRACKERS = '2008-01-01';
@@ -13,7 +12,5 @@ export const timeBeforeFirstDay = (firstDate: DateKey, zone: string): TimeRange 
   to: startOfDate(firstDate, zone),
 });
 
-export const daysOfSums = (sums: readonly StepPoint[], zone: string): DatedSteps[] =>
-  sums
-    .filter(({ steps }) => steps <= MOST_STEPS_IN_A_DAY)
-    .map(({ from, to, steps }) => ({ date: dateAt((from + to) / 2, zone), steps }));
+export const possibleDays = (days: readonly DatedSteps[]) =>
+  days.filter(({ steps }) => steps <= MOST_STEPS_IN_A_DAY);

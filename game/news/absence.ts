@@ -27,7 +27,7 @@ export function summariseAbsence(
   const days = recordsIn(walker, { first: visit.date, last: walker.today.date });
   const steps = stepsOf(days) - visit.steps;
   const newlyMet = days.filter(
-    (day) => day.goalMet && (day.date > visit.date || visit.steps < day.dailyGoal),
+    (day) => day.goalMet && (day.date > visit.date || visit.steps < day.startingGoal),
   );
   return steps > 0 ? { steps, xp: totalXp - visit.totalXp, goalsMet: newlyMet.length } : null;
 }

@@ -1,11 +1,10 @@
 import { LIMITS } from '@/config/settings';
+import type { DayRecord } from '@/types/day';
 import type { Walker } from '@/types/walker';
 import { memoizeLast } from '@/utils/memoizeLast';
 
-import { datesOfGaps } from '../counting/gaps';
-import { isExcused } from '../days/day';
 import { splitPastDays } from '../days/pastDays';
-import { daysBetween, holdsDate, shiftDate } from '../time/calendar';
+import { daysBetween, shiftDate } from '../time/calendar';
 import { withProgress } from '../walker/walker';
 
 const WEEK = 7;
@@ -40,21 +39,17 @@ function fittingGoal(steps: number[], current: number): GoalSuggestion | null {
 const daysSinceOffer = ({ goalSuggestedOn }: Walker['progress'], today: string) =>
   goalSuggestedOn ? Math.abs(daysBetween(goalSuggestedOn, today)) : Infinity;
 
+/** A day that was counted in full, and that nothing cut into. */
+const isUsual = (day: DayRecord) => !day.excuse && !day.isEstimated && day.unreadSeconds < 3600;
+
 // Home asks on every live step, and the answer changes only with these.
 const suggest = memoizeLast(
-  (
-    pastDays: Walker['pastDays'],
-    gaps: Walker['gaps'],
-    progress: Walker['progress'],
-    today: string,
-    goal: number,
-  ) => {
+  (pastDays: Walker['pastDays'], progress: Walker['progress'], today: string, goal: number) => {
     const since = daysSinceOffer(progress, today);
     const isOnOffer = since < DAYS_ON_OFFER && !progress.goalSuggestionAnswered;
     if (since < DAYS_BETWEEN_OFFERS && !isOnOffer) return null;
-    const unread = datesOfGaps(gaps);
     const week = splitPastDays(pastDays, shiftDate(today, -WEEK))
-      .days.filter((day) => !isExcused(day) && !unread.some((dates) => holdsDate(dates, day.date)))
+      .days.filter(isUsual)
       .filter(({ dailyGoal }) => dailyGoal === goal);
     return week.length === WEEK
       ? fittingGoal(
@@ -66,8 +61,8 @@ const suggest = memoizeLast(
 );
 
 /** A goal from the walker's own days, after a whole counted week far from the present one. */
-export const goalSuggestionOf = ({ pastDays, gaps, progress, today, profile }: Walker) =>
-  suggest(pastDays, gaps, progress, today.date, profile.dailyGoal);
+export const goalSuggestionOf = ({ pastDays, progress, today, profile }: Walker) =>
+  suggest(pastDays, progress, today.date, profile.dailyGoal);
 
 /** Starts the month in which there is no other, unless this one has been seen before. */
 export const seeGoalSuggestion = (walker: Walker) =>

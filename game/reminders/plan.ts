@@ -9,13 +9,9 @@ export const DAYS_BETWEEN_REMINDERS = 3;
 /** All that a walker who stops opening the app will get. */
 const REMINDERS_AHEAD = 3;
 
-function nextTimes(
-  { profile, today, ledger }: Walker,
-  { now, zone }: LocalTime,
-  lastAt: Instant | null,
-) {
+function nextTimes({ profile, today }: Walker, { now, zone }: LocalTime, lastAt: Instant | null) {
   const timeOn = (date: DateKey) => instantOf(date, profile.reminderTime, zone);
-  const date = ledger.doubt ? dateAt(now, zone) : laterDate(today.date, dateAt(now, zone));
+  const date = dateAt(now, zone);
   const isMet = today.goalMet && today.date === date;
   let first = isMet || timeOn(date) <= now ? shiftDate(date, 1) : date;
   if (lastAt !== null) {

@@ -1,9 +1,8 @@
 import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { cutSpan } from '../counting/advance';
-import { boostAt } from '../counting/spans';
-import { MINUTE } from '../time/calendar';
+import { MINUTE, hourAt } from '../time/calendar';
+import { holdsInstant, lengthOf } from '../time/ranges';
 import { withProgress } from '../walker/walker';
 
 export const BOOST_MINUTES = 60;
@@ -17,21 +16,33 @@ export function boostsLeft({ progress, today }: Walker) {
   return Math.max(0, BOOSTS_PER_DAY - used);
 }
 
-export function boostMinutesLeft({ progress, ledger }: Walker, now: Instant) {
-  const at = Math.max(now, ledger.seenAt);
-  return Math.ceil(((boostAt(progress.boosts, at)?.to ?? at) - at) / MINUTE);
+const boostAt = ({ progress }: Walker, instant: Instant) =>
+  progress.boosts.find((boost) => holdsInstant(boost, instant));
+
+export function boostMinutesLeft(walker: Walker, now: Instant) {
+  const at = Math.max(now, walker.ledger.seenAt);
+  return Math.ceil(((boostAt(walker, at)?.to ?? at) - at) / MINUTE);
 }
 
 export const canBoost = (walker: Walker) =>
-  boostsLeft(walker) > 0 && !walker.ledger.current.isBoosted;
+  boostsLeft(walker) > 0 && !boostAt(walker, walker.ledger.seenAt);
 
 export function startBoost(walker: Walker): Walker {
   if (!canBoost(walker)) return walker;
-  const from = walker.ledger.seenAt;
+  const { seenAt: from, zone } = walker.ledger;
   const boost = { date: walker.today.date, from, to: from + BOOST_MINUTES * MINUTE };
-  const boostHours = [...walker.today.boostHours, walker.ledger.current.hour];
+  const boostHours = [...walker.today.boostHours, hourAt(from, zone)];
   const marked = { ...walker, today: { ...walker.today, boostHours } };
-  return cutSpan(
-    withProgress(marked, { boosts: [...walker.progress.boosts, boost].slice(-BOOSTS_KEPT) }),
-  );
+  return withProgress(marked, { boosts: [...walker.progress.boosts, boost].slice(-BOOSTS_KEPT) });
+}
+
+/** A boost goes on through a small fall of the clock for the time that it had left. None runs again. */
+export function rewindBoosts(walker: Walker, fall: number): Walker {
+  const now = walker.ledger.seenAt;
+  const boosts = walker.progress.boosts.map((boost) => {
+    if (boost.to <= now) return boost;
+    const to = fall < lengthOf(boost) ? Math.max(now, boost.to - fall) : now;
+    return { ...boost, from: Math.min(boost.from, now), to };
+  });
+  return withProgress(walker, { boosts });
 }

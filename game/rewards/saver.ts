@@ -1,7 +1,8 @@
 import type { DateKey } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { isExcused, revise } from '../days/day';
+import { revise } from '../days/day';
+import { isPassedOver } from '../days/passOver';
 import { changeDay, dayOn } from '../days/pastDays';
 import { daysBetween, shiftDate } from '../time/calendar';
 import type { GameState } from '../walker/gameState';
@@ -14,7 +15,7 @@ export function saverSpentOn(walker: Walker): DateKey | null {
   const used = walker.progress.lastSaverUsedDate;
   if (used === null || daysBetween(used, walker.today.date) >= DAYS_BETWEEN_SAVERS) return null;
   const saved = dayOn(walker, shiftDate(used, -1));
-  return saved && (saved.goalMet || isExcused(saved)) ? null : used;
+  return saved && (saved.goalMet || isPassedOver(saved)) ? null : used;
 }
 
 /** The streak that a Streak Saver would keep, or 0 when none is on offer. */

@@ -1,7 +1,7 @@
 import type { DayRecord } from '@/types/day';
 import type { DiarySource } from '@/types/diary';
-import type { UnreadCause } from '@/types/ledger';
 import type { DateKey, DateRange } from '@/types/time';
+import type { UnreadCause } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 

@@ -60,9 +60,18 @@ function lookUpOffset(instant: Instant, zone: string) {
 }
 
 // Look-ups are slow, and on nearly every day one offset holds throughout.
+const midnightOffsets = new Map<string, number>();
+
+function offsetAtMidnight(day: number, zone: string) {
+  const key = `${day} ${zone}`;
+  const offset = midnightOffsets.get(key) ?? lookUpOffset(day * DAY, zone);
+  midnightOffsets.set(key, offset);
+  return offset;
+}
+
 const offsetAllDay = memoizeLast((day: number, zone: string) => {
-  const offset = lookUpOffset(day * DAY, zone);
-  return offset === lookUpOffset((day + 1) * DAY, zone) ? offset : undefined;
+  const offset = offsetAtMidnight(day, zone);
+  return offset === offsetAtMidnight(day + 1, zone) ? offset : undefined;
 });
 
 /** How far a zone's clocks are ahead of UTC. */
@@ -72,16 +81,19 @@ export const offsetAt = (instant: Instant, zone: string) =>
 /** What a zone's clocks show, as milliseconds since they showed 1970. */
 export const wallTimeAt = (instant: Instant, zone: string) => instant + offsetAt(instant, zone);
 
-export const dateAt = (instant: Instant, zone: string): DateKey =>
-  new Date(wallTimeAt(instant, zone)).toISOString().slice(0, 10);
+const keyOfDay = memoizeLast((day: number) => new Date(day * DAY).toISOString().slice(0, 10));
 
-export const hourAt = (instant: Instant, zone: string) =>
-  new Date(wallTimeAt(instant, zone)).getUTCHours();
-
-export function endOfHourAt(instant: Instant, zone: string): Instant {
+/** The date and the hour that a zone's clocks show, and when that hour ends. */
+export function clockHourAt(instant: Instant, zone: string) {
   const offset = offsetAt(instant, zone);
-  return (Math.floor((instant + offset) / HOUR) + 1) * HOUR - offset;
+  const hours = Math.floor((instant + offset) / HOUR);
+  const day = Math.floor(hours / 24);
+  return { date: keyOfDay(day), hour: hours - day * 24, to: (hours + 1) * HOUR - offset };
 }
+
+export const dateAt = (instant: Instant, zone: string): DateKey => clockHourAt(instant, zone).date;
+
+export const hourAt = (instant: Instant, zone: string) => clockHourAt(instant, zone).hour;
 
 /** When the clock first shows `time` ("HH:MM") on a date. A time that it skips comes that much later. */
 export function instantOf(date: DateKey, time: string, zone: string): Instant {
@@ -95,3 +107,10 @@ export function instantOf(date: DateKey, time: string, zone: string): Instant {
 export const startOfDate = (date: DateKey, zone: string) => instantOf(date, '00:00', zone);
 
 export const endOfDate = (date: DateKey, zone: string) => startOfDate(shiftDate(date, 1), zone);
+
+export const isNight = (hour: number) => hour < 6 || hour >= 22;
+
+export const wakingHoursOf = (date: DateKey, zone: string) => ({
+  from: instantOf(date, '06:00', zone),
+  to: instantOf(date, '22:00', zone),
+});

@@ -7,7 +7,7 @@ import { judgeDay, judgePastDays, type JudgedDays } from './judgeDays';
 import type { Circuit } from '../awards/circuit';
 import { levelAt, starsAt } from '../climb/levels';
 import { firstWaitingDate } from '../counting/ledger';
-import { followsOn } from '../days/totals';
+import { NO_TOTALS, followsOn, joinTotals } from '../days/totals';
 import { shiftDate } from '../time/calendar';
 
 /** What follows from the stored facts. It is never stored itself. */
@@ -43,19 +43,28 @@ const judgeClosedDays = memoizeLast(
   },
 );
 
+const totalsOfMonths = memoizeLast((months: PastDays) =>
+  months.map((month) => month.totals()).reduce(joinTotals, NO_TOTALS),
+);
+
+/** The steps and XP of days that wait for their dates count already. The streak is today's. */
+const withLater = (totals: Totals, laterDays: PastDays): Totals => {
+  const { steps, totalXp, distanceCm, bestDay } = joinTotals(totals, totalsOfMonths(laterDays));
+  return { ...totals, steps, totalXp, distanceCm, bestDay };
+};
+
 export function gameStateOf(walker: Walker): GameState {
-  const { pastDays, today, ledger, completions, badges } = walker;
+  const { pastDays, today, laterDays, completions, badges } = walker;
   const waitingFrom = firstWaitingDate(walker);
   const caughtUp = waitingFrom === today.date;
   const closed = judgeClosedDays(pastDays, completions, badges, waitingFrom);
   const live = judgeDay(closed.all, today);
-  const { totals } = live;
+  const totals = laterDays.length > 0 ? withLater(live.totals, laterDays) : live.totals;
   const hasYesterday = followsOn(closed.all.totals, today.date);
   return {
     lifetime: totals,
     circuit: live.circuit,
-    // While the clock is in question, the open day may hold the steps of several.
-    judged: caughtUp && !ledger.doubt ? live : closed.judged,
+    judged: caughtUp ? live : closed.judged,
     firstDate: totals.firstDate ?? today.date,
     caughtUp,
     level: levelAt(totals.totalXp),

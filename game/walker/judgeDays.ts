@@ -7,10 +7,11 @@ import { withProgress } from './walker';
 import { awardBadges } from '../awards/awards';
 import { circuitAfter, joinWinningDays, type Circuit } from '../awards/circuit';
 import { firstWaitingDate } from '../counting/ledger';
+import { MOST_DAYS_PASSED_OVER } from '../days/passOver';
 import { firstDateOf, splitPastDays } from '../days/pastDays';
 import { followsOn, joinTotals, totalsOfDay } from '../days/totals';
 import { withDuels } from '../duels/duel';
-import { shiftDate } from '../time/calendar';
+import { DAY, shiftDate } from '../time/calendar';
 
 /** No challenge looks further back than this. */
 const LONGEST_WINDOW_DAYS = 30;
@@ -34,6 +35,7 @@ export const startJudging = (totals: Totals, completions: Awards, badges: Awards
 export function judgeDay(before: JudgedDays, day: DayRecord): JudgedDays {
   const isNextDay = followsOn(before.totals, day.date);
   const totals = joinTotals(before.totals, totalsOfDay(day));
+  const goesOn = isNextDay && totals.closingUnseen <= MOST_DAYS_PASSED_OVER;
   const reached = {
     milestone: totals.steps,
     streak: totals.longestStreak,
@@ -41,7 +43,7 @@ export function judgeDay(before: JudgedDays, day: DayRecord): JudgedDays {
   };
   return {
     totals,
-    circuit: circuitAfter(before.circuit, totals.firstDate ?? day.date, day, isNextDay),
+    circuit: circuitAfter(before.circuit, totals.firstDate ?? day.date, day, goesOn),
     badges: awardBadges(before.badges, reached, day.date),
     streakLost: isNextDay && totals.currentStreak === 0 ? before.totals.currentStreak : 0,
   };
@@ -62,7 +64,12 @@ export function judgePastDays(
   };
 }
 
+/** A fall of the clock passes over a week, and may join two streaks until the clock is put right. */
+const hasJustFallen = ({ timeline, ledger }: Walker) =>
+  timeline.falls.some(({ to, backAt }) => backAt === null && Math.abs(ledger.seenAt - to) < DAY);
+
 export function keepAwards(walker: Walker, { circuit, badges }: JudgedDays): Walker {
+  if (hasJustFallen(walker)) return walker;
   const { completions } = circuit;
   const held = walker.progress.winningDays;
   const winningDays = joinWinningDays(held, circuit.winningDays, completions);

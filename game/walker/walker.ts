@@ -1,9 +1,8 @@
 import { DEFAULT_PREFERENCES } from '@/config/settings';
-import type { Ledger } from '@/types/ledger';
 import type { LocalTime } from '@/types/time';
 import type { Profile, Progress, WalkSettings, Walker } from '@/types/walker';
 
-import { newLedger } from '../counting/ledger';
+import { newLedger, newTimeline } from '../counting/ledger';
 import { blankDay, withSettings } from '../days/day';
 import { NO_NEWS } from '../news/news';
 import { dateAt } from '../time/calendar';
@@ -14,6 +13,9 @@ export const NEW_PROGRESS: Progress = {
   saverDismissedOn: null,
   boosts: [],
   winningDays: {},
+  earlierStepsAnswer: null,
+  isHealthNewsDue: false,
+  wereRestartsExplained: false,
   lastBackupAt: null,
   wasBackupMentioned: false,
   hasUnseenRepair: false,
@@ -35,9 +37,8 @@ export function newWalker(id: string, settings: WalkSettings, { now, zone }: Loc
     pastDays: [],
     today: blankDay(date, settings),
     laterDays: [],
-    gaps: [],
     diary: { batches: [], removedAt: 0 },
-    earlier: { answer: null, days: [] },
+    timeline: newTimeline({ now, zone }),
     ledger: newLedger({ now, zone }),
     lastVisit: { at: now, date, steps: 0, totalXp: 0 },
     progress: NEW_PROGRESS,
@@ -55,11 +56,6 @@ export const withProfile = (walker: Walker, changes: Partial<Profile>): Walker =
 export const withProgress = (walker: Walker, changes: Partial<Progress>): Walker => ({
   ...walker,
   progress: { ...walker.progress, ...changes },
-});
-
-export const withLedger = (walker: Walker, changes: Partial<Ledger>): Walker => ({
-  ...walker,
-  ledger: { ...walker.ledger, ...changes },
 });
 
 /** Applies from the open day onward. Closed days keep their own. */

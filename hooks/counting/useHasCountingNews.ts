@@ -1,11 +1,5 @@
-import { untoldGaps } from '@/game/counting/gaps';
+import { countingNewsOf } from '@/stores/countingNews';
 
 import { useAppState } from '../common/useEngine';
 
-export const useHasCountingNews = () =>
-  useAppState(
-    ({ away, walker: { gaps, earlier } }) =>
-      away !== null ||
-      untoldGaps(gaps).length > 0 ||
-      (earlier.answer === null && earlier.days.length > 0),
-  );
+export const useHasCountingNews = () => useAppState((state) => countingNewsOf(state) !== null);

@@ -12,8 +12,8 @@ export function useMyResult(duel: Duel) {
   const { duels } = useEngine();
   const freezing = useAction((acceptsShort: boolean) => duels.freeze(duel.id, { acceptsShort }));
   const [isAsked, setIsAsked] = useState(false);
-  const { hindrance, due, zone } = useAppState(({ walker, time }) => ({
-    hindrance: hindranceTo(duel, walker, time.now),
+  const { hindrance, due, zone } = useAppState(({ walker, earlier, time }) => ({
+    hindrance: hindranceTo(duel, { walker, earlier }, time.now),
     due: lastReadingDue(duel, walker),
     zone: time.zone,
   }));
@@ -28,7 +28,7 @@ export function useMyResult(duel: Duel) {
   return {
     stepsToShare: isAsked ? duel.mySteps : null,
     hindrance: freezing.outcome === 'hindered' ? hindrance : null,
-    finalAt: due && formatInstant(due, zone),
+    finalAt: due ? formatInstant(due, zone) : '',
     isRefused: freezing.outcome === 'unsaved',
     acceptShort: () => freezing.run(true),
     share() {

@@ -1,26 +1,34 @@
+import { plural } from '@lingui/core/macro';
+
 import { earlierStepsOnOffer, myStepsIn, unreadDays } from '@/game/duels/myTotal';
 import type { Duel } from '@/types/duel';
-import { formatCount, formatDate } from '@/utils/format';
-import { groupBy } from '@/utils/groupBy';
-import { UNREAD_CAUSES } from '@/utils/unreadCauses';
+import { formatNumber } from '@/utils/format';
 
 import { useAppState } from '../common/useEngine';
+import { describeGaps } from '../counting/describeGaps';
 
 export const useShortfall = (duel: Duel) =>
-  useAppState(({ walker }) => {
-    const unread = unreadDays(duel, walker);
-    const byCause = groupBy(unread, ({ cause }) => cause);
-    const sentences = [...byCause].map(([cause, days]) => {
-      const dates = days.map(({ date }) => formatDate(date, walker.today.date)).join(', ');
-      return `${dates} could not be read in full: ${UNREAD_CAUSES[cause]}.`;
-    });
-    const earlier = earlierStepsOnOffer(duel, walker);
-    if (earlier > 0) sentences.push(`It leaves out the ${formatCount(earlier, 'step')} above.`);
+  useAppState((state) => {
+    const { walker } = state;
+    const unread = unreadDays(duel, walker).map((day) => ({
+      ...day,
+      first: day.date,
+      last: day.date,
+    }));
+    const causes = new Set(unread.map(({ cause }) => cause));
+    const earlier = earlierStepsOnOffer(duel, state);
+    const count = formatNumber(earlier);
+    const leftOut =
+      earlier > 0 &&
+      plural(earlier, {
+        one: `It leaves out the ${count} step above.`,
+        other: `It leaves out the ${count} steps above.`,
+      });
     return {
-      lacks: sentences.join(' '),
-      total: formatCount(myStepsIn(duel, walker), 'step'),
+      lacks: [describeGaps(unread, walker.today.date), leftOut].filter(Boolean).join(' '),
+      total: myStepsIn(duel, walker),
       isInGap: unread.some(({ cause }) => cause !== 'late'),
-      mayBeInBackup: byCause.has('betweenPhones'),
-      mayBeOnPhone: byCause.has('late') || byCause.has('accessOff'),
+      mayBeInBackup: causes.has('betweenPhones'),
+      mayBeOnPhone: causes.has('late') || causes.has('accessOff'),
     };
   });

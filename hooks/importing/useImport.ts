@@ -1,16 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
+import { hasHealthStore } from '@/stores/health';
 import type { ImportOffer, ImportStage } from '@/stores/imports';
 
 import { useCelebrationHold } from '../celebration/useCelebrationHold';
 import { useAction } from '../common/useAction';
-import { useEngine } from '../common/useEngine';
+import { useAppState, useEngine } from '../common/useEngine';
 
 export function useImport() {
   const { imports } = useEngine();
   const [stage, setStage] = useState<ImportStage | null>(null);
-  const [hasHealth, setHasHealth] = useState(false);
-  useEffect(() => void imports.hasHealth().then(setHasHealth), [imports]);
+  const hasHealth = useAppState(hasHealthStore);
 
   const looking = useAction(async (look: () => Promise<ImportStage | null>) => {
     setStage(null);

@@ -1,15 +1,14 @@
 import * as v from 'valibot';
 
-import { tidyGaps } from '@/game/counting/gaps';
 import { countActive, minuteOf } from '@/game/counting/minutes';
 import { NO_HOURS } from '@/game/days/day';
-import { MINUTE, endOfDate, hourAt, startOfDate } from '@/game/time/calendar';
+import { HOUR, MINUTE, endOfDate, hourAt, startOfDate } from '@/game/time/calendar';
 import type { Day } from '@/types/day';
-import type { Gap } from '@/types/ledger';
 import type { Instant } from '@/types/time';
 import { sum } from '@/utils/numbers';
 
 import { dateKey, shortList } from '../schemas';
+import type { KnownGap } from '../unzonedTimeline';
 
 /** Travel could stretch a day, but not to three. */
 const MOST_MINUTES = 3 * 24 * 60;
@@ -41,17 +40,18 @@ export function withHoursFrom(day: Day, start: Instant, minutes: number[], zone:
 const unreadSchema = v.object({ unread: shortList(v.object({ first: dateKey, last: dateKey })) });
 
 /** Format 1 kept, in its progress, only the dates of what the phone had forgotten. */
-export function gapsFrom(progress: unknown, zone: string): Gap[] {
+export function gapsFrom(progress: unknown, zone: string): KnownGap[] {
   const ranges = v.is(unreadSchema, progress) ? progress.unread : [];
-  return tidyGaps(
-    ranges.map(({ first, last }) => ({
-      first,
-      last,
-      from: startOfDate(first, zone),
-      to: endOfDate(last, zone),
-      zones: [zone, zone],
-      cause: 'forgotten',
-      isTold: false,
-    })),
-  );
+  return ranges.map(({ first, last }) => ({
+    from: startOfDate(first, zone),
+    to: endOfDate(last, zone),
+    cause: 'forgotten',
+    isTold: false,
+  }));
 }
+
+const SHORTEST_FAIR_DAY = 12 * HOUR;
+
+/** Format 1 has no mark for a day that travel cut short. Its length tells. */
+export const withExcuseFor = (day: Day, length: number): Day =>
+  length < SHORTEST_FAIR_DAY ? { ...day, excuse: 'earlierRelease' } : day;

@@ -1,26 +1,28 @@
 import * as v from 'valibot';
 
-import { cutSpan } from '@/game/counting/advance';
-import { newLedger, retire } from '@/game/counting/ledger';
-import { layOut, rangeOf } from '@/game/counting/spans';
+import { newLedger } from '@/game/counting/ledger';
+import { tallyOf } from '@/game/counting/tally';
 import { pastDaysOf } from '@/game/days/pastDays';
 import { totalsOfDays } from '@/game/days/totals';
-import { DAY, hourAt, isRealDate } from '@/game/time/calendar';
-import { within } from '@/game/time/ranges';
-import { newWalker, withLedger } from '@/game/walker/walker';
+import { HOUR, isRealDate, startOfDate } from '@/game/time/calendar';
+import { joined, within } from '@/game/time/ranges';
 import type { Day } from '@/types/day';
-import type { Ledger, StepPoint } from '@/types/ledger';
+import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { gapsFrom, minutesSchema, withHoursFrom } from './shared';
+import { gapsFrom, minutesSchema, withExcuseFor, withHoursFrom } from './shared';
 import { soundFields } from '../collection';
-import { COLLECTIONS } from '../collections';
+import { decodeUnchanged } from '../collections';
 import { dayFigures, dayFrom } from '../dayFigures';
 import type { Envelope } from '../envelope';
 import { count, dateKey, instant, timeRange } from '../schemas';
+import { unzonedTimeline, type KnownGap } from '../unzonedTimeline';
 
-/** Format 1 kept when each day began and ended. `steps` are those that this phone counted. */
-type TimedDay = StepPoint & { day: Day };
+/** Format 1 kept when each day began. */
+interface TimedDay {
+  from: Instant;
+  day: Day;
+}
 
 const ROW = /\d{4}-\d\d-\d\d(?:,\d+){9},\d+(?:\.\d+)?;/g;
 
@@ -31,7 +33,7 @@ function unpackRow(row: string): TimedDay {
     length = 0,
     steps = 0,
     bonusXp = 0,
-    carried = 0,
+    ,
     activeMinutes = 0,
     flags = 0,
     dailyGoal = 0,
@@ -49,7 +51,7 @@ function unpackRow(row: string): TimedDay {
     strideCm,
     weightKg,
   });
-  return { from, to: from + length, steps: steps - carried, day };
+  return { from, day: withExcuseFor(day, length) };
 }
 
 const daysSchema = v.object({
@@ -85,7 +87,6 @@ const todayEntries = {
   today: v.object({ ...dayFigures, start: instant, minutes: minutesSchema }),
   ledger: v.object({
     countingSince: instant,
-    past: v.array(spanSchema),
     current: spanSchema,
     readAt: instant,
     historyDays: count,
@@ -95,53 +96,46 @@ const todayEntries = {
 
 type OldLedger = v.InferOutput<typeof todayEntries.ledger>;
 
-/** Its spans were up to a day long. They keep what they were credited, so no step is added again. */
-function migrateLedger(
-  old: OldLedger,
-  parts: Partial<Walker>,
-  today: Day,
-  days: TimedDay[],
-  zone: string,
-) {
-  const time = { now: old.current.to, zone };
-  const { countingSince, readAt, historyDays, misdated } = old;
-  const spans = [...old.past, old.current];
-  const stillRead = {
-    from: Math.max(rangeOf(spans).from, time.now - historyDays * DAY),
-    to: time.now,
-  };
-  const earlier = days.slice(-historyDays - 1).filter(({ to }) => to <= rangeOf(spans).from);
-  const ahead = misdated.filter(({ from }) => from >= time.now);
-  const ledger: Ledger = {
-    ...newLedger(time),
-    countingSince,
-    historyDays,
-    readAt: historyDays > 0 ? readAt : time.now,
-    retired: retire(newLedger(time), [...earlier, ...within(spans, rangeOf(spans)), ...ahead]),
-    looksBackUntil: null,
-  };
-  const walker = { ...newWalker('', { ...today, units: 'metric' }, time), ...parts, today, ledger };
-  const past = within(days, stillRead)
-    .flatMap(({ day: { date }, ...range }) =>
-      layOut(walker, range, { zone, first: date, last: date }),
-    )
-    .map((span) => ({ ...span, hour: hourAt(span.to - 1, zone), isRelived: false }));
-  return cutSpan(withLedger(walker, { past })).ledger;
+interface Counted {
+  days: TimedDay[];
+  today: Day;
+  start: Instant;
+  gaps: KnownGap[];
+}
+
+function migrateLedger(old: OldLedger, { days, today, start, gaps }: Counted, zone: string) {
+  const now = old.current.to;
+  const readAt = old.historyDays > 0 ? Math.min(old.readAt, now) : now;
+  // The log begins with the days that history may still add to, if this zone's midnights cut them.
+  const recent = days.slice(
+    Math.max(
+      0,
+      days.findLastIndex(({ from }) => from < readAt - 3 * HOUR),
+    ),
+  );
+  const lastAstray = recent.findLastIndex(({ from, day }) => from !== startOfDate(day.date, zone));
+  const loggedFrom = recent[lastAstray + 1]?.from ?? now;
+  return {
+    ledger: {
+      ...newLedger({ now, zone }),
+      countingSince: old.countingSince,
+      readAt,
+      history:
+        old.historyDays > 0
+          ? { days: old.historyDays, answeredAt: readAt, finishedAt: 0, revision: 0 }
+          : null,
+    },
+    timeline: {
+      ...unzonedTimeline({ time: { from: start, to: readAt }, gaps, loggedFrom, zone }),
+      cuts: today.steps > 0 ? [{ ...tallyOf(today), at: now }] : [],
+      barred: joined(within(old.misdated, { from: now, to: Infinity })),
+    },
+  } satisfies Partial<Walker>;
 }
 
 /** Opens the values of format 1 as parts of today's walker, with the names of the damaged ones. */
 export function decodeFormat1(values: ReadonlyMap<string, Envelope>, zone: string) {
-  const parts: Partial<Walker> = {};
-  const damaged: string[] = [];
-  // These differ only by fields that have defaults.
-  for (const { name, decode } of COLLECTIONS) {
-    const value = name === 'today' ? undefined : values.get(name);
-    const decoded = value && decode(value.data, value.text, false);
-    Object.assign(parts, decoded?.parts);
-    if (decoded?.damaged) damaged.push(name);
-  }
-  parts.gaps = gapsFrom(values.get('progress')?.data, zone);
-
+  const { parts, damaged } = decodeUnchanged(values);
   const rows = rowsIn(values.get('days')?.text ?? '');
   if (!areDaysWhole(values.get('days')?.data, rows)) damaged.push('days');
   const days = rows.map(unpackRow);
@@ -153,7 +147,9 @@ export function decodeFormat1(values: ReadonlyMap<string, Envelope>, zone: strin
   if (!today) return { parts, damaged };
   const day = (parts.today = withHoursFrom(dayFrom(today), today.start, today.minutes, zone));
   if (!ledger) return { parts, damaged };
-  days.push({ from: today.start, to: ledger.current.to, steps: 0, day });
-  parts.ledger = migrateLedger(ledger, parts, day, days, zone);
-  return { parts, damaged };
+  days.push({ from: today.start, day });
+  const start = parts.profile ? Date.parse(parts.profile.createdAt) : ledger.countingSince;
+  const gaps = gapsFrom(values.get('progress')?.data, zone);
+  const counted = { days, today: day, start, gaps };
+  return { parts: { ...parts, ...migrateLedger(ledger, counted, zone) }, damaged };
 }

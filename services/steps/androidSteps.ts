@@ -1,5 +1,5 @@
-import { rangeOf } from '@/game/counting/spans';
 import { HOUR } from '@/game/time/calendar';
+import { rangeOf } from '@/game/time/ranges';
 import type { StepRecorder } from '@/modules/step-recorder';
 import type { StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';

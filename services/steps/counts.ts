@@ -1,4 +1,4 @@
-import { stepsInside } from '@/game/counting/points';
+import { liesIn, stepsOf } from '@/game/counting/points';
 import type { TimeRange } from '@/types/time';
 
 import type { StepHistory } from './StepSource';
@@ -16,5 +16,6 @@ export function soundCount(steps: number) {
 /** The steps that history places wholly inside a range. */
 export async function countInside(history: StepHistory | undefined, { from, to }: TimeRange) {
   if (!history) throw new Error('This phone keeps no step history');
-  return stepsInside({ from, to }, await history.readRanges([{ from, to, steps: 0 }]));
+  const points = await history.readRanges([{ from, to, steps: 0 }]);
+  return stepsOf(points.filter((point) => liesIn(point, { from, to })));
 }

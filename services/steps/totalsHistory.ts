@@ -1,7 +1,7 @@
 import { ACTIVE_MINUTE_STEPS } from '@/game/counting/minutes';
 import { stepsOf } from '@/game/counting/points';
-import { rangeOf } from '@/game/counting/spans';
 import { MINUTE } from '@/game/time/calendar';
+import { rangeOf } from '@/game/time/ranges';
 import type { StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 

@@ -1,7 +1,4 @@
-import { followClock } from '@/game/clock/followClock';
-import { isInCurrentSpan } from '@/game/counting/advance';
-import { edgeAfter } from '@/game/counting/spans';
-import { summariseAbsence } from '@/game/news/absence';
+import { slotFrom } from '@/game/counting/slots';
 import { MINUTE } from '@/game/time/calendar';
 import { withProgress } from '@/game/walker/walker';
 import type { Phone } from '@/services/phone';
@@ -22,12 +19,15 @@ const seeRepair = (walker: Walker) =>
 export function createCounting(phone: Phone, records: Records, { hold }: Celebrations) {
   const { store } = records;
   const live = createLiveSteps(phone.steps, records, () => void sync());
-  const { sync, cancel } = createSync(phone, records, { followLive: live.follow, hold });
+  const { sync, cancel } = createSync(phone, records, hold);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  // Any change may be another source raising today, or a boost beginning.
+  store.subscribe(live.follow);
+
   function scheduleTick() {
-    const { now, zone } = records.time();
-    const edge = edgeAfter(now, zone, records.walker().progress.boosts);
+    const { now } = records.time();
+    const edge = slotFrom(records.walker(), now).to;
     clearTimeout(timer);
     timer = setTimeout(tick, Math.min(edge - now, MINUTE - (now % MINUTE)));
   }
@@ -37,25 +37,11 @@ export function createCounting(phone: Phone, records: Records, { hold }: Celebra
     store.setState({ time });
     scheduleTick();
     const { walker, reading, writeFailed, access } = store.getState();
-    const isStale = access === 'granted' && time.now - walker.ledger.readAt >= REREAD_AFTER;
-    if (isStale || reading === 'failed' || !isInCurrentSpan(walker, time)) void sync();
+    const { seenAt, readAt, zone } = walker.ledger;
+    const lastLook = access === 'granted' ? readAt : seenAt;
+    const isDue = time.now >= Math.min(lastLook + REREAD_AFTER, slotFrom(walker, lastLook).to);
+    if (isDue || reading === 'failed' || time.now < seenAt || time.zone !== zone) void sync();
     else if (writeFailed) void records.flush();
-  }
-
-  /** Like `sync`, but it also tries again what an earlier one could not fill. */
-  function syncAfresh() {
-    store.setState({ reading: 'pending' });
-    return sync();
-  }
-
-  async function catchUp() {
-    const { lastVisit } = store.getState();
-    if (!(await syncAfresh())) return;
-    store.setState(({ walker, game, away, inForeground }) => ({
-      away: inForeground
-        ? (summariseAbsence(lastVisit, walker, game.lifetime.totalXp) ?? away)
-        : null,
-    }));
   }
 
   function pause() {
@@ -66,34 +52,19 @@ export function createCounting(phone: Phone, records: Records, { hold }: Celebra
 
   return {
     sync,
-    syncAfresh,
-    catchUp,
     pause,
 
     async resume() {
       if (!records.isWalking()) return;
-      store.setState({ lastVisit: records.walker().lastVisit });
-      records.apply(seeRepair);
+      store.setState({ lastVisit: records.walker().lastVisit, reading: 'pending' });
+      records.updateInMemory(seeRepair);
       scheduleTick();
-      await catchUp();
+      await sync();
     },
 
     stop() {
       pause();
       live.stop();
-    },
-
-    /**
-     * Applies a rule to the walker as of now, if storage takes it. Resolves to false, with nothing
-     * changed, if it does not. The rule may run twice.
-     */
-    async changeOrRefuse(change: (walker: Walker) => Walker) {
-      const isSaved = await records.updateIfSaved((walker) =>
-        change(followClock(walker, records.time())),
-      );
-      live.follow();
-      if (!store.getState().game.caughtUp) void sync();
-      return isSaved;
     },
   };
 }

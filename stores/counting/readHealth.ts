@@ -1,33 +1,26 @@
-import { fillGaps, fillableGaps } from '@/game/counting/fillGap';
+import { placeMove } from '@/game/clock/travel';
+import { planHealth, takeHealth, talliesOfSource } from '@/game/counting/health';
 import { DAY } from '@/game/time/calendar';
-import { within } from '@/game/time/ranges';
 import type { Health } from '@/services/health/Health';
-import type { Gap, StepPoint } from '@/types/ledger';
+import type { Tally } from '@/types/day';
 
 import { ask } from './ask';
 import type { Records } from '../records';
 
-/** A refusal looks like no steps, so it takes some this near a gap to show that Health answers. */
-const NEARBY = 7 * DAY;
+/** Each question also takes in two days of the next, so that every day comes whole in one of them. */
+const [STRIDE, REACH] = [28 * DAY, 30 * DAY];
 
-async function fill(gap: Gap, health: Health, records: Records, signal: AbortSignal) {
-  const around = { from: gap.from - NEARBY, to: gap.to + NEARBY };
-  const days = await ask(health.readSums(around, 'day'), signal);
-  if (!days[0]) return;
-  const points: StepPoint[] = [];
-  for (const day of within(days, gap)) {
-    points.push(...(await ask(health.readSums(day, 'minute'), signal)));
-  }
-  // Only of time that it forgot is this phone known to have been counting.
-  const from = gap.cause === 'forgotten' ? gap.from : Math.max(gap.from, days[0].from);
-  records.apply((walker) => fillGaps(walker, { from, to: gap.to }, points));
-}
-
-/** Fills what it can of the gaps, once the walker has been asked. */
+/** Reads what a watch and other apps have counted. It is all taken at once, so awards get their true dates. */
 export async function readHealth(health: Health, records: Records, signal: AbortSignal) {
-  if (records.walker().gaps.length === 0) return;
-  const healthAccess = await ask(health.access(), signal);
-  records.store.setState({ healthAccess });
-  if (healthAccess !== 'asked') return;
-  for (const gap of fillableGaps(records.walker())) await fill(gap, health, records, signal);
+  const plan = planHealth(records.walker());
+  const tallies: Tally[] = [];
+  for (const range of plan.ranges) {
+    for (let { from } = range; from < range.to; from += STRIDE) {
+      const to = Math.min(range.to, from + REACH);
+      const sources = await ask(health.readRecords({ from, to }), signal);
+      if (sources.length > 0) records.updateInMemory((walker) => placeMove(walker, sources));
+      tallies.push(...sources.flatMap((each) => talliesOfSource(records.walker(), plan, each)));
+    }
+  }
+  records.updateInMemory((walker) => takeHealth(walker, plan, tallies));
 }

@@ -1,81 +1,107 @@
-import { keepsHistory } from '@/game/counting/ledger';
-import { withLedger } from '@/game/walker/walker';
+import { placeMove } from '@/game/clock/travel';
+import { beginHistory, cutIfForgotten } from '@/game/counting/history';
+import { noteInstall } from '@/game/counting/recorder';
+import { afterAnswer, afterNoAnswer, noteLostAccess } from '@/game/counting/settle';
+import { slotsOver } from '@/game/counting/slots';
+import { summariseAbsence } from '@/game/news/absence';
 import type { Phone } from '@/services/phone';
 import { builtInHistoryOf } from '@/services/steps/StepSource';
 import { oneAtATime } from '@/utils/oneAtATime';
 import { succeeds } from '@/utils/result';
 
+import { androidReader } from './androidReader';
 import { ask } from './ask';
-import { readAndroid } from './readAndroid';
 import { readHealth } from './readHealth';
-import { historyReader } from './readHistory';
+import { readEarlierSteps, readHistory } from './readHistory';
 import type { Records } from '../records';
 
-interface Partners {
-  /** Brings the live sensor in step with the ledger. */
-  followLive(): void;
-  /** Keeps celebrations waiting until the returned function is called. */
-  hold(): () => void;
-}
-
 /** The one way of asking the phone for steps, with the app open or not. */
-export function createSync({ steps: source, health }: Phone, records: Records, partners: Partners) {
-  const { store } = records;
-  const builtIn = builtInHistoryOf(source);
+export function createSync(phone: Phone, records: Records, holdCelebrations: () => () => void) {
+  const { steps: source, health } = phone;
+  const { store, updateInMemory } = records;
   let inquiry = new AbortController();
 
-  const historyFor = (signal: AbortSignal) =>
-    source.history && keepsHistory(records.walker().ledger)
-      ? historyReader(source.history, records, signal)
-      : undefined;
-
-  async function followClock(signal: AbortSignal) {
-    const history = historyFor(signal);
-    if (history) await succeeds(history.finishOldClock());
-    records.applyNow((walker) =>
-      source.recorder ? walker : withLedger(walker, { historyDays: builtIn?.days ?? 0 }),
-    );
-  }
-
   async function checkAccess(signal: AbortSignal) {
+    const installId = source.installId && (await ask(source.installId(), signal));
+    if (installId) updateInMemory((walker) => noteInstall(walker, installId));
     const access = await ask(source.access(), signal);
     store.setState({ access });
-    partners.followLive();
-    if (access !== 'granted') records.apply((walker) => withLedger(walker, { lostAccess: true }));
+    if (access !== 'granted') updateInMemory(noteLostAccess);
     return access === 'granted';
   }
 
-  async function readSteps(signal: AbortSignal) {
-    // What Health could not fill a moment ago, it cannot fill now.
-    if (store.getState().reading !== 'good') await succeeds(readHealth(health, records, signal));
-    if (builtIn) await historyReader(builtIn, records, signal).readSteps();
-    else await readAndroid(source, records, signal);
-    records.apply((walker) => withLedger(walker, { lostAccess: false }));
+  async function checkHealth(signal: AbortSignal) {
+    const healthAccess = await ask(health.access(), signal);
+    store.setState({ healthAccess });
+    return healthAccess === 'asked';
   }
+
+  /** Health may be alone in holding the days of a flight, so it has its say before any are filed. */
+  async function placeMoveWithHealth(signal: AbortSignal) {
+    const { move } = records.walker().timeline;
+    if (!move) return;
+    const hours = slotsOver(records.walker(), [move]).map((slot) => ({ ...slot, steps: 0 }));
+    const own = source.history?.readRanges(hours).catch(() => []) ?? [];
+    const [points, sources] = await ask(Promise.all([own, health.readRecords(move)]), signal);
+    if (sources.length > 0) updateInMemory((walker) => placeMove(walker, [points, ...sources]));
+  }
+
+  async function readEverySource(signal: AbortSignal) {
+    const builtIn = builtInHistoryOf(source);
+    const android = builtIn ? undefined : androidReader(source, records, signal);
+    updateInMemory((walker) =>
+      cutIfForgotten(builtIn ? beginHistory(walker, builtIn.days) : walker),
+    );
+    const isAllowed = await checkAccess(signal);
+    const checkingHealth = checkHealth(signal).catch(() => false);
+    const hasHealth = async () => !!records.walker().ledger.health && (await checkingHealth);
+
+    if (records.walker().timeline.move && (await hasHealth())) {
+      await succeeds(placeMoveWithHealth(signal));
+    }
+    const readOwn = () =>
+      builtIn ? readHistory(builtIn, records, signal) : android?.readRecorder();
+    const reading = isAllowed ? await readOwn()?.catch(() => undefined) : undefined;
+    if (await hasHealth()) await succeeds(readHealth(health, records, signal));
+    // The counter comes last, since it knows the least about when its steps were taken.
+    const isAnswered = !!reading || (isAllowed && !!(await android?.readWithoutRecorder()));
+    if (reading && builtIn && store.getState().inForeground) {
+      await succeeds(readEarlierSteps(builtIn, records, signal));
+    }
+    return { isAllowed, isAnswered, reading };
+  }
+
+  /** The first good reading of a visit also sums up the time since the last. */
+  const noteGoodReading = () =>
+    store.setState(({ reading, inForeground, lastVisit, walker, game, away }) => ({
+      reading: 'good',
+      away:
+        reading !== 'good' && inForeground
+          ? summariseAbsence(lastVisit, walker, game.lifetime.totalXp)
+          : away,
+    }));
 
   async function run() {
     const { signal } = inquiry;
     if (signal.aborted || !records.isWalking()) return false;
-    await followClock(signal);
+    const time = records.time();
+    store.setState({ time });
+    const reads = readEverySource(signal).catch(() => undefined);
     // Days arrive in several parts, and only the last level that they reach is celebrated.
-    const release = store.getState().game.caughtUp ? undefined : partners.hold();
-    try {
-      if (!(await checkAccess(signal))) return false;
-      await readSteps(signal);
-      store.setState({ reading: 'good' });
-    } catch {
-      if (!signal.aborted) store.setState({ reading: 'failed' });
-      return false;
-    } finally {
-      release?.();
-      if (!signal.aborted) partners.followLive();
+    const release = store.getState().game.caughtUp ? undefined : holdCelebrations();
+    const { isAllowed = true, isAnswered = false, reading } = (await reads) ?? {};
+    if (!signal.aborted) {
+      updateInMemory((walker) =>
+        isAnswered ? afterAnswer(walker, time.now) : afterNoAnswer(walker),
+      );
+      if (isAnswered) noteGoodReading();
+      else if (isAllowed) store.setState({ reading: 'failed' });
     }
+    release?.();
 
-    // Whichever of these fails is tried again by the next sync.
-    const history = historyFor(signal);
-    if (history) await succeeds(history.readActiveMinutes());
-    if (history && builtIn) await succeeds(history.readBeforeOnboarding());
-    return true;
+    // Should this fail, the next sync tries again.
+    if (reading) await succeeds(reading.readActiveMinutes());
+    return isAnswered && !signal.aborted;
   }
 
   const runInTurn = oneAtATime(async () => {

@@ -152,8 +152,8 @@ describe.each(EVERY_PHONE)('on %s', (kind) => {
     await phone.walk(100);
     await phone.relaunch('2026-06-10 09:00');
     expect(phone.days.map((day) => [day.date, day.steps])).toEqual([
-      ['2026-06-09', 9000],
-      ['2026-06-10', 300],
+      ['2026-06-09', 9100],
+      ['2026-06-10', 200],
     ]);
   });
 });

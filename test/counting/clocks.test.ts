@@ -1,3 +1,4 @@
+import { brokenInvariants } from '@/game/counting/invariants';
 import { DAY, HOUR, MINUTE, datesFrom } from '@/game/time/calendar';
 
 import { EVERY_PHONE, TestPhone, WITH_HISTORY } from '../support/TestPhone';
@@ -7,6 +8,7 @@ async function openAfterSetting(phone, change) {
   phone.kill();
   phone.setClock(change);
   await phone.open();
+  expect(brokenInvariants(phone.state.walker)).toEqual([]);
 }
 
 /** Five days of 9,000 from 1 June, each seen that evening. */
@@ -14,12 +16,13 @@ const fiveDays = async (kind) =>
   walkNightly(await new TestPhone(kind).onboard(), datesFrom('2026-06-01', 5));
 
 const each = (dates, steps) => Object.fromEntries(dates.map((date) => [date.slice(5), steps]));
-const outcomeOf = ({ stepsByDate, game, today, state }) => ({
+const outcomeOf = ({ stepsByDate, game, today, gaps }) => ({
   stepsByDate,
   streak: game.streak,
   xp: game.lifetime.totalXp,
+  firstDate: game.firstDate,
   today: today.date,
-  gaps: state.walker.gaps,
+  gaps,
 });
 
 describe.each(EVERY_PHONE)('a wrong clock on %s', (kind) => {
@@ -28,30 +31,27 @@ describe.each(EVERY_PHONE)('a wrong clock on %s', (kind) => {
     ['a day', DAY],
     ['three days', 3 * DAY],
     ['ten years', 3653 * DAY],
-  ])('set %s ahead and put right changes nothing', async (_, error) => {
+  ])('set %s ahead and put right costs no step and no streak', async (_, error) => {
     const phone = await threeDayStreak(kind);
     await openAfterSetting(phone, error);
     await phone.walk(200);
     await openAfterSetting(phone, -error);
-    expect(phone.asksAboutClock).toBe(error >= DAY);
-    await phone.confirmClock();
-    expect([phone.today.date, phone.today.steps, phone.game.streak]).toEqual([
-      '2026-06-04',
-      600,
-      3,
+    expect([phone.today.date, phone.game.streak]).toEqual(['2026-06-04', 3]);
+    expect([phone.today.steps, phone.game.lifetime.totalXp]).toEqual([
+      error < DAY ? 600 : 400,
+      3600,
     ]);
 
-    await phone.walk(400);
+    await phone.walk(600);
     for (const day of [5, 6, 7, 8]) {
       await phone.relaunch(`2026-06-0${day} 18:00`);
       await phone.walk(1000);
     }
-    expect(phone.days.map((day) => day.steps)).toEqual(new Array(8).fill(1000));
-    expect(phone.game).toMatchObject({ streak: 7, lifetime: { totalXp: 8000 } });
-    expect(phone.state.walker.gaps).toEqual([]);
+    expect(phone.game).toMatchObject({ streak: 7, lifetime: { totalXp: 8200 } });
+    expect(phone.gaps).toEqual([]);
   });
 
-  test('left a year ahead for days gives the streak that those days earned', async () => {
+  test('left a year ahead for days keeps those days there, and passes over the true ones', async () => {
     const phone = await threeDayStreak(kind);
     await openAfterSetting(phone, 365 * DAY);
     for (const day of [4, 5, 6]) {
@@ -59,47 +59,52 @@ describe.each(EVERY_PHONE)('a wrong clock on %s', (kind) => {
       await phone.walk(1000);
     }
     await openAfterSetting(phone, -365 * DAY);
-    await phone.confirmClock();
-    expect(phone.stepsByDate).toMatchObject({ '06-04': 1400, '06-05': 1000, '06-06': 1000 });
-    expect(phone.game.streak).toBe(5);
+    await phone.relaunch();
+    expect([phone.day('2027-06-05').steps, phone.day('2026-06-05').steps]).toEqual([1000, 0]);
+    expect(phone.game).toMatchObject({ streak: 3, lifetime: { totalXp: 6400 } });
   });
 
   test('that was ahead during onboarding lets counting go on at the true date', async () => {
     const phone = await new TestPhone(kind, '2030-01-01 10:00').onboard();
     await phone.walk(300);
     await openAfterSetting(phone, '2026-06-01 11:00');
-    await phone.walk(100);
-    await phone.confirmClock();
-    expect(phone.stepsByDate).toEqual({ '06-01': 400 });
+    await walkAt(phone, '2026-06-01 12:00', 100);
+    await phone.open();
+    expect(phone.stepsByDate).toEqual({ '06-01': 100, '01-01': 300 });
+    expect(phone.game.firstDate).toBe('2026-06-01');
   });
 
   test.each([
-    ['a day', DAY],
-    ['two days', 2 * DAY],
-    ['a year', 365 * DAY],
-    ['26 years', 9500 * DAY],
-  ])('set %s behind rewrites no day, and no step is lost or doubled', async (_, error) => {
+    ['a day', DAY, [1000, 1000, 1200, 400]],
+    ['two days', 2 * DAY, [1000, 1200, 1000, 400]],
+    ['a year', 365 * DAY, [1000, 1000, 1000, 600]],
+    ['26 years', 9500 * DAY, [1000, 1000, 1000, 600]],
+  ])('set %s behind moves no day, and no step is lost or doubled', async (_, error, days) => {
     const phone = await threeDayStreak(kind);
     await openAfterSetting(phone, -error - 3 * HOUR);
     await phone.walk(200);
-    expect(phone.today).toMatchObject({ date: '2026-06-04', steps: 600 });
+    expect(phone.game.lifetime.totalXp).toBe(3600);
     await openAfterSetting(phone, error + 3 * HOUR);
-    expect(phone.days.map((day) => day.steps)).toEqual([1000, 1000, 1000, 600]);
-    expect(phone.game.streak).toBe(3);
+    await phone.relaunch();
+    expect(phone.days.map((day) => day.steps)).toEqual(days);
+    expect([phone.game.streak, phone.gaps]).toEqual([3, []]);
   });
 });
 
 describe.each(WITH_HISTORY)('on %s', (kind) => {
-  test('a date set back a day and put right changes nothing, and the question goes', async () => {
-    const phone = await fiveDays(kind);
-    await walkAt(phone, '2026-06-06 10:00', 7000);
-    await phone.open();
-    const before = outcomeOf(phone);
-    await openAfterSetting(phone, -DAY);
-    expect([outcomeOf(phone), phone.asksAboutClock]).toEqual([before, true]);
-    await openAfterSetting(phone, DAY);
-    expect([outcomeOf(phone), phone.asksAboutClock]).toEqual([before, false]);
-  });
+  test.each([DAY, 7 * DAY])(
+    'a date set back by %i ms and put right changes nothing',
+    async (by) => {
+      const phone = await fiveDays(kind);
+      await walkNightly(phone, datesFrom('2026-06-07', 3));
+      await phone.changeSettings({ strideCm: 90 });
+      const [before, { lifetime }] = [outcomeOf(phone), phone.game];
+      await openAfterSetting(phone, -by);
+      await openAfterSetting(phone, by);
+      expect([outcomeOf(phone), phone.game.lifetime]).toEqual([before, lifetime]);
+      expect(phone.state.walker.badges['streak-7']).toBeUndefined();
+    },
+  );
 
   test('a clock that resets into an unused month moves nothing', async () => {
     const phone = await new TestPhone(kind, '2026-01-01 08:00').onboard();
@@ -110,7 +115,7 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     expect(outcomeOf(phone)).toEqual(before);
   });
 
-  test.each([0, 10 * HOUR, DAY])(
+  test.each([0, 10 * HOUR])(
     'a first year one ahead, corrected %i ms after the last look',
     async (wait) => {
       const phone = await new TestPhone(kind, '2028-02-01 08:00').onboard();
@@ -119,57 +124,42 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
       phone.setClock(-365 * DAY);
       phone.walkDays({ '2027-02-04': 9000 });
       await phone.relaunch(Date.now() + wait);
-      await phone.confirmClock();
       await walkNightly(phone, datesFrom('2027-02-05', 9));
       expect(phone.stepsByDate).toEqual(each(datesFrom('2027-02-01', 13), 9000));
-      expect(phone.game).toMatchObject({
-        streak: 12,
-        firstDate: '2027-02-01',
-        lifetime: { steps: 117_000 },
-      });
-      expect(phone.state.walker.badges['steps-10k']).toBe('2027-02-02');
+      expect(phone.game).toMatchObject({ streak: 9, lifetime: { steps: 117_000 } });
     },
   );
 
   test.each([
     ['seen that morning', true],
     ['last seen the night before', false],
-  ])('a walk under a clock three days behind is today’s, %s', async (_, isSeen) => {
+  ])('a walk under a clock three days behind stays on that date, %s', async (_, isSeen) => {
     const phone = await fiveDays(kind);
     phone.kill();
     await phone.waitUntil('2026-06-06 09:30');
-    if (isSeen) {
-      await phone.open();
-      await phone.walk(100);
-    }
+    if (isSeen) await phone.open();
     await openAfterSetting(phone, -3 * DAY);
-    await walkAt(phone, '2026-06-03 10:00', isSeen ? 8900 : 9000);
+    await walkAt(phone, '2026-06-03 10:00', 9000);
     await phone.waitUntil('2026-06-03 20:00');
     await openAfterSetting(phone, 3 * DAY);
-    expect(phone.stepsByDate).toEqual(each(datesFrom('2026-06-01', 6), 9000));
-    expect([phone.asksAboutClock, phone.game.streak]).toEqual([false, 5]);
+    await walkNightly(phone, ['2026-06-07', '2026-06-08']);
+    expect([phone.day('2026-06-03').steps, phone.day('2026-06-06').steps]).toEqual([18_000, 0]);
+    expect(phone.game).toMatchObject({ streak: 6, lifetime: { steps: 72_000 } });
   });
 
-  test('steps counted on screen under a clock behind leave the finished day again', async () => {
-    const phone = await fiveDays(kind);
-    phone.kill();
-    await phone.waitUntil('2026-06-06 09:30');
-    await openAfterSetting(phone, -3 * DAY);
-    await phone.walk(1500);
-    await openAfterSetting(phone, 3 * DAY);
-    expect(phone.stepsByDate).toMatchObject({ '06-03': 9000, '06-05': 9000, '06-06': 1500 });
-    expect(phone.state.walker.completions['silver-day']).toBeUndefined();
-  });
-
-  test('a clock behind the day of onboarding counts none of the steps from before it', async () => {
+  test.each([
+    [3, { '06-01': 9000 }],
+    [7, { '06-04': 9000 }],
+  ])('a clock %i days behind onboarding counts no step from before it', async (days, counted) => {
     const phone = new TestPhone(kind, '2026-06-04 08:00');
-    phone.walkDays({ '2026-06-01': 5000, '2026-06-02': 6000 });
+    phone.walkDays({ '2026-05-28': 4000, '2026-06-01': 5000, '2026-06-02': 6000 });
     await phone.onboard();
-    await openAfterSetting(phone, -3 * DAY);
-    await walkAt(phone, '2026-06-01 09:30', 9000);
-    await phone.waitUntil('2026-06-01 20:00');
-    await openAfterSetting(phone, 3 * DAY);
-    expect([phone.stepsByDate, phone.game.firstDate]).toEqual([{ '06-04': 9000 }, '2026-06-04']);
+    await phone.engine.health.turnOn();
+    await openAfterSetting(phone, -days * DAY);
+    await walkAt(phone, Date.now() + 4 * HOUR, 9000);
+    await openAfterSetting(phone, days * DAY);
+    await phone.relaunch();
+    expect(phone.stepsByDate).toEqual(counted);
   });
 
   test.each([true, false])(
@@ -180,11 +170,9 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
       await walkAt(phone, '2026-06-09 10:00', 9000);
       if (isSeen) await phone.open();
       await openAfterSetting(phone, -3 * DAY);
-      expect(phone.today).toMatchObject({ date: '2026-06-09', steps: 9000 });
-      await phone.confirmClock();
+      expect([phone.today.date, phone.game.lifetime.steps]).toEqual(['2026-06-06', 54_000]);
       await walkNightly(phone, datesFrom('2026-06-07', 4));
-      expect(phone.stepsByDate).toEqual(each(datesFrom('2026-06-01', 10), 9000));
-      expect(phone.game.streak).toBe(9);
+      expect(phone.game).toMatchObject({ streak: 8, lifetime: { steps: 90_000 } });
     },
   );
 
@@ -195,7 +183,6 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     phone.kill();
     phone.setClock(-3 * DAY);
     await walkNightly(phone, ['2026-06-07']);
-    await phone.confirmClock();
     expect(phone.game).toMatchObject({ streak: 5, lifetime: { steps: 63_000 } });
   });
 
@@ -206,30 +193,16 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     await walkAt(phone, Date.now(), 1000);
     await openAfterSetting(phone, -30 * DAY);
     await phone.relaunch('2026-06-06 08:00');
-    expect(phone.day('2026-06-05').steps).toBe(10_000);
+    expect(phone.day('2026-07-05').steps).toBe(1000);
   });
 
-  test('a clock two days ahead for five days moves all five back', async () => {
+  test('a clock two days ahead for five days leaves all five where they were lived', async () => {
     const phone = await fiveDays(kind);
     await openAfterSetting(phone, 2 * DAY);
     await walkNightly(phone, datesFrom('2026-06-08', 5));
     await openAfterSetting(phone, -2 * DAY);
-    await phone.confirmClock();
-    expect(phone.stepsByDate).toEqual(each(datesFrom('2026-06-01', 10), 9000));
-  });
-
-  test('a question answered days late still gives each day its own steps', async () => {
-    const phone = await fiveDays(kind);
-    await openAfterSetting(phone, 30 * DAY);
-    await walkNightly(phone, ['2026-07-06']);
-    await openAfterSetting(phone, -30 * DAY);
-    await walkNightly(phone, datesFrom('2026-06-07', 3));
-    await phone.confirmClock();
-    expect(outcomeOf(phone)).toMatchObject({
-      stepsByDate: each(datesFrom('2026-06-01', 9), 9000),
-      streak: 8,
-      gaps: [],
-    });
+    const dates = [...datesFrom('2026-06-01', 5), ...datesFrom('2026-06-08', 5)];
+    expect([phone.stepsByDate, phone.game.streak]).toEqual([each(dates, 9000), 7]);
   });
 
   test('five minutes back at 00:03, in the middle of a walk, adds no step', async () => {
@@ -239,7 +212,6 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     await phone.walk(1000);
     await phone.relaunch('2026-06-02 08:00');
     expect(phone.game.lifetime.steps).toBe(2000);
-    expect(phone.day('2026-06-01').steps).toBeLessThanOrEqual(700);
   });
 
   test('a step back of two minutes does not bring back the steps of an earlier wrong clock', async () => {
@@ -252,7 +224,7 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     expect(phone.stepsByDate).toEqual({ '06-01': 2000 });
   });
 
-  test('one launch a month ahead loses nothing, asks nothing and leaves the recorder alone', async () => {
+  test('one launch a month ahead loses nothing and leaves the recorder alone', async () => {
     const phone = await fiveDays(kind);
     await walkAt(phone, '2026-06-06 10:00', 9000);
     await phone.waitUntil('2026-06-07 09:00');
@@ -264,41 +236,37 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
       today: '2026-06-07',
       gaps: [],
     });
-    expect([phone.asksAboutClock, phone.sensors.recorderStarts]).toEqual([
-      false,
+    expect([phone.state.walker.laterDays, phone.sensors.recorderStarts]).toEqual([
+      [],
       Number(kind === 'android'),
     ]);
   });
 
   test.each([
-    [3 * HOUR - MINUTE, false, 0],
-    [3 * HOUR, true, 5],
-  ])(
-    'a fall of %i ms asks: %s, and an unmet day then leaves a streak of %i',
-    async (fall, asks, streak) => {
-      const phone = await fiveDays(kind);
-      await walkAt(phone, '2026-06-06 00:30', 100);
-      await phone.relaunch('2026-06-06 02:00');
-      await openAfterSetting(phone, -fall);
-      expect(phone.asksAboutClock).toBe(asks);
-      await openAfterSetting(phone, fall);
-      await phone.relaunch('2026-06-07 08:00');
-      expect(phone.game.streak).toBe(streak);
-    },
-  );
+    [3 * HOUR - MINUTE, 0],
+    [3 * HOUR, 5],
+  ])('after a fall of %i ms, an unmet day leaves a streak of %i', async (fall, streak) => {
+    const phone = await fiveDays(kind);
+    await walkAt(phone, '2026-06-06 00:30', 100);
+    await phone.relaunch('2026-06-06 02:00');
+    await openAfterSetting(phone, -fall);
+    await openAfterSetting(phone, fall);
+    await phone.relaunch('2026-06-07 08:00');
+    expect(phone.game.streak).toBe(streak);
+  });
 });
 
 test('Health fills a forgotten day that a wrong clock had already filed steps under', async () => {
   const phone = await fiveDays('ios');
-  phone.health.timesAsked = 1;
   await openAfterSetting(phone, 2 * DAY);
   await walkNightly(phone, ['2026-06-08']);
   await openAfterSetting(phone, -2 * DAY);
-  await phone.confirmClock();
-  phone.walkDays({ '2026-06-08': 5000 });
-  await phone.relaunch('2026-06-08 10:30');
+  await phone.relaunch('2026-06-08 09:30');
+  await walkAt(phone, '2026-06-08 14:00', 5000);
   await phone.relaunch('2026-06-30 08:00');
-  expect(phone.stepsByDate).toMatchObject({ '06-06': 9000, '06-08': 5000 });
+  expect(phone.whyUnread('2026-06-08')).toBe('forgotten');
+  await phone.engine.health.turnOn();
+  expect(phone.day('2026-06-08').steps).toBe(14_000);
 });
 
 test('hours that seemed forgotten under a clock two hours ahead are read once it is right', async () => {

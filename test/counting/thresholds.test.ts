@@ -1,9 +1,9 @@
 import { sampleWalker } from '@/dev/samples/sampleWalker';
 import { milestoneAt } from '@/game/climb/milestones';
-import { isPlausible } from '@/game/counting/live';
-import { countOfSteps } from '@/game/days/count';
-import { addToHour, percentOf } from '@/game/days/day';
-import { allDays, changeDay } from '@/game/days/pastDays';
+import { isPlausible } from '@/game/counting/spikes';
+import { raiseDay, totalOnly } from '@/game/counting/tally';
+import { percentOf } from '@/game/days/day';
+import { allDays } from '@/game/days/pastDays';
 import { totalsOfDays } from '@/game/days/totals';
 import { MINUTE, SECOND, datesFrom, instantOf } from '@/game/time/calendar';
 import { gameStateOf } from '@/game/walker/gameState';
@@ -88,7 +88,7 @@ test('a change to a day of years ago reaches every total, the streaks on both si
   const { walker } = sampleWalker(1000, { now: Date.parse('2027-01-07T12:00Z'), zone: 'UTC' });
   const before = gameStateOf(walker).lifetime;
   const missed = allDays(walker).filter((day) => !day.goalMet)[3];
-  const changed = changeDay(walker, missed.date, (day) => addToHour(day, 9, countOfSteps(50_000)));
+  const changed = raiseDay(walker, totalOnly(missed.date, missed.steps + 50_000));
   const { lifetime } = gameStateOf(changed);
   expect(lifetime).toMatchObject({
     steps: before.steps + 50_000,

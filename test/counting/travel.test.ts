@@ -91,7 +91,7 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
 
 test('days that Health fills are cut by the zone of their time', async () => {
   const phone = await streakOf(1, 'ios', 'America/New_York');
-  phone.health.timesAsked = 1;
+  await phone.engine.health.turnOn();
   await walkAt(phone, '2026-06-02 19:30', 2000);
   phone.zone = 'Europe/London';
   await walkAt(phone, '2026-06-05 07:00', 3000);

@@ -34,9 +34,7 @@ describe.each(WITH_HISTORY)('on %s', (kind) => {
     await phone.relaunch('2026-06-30 12:00');
     expect([phone.day('2026-06-01').steps, phone.game.lifetime.steps]).toEqual([700, 9700]);
     const unread = { first: '2026-06-01', last: kind === 'ios' ? '2026-06-23' : '2026-06-20' };
-    expect(phone.state.walker.gaps).toMatchObject([
-      { ...unread, cause: 'forgotten', isTold: false },
-    ]);
+    expect(phone.gaps).toMatchObject([{ ...unread, cause: 'forgotten' }]);
     expect(phone.game.streak).toBe(1);
   });
 

@@ -13,7 +13,9 @@ import { walkAt, walkNightly } from '../support/walkers';
 
 let phone;
 const duel = () => phone.state.walker.duels[0];
-const ofDuel = (rule) => rule(duel(), phone.state.walker, Date.now());
+const ofDuel = (rule) => rule(duel(), phone.state, Date.now());
+const unread = () => unreadDays(duel(), phone.state.walker);
+const mySteps = () => myStepsIn(duel(), phone.state.walker);
 const freeze = (options) => phone.engine.duels.freeze(duel().id, options);
 const accept = (days) =>
   phone.engine.duels.enter(
@@ -46,8 +48,8 @@ describe('installed on day two of three, with 9,000 steps on each', () => {
   test('the morning that Home adds as well counts once', async () => {
     await installLate('ios');
     await phone.engine.duels.countEarlierSteps(duel().id);
-    await phone.engine.motion.acceptEarlierSteps();
-    expect([phone.today.steps, ofDuel(myStepsIn)]).toEqual([9000, 18_000]);
+    await phone.engine.earlierSteps.accept();
+    expect([phone.today.steps, mySteps()]).toEqual([9000, 18_000]);
   });
 
   test('an Android phone says at once from when it knows', async () => {
@@ -67,12 +69,12 @@ describe('a day that is not read', () => {
     phone.walkDays({ '2026-06-02': 9000, '2026-06-03': 9000 });
     await phone.relaunch('2026-06-09 20:00');
     expect(await freeze()).toBe('hindered');
-    expect(ofDuel(unreadDays)).toEqual([{ date: '2026-06-02', cause: 'forgotten' }]);
+    expect(unread()).toEqual([{ date: '2026-06-02', cause: 'forgotten' }]);
   }
 
   test('is named, and counts once Health has filled it', async () => {
     await awayTooLong();
-    await phone.engine.motion.fillFromHealth();
+    await phone.engine.health.turnOn();
     expect([await freeze(), duel().mySteps]).toEqual(['frozen', 27_000]);
   });
 
@@ -92,7 +94,7 @@ describe('a day that is not read', () => {
     phone = await new TestPhone('android', '2026-06-04 08:00').onboard();
     await phone.restore(older);
     expect(await freeze()).toBe('hindered');
-    expect(ofDuel(unreadDays)).toContainEqual({ date: '2026-06-03', cause: 'betweenPhones' });
+    expect(unread()).toContainEqual({ date: '2026-06-03', cause: 'betweenPhones' });
     await phone.restore(newer);
     expect([await freeze(), duel().mySteps]).toEqual(['frozen', 27_000]);
   });
@@ -121,7 +123,7 @@ describe.each(WITH_HISTORY)('shared just after midnight on %s, with history lagg
     phone.sensors.fault = 'fail';
     await phone.relaunch('2026-06-02 00:30');
     expect(await freeze()).toBe('hindered');
-    expect(ofDuel(unreadDays)).toEqual([{ date: '2026-06-01', cause: 'late' }]);
+    expect(unread()).toEqual([{ date: '2026-06-01', cause: 'late' }]);
   });
 
   test('a walk that ended at 23:00 is not waited for', async () => {
@@ -139,5 +141,5 @@ test('a total fixed under a clock set ahead counts on once the clock is put righ
   phone.setClock(-3 * DAY);
   await phone.relaunch();
   await walkNightly(phone, ['2026-06-02']);
-  expect(ofDuel(myStepsIn)).toBe(18_000);
+  expect(mySteps()).toBe(18_000);
 });

@@ -138,15 +138,14 @@ test('today counts once its goal is met, and raising the goal takes nothing back
   });
 });
 
-test('what was earned under a clock set ahead moves to the true date', async () => {
+test('what was earned under a clock set ahead stays earned once it is put right', async () => {
   const phone = await new TestPhone().onboard();
   await phone.relaunch('2031-01-01 09:00');
   await phone.walk(10_000);
   await phone.relaunch('2026-06-01 12:00');
-  await phone.confirmClock();
   expect(phone.state.walker).toMatchObject({
-    badges: { 'steps-10k': '2026-06-01' },
-    completions: { 'bronze-day': '2026-06-01' },
+    badges: { 'steps-10k': '2031-01-01' },
+    completions: { 'bronze-day': '2031-01-01' },
   });
 });
 

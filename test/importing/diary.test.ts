@@ -3,7 +3,7 @@ import { earlierHistoryOf } from '@/game/stats/earlierHistory';
 import { shownDates, shownDays } from '@/game/stats/shownDays';
 import { averageSteps } from '@/game/stats/stats';
 
-import { TestPhone, settle } from '../support/TestPhone';
+import { TestPhone } from '../support/TestPhone';
 
 const sheet = (stepsByDate) => ['Date,Steps', ...Object.entries(stepsByDate)].join('\n');
 
@@ -135,7 +135,7 @@ describe('Apple Health', () => {
     return phone;
   }
 
-  test('its days before the first go to the diary, and later ones count, even over an import', async () => {
+  test('its days before the first go to the diary, and with its switch on later ones count, even over an import', async () => {
     const phone = await afterAbsence({
       '2016-01-15': 7000,
       '2026-05-31': 3000,
@@ -157,15 +157,17 @@ describe('Apple Health', () => {
       { date: '2026-05-31', steps: 3000 },
     ]);
     await phone.engine.imports.add(offer);
-    await settle();
+    expect(phone.game.lifetime.totalXp).toBe(0);
+    await phone.engine.health.turnOn();
     expect(shown(phone, '2026-06-04')).toMatchObject({ steps: 9000, outcome: 'met', unread: null });
     expect(shown(phone, '2016-01-15').source).toBe('health');
     expect([earlier(phone).steps, phone.game.lifetime.totalXp]).toEqual([10_800, 9000]);
   });
 
-  test('with nothing earlier, it says whether it filled anything', async () => {
+  test('with nothing earlier, it says so and changes no XP', async () => {
     const phone = await afterAbsence({ '2026-06-04': 9000 });
-    expect(await phone.engine.imports.readHealth()).toEqual({ kind: 'gapsFilled' });
     expect((await phone.engine.imports.readHealth()).cause).toBe('healthEmpty');
+    await phone.relaunch();
+    expect(phone.game.lifetime.totalXp).toBe(0);
   });
 });

@@ -82,7 +82,7 @@ describe.each(EVERY_PHONE)('moving to %s', (kind) => {
   });
 });
 
-test('a morning backup restored days later leaves that day missed', async () => {
+test('a morning backup restored days later leaves that day unread, and the streak alive', async () => {
   const { phone: old } = await oldPhone();
   await old.relaunch('2026-06-03 13:00');
   await old.walk(500);
@@ -91,7 +91,8 @@ test('a morning backup restored days later leaves that day missed', async () => 
   old.kill();
   const phone = await new TestPhone('ios', '2026-06-05 13:00').onboard();
   await phone.restore(backup);
-  expect(phone.game).toMatchObject({ streak: 0, streakLostYesterday: 3 });
+  expect(phone.game).toMatchObject({ streak: 3, streakLostYesterday: 0 });
+  expect(phone.whyUnread('2026-06-04')).toBe('betweenPhones');
 });
 
 test('a backup from further east leaves today as it is, and its later day waits for its date', async () => {
@@ -136,9 +137,12 @@ test.each([
   ['foreign', () => '{"steps":[1,2,3]}'],
   ['foreign', () => 'date,steps\r\n2026-06-01,9000'],
   ['foreign', () => 'null'],
-  ['newer', (text) => text.replace('"format":2', '"format":3')],
+  ['newer', (text) => text.replace('"format":3', '"format":4')],
   ['tooLarge', (text) => text.padEnd(10_000_001)],
-  ['fromTheFuture', (text) => text.replaceAll('2026-06-03', '2026-06-06')],
+  [
+    'fromTheFuture',
+    (text) => text.replace(/"savedAt":\d+/, `"savedAt":${Date.parse('2026-06-06')}`),
+  ],
 ])('a file that is %s is named as that, and changes nothing (%#)', async (problem, spoil) => {
   const { backup } = await oldPhone();
   const phone = await new TestPhone('ios', '2026-06-03 13:00').onboard();

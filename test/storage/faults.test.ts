@@ -18,7 +18,7 @@ const COLLECTIONS = [
   'challenges',
   'badges',
   'duels',
-  'gaps',
+  'timeline',
   'diary',
   'hours/2026',
 ];
@@ -108,7 +108,7 @@ test('a full disk is shown, and tried again until the steps are saved', async ()
 describe.each(COLLECTIONS)('the %s value', (name) => {
   test('from a newer format leaves everything untouched', async () => {
     const phone = await seasonedPhone();
-    await damage(phone, name, (text) => text.replace('"format":2', '"format":3'));
+    await damage(phone, name, (text) => text.replace('"format":3', '"format":4'));
     const stored = contents(phone);
     await phone.walk(100);
     expect([storageProblemOf(phone.state), contents(phone)]).toEqual(['newer', stored]);

@@ -10,13 +10,15 @@ import { TestPhone } from '../support/TestPhone';
 
 const FIRST_DUEL = { myNick: 'Zoë 🚶', startDate: '2026-06-03', days: 3, mySteps: 28_200 };
 
+const WALKED_DAYS = backup.days.filter(({ steps }) => steps > 0).length;
+
 function expectWholeWalker(phone) {
   const { walker, game } = phone.state;
-  expect([storageProblemOf(phone.state), phone.celebrating, phone.days.length]).toEqual([
-    null,
-    null,
-    55,
-  ]);
+  expect([
+    storageProblemOf(phone.state),
+    phone.celebrating,
+    Object.keys(phone.stepsByDate).length,
+  ]).toEqual([null, null, WALKED_DAYS]);
   expect(game).toMatchObject({
     level: 30,
     stars: 2,
@@ -85,7 +87,7 @@ test('a kill at any write of the migration loses nothing', async () => {
     expectWholeWalker(phone);
     expect(
       new Set([...phone.storage.values.values()].map((text) => JSON.parse(text).format)),
-    ).toEqual(new Set([2]));
+    ).toEqual(new Set([3]));
     phone.kill();
   }
 });
@@ -124,7 +126,7 @@ test('Health fills the days that 1.0 lost, and does not add again what they held
   phone.walkDays({ '2026-03-01': 7500, '2026-03-04': 9000 });
   await phone.open();
   expect(phone.whyUnread('2026-03-04')).toBe('forgotten');
-  await phone.engine.motion.fillFromHealth();
+  await phone.engine.health.turnOn();
   expect(phone.stepsByDate).toMatchObject({ '03-01': 7500, '03-04': 9000 });
 });
 

@@ -37,7 +37,7 @@ test.each(['storage', 'backup'])('the %s of format 2 opens whole', async (sample
     { steps: 9300, xpEarned: 18_600 },
     { savedByStreakSaver: true },
     { isEstimated: true },
-    { isDisrupted: true, hasInferredHours: true },
+    { excuse: 'earlierRelease', hasForeignHours: true, hasHealthSteps: false },
     { steps: 10_000, xpEarned: 11_000, corrections: [{ hour: 10, steps: 1000 }] },
   ]);
   expect([phone.hours('2026-03-10'), phone.hours()]).toEqual([

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_SETTINGS } from '@/config/settings';
+import { lostTime } from '@/game/counting/gaps';
 import { whyUnread } from '@/game/days/coverage';
 import { allDays, dayOn } from '@/game/days/pastDays';
 import { HOUR, MINUTE, SECOND, instantOf } from '@/game/time/calendar';
@@ -159,11 +160,6 @@ export class TestPhone {
     jest.setSystemTime(Date.now() + by);
   }
 
-  async confirmClock() {
-    await this.engine.motion.confirmClock();
-    await settle();
-  }
-
   async relaunch(when = Date.now()) {
     this.kill();
     jest.setSystemTime(this.instant(when));
@@ -226,8 +222,8 @@ export class TestPhone {
     return Object.fromEntries(walked.map((day) => [day.date.slice(5), day.steps]));
   }
 
-  get asksAboutClock() {
-    return this.state.walker.ledger.doubt !== null;
+  get gaps() {
+    return lostTime(this.state.walker);
   }
 
   whyUnread(date) {

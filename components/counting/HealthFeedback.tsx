@@ -1,0 +1,30 @@
+import { t } from '@lingui/core/macro';
+
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { Feedback } from '@/components/common/Feedback';
+import { StorageRefusal } from '@/components/common/StorageRefusal';
+import { describeHealthOutcome } from '@/hooks/counting/healthWords';
+import { useHealth } from '@/hooks/counting/useHealth';
+
+/** How switching Health on went. */
+export function HealthFeedback() {
+  const { outcome, kind, name: health, openSettings } = useHealth();
+  if (outcome === null) return null;
+  if (outcome === 'unsaved') return <StorageRefusal />;
+  const isBlocked = outcome === 'refused' || outcome === 'needsUpdate';
+  return (
+    <>
+      <Feedback
+        text={describeHealthOutcome(outcome, kind)}
+        tone={isBlocked || outcome === 'failed' ? 'danger' : 'success'}
+        testID="health-outcome"
+      />
+      {isBlocked && (
+        <ButtonRow>
+          <Button label={t`Open ${health}`} kind="second" compact onPress={openSettings} />
+        </ButtonRow>
+      )}
+    </>
+  );
+}

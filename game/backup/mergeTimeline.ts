@@ -1,0 +1,85 @@
+import type { Backup } from '@/types/backup';
+import type { TimeRange } from '@/types/time';
+import type { SavedTimeline } from '@/types/timeline';
+import type { Walker } from '@/types/walker';
+
+import { excuseTravel, logMove } from '../clock/travel';
+import { loggedDateAt, zoneAt, type ZoneLog } from '../clock/zoneLog';
+import { excuseDays } from '../counting/excuses';
+import { askAfresh, withLedger, withTimeline } from '../counting/ledger';
+import { withCut, withReadTime } from '../counting/readTime';
+import { dateAt } from '../time/calendar';
+import { holdsInstant, joined, within, without } from '../time/ranges';
+
+/** The time that a backup's steps can be from. */
+export const countedTimeOf = ({ read, installs }: SavedTimeline) => joined([...read, ...installs]);
+
+/** The same for this phone. */
+export const ownTimeOf = ({ timeline, ledger }: Walker) =>
+  joined([...countedTimeOf(timeline), { from: ledger.countingSince, to: Infinity }]);
+
+/** One log in the time that is `taken`, and another in the rest. */
+function spliceZones(saved: ZoneLog, taken: readonly TimeRange[], own: ZoneLog) {
+  const changes = [...saved, ...own].map(({ from }) => from);
+  return [...new Set([...changes, ...taken.flatMap(({ from, to }) => [from, to])])]
+    .sort((a, b) => a - b)
+    .map((from) => {
+      const log = taken.some((range) => holdsInstant(range, from)) ? saved : own;
+      return { from, zone: zoneAt(log, from) };
+    })
+    .filter(({ zone }, index, all) => zone !== all[index - 1]?.zone);
+}
+
+/** The backup's zones hold wherever this phone has filed no steps, up to the time when it next did. */
+function mergeZones(walker: Walker, { timeline: saved, savedAt }: Backup, ownTime: TimeRange[]) {
+  const resumedAt = Math.max(savedAt, ownTime.find(({ to }) => to > savedAt)?.from ?? savedAt);
+  const taken = without([{ from: 0, to: resumedAt }], ownTime);
+  const { zones } = walker.timeline;
+  const merged = withTimeline(walker, { zones: spliceZones(saved.zones, taken, zones) });
+  const last = { now: savedAt, zone: zoneAt(saved.zones, savedAt) };
+  const next = { now: resumedAt, zone: zoneAt(zones, resumedAt) };
+  if (resumedAt === savedAt || last.zone === next.zone) return merged;
+  return logMove(excuseTravel(merged, last, next), { from: savedAt, to: resumedAt }, next.zone);
+}
+
+/** While two installs count, a walk can be with the phone whose steps never reach the other. */
+function excuseChangeOfPhones(walker: Walker, backup: Backup): Walker {
+  const { countingSince } = walker.ledger;
+  const [first = '', last = ''] = [
+    Math.max(countingSince, backup.countingSince),
+    backup.savedAt,
+  ].map((instant) => loggedDateAt(walker.timeline.zones, instant));
+  if (countingSince === backup.countingSince || first > last) return walker;
+  return excuseDays(excuseDays(walker, [first], 'newPhone'), [last], 'newPhone');
+}
+
+/** For a walker who has a backup's days and start already. */
+export function mergeTimeline(walker: Walker, backup: Backup): Walker {
+  const { timeline: own, ledger } = walker;
+  const { timeline: saved, savedAt } = backup;
+  const ownTime = ownTimeOf(walker);
+  const everything = { from: Date.parse(walker.profile.createdAt), to: ledger.seenAt };
+  const between = { until: ownTime[0]?.from ?? 0, cause: 'betweenPhones' } as const;
+  const lapses = [...saved.lapses, ...(savedAt < between.until ? [between] : []), ...own.lapses];
+  const joint = withTimeline(askAfresh(walker), {
+    installs: joined([...own.installs, ...saved.installs]),
+    unzoned: joined([
+      ...without(own.unzoned, without(countedTimeOf(saved), saved.unzoned)),
+      ...without(saved.unzoned, without(ownTime, own.unzoned)),
+    ]),
+    lapses: [...new Map(lapses.map((lapse) => [lapse.until, lapse])).values()].sort(
+      (a, b) => a.until - b.until,
+    ),
+    toldUntil: Math.max(own.toldUntil, saved.toldUntil),
+    falls: [...new Map([...saved.falls, ...own.falls].map((fall) => [fall.from, fall])).values()],
+  });
+  const read = joined([...own.read, ...within(saved.read, { from: 0, to: ledger.seenAt })]);
+  const merged = withReadTime(mergeZones(joint, backup, ownTime), read, [everything]);
+
+  const lastDate = dateAt(savedAt, zoneAt(merged.timeline.zones, savedAt));
+  const lastDay = backup.days.findLast(({ date }) => date === lastDate);
+  const filed = withLedger(merged, { filedUntil: Math.max(ledger.filedUntil, savedAt) });
+  // Under a clock that has gone back, the day may hold steps from after the backup's instant.
+  const isCut = lastDay && !saved.read.some((range) => holdsInstant(range, savedAt));
+  return excuseChangeOfPhones(isCut ? withCut(filed, { ...lastDay, at: savedAt }) : filed, backup);
+}

@@ -1,0 +1,131 @@
+import type { Tally } from '@/types/day';
+import type { StepPoint } from '@/types/ledger';
+import type { Instant, TimeRange } from '@/types/time';
+import type { Walker } from '@/types/walker';
+import { groupBy } from '@/utils/groupBy';
+
+import { countableTime, startOf, unzonedTime, withLedger, withTimeline } from './ledger';
+import { withActiveMinutes } from './minutes';
+import { countBySlot, liesIn, stepsOf, talliesOf, trimPoints } from './points';
+import { markRead, unreadIn } from './readTime';
+import { raiseDays, totalOnly } from './tally';
+import { loggedDateAt, loggedDatesOf, timeOn } from '../clock/zoneLog';
+import { changeDay, dayOn, recordsIn } from '../days/pastDays';
+import { DAY, HOUR, datesIn } from '../time/calendar';
+import { ALL_TIME, inBoth, joined, lengthOf, overlap, widened } from '../time/ranges';
+import { rebuildAwards } from '../walker/judgeDays';
+import { withProgress } from '../walker/walker';
+
+/** A watch can hand over its records days late. */
+const ASKED_AGAIN = 7 * DAY;
+
+export interface HealthPlan {
+  askedAt: Instant;
+  revision: number;
+  /** The time for which Health may give steps, and the parts of it to ask about now. */
+  allowed: TimeRange[];
+  ranges: TimeRange[];
+}
+
+export const switchHealth = (walker: Walker, isOn: boolean) =>
+  withLedger(withProgress(walker, { isHealthNewsDue: false }), {
+    health: isOn
+      ? { addedAt: null, ...walker.ledger.health, answeredAt: null, revision: null }
+      : null,
+  });
+
+/** The dates in a range that have no steps, and that no flight or wrong clock emptied. */
+function emptyTimeIn(walker: Walker, range: TimeRange) {
+  const dates = loggedDatesOf(walker.timeline.zones, range);
+  const used = recordsIn(walker, dates).filter((day) => day.counted.steps > 0 || day.excuse);
+  const usedDates = new Set(used.map(({ date }) => date));
+  const empty = datesIn(dates).filter((date) => !usedDates.has(date));
+  return empty.flatMap((date) => inBoth(timeOn(walker.timeline.zones, date), [range]));
+}
+
+export function planHealth(walker: Walker): HealthPlan {
+  const { seenAt: now, health } = walker.ledger;
+  const { revision, zones } = walker.timeline;
+  const last = health?.revision === revision ? health.answeredAt : null;
+  const isFirstToday = last === null || loggedDateAt(zones, last) !== walker.today.date;
+  // A day more on each side, so that every day that is asked about comes whole.
+  const wanted = [
+    { from: Math.min(last ?? 0, now) - ASKED_AGAIN, to: now },
+    ...(isFirstToday ? unreadIn(walker, ALL_TIME) : []),
+  ].map((range) => widened(range, DAY));
+  const fillable = inBoth(unzonedTime(walker), wanted).flatMap((range) => [
+    ...unreadIn(walker, range),
+    ...emptyTimeIn(walker, range),
+  ]);
+  // Health never forgets, so a clock set back past onboarding has to last before it is believed.
+  const onboardedAt = Date.parse(walker.profile.createdAt);
+  const from = now < onboardedAt && now - startOf(walker) > ASKED_AGAIN ? 0 : onboardedAt;
+  const allowed = inBoth([...countableTime(walker), ...fillable], [{ from, to: Infinity }]);
+  const ranges = inBoth(inBoth(wanted, allowed), [{ from, to: now }]);
+  return { askedAt: now, revision, allowed, ranges };
+}
+
+/** Of a source's records that overlap, each moment counts for the one that began first. */
+function withoutOverlaps(records: readonly StepPoint[]): StepPoint[] {
+  const taken = { from: -Infinity, to: -Infinity };
+  return [...records]
+    .sort((a, b) => a.from - b.from || b.to - a.to || b.steps - a.steps)
+    .map((record) => {
+      const share = record.from < taken.to ? 1 - overlap(record, taken) / lengthOf(record) : 1;
+      taken.to = Math.max(taken.to, record.to);
+      return share === 1 ? record : { ...record, steps: Math.round(record.steps * share) };
+    });
+}
+
+/** An earlier release's day may have no hours. Steps from after its last reading add to its total. */
+function withOldCuts(walker: Walker): Walker {
+  const { zones, cuts } = walker.timeline;
+  const gaps = unzonedTime(walker).flatMap((range) => unreadIn(walker, range));
+  const old = gaps.flatMap(({ from, to }) => {
+    const day = dayOn(walker, loggedDateAt(zones, from - 1));
+    return day && from > startOf(walker) && loggedDateAt(zones, to) > day.date
+      ? { ...day, at: from }
+      : [];
+  });
+  return withTimeline(walker, { cuts: [...old, ...cuts] });
+}
+
+/** What one device or app says of each day. A record of over an hour adds only to its day's total. */
+export function talliesOfSource(walker: Walker, { allowed }: HealthPlan, records: StepPoint[]) {
+  const isTimed = (record: StepPoint) => lengthOf(record) <= HOUR;
+  const usable = withoutOverlaps(records).filter(
+    (record) => isTimed(record) || allowed.some((range) => liesIn(record, range)),
+  );
+  const points = trimPoints(usable, allowed);
+  const timed = points.filter(isTimed);
+  const whole = timed.length < points.length ? countBySlot(walker, points) : [];
+  const totals = [...groupBy(whole, ({ date }) => date)].map(([date, slots]) =>
+    totalOnly(date, stepsOf(slots.map(({ count }) => count))),
+  );
+  const counts = withActiveMinutes(countBySlot(walker, timed), timed);
+  return [...talliesOf(withOldCuts(walker), counts), ...totals];
+}
+
+/** A refusal looks like no steps, so Health proves only the dates on which it has some. */
+export function takeHealth(walker: Walker, plan: HealthPlan, tallies: readonly Tally[]): Walker {
+  const { health } = walker.ledger;
+  if (!health) return walker;
+  const dates = [...new Set(tallies.flatMap(({ date, counted }) => (counted.steps ? date : [])))];
+  const raised = raiseDays(walker, tallies);
+  const stepsOn = (of: Walker, date: string) => dayOn(of, date)?.counted.steps ?? 0;
+  const gained = dates.filter((date) => stepsOn(raised, date) > stepsOn(walker, date)).sort();
+  const marked = gained.reduce(
+    (next, date) => changeDay(next, date, (day) => ({ ...day, hasHealthSteps: true })),
+    raised,
+  );
+  const proven = joined(dates.flatMap((date) => timeOn(walker.timeline.zones, date)));
+  const [first] = gained;
+  const read = withLedger(markRead(marked, inBoth(proven, plan.ranges)), {
+    health: {
+      answeredAt: plan.askedAt,
+      revision: dates.length > 0 ? plan.revision : health.revision,
+      addedAt: first ? plan.askedAt : health.addedAt,
+    },
+  });
+  return first && first < walker.today.date ? rebuildAwards(read, first) : read;
+}
