@@ -19,6 +19,7 @@ export const ledgerSchema = v.object({
   ),
   recorder: v.nullable(
     v.object({
+      startedAt: instant,
       failedHours: count,
       failedAt: instant,
       lastStepAt: instant,

@@ -36,8 +36,9 @@ export interface HistoryMemory {
   revision: number;
 }
 
-/** The signs that Android's recorder has stopped. */
+/** Android's recorder, and the signs that it has stopped. */
 export interface RecorderMemory {
+  startedAt: Instant;
   /** In how many separate hours a reading has failed since the last good one. */
   failedHours: number;
   failedAt: Instant;

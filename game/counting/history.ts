@@ -87,8 +87,8 @@ const countsOf = (walker: Walker, points: readonly StepPoint[]) =>
 export function takeHistory(before: Walker, plan: HistoryPlan, points: StepPoint[]): Walker {
   const walker = placeMove(barEarlierSteps(before, plan, points), [points]);
   const { history, recorder } = walker.ledger;
-  const firstStep = recorder ? undefined : points.find(({ steps }) => steps > 0);
-  const countingFrom = Math.min(history?.answeredAt ?? Infinity, firstStep?.from ?? Infinity);
+  const firstSign = recorder?.startedAt ?? points.find(({ steps }) => steps > 0)?.from;
+  const countingFrom = Math.min(history?.answeredAt ?? Infinity, firstSign ?? Infinity);
   const from = Math.max(countingFrom, oldestRememberedAt(walker.ledger));
   const raised = raiseDays(walker, talliesOf(walker, countsOf(walker, points)));
   const read = markRead(raised, inBoth([{ from, to: plan.askedAt }], plan.slots));

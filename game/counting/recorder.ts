@@ -11,10 +11,11 @@ import { joined, without } from '../time/ranges';
 /** About a day of wakes. A recorder that fails for this long needs the counter beside it. */
 const MOST_FAILED_HOURS = 12;
 
-const newRecorder = (lastStepAt: Instant): RecorderMemory => ({
+const newRecorder = (startedAt: Instant): RecorderMemory => ({
+  startedAt,
   failedHours: 0,
   failedAt: 0,
-  lastStepAt,
+  lastStepAt: startedAt,
   foundSilentAt: null,
 });
 
@@ -43,7 +44,7 @@ export const noteAnswer = (walker: Walker, points: readonly StepPoint[]) =>
     const since = recorder.foundSilentAt ?? now;
     const goesOn = lastStepAt < since && since <= now;
     const foundSilentAt = now - lastStepAt < DAY ? null : goesOn ? since : now;
-    return { failedHours: 0, failedAt: 0, lastStepAt, foundSilentAt };
+    return { ...recorder, failedHours: 0, failedAt: 0, lastStepAt, foundSilentAt };
   });
 
 /** Starting the recorder again may erase what it holds, so one silent reading is not enough. */
