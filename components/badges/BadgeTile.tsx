@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -24,7 +25,7 @@ export function BadgeTile({ badge }: BadgeTileProps) {
     <View
       accessible
       role="group"
-      aria-label={earnedAt && `${title}: ${condition}. Earned ${earnedAt}`}
+      aria-label={earnedAt && t`${title}: ${condition}. Earned ${earnedAt}`}
       style={styles.tile}
       testID={`badge-${id}`}
     >

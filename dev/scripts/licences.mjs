@@ -33,6 +33,8 @@ const licences = new Map();
 for (const { name, license, text } of [
   packageIn('.'),
   starData,
+  // Its rules reach the bundles by way of locales/compiled/.
+  packageIn('node_modules/make-plural'),
   ...bundledPackages().map(packageIn),
   font('Karantina'),
   font('Space Mono'),

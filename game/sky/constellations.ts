@@ -40,7 +40,7 @@ export const CONSTELLATIONS: readonly Constellation[] = ROWS.map(
         return translateData(name);
       },
       get depicts() {
-        return translateData(`The ${depicts}`);
+        return translateData(`figure.${depicts}`);
       },
       size,
       starsBefore: starsSoFar - size,

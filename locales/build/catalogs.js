@@ -18,6 +18,8 @@ const poFormat = () =>
 
 const readPo = (path) => (existsSync(path) ? poFormat().parse(readFileSync(path, 'utf8')) : {});
 
+const readTemplate = () => readPo(TEMPLATE);
+
 const pathOf = (language) => inLocales(`${language}.po`);
 
 /** A language's entries by id. An entry's `message` is its English. */
@@ -72,11 +74,11 @@ function compileCatalogs() {
   const sources = [...LANGUAGES.map(pathOf), TEMPLATE, inLocales('languages.json')];
   if (sources.every((source) => changedAt(source) < changedAt(PLURALS))) return;
   mkdirSync(dirname(PLURALS), { recursive: true });
-  const template = readPo(TEMPLATE);
+  const template = readTemplate();
   for (const language of LANGUAGES) compileCatalog(language, template);
   pickPlurals();
 }
 
 if (require.main === module) compileCatalogs();
 
-module.exports = { compileCatalogs, iosLocalesOf, pathOf, poFormat, readCatalog };
+module.exports = { compileCatalogs, iosLocalesOf, pathOf, poFormat, readCatalog, readTemplate };

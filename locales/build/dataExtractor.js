@@ -19,7 +19,7 @@ const TEXTS_IN = {
     rows.flatMap(({ name, depicts, stars }) => [
       [name, 'A constellation.'],
       [
-        `The ${depicts}`,
+        `figure.${depicts}`,
         `What ${name} depicts, shown under its name, with no article. Where the two would be the same, give the Latin name.`,
         depicts,
       ],

@@ -60,3 +60,20 @@ export function findDamagedText() {
   });
   return [...new Set(faults)];
 }
+
+/** Words too long for their place, which break over two lines with no hyphen. */
+export function findBrokenWords() {
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const words = [];
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    if (getComputedStyle(node.parentElement).fontFamily.includes('SpaceMono')) continue;
+    for (const word of node.textContent.matchAll(/\p{Script=Latin}{2,}/gu)) {
+      const range = document.createRange();
+      // A soft hyphen before the word is drawn as part of its first letter.
+      range.setStart(node, word.index + 1);
+      range.setEnd(node, word.index + word[0].length);
+      if (range.getClientRects().length > 1) words.push(`broken: ${word[0]}`);
+    }
+  }
+  return words;
+}

@@ -61,10 +61,10 @@ function askFor(name: QuantityName, units: Units) {
 
 const inOneUnit = (text: string) =>
   text
-    .replace(METRES_AND_CM, '$1$2 cm')
+    .replace(METRES_AND_CM, '$1$2cm')
     .replace(
       FEET_AND_INCHES,
-      (_, feet, inches) => `${roundTo((Number(feet) * 12 + Number(inches)) * CM_PER_INCH, 1)} cm`,
+      (_, feet, inches) => `${roundTo((Number(feet) * 12 + Number(inches)) * CM_PER_INCH, 1)}cm`,
     );
 
 /** What was typed in a field, as the value to store. */

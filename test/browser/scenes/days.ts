@@ -33,7 +33,7 @@ export const DAYS_SCENES = {
   'stats-imported': (app) => app.openSample(3, { path: '/stats', change: imported }),
   async calendar(app) {
     await afterAbsence(app, '/stats');
-    await app.text(/^Includes/).scrollIntoViewIfNeeded();
+    await app.text('steps of earlier history').scrollIntoViewIfNeeded();
   },
   'calendar-years': sample(3653, '/stats', /choose a month/),
   day: day('2027-01-06'),
