@@ -8,9 +8,6 @@ import type { TimeRange } from '@/types/time';
  */
 export type HealthAccess = 'unavailable' | 'needsUpdate' | 'askable' | 'asked';
 
-/** Minutes are the clock's. Days run from the start of the range, in the phone's present zone. */
-export type SumInterval = 'minute' | 'day';
-
 /**
  * The steps in the phone's health store, without those typed in. Nothing is ever written to it.
  * A read rejects on any failure, and unless access is `asked`.
@@ -32,6 +29,4 @@ export interface Health {
    * runs from one midnight to another in `zone`, which is the phone's present one.
    */
   readDays(range: TimeRange, zone: string): Promise<DatedSteps[]>;
-  /** Apple Health's merged sums inside the range, oldest first. */
-  readSums(range: TimeRange, interval: SumInterval): Promise<StepPoint[]>;
 }

@@ -111,5 +111,4 @@ export const deviceHealth: Health = {
   readRecords,
   // Health Connect's own totals cannot leave out what was typed in.
   readDays: async (range, zone) => largestDays(await readRecords(range), range, zone),
-  readSums: () => Promise.reject(new Error('Only Apple Health gives merged sums')),
 };

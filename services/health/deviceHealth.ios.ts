@@ -14,7 +14,6 @@ import type { TimeRange } from '@/types/time';
 
 import type { Health, HealthAccess } from './Health';
 import { largestDays } from './largestDays';
-import { readMergedSums } from './mergedSums';
 import { listsBySource, type HealthRecord } from './records';
 
 const STEP_COUNT = 'HKQuantityTypeIdentifierStepCount';
@@ -97,10 +96,5 @@ export const deviceHealth: Health = {
         : [],
     );
     return largestDays(listsBySource(records, range), range, zone);
-  },
-
-  async readSums(range, interval) {
-    await requireAsked();
-    return readMergedSums(range, interval);
   },
 };

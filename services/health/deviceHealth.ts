@@ -10,5 +10,4 @@ export const deviceHealth: Health = {
   openSettings: refuse,
   readRecords: refuse,
   readDays: refuse,
-  readSums: refuse,
 };

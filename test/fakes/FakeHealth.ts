@@ -54,7 +54,7 @@ export class FakeHealth {
       )
       .filter(({ steps }) => steps > 0)
       .map((record) => ({ ...record, source: 'this phone' }));
-    const arrived = this.samples.filter(({ arrivesAt = 0 }) => arrivesAt <= this.sensors.trueNow);
+    const arrived = this.samples.filter(({ arrivesAt }) => arrivesAt <= this.sensors.trueNow);
     return [...own, ...arrived].filter(
       (record) => touches(record) && record.from >= this.readableFrom,
     );
