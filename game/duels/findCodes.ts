@@ -6,10 +6,13 @@ const LONGEST_NAME_TEXT = 300;
 
 // The look-ahead lets matches overlap, so the word before it cannot hide a code.
 const NAMED_INVITE =
-  /(^|[^\dA-Za-z])(?=((?:[\dA-Za-z] *-? *){9}[\dA-Za-z])(?: ?[\p{Pd}\u2212] ?|[ _])(.+))/gu;
+  /(^|[^\dA-Za-z])(?=((?:[\dA-Za-z] *-? *){9}[\dA-Za-z])(?: ?[\p{Pd}\u2212\u30fc] ?|[ _])(.+))/gu;
 const RESULT_WORD = /(?:^|[^\dA-Za-z])(?=((?:[\dA-Za-z] ?){11}[\dA-Za-z])(?![\dA-Za-z]))/g;
 const BARE_CODE = /^[\s\p{P}`<>~\u2212\dA-Za-z]+$/u;
 const PUNCTUATION = /[\p{P}`<>~]/u;
+
+/** Japanese and Korean join these to the name before them, with no space. */
+const PARTICLE = /です|だよ|を|입니다|이에요|예요|[을를는]/;
 
 const symbolsIn = (text: string) => text.replace(/[^\dA-Za-z]/g, '');
 
@@ -27,7 +30,14 @@ function possibleNames(rest: string, startsLine: boolean): string[] {
   };
   // Alone on its line, a code has no sentence to lend it punctuation other than a last stop.
   const asSent = startsLine && word === line ? [word.replace(/[.,。]$/, '')] : [];
-  return [...asSent, ...endings(word), word, ...(startsLine ? endings(line).slice(0, 1) : [])];
+  const beforeParticle = PARTICLE.test(word) ? word.split(PARTICLE, 1) : [];
+  return [
+    ...asSent,
+    ...endings(word),
+    ...beforeParticle,
+    word,
+    ...(startsLine ? endings(line).slice(0, 1) : []),
+  ];
 }
 
 function namedInvites(text: string) {
