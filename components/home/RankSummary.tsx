@@ -23,6 +23,8 @@ export function RankSummary() {
   const nextStop = useNextStop();
   const fit = useSizeForHeight();
   const small = { fontSize: fit(12, 14) };
+  // Room for five digits, or the row could wrap as the figure grows.
+  const roomToCount = { minWidth: small.fontSize * 8.2 };
   return (
     <View style={{ gap: fit(3, 6), paddingHorizontal: fit(14, GUTTER) }}>
       <View style={styles.row}>
@@ -36,7 +38,7 @@ export function RankSummary() {
       </View>
       <XpBar rank={rank} />
       <View style={styles.row}>
-        <AppText tone="quiet" style={[styles.text, small]} testID="today-xp">
+        <AppText tone="quiet" style={[styles.text, small, roomToCount]} testID="today-xp">
           <Counting figure={({ day }) => day.xpEarned} format={describeToday} />
         </AppText>
         <AppText tone="quiet" style={[styles.text, small]} testID="xp-to-go">

@@ -29,7 +29,9 @@ export interface Setting extends Lighting {
 }
 
 /** How much of its own colour a landmark keeps in a dim light. */
-const BRIGHTENING = { newest: 0.78, passed: 0.3, air: 0.45 };
+const BRIGHTENING = { newest: 0.88, passed: 0.42, air: 0.45 };
+/** Warm colours under a blue light would otherwise be brown. */
+const DARK_HAZE = 0.2;
 
 const isSeasonal = (paint: string): paint is SeasonalPaint => paint in SEASONAL_PAINTS;
 
@@ -64,11 +66,11 @@ export const groundPiece = (colour: Paint, layout: SceneLayout): Piece => ({
 export function landShapes(id: LandId, lighting: Lighting, layout: SceneLayout): Shape[] {
   const { season, scheme } = lighting;
   const land = artOf(id);
-  const light = lightOn(land, lighting);
+  const lit = { light: lightOn(land, lighting), haze: scheme === 'dark' ? DARK_HAZE : 0 };
   const terrain: Art = [...land.terrain, ['trail', trailPath(0, LAND_BOX.width), 13]];
   return shapesOf(
-    { drawing: paintFor(terrain, land, season), transform: stretched(layout), light },
-    { drawing: land.plants.flatMap((plant) => scatter(plant, land, season, layout)), light },
+    { drawing: paintFor(terrain, land, season), transform: stretched(layout), ...lit },
+    { drawing: land.plants.flatMap((plant) => scatter(plant, land, season, layout)), ...lit },
     groundPiece(groundOf(id, season, scheme), layout),
   );
 }

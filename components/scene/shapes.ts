@@ -1,11 +1,13 @@
 import { LIGHTS, PAINTS, type Drawing } from '@/styles/scene/drawing';
-import { underLight } from '@/utils/colours';
+import { mixColours, underLight } from '@/utils/colours';
 
 /** A drawing in its place, and the light on it. */
 export interface Piece {
   drawing: Drawing;
   transform?: string;
   light?: string;
+  /** How far, from 0 to 1, its colours fade into that of the light. */
+  haze?: number;
   /** Of each mark by itself, since a group with an opacity costs Android a bitmap. */
   opacity?: number;
 }
@@ -23,10 +25,13 @@ export interface Shape {
 const isNamed = (paint: string): paint is keyof typeof PAINTS => paint in PAINTS;
 
 export const shapesOf = (...pieces: Piece[]): Shape[] =>
-  pieces.flatMap(({ drawing, light, ...placing }) =>
+  pieces.flatMap(({ drawing, light, haze = 0, ...placing }) =>
     drawing.map(([paint, d, strokeWidth]) => {
       const own = isNamed(paint) ? PAINTS[paint] : paint;
-      const colour = light && !(paint in LIGHTS) ? underLight(own, light) : own;
+      const colour =
+        light && !(paint in LIGHTS)
+          ? underLight(haze ? mixColours(own, PAINTS.white, haze) : own, light)
+          : own;
       return strokeWidth
         ? { ...placing, d, fill: 'none', stroke: colour, strokeWidth }
         : { ...placing, d, fill: colour };

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, Text } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import type { Rank } from '@/config/ranks';
+import { landName } from '@/hooks/scene/sceneWords';
 import { BAND_STYLES } from '@/styles/bands';
 import { RADIUS, SHADOW } from '@/styles/theme';
 
@@ -12,6 +14,7 @@ interface BandPillProps {
 }
 
 export function BandPill({ rank, names }: BandPillProps) {
+  const { level } = rank;
   return (
     <LinearGradient
       colors={BAND_STYLES[rank.band].pill}
@@ -20,7 +23,8 @@ export function BandPill({ rank, names }: BandPillProps) {
       style={styles.pill}
     >
       <AppText variant="label" tone="onFill" centred>
-        <Text style={styles.name}>{rank[names]}</Text> Lv {rank.level}
+        <Text style={styles.name}>{names === 'band' ? landName(rank.band) : rank.rankName}</Text>{' '}
+        {t({ message: `Lv ${level}`, comment: 'Short for Level, on a small pill.' })}
       </AppText>
     </LinearGradient>
   );

@@ -13,9 +13,9 @@ export const CAIRN_BOX = { width: 130, height: 100 };
 export const cairnWidth = (height: number) => (height * CAIRN_BOX.width) / CAIRN_BOX.height;
 
 // A band's stones share their paths, so these let only their dark edges overlap.
-const FLATTENED = 0.7;
-const COLUMN_STEP = 0.82;
-const ROW_STEP = 0.5;
+const FLATTENED = 0.72;
+const COLUMN_STEP = 0.8;
+const ROW_STEP = 0.48;
 
 /** By the number of bands in the pile. The more there are, the smaller and plainer each stone. */
 const PILE_SHADES = [8, 8, 8, 6, 4, 3, 3];

@@ -35,7 +35,7 @@ interface Part extends Omit<Shape, 'd'> {
 }
 
 /** Each band's facets take the depths from twice its index to one more, the brightest in front. */
-const DEPTH = { sunburst: -3, setting: -2, studs: -1, rim: 20, glint: 21 };
+const DEPTH = { sunburst: -3, setting: -2, studs: -1, glint: 20 };
 
 /** How far round the outline each glint sits, and its size. */
 const GLINTS = [
@@ -57,17 +57,6 @@ function colourOf(light: number, { lit, shaded, saturation, darkest = 27 }: Band
 function settingParts(outline: Point[], finish: Finish, { isLocked, piled }: PlacedStone): Part[] {
   if (!finish.setting) return [];
   const { body, edge } = SETTINGS[isLocked ? 'locked' : finish.setting];
-  if (piled) {
-    return [
-      {
-        corners: scaled(outline, 0.92),
-        depth: DEPTH.rim,
-        fill: 'none',
-        stroke: body,
-        strokeWidth: 4,
-      },
-    ];
-  }
   const metal = (corners: Point[], depth: number) => ({
     corners,
     depth,
@@ -75,14 +64,14 @@ function settingParts(outline: Point[], finish: Finish, { isLocked, piled }: Pla
     stroke: edge,
     strokeWidth: 1.2,
   });
-  const rim = scaled(outline, 1.17);
+  const rim = scaled(outline, piled ? 1.13 : 1.17);
   const setting = metal(rim, DEPTH.setting);
   if (finish === CROWNING_FINISH) {
     const sunburst = around(32, (index) => [49, 39, 45, 39][index % 4] ?? 0);
     return [metal(sunburst, DEPTH.sunburst), setting];
   }
   const stud = around(8, () => 4.4);
-  const studded = finish.setting === 'gold' ? rim : [];
+  const studded = finish.setting === 'gold' && !piled ? rim : [];
   return [setting, ...studded.map((corner) => metal(moved(stud, corner), DEPTH.studs))];
 }
 

@@ -2,7 +2,7 @@
 export const LIGHTS = {
   glow: '#FFE27A',
   flame: '#FF8A3C',
-  beam: '#FFE27A80',
+  beam: '#FFF6B0A6',
   aurora: '#3DE8B0B3',
   auroraFringe: '#B98CFF80',
 };

@@ -18,14 +18,14 @@ export const SEASONAL_PAINTS = {
   blossomLit: ['#FFD9EE', 'lime', '#FFD966', null],
   bush: ['leaf', 'leaf', '#D9823A', '#6C9F98'],
   bushLit: ['lime', 'lime', '#F5BE4E', 'white'],
-  turf: ['#7FCB5B', 'leaf', '#C9A23F', 'white'],
+  turf: ['#7FCB5B', 'leaf', '#D6AC3E', 'white'],
   turfShade: ['#4FAE66', 'pine', '#A67C35', '#BCCBEA'],
   grass: ['leaf', 'pine', 'wood', '#B3A595'],
   heath: ['#7FAE72', 'heather', '#C4633F', '#9A93BD'],
   flower: ['pink', 'pink', 'gold', null],
   fruit: ['white', 'red', 'red', null],
   grapes: [null, '#B98AD9', 'grape', null],
-  pond: ['water', 'water', 'water', '#9FD6F7'],
+  pond: ['water', 'water', 'water', '#86C8F2'],
   snow: [null, null, null, 'white'],
 } satisfies Record<string, BySeason<Paint | null>>;
 
@@ -38,7 +38,7 @@ export type Art = Mark<Paint | SeasonalPaint>[];
 export type Scatter = [art: Art, spots: string];
 
 const EVERYWHERE =
-  '14,52,.9 44,22,.7 128,40,1 160,74,.8 176,20,.7 186,146,1 292,34,.8 306,88,1.1 338,150,.8 384,72,.9 140,128,.7 268,158,.8';
+  '14,52,.9 44,22,.7 128,40,1 160,74,.8 176,20,.7 186,146,1 262,14,.8 306,88,1.1 338,150,.8 384,84,.9 140,128,.7 268,158,.8';
 
 const butterfly: Drawing = [
   ['gold', 'M0 0Q-7 -8 -7 -1Q-6 4 0 0Q4 -9 7 -4Q8 2 0 0Z'],
@@ -64,9 +64,13 @@ export const AIR = {
   ],
   snow: [[['white', discs('0,0,2 13,15,1.4 -9,22,1.7 20,-9,1.2')]], EVERYWHERE],
   rain: [[['#7FB4DE', 'M0 0l-2 7M14 14l-2 7M-9 20l-2 7M21 -10l-2 7', 1.1]], EVERYWHERE],
+  embers: [
+    [['flame', discs('0,0,1.3 14,16,.9')]],
+    '120,30,1 150,50,1 168,66,.9 300,70,1.2 20,60,1',
+  ],
   birds: [[['slate', 'M-7 -2q4 -3 7 2q3 -5 7 -2', 1.4]], '140,34,1 160,24,.8 164,44,.7'],
   geese: [
     [['bark', 'M-5 -3q3 0 5 3q2 -3 5 -3', 1.3]],
-    '172,30,1 160,24,.9 148,19,.8 136,15,.8 159,37,.9 146,43,.8',
+    '146,30,1 134,24,.9 122,19,.8 110,15,.8 133,37,.9 120,43,.8',
   ],
 } satisfies Record<string, Scatter>;

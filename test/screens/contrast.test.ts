@@ -1,12 +1,12 @@
-import { lightOn, paintFor } from '@/components/scene/pieces';
+import { landShapes } from '@/components/scene/pieces';
+import { sceneLayout } from '@/components/scene/sceneLayout';
 import { LAND_IDS, SEASONS } from '@/config/lands';
 import { BANDS } from '@/config/ranks';
 import { BAND_STYLES } from '@/styles/bands';
-import { PAINTS } from '@/styles/scene/drawing';
-import { artOf, groundOf } from '@/styles/scene/lands';
+import { groundOf } from '@/styles/scene/lands';
 import { HOURS } from '@/styles/skies';
 import { DARK, LIGHT } from '@/styles/theme';
-import { channelsOf, underLight } from '@/utils/colours';
+import { channelsOf } from '@/utils/colours';
 
 function luminance(colour) {
   const [red, green, blue] = channelsOf(colour)
@@ -20,6 +20,9 @@ const contrast = (a, b) =>
 
 const inEverySeason = (coloursOf) =>
   LAND_IDS.flatMap((land) => SEASONS.flatMap((season) => coloursOf(land, season)));
+
+/** Only terrain is stretched. */
+const isTerrain = (shape) => shape.transform !== undefined;
 
 // axe cannot judge text on a gradient, so these pairs are checked from the tokens.
 test.each([LIGHT, DARK])('text keeps 4.5:1 in the $scheme theme', (theme) => {
@@ -39,13 +42,11 @@ test.each([LIGHT, DARK])('text keeps 4.5:1 in the $scheme theme', (theme) => {
   // Snow is the hard case in the dark.
   const scenery = [
     ...BANDS.flatMap((band) => BAND_STYLES[band].sky[theme.scheme]),
-    ...inEverySeason((id, season) => {
-      const land = artOf(id);
-      const light = lightOn(land, { season, scheme: theme.scheme });
-      return paintFor(land.terrain, land, season).map(([paint]) =>
-        underLight(PAINTS[paint] ?? paint, light),
-      );
-    }),
+    ...inEverySeason((land, season) =>
+      landShapes(land, { season, scheme: theme.scheme }, sceneLayout(400, 200))
+        .filter(isTerrain)
+        .map(({ fill, stroke }) => stroke ?? fill),
+    ),
   ];
   const grounds = {
     ink: [...surfaces, ...hours.map(({ sky }) => sky[0]), ...underFigures, ...scenery],

@@ -145,7 +145,8 @@ const SHORE = 'M0 138Q50 126 120 136T260 136T400 138';
 
 export const COAST: Land = {
   terrain: [
-    ['far', 'M0 58Q30 50 58 58L66 72L92 74L104 88H0ZM112 88l3 -14h7l4 14z'],
+    ['far', 'M0 58Q30 50 58 58L66 72L92 74L104 88H0ZM112 88l2 -10l3 -6h5l4 16z'],
+    ['heath', 'M0 56Q30 47 58 56L61 63Q44 59 32 63Q16 60 0 65Z'],
     ['middle', 'M0 84H400V200H0Z'],
     ['hills', 'M0 112Q60 104 130 112T270 112T400 112V200H0Z'],
     ['white', 'M112 94h18M168 90h12M300 92h20M362 96h22M14 122h20M330 126h18M150 124h14', 1.2],
@@ -157,7 +158,8 @@ export const COAST: Land = {
     [starfish, '298,154,.8 120,190,.7'],
   ],
   paints: {
-    far: ['#B7DDC6', '#B4D8BC', '#DDC6A6', '#EDF2FC'],
+    far: ['#EFE2CE', '#F2E0C0', '#E2CDB8', '#BCC4DC'],
+    heath: ['#A8DC94', '#8CCB86', '#DDB066', 'white'],
     middle: ['#74C6EC', '#56BDF0', '#74AED0', '#8FB0D6'],
     hills: ['#A0E0EE', '#86E0EA', '#9CCAD8', '#B2CFE8'],
     field: ['#F6E6BA', '#FBE0A0', '#E8C890', '#F6F7FC'],

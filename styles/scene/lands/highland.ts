@@ -24,7 +24,7 @@ const sheepHill: Landmark = {
     ['stone', discs('30,-2,6,3.4 41,-2,6,3.4 52,-2,6,3.4 35,-7,6,3 46,-7,6,3')],
     ['chalk', discs('40,-12,6,2.6 62,-1,4,2.6')],
   ],
-  snow: 'M-13 -81q11 -9 22 0zM8 -77q8 -4 15 2z',
+  snow: 'M-34 -36Q-24 -51 -3 -51T29 -37Q20 -33 12 -39Q2 -34 -8 -39Q-22 -32 -34 -36ZM-13 -81q11 -9 22 0zM8 -77q8 -4 15 2z',
 };
 
 const standingStones: Landmark = {
@@ -121,8 +121,9 @@ const calf: Drawing = [
     'rust',
     'M-15 -18Q-14 -24 -6 -24H8L11 -7L7 -5L4 -8L1 -5L-3 -8L-6 -5L-9 -8L-14 -5L-15 -14L-18 -9L-19 -12Z',
   ],
-  ['cream', 'M8 -25Q0 -26 1 -34Q4 -29 9 -29ZM18 -25Q26 -26 25 -34Q22 -29 17 -29Z'],
+  ['cream', 'M8 -25Q1 -26 2 -33Q4 -29 9 -29ZM18 -25Q25 -26 24 -33Q22 -29 17 -29Z'],
   ['clay', 'M5 -22Q5 -31 13 -31Q21 -31 21 -22L19 -14H7Z' + discs('4,-23,3,1.7 22,-23,3,1.7')],
+  ['rust', 'M5 -23Q5 -32 13 -32T21 -23L18 -25L16 -22.6L13 -25L10 -22.6L8 -25Z'],
   ['#F6C9A8', discs('13,-15,6,4')],
   ['coal', discs('9.5,-21.5,1 16.5,-21.5,1 11,-15.4,.8 15,-15.4,.8')],
 ];
@@ -148,6 +149,8 @@ export const HIGHLAND: Land = {
     middle: ['#AEB4E3', '#B5A2E3', '#C49CB4', '#B8BCE6'],
     hills: ['#CDEBB4', '#C3E0B4', '#E8CE9C', '#DEE2F8'],
     field: ['#B4DCA6', '#CDB4EC', '#E0A884', '#F9F9FF'],
+    turf: ['#7FCB5B', 'leaf', '#D9A441', '#AEBBE6'],
+    turfShade: ['#4FAE66', 'pine', '#BC7F38', '#939FD4'],
     flower: ['gold', 'pink', 'gold', 'white'],
   },
   air: [AIR.rain, AIR.butterflies, AIR.geese, AIR.snow],

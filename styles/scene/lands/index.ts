@@ -45,11 +45,11 @@ export const inSeason = <Value>(
 export function groundOf(land: LandId, season: Season, scheme: Theme['scheme']) {
   const { light, dark } = artOf(land).ground;
   if (scheme === 'light') return inSeason(light, season);
-  return inSeason([dark, dark, mixColours(dark, '#2B1B1C', 0.7), NIGHT.ground], season);
+  return inSeason([dark, dark, mixColours(dark, '#26172E', 0.7), NIGHT.ground], season);
 }
 
 export const SNOW_LIGHT = '#586294';
 
 /** A green light would turn autumn to mud and snow to moss, so those seasons bring their own. */
 export const dimLightOf = ({ dimLight }: Land, season: Season) =>
-  inSeason([dimLight, dimLight, mixColours(dimLight, '#8A5E5C', 0.75), SNOW_LIGHT], season);
+  inSeason([dimLight, dimLight, mixColours(dimLight, '#845A94', 0.8), SNOW_LIGHT], season);

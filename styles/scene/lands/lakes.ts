@@ -30,7 +30,7 @@ const willow: Landmark = {
       'M-36 -8Q-28 -30 -32 -56Q-44 -70 -54 -50Q-48 -76 -30 -62L-26 -82L-24 -62Q-4 -78 6 -52Q-6 -70 -23 -55Q-20 -28 -19 -8Z',
     ],
     [
-      'crown',
+      'blossom',
       'M-64 -26Q-68 -88 -26 -89Q18 -88 16 -32Q10 -26 8 -44Q6 -22 -1 -28L-4 -50Q-6 -32 -13 -36L-17 -58Q-26 -66 -35 -56Q-36 -26 -44 -30L-47 -46Q-48 -18 -55 -24L-57 -42Q-58 -22 -64 -26Z',
     ],
     [
@@ -142,6 +142,7 @@ export const LAKES: Land = {
     far: ['#BAD8E6', '#AED0E0', '#D8C6C6', '#C8D4EE'],
     middle: ['#84C6A6', '#6FB89E', '#DDA468', '#9DB8D0'],
     hills: ['#8AD2E2', '#72CADC', '#86BCD0', '#B4D9F2'],
+    blossom: ['#8FD462', 'leaf', '#F2953A', '#8FB4BE'],
     field: ['#BEE8A6', '#A8DC9A', '#E6C47E', '#F8FAFF'],
   },
   air: [AIR.petals, AIR.birds, AIR.leaves, AIR.snow],

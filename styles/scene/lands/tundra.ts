@@ -1,3 +1,5 @@
+import { indices } from '@/utils/numbers';
+
 import { boxes, discs, sparkles, type Drawing } from '../drawing';
 import { FIELD, SNOWY_GROUND, type Land, type Landmark } from '../land';
 import { rocks } from '../plants';
@@ -85,13 +87,21 @@ const iceFloe: Landmark = {
   ],
 };
 
+/** Upright rays along a wave, uneven, and shorter towards both ends. */
+const auroraRays = (tallest: number) =>
+  indices(27)
+    .map((ray) => {
+      const foot = -60 + 9 * Math.sin(ray / 2.6 + 2.2) - ray * 0.2;
+      const height =
+        tallest * Math.sin(((ray + 1) / 28) * Math.PI) ** 0.6 * (0.72 + 0.07 * ((ray * 3) % 5));
+      return `M${ray * 5 - 74} ${foot.toFixed(1)}v${-height.toFixed(1)}`;
+    })
+    .join('');
+
 const aurora: Landmark = {
   form: [
-    [
-      'auroraFringe',
-      'M-70 -62L-64 -92Q-40 -104 -12 -90T44 -96L70 -102L64 -70Q40 -52 4 -62T-70 -62Z',
-    ],
-    ['aurora', 'M-72 -48L-68 -74Q-42 -90 -10 -76T66 -86L62 -60Q34 -40 -4 -56T-72 -48Z'],
+    ['auroraFringe', auroraRays(42), 4.4],
+    ['aurora', auroraRays(22), 4.4],
     ['spruce', 'M-46 -44L-37 -24H-41L-33 -2H-59L-51 -24H-55ZM46 -38L54 -20H51L58 -2H34L41 -20H38Z'],
     ['wood', 'M-26 0V-26L0 -44L26 -26V0Z'],
     ['turf', 'M-31 -24L0 -46L31 -24', 6],
@@ -104,12 +114,8 @@ const aurora: Landmark = {
       1.3,
     ],
     ['red', boxes('5,-21,12,21')],
-    [
-      'aurora',
-      'M-58 -60l3 -24M-44 -64l2 -26M-28 -64l1 -22M14 -56l1 -24M30 -56l2 -28M48 -60l3 -28',
-      2,
-    ],
-    ['glow', sparkles('-10,-94,3.4 58,-46,3 -64,-38,2.6')],
+    ['aurora', auroraRays(7), 4.4],
+    ['glow', sparkles('-72,-84,3.4 58,-46,3 -64,-38,2.6')],
   ],
 };
 
@@ -156,7 +162,7 @@ export const TUNDRA: Land = {
     pond: ['white', 'shallows', '#A9CDE8', 'ice'],
     flower: ['heather', 'white', 'red', null],
   },
-  air: [AIR.geese, AIR.butterflies, AIR.leaves, AIR.snow],
+  air: [AIR.petals, AIR.butterflies, AIR.geese, AIR.snow],
   footprints: 'slate',
   ground: { light: ['#EEF3E6', '#E4F1DA', '#FAE2D6', SNOWY_GROUND], dark: '#14222E' },
   dimLight: '#526C90',

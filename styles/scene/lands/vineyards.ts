@@ -1,3 +1,5 @@
+import { indices } from '@/utils/numbers';
+
 import { boxes, discs, spotsOf, type Drawing } from '../drawing';
 import { FIELD, HILLS, SNOWY_GROUND, type Land, type Landmark } from '../land';
 import { AIR, type Art } from '../seasons';
@@ -23,7 +25,7 @@ const grapeCart: Landmark = {
       discs('-36,-44,8 -24,-50,9 -10,-55,9 4,-51,9 16,-44,8 -10,-42,14 -18,-61,6 -3,-63,6') +
         bunches('49,-23,3.6'),
     ],
-    ['bush', 'M-10 -66Q-26 -66 -26 -80Q-12 -82 -10 -66Q-8 -84 8 -80Q6 -66 -10 -66Z'],
+    ['bush', 'M-27 -54Q-41 -52 -44 -63Q-31 -68 -27 -54ZM6 -57Q7 -72 21 -69Q20 -56 6 -57Z'],
     ['wood', 'M-48 -43H28L23 -17H-43ZM37 -19H61L58 0H40Z'],
     ['bark', 'M-46 -24L-66 -32M18 -17V-1' + discs('-14,-14,14'), 3.6],
   ],
@@ -46,7 +48,7 @@ const grapeCart: Landmark = {
 
 const pergola: Landmark = {
   form: [
-    ['cream', boxes('-50,-60,8,60 42,-60,8,60')],
+    ['clay', boxes('-50,-60,8,60 42,-60,8,60') + 'M-56 -3H56L62 4H-62Z'],
     [
       'bark',
       'M-58 -61H58M-14 -20L-18 -1M14 -20L18 -1M-34 -30V-1M-34 -13H-24V-1M34 -30V-1M34 -13H24V-1',
@@ -62,7 +64,7 @@ const pergola: Landmark = {
     ['red', 'M-20 -25H20L22 -14H-22Z'],
   ],
   detail: [
-    ['wood', 'M-44 0Q-54 -12 -46 -22T-47 -44M48 0Q40 -12 47 -24T46 -46', 1.8],
+    ['bark', 'M-44 -3Q-54 -12 -46 -22T-47 -44M48 -3Q40 -12 47 -24T46 -46', 1.4],
     ['crownLit', discs('-36,-75,7,4 -10,-78,8,4 16,-76,6,3.4 40,-73,7,3.6')],
     ['white', boxes('-15,-25,5,11 -2.5,-25,5,11 10,-25,5,11')],
     ['spruce', 'M-9 -25v-9l2 -3v-4h2v4l2 3v9zM7.5 -60h1v8h-1z'],
@@ -84,12 +86,8 @@ const cellar: Landmark = {
     ['glow', 'M-6 0V-32a12.5 12.5 0 0 1 12.5 12.500V0Z'],
   ],
   detail: [
-    [
-      'bark',
-      'M-58 -6H-42M-58 -16H-42M34 -8v3M56 -8v3M45 -27v3M22 -60V-72M36 -50V-63M-36 -56V-68',
-      1.6,
-    ],
-    ['crownShade', discs('22,-73,7,5 36,-63,7,5 -36,-69,7,5')],
+    ['bark', 'M-58 -6H-42M-58 -16H-42M34 -8v3M56 -8v3M45 -27v3', 1.6],
+    ['spruce', 'M26 -92Q36 -70 30 -56H22Q16 -70 26 -92ZM40 -74Q48 -56 44 -44H37Q32 -56 40 -74Z'],
     ['grape', bunches('-6,-48,2')],
     ['sand', boxes('-33,-12,7,3.4 -31,-32,7,3.4 14,-28,7,3.4')],
   ],
@@ -99,7 +97,7 @@ const cellar: Landmark = {
 const hillVillage: Landmark = {
   form: [
     ['turf', 'M-70 0Q-44 -36 0 -38T70 0Z'],
-    ['sand', boxes('-6,-78,16,48 -46,-32,24,22 22,-42,22,22')],
+    ['#F2B868', boxes('-6,-78,16,48 -46,-32,24,22 22,-42,22,22')],
     ['cream', boxes('-30,-52,26,24 -16,-26,28,22 26,-20,24,17')],
     [
       'clay',
@@ -169,28 +167,40 @@ const hedgehog: Drawing = [
   ['coal', discs('10,-10.6,1.1 18.6,-8.2,1.5')],
 ];
 
+/** Rows that fan out down the hill, with each vine larger than the one behind it. */
+const VINE_ROWS = discs(
+  spotsOf(
+    '14,103,-4 40,100,-3.4 128,107,-2.4 152,111,-1.4 176,113,-.4 296,97,2 324,95,3.4 352,96,4.8 380,101,6',
+  )
+    .flatMap(([x, y, lean]) =>
+      indices(9).map((vine) => [
+        x + lean * vine,
+        y + vine * (3 + vine / 4),
+        3 + vine / 2,
+        2 + vine / 4,
+      ]),
+    )
+    .join(' '),
+);
+
 export const VINEYARDS: Land = {
   terrain: [
     ['far', 'M0 80Q50 50 120 66T250 72T400 80V200H0Z'],
     ['middle', 'M0 90Q80 70 170 86T320 80T400 90V200H0Z'],
     ['hills', HILLS],
-    [
-      'heath',
-      'M8 105Q0 114 -8 126M28 101Q16 114 8 136M48 100Q38 114 32 134M128 107Q122 120 112 134M146 110Q142 122 136 136M164 112Q162 124 160 140M182 112Q183 126 185 142M290 98Q298 120 300 150M308 96Q322 118 328 150M326 95Q346 116 356 148M346 96Q370 114 384 144M366 99Q392 114 408 136',
-      4.5,
-    ],
+    ['heath', VINE_ROWS],
     ['field', FIELD],
   ],
   plants: [
     [cypress, '8,92,.9 20,90,.7 112,84,.6 122,84,.8 170,90,.6 384,92,.7 394,94,.9'],
-    [vine, '12,196,1 36,198,.9 172,160,.8 194,162,.8 286,160,.8 308,159,.8 388,197,1'],
+    [vine, '12,198,1 36,199,.9 388,198,1'],
   ],
   paints: {
     far: ['#D3D6F0', '#D0CBEA', '#E6C4C8', '#CDD2EE'],
     middle: ['#C4E2B0', '#D2DC9C', '#EBBE94', '#D8DFF4'],
     hills: ['#EAE8BC', '#F4E2A8', '#F5D8A4', '#E4E9F8'],
-    field: ['#CDE8A2', '#E2DC8E', '#EDC080', '#FAFAFF'],
-    heath: ['#A8D880', '#8CC472', '#DE8C62', '#C4C2D8'],
+    field: ['#CDE8A2', '#CFE08E', '#EDC080', '#FAFAFF'],
+    heath: ['#A8D880', '#9CCC7A', '#E59A6C', '#CBCBE4'],
   },
   air: [AIR.petals, AIR.birds, AIR.leaves, AIR.snow],
   footprints: 'grape',
