@@ -39,7 +39,14 @@ export const savedTimelineSchema = v.object({
   installs: ranges,
   lapses: v.array(v.object({ until: instant, cause: v.picklist(LAPSE_CAUSES) })),
   toldUntil: instant,
-  falls: shortList(v.object({ ...timeRange, backAt: v.nullable(instant), isUndone: v.boolean() })),
+  falls: shortList(
+    v.object({
+      ...timeRange,
+      backAt: v.nullable(instant),
+      isUndone: v.boolean(),
+      excused: shortList(dateKey),
+    }),
+  ),
 });
 
 export const packTimeline = <Parts extends SavedTimeline>(timeline: Parts) => ({

@@ -1,5 +1,5 @@
 import type { Tally } from './day';
-import type { DateRange, Instant, TimeRange } from './time';
+import type { DateKey, DateRange, Instant, TimeRange } from './time';
 
 /** A zone holds until the next entry. The first also holds for all time before it. */
 export interface ZoneEntry {
@@ -38,6 +38,8 @@ export interface Fall {
   backAt: Instant | null;
   /** That leap can hardly have been time away, so it was the earlier time that was wrong. */
   isUndone: boolean;
+  /** The dates that are passed over for it alone. */
+  excused: DateKey[];
 }
 
 /** What a day held when one reading ended. The steps that any source has after it add to this. */

@@ -1,15 +1,8 @@
 import { DEFAULT_SETTINGS } from '@/config/settings';
 import { followClock } from '@/game/clock/followClock';
-import {
-  beginHistory,
-  finishHistory,
-  planHistory,
-  planMinutes,
-  takeHistory,
-  takeMinutes,
-} from '@/game/counting/history';
+import * as history from '@/game/counting/history';
 import { markRead } from '@/game/counting/readTime';
-import { afterAnswer } from '@/game/counting/settle';
+import { settle } from '@/game/counting/settle';
 import { NO_COUNT, countOfSteps, totalOf } from '@/game/days/count';
 import { blankDay, revise } from '@/game/days/day';
 import { pastDaysOf } from '@/game/days/pastDays';
@@ -19,6 +12,7 @@ import { MINUTE, dateAt, datesFrom, instantOf, shiftDate, startOfDate } from '@/
 import { gameStateOf } from '@/game/walker/gameState';
 import { rebuildAwards } from '@/game/walker/judgeDays';
 import { newWalker, withProfile, withProgress } from '@/game/walker/walker';
+import { stepsBetween } from '@/test/standins/stepLog';
 import type { StepPoint } from '@/types/ledger';
 import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
@@ -64,13 +58,17 @@ const pastDays = (count: number, today: DateKey) =>
 /** The walker after a sync in which an iPhone's history held these walks. */
 export function afterReading(before: Walker, time: LocalTime, walks: StepPoint[]): Walker {
   const walker = followClock(before, time);
-  const plan = planHistory(walker);
-  const counted = afterAnswer(takeHistory(walker, plan, walks), time.now);
-  const timed = planMinutes(counted, walks).reduce(
-    (next, slots) => takeMinutes(next, slots, walks),
-    counted,
-  );
-  return finishHistory(timed, plan);
+  const plan = history.planHours(walker);
+  const hours = plan.slots.map(({ from, to }) => ({
+    from,
+    to,
+    steps: stepsBetween(walks, from, to),
+  }));
+  const counted = settle(history.takeHours(walker, plan, hours), time.now);
+  const timed = history
+    .planMinutes(counted, hours)
+    .reduce((next, slots) => history.takeMinutes(next, slots, walks), counted);
+  return history.finishReading(timed, plan);
 }
 
 /** A made-up walker with `days` behind them and nothing owed, and the walks of their today. */
@@ -94,7 +92,10 @@ export function sampleWalker(days: number, time: LocalTime, outings = USUAL_OUTI
     ...withProfile(fresh, { createdAt }),
     pastDays: pastDaysOf(pastDays(days, today)),
   };
-  const started = beginHistory(markRead(lived, [{ from: 0, to: now }]), 7, fresh.ledger.seenAt);
+  const started = history.withHistory(markRead(lived, [{ from: 0, to: now }]), {
+    days: 7,
+    answeredAt: fresh.ledger.seenAt,
+  });
   const read = rebuildAwards(afterReading(started, time, walks));
   const game = gameStateOf(read);
   const settled = withProgress(read, {

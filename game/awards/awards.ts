@@ -1,6 +1,8 @@
 import { BADGES, type BadgeCategory } from '@/config/badges';
 import type { DateKey } from '@/types/time';
-import type { Awards } from '@/types/walker';
+import type { Awards, Walker } from '@/types/walker';
+
+import { laterDate } from '../time/calendar';
 
 /** An award is never taken back, and keeps the earliest day that earned it. */
 export function award(awards: Awards, id: string, date: DateKey): Awards {
@@ -21,4 +23,11 @@ export function awardBadges(
       (reached[category] ?? 0) >= target ? award(earned, id, date) : earned,
     badges,
   );
+}
+
+/** Gives a date to every award that a wrong clock put before it. */
+export function withAwardsFrom(walker: Walker, first: DateKey): Walker {
+  const redated = (awards: Awards) =>
+    Object.fromEntries(Object.entries(awards).map(([id, date]) => [id, laterDate(date, first)]));
+  return { ...walker, completions: redated(walker.completions), badges: redated(walker.badges) };
 }

@@ -4,20 +4,16 @@ import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { countedTimeOf, ownTimeOf } from './mergeTimeline';
-import { timeAround, timeOn, zoneAt, type ZoneLog } from '../clock/zoneLog';
-import { slotsOver } from '../counting/slots';
+import { slotsOver, timeAround, timeOn, zoneAt, type ZoneLog } from '../clock/zoneLog';
 import { atLeast, hasExactHours, tallyOf, withMore } from '../counting/tally';
 import { latestCorrections } from '../days/corrections';
 import { plus } from '../days/count';
 import { hourOf, revise, settingsOf } from '../days/day';
 import { offsetAt } from '../time/calendar';
-import { holesIn, inBoth, within } from '../time/ranges';
+import { holesIn, inBoth } from '../time/ranges';
 
 /** One phone's count of a day, and the time in which it was counting. */
-interface Side {
-  tally: Tally;
-  time: TimeRange[];
-}
+type Side = { tally: Tally; time: TimeRange[] };
 
 /** One side's count, and on top of it those of the other's steps that it cannot have seen. */
 function withUnseen(walker: Walker, side: Side, other: Side): Tally {
@@ -36,12 +32,12 @@ function withUnseen(walker: Walker, side: Side, other: Side): Tally {
   return hasExactHours(other.tally) ? withMore(side.tally, all.filter(isUnseen)) : side.tally;
 }
 
-function disagreeOn(date: string, a: ZoneLog, b: ZoneLog, during: TimeRange[]) {
-  const time = inBoth(timeOn(a, date), during);
-  const changes = [...a, ...b].map(({ from }) => ({ from, to: from + 1 }));
-  return [...time, ...inBoth(changes, time)].some(
-    ({ from }) => offsetAt(from, zoneAt(a, from)) !== offsetAt(from, zoneAt(b, from)),
-  );
+/** The time in which two logs name zones whose clocks differ. */
+function disagreementOf(a: ZoneLog, b: ZoneLog) {
+  const changes = [...a, ...b].map(({ from }) => from).sort((one, other) => one - other);
+  return changes
+    .map((from, index) => ({ from, to: changes[index + 1] ?? Infinity }))
+    .filter(({ from }) => offsetAt(from, zoneAt(a, from)) !== offsetAt(from, zoneAt(b, from)));
 }
 
 /** `walker` is as before the restore, and `held` its days with the settings that they now take. */
@@ -49,14 +45,12 @@ export function mergeDays(walker: Walker, held: readonly Day[], backup: Backup):
   const [zones, savedZones] = [walker.timeline.zones, backup.timeline.zones];
   const [ownTime, savedTime] = [ownTimeOf(walker), countedTimeOf(backup.timeline)];
   const sharedTime = inBoth(ownTime, savedTime);
-  const isOneZone = new Set([...zones, ...savedZones].map(({ zone }) => zone)).size === 1;
+  const disputed = inBoth(sharedTime, disagreementOf(zones, savedZones));
 
   function mergeCounts(own: Tally, saved: Tally): Tally {
-    const around = timeAround(own.date);
-    const isForeign =
-      !isOneZone && disagreeOn(own.date, zones, savedZones, within(sharedTime, around));
+    const isForeign = disputed.length > 0 && inBoth(timeOn(zones, own.date), disputed).length > 0;
     const theirs = isForeign ? { ...saved, hasForeignHours: true } : saved;
-    if (holesIn(sharedTime, around).length === 0) return atLeast(own, theirs);
+    if (holesIn(sharedTime, timeAround(own.date)).length === 0) return atLeast(own, theirs);
     const a = { tally: own, time: inBoth(timeOn(zones, own.date), ownTime) };
     const b = { tally: theirs, time: inBoth(timeOn(savedZones, own.date), savedTime) };
     return atLeast(withUnseen(walker, a, b), withUnseen(walker, b, a));

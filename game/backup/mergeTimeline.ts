@@ -5,10 +5,8 @@ import type { Walker } from '@/types/walker';
 
 import { excuseTravel, logMove } from '../clock/travel';
 import { loggedDateAt, zoneAt, type ZoneLog } from '../clock/zoneLog';
-import { excuseDays } from '../counting/excuses';
 import { askAfresh, withLedger, withTimeline } from '../counting/ledger';
-import { withCut, withReadTime } from '../counting/readTime';
-import { dateAt } from '../time/calendar';
+import { excuseDays, withCut, withReadTime } from '../counting/readTime';
 import { holdsInstant, joined, within, without } from '../time/ranges';
 
 /** The time that a backup's steps can be from. */
@@ -44,11 +42,9 @@ function mergeZones(walker: Walker, { timeline: saved, savedAt }: Backup, ownTim
 
 /** While two installs count, a walk can be with the phone whose steps never reach the other. */
 function excuseChangeOfPhones(walker: Walker, backup: Backup): Walker {
-  const { countingSince } = walker.ledger;
-  const [first = '', last = ''] = [
-    Math.max(countingSince, backup.countingSince),
-    backup.savedAt,
-  ].map((instant) => loggedDateAt(walker.timeline.zones, instant));
+  const [{ countingSince }, { zones }] = [walker.ledger, walker.timeline];
+  const first = loggedDateAt(zones, Math.max(countingSince, backup.countingSince));
+  const last = loggedDateAt(zones, backup.savedAt);
   if (countingSince === backup.countingSince || first > last) return walker;
   return excuseDays(excuseDays(walker, [first], 'newPhone'), [last], 'newPhone');
 }
@@ -59,24 +55,22 @@ export function mergeTimeline(walker: Walker, backup: Backup): Walker {
   const { timeline: saved, savedAt } = backup;
   const ownTime = ownTimeOf(walker);
   const everything = { from: Date.parse(walker.profile.createdAt), to: ledger.seenAt };
-  const between = { until: ownTime[0]?.from ?? 0, cause: 'betweenPhones' } as const;
-  const lapses = [...saved.lapses, ...(savedAt < between.until ? [between] : []), ...own.lapses];
+  const ownFrom = ownTime[0]?.from ?? 0;
+  const between = savedAt < ownFrom ? [{ until: ownFrom, cause: 'betweenPhones' } as const] : [];
   const joint = withTimeline(askAfresh(walker), {
     installs: joined([...own.installs, ...saved.installs]),
     unzoned: joined([
       ...without(own.unzoned, without(countedTimeOf(saved), saved.unzoned)),
       ...without(saved.unzoned, without(ownTime, own.unzoned)),
     ]),
-    lapses: [...new Map(lapses.map((lapse) => [lapse.until, lapse])).values()].sort(
-      (a, b) => a.until - b.until,
-    ),
+    lapses: [...saved.lapses.filter(({ until }) => until < ownFrom), ...between, ...own.lapses],
     toldUntil: Math.max(own.toldUntil, saved.toldUntil),
     falls: [...new Map([...saved.falls, ...own.falls].map((fall) => [fall.from, fall])).values()],
   });
   const read = joined([...own.read, ...within(saved.read, { from: 0, to: ledger.seenAt })]);
   const merged = withReadTime(mergeZones(joint, backup, ownTime), read, [everything]);
 
-  const lastDate = dateAt(savedAt, zoneAt(merged.timeline.zones, savedAt));
+  const lastDate = loggedDateAt(merged.timeline.zones, savedAt);
   const lastDay = backup.days.findLast(({ date }) => date === lastDate);
   const filed = withLedger(merged, { filedUntil: Math.max(ledger.filedUntil, savedAt) });
   // Under a clock that has gone back, the day may hold steps from after the backup's instant.

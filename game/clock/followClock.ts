@@ -2,9 +2,8 @@ import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { noteAdvance, noteFall } from './falls';
-import { excuseTravel, logMove } from './travel';
+import { DISRUPTION, excuseTravel, logMove } from './travel';
 import { zoneAt } from './zoneLog';
-import { DISRUPTION } from '../counting/excuses';
 import { withLedger } from '../counting/ledger';
 import { noteUnreadTime } from '../counting/readTime';
 import { withSettings } from '../days/day';
@@ -19,7 +18,7 @@ function openDate(before: Walker, date: DateKey): Walker {
   if (date < before.today.date) {
     const later = daysOf(walker.laterDays);
     const inUse = later.findLastIndex(
-      (day) => day.xpEarned > 0 || day.savedByStreakSaver || day.excuse,
+      (day) => day.xpEarned || day.savedByStreakSaver || day.excuse,
     );
     return { ...walker, laterDays: pastDaysOf(later.slice(0, inUse + 1)) };
   }

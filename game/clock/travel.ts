@@ -3,13 +3,14 @@ import type { LocalTime, TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
-import { zoneAt } from './zoneLog';
-import { DISRUPTION, excuseDays } from '../counting/excuses';
+import { slotsIn, zoneAt } from './zoneLog';
 import { withTimeline } from '../counting/ledger';
-import { slotsOver } from '../counting/slots';
+import { excuseDays } from '../counting/readTime';
 import { DAY, HOUR, dateAt, hourAt, isNight, offsetAt } from '../time/calendar';
-import { lengthOf, overlap, within } from '../time/ranges';
+import { lengthOf, overlap } from '../time/ranges';
 
+/** Zones this far apart, or a clock this far out, can cost a day its steps. */
+export const DISRUPTION = 3 * HOUR;
 /** A move is looked for no further back than this. */
 const LONGEST_MOVE = 90 * DAY;
 
@@ -32,21 +33,19 @@ export function logMove(walker: Walker, { from, to }: TimeRange, zone: string): 
 }
 
 /** Puts the move at the hour that leaves the fewest steps at night, and of several at the latest. */
-export function placeMove(walker: Walker, sources: readonly (readonly StepPoint[])[]): Walker {
+export function placeMove(walker: Walker, found: readonly StepPoint[]): Walker {
   const { move, zones } = walker.timeline;
   if (!move) return walker;
-  const points = sources.flat().filter((point) => point.steps > 0 && overlap(point, move) > 0);
+  const points = found.filter((point) => point.steps > 0 && overlap(point, move) > 0);
   let nightSteps = 0;
   let best = { at: move.from, nightSteps };
-  for (const slot of within(slotsOver(walker, [move]), move)) {
+  for (const slot of slotsIn(walker, move)) {
     const isNightThere = isNight(hourAt((slot.from + slot.to) / 2, zoneAt(zones, move.to)));
     const sign = Number(isNight(slot.hour)) - Number(isNightThere);
     const shareOf = (point: StepPoint) => (point.steps * overlap(point, slot)) / lengthOf(point);
     if (sign !== 0) nightSteps += sign * Math.round(sum(points.map(shareOf)));
     if (nightSteps <= best.nightSteps) best = { at: slot.to, nightSteps };
   }
-  const placed = zones.map((entry) =>
-    entry.from === move.to ? { ...entry, from: best.at } : entry,
-  );
+  const placed = zones.map(({ from, zone }) => ({ from: from === move.to ? best.at : from, zone }));
   return withTimeline(walker, { zones: placed, move: null });
 }

@@ -1,8 +1,10 @@
+import type { Slot } from '@/types/ledger';
 import type { DateKey, DateRange, Instant, TimeRange } from '@/types/time';
 import type { ZoneEntry } from '@/types/timeline';
+import type { Walker } from '@/types/walker';
 
-import { DAY, dateAt, endOfDate, startOfDate } from '../time/calendar';
-import { joined, widened, within } from '../time/ranges';
+import { DAY, HOUR, clockHourAt, dateAt, wholeOf } from '../time/calendar';
+import { holdsInstant, joined, widened, within } from '../time/ranges';
 
 export type ZoneLog = readonly ZoneEntry[];
 
@@ -14,15 +16,9 @@ export const loggedDateAt = (zones: ZoneLog, instant: Instant) =>
 
 /** A range, cut wherever the zone changes. */
 function staysIn(zones: ZoneLog, range: TimeRange) {
-  const near = zones.slice(
-    Math.max(
-      0,
-      zones.findLastIndex(({ from }) => from <= range.from),
-    ),
-  );
-  const stays = near.map(({ from, zone }, index) => ({
+  const stays = zones.map(({ from, zone }, index) => ({
     from: index === 0 ? -Infinity : from,
-    to: near[index + 1]?.from ?? Infinity,
+    to: zones[index + 1]?.from ?? Infinity,
     zone,
   }));
   return within(stays, range);
@@ -41,13 +37,48 @@ export function loggedDatesOf(zones: ZoneLog, range: TimeRange): DateRange {
 export const timeAround = (date: DateKey) =>
   widened({ from: Date.parse(date), to: Date.parse(date) + DAY }, DAY);
 
-const wholeOf = (date: DateKey, zone: string) => ({
-  from: startOfDate(date, zone),
-  to: endOfDate(date, zone),
-});
-
 /** The time that the log puts on a date, or on some part of it. */
 export const timeOn = (zones: ZoneLog, date: DateKey, partOf = wholeOf) =>
   joined(
     staysIn(zones, timeAround(date)).flatMap((stay) => within([partOf(date, stay.zone)], stay)),
   );
+
+/** From an instant until the hour, the zone or the XP rate changes, or a cut comes. */
+export function slotFrom({ timeline, progress }: Walker, from: Instant): Slot {
+  const { zones, cuts } = timeline;
+  const { date, hour, to } = clockHourAt(from, zoneAt(zones, from));
+  const edges = [
+    zones[zones.findLastIndex((entry) => entry.from <= from) + 1]?.from ?? to,
+    ...cuts.map(({ at }) => at),
+    ...progress.boosts.map((boost) => (boost.from > from ? boost.from : boost.to)),
+  ];
+  return {
+    from,
+    to: Math.min(to, ...edges.filter((edge) => edge > from)),
+    date,
+    hour,
+    isBoosted: progress.boosts.some((boost) => holdsInstant(boost, from)),
+  };
+}
+
+/** The slots that some ranges touch. Both are oldest first. */
+export function slotsOver(walker: Walker, ranges: readonly TimeRange[]): Slot[] {
+  const slots: Slot[] = [];
+  let laidUntil = -Infinity;
+  for (const { from, to } of ranges) {
+    while (Math.max(from, laidUntil) < to) {
+      const slot = slotFrom(walker, Math.max(from, laidUntil));
+      slots.push(slot);
+      laidUntil = slot.to;
+    }
+  }
+  return slots;
+}
+
+export const slotsIn = (walker: Walker, range: TimeRange) =>
+  within(slotsOver(walker, [range]), range);
+
+export function wholeHoursOf({ timeline: { zones } }: Walker, { from, to }: TimeRange) {
+  const endOfHour = (instant: Instant) => clockHourAt(instant, zoneAt(zones, instant)).to;
+  return { from: endOfHour(from) - HOUR, to: endOfHour(to - 1) };
+}

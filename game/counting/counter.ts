@@ -1,28 +1,35 @@
-import type { CounterReading, Slot, StepPoint } from '@/types/ledger';
+import type { CounterReading, StepPoint } from '@/types/ledger';
 import type { Walker } from '@/types/walker';
 import { groupBy } from '@/utils/groupBy';
 import { apportion, sum } from '@/utils/numbers';
 
 import { startOf, withLedger } from './ledger';
 import { withActiveMinutes } from './minutes';
+import { stepsOf } from './points';
 import { explainUnread, markRead } from './readTime';
-import { slotsOver } from './slots';
-import { LARGEST_BATCH, isPossible } from './spikes';
 import { raiseDay, withMore } from './tally';
 import { placeMove } from '../clock/travel';
-import { countOfSteps, totalOf } from '../days/count';
-import { changeDay, dayOn, dayOrBlank } from '../days/pastDays';
+import { slotsIn } from '../clock/zoneLog';
+import { countOfSteps } from '../days/count';
+import { changeDays, dayOrBlank } from '../days/pastDays';
 import { DAY, MINUTE, isNight } from '../time/calendar';
-import { lengthOf, within } from '../time/ranges';
+import { lengthOf } from '../time/ranges';
 
 /** Steps known to within this are as good as timed. */
 const LONGEST_TIMED_LUMP = 15 * MINUTE;
 /** Steps without dates are spread over no more than this. */
 export const LONGEST_LUMP = 90 * DAY;
+const FASTEST_STEPS_PER_MINUTE = 360;
+/** A sensor may hold back this many steps and then deliver them at once. */
+export const LARGEST_BATCH = 360;
 
-function slotsOf(walker: Walker, { from, to }: StepPoint): Slot[] {
-  const range = { from: Math.min(to - 1, Math.max(from, startOf(walker), to - LONGEST_LUMP)), to };
-  return within(slotsOver(walker, [range]), range);
+/** Anything more is a sensor's fault. */
+export const isPossible = (steps: number, duration: number, heldBack = LARGEST_BATCH) =>
+  steps <= (Math.max(0, duration) * FASTEST_STEPS_PER_MINUTE) / MINUTE + heldBack;
+
+function slotsOf(walker: Walker, { from, to }: StepPoint) {
+  const earliest = Math.max(from, startOf(walker), to - LONGEST_LUMP);
+  return slotsIn(walker, { from: Math.min(earliest, to - 1), to });
 }
 
 /** Adds steps whose time is not known, spread over the waking hours in which they may have been. */
@@ -43,27 +50,22 @@ export function spreadLump(walker: Walker, lump: StepPoint): Walker {
   for (const [date, counts] of groupBy(withActiveMinutes(points, points), (slot) => slot.date)) {
     const held = dayOrBlank(spread, date);
     const said = { ...withMore(held, counts), isEstimated: held.isEstimated || isGuess };
-    const most = wholeDates.includes(date)
-      ? Math.floor(lump.steps / wholeDates.length)
-      : lump.steps;
-    const guessedAway = isGuess ? Math.max(0, most - said.counted.steps + held.counted.steps) : 0;
-    spread = changeDay(raiseDay(spread, said), date, (day) => ({
-      ...day,
-      stepsGuessedAway: day.stepsGuessedAway + guessedAway,
-    }));
+    const most = lump.steps / (wholeDates.includes(date) ? wholeDates.length : 1);
+    const elsewhere = isGuess ? Math.max(0, Math.floor(most) - stepsOf(counts)) : 0;
+    const stepsGuessedAway = held.stepsGuessedAway + elsewhere;
+    spread = changeDays(raiseDay(spread, said), [date], { stepsGuessedAway });
   }
   return spread;
 }
 
 /** The most of the days' steps that can be from a lump's time: all but those in its dates' other hours. */
-const heldDuring = (walker: Walker, lump: StepPoint) =>
-  sum(
-    [...groupBy(slotsOf(walker, lump), ({ date }) => date)].map(([date, slots]) => {
-      const day = dayOn(walker, date);
-      const outside = day?.hours.filter((_, hour) => !slots.some((slot) => slot.hour === hour));
-      return (day?.counted.steps ?? 0) - totalOf(outside ?? []).steps;
-    }),
-  );
+function heldDuring(walker: Walker, lump: StepPoint) {
+  const byDate = [...groupBy(slotsOf(walker, lump), ({ date }) => date)].map(([date, slots]) => {
+    const { counted, hours } = dayOrBlank(walker, date);
+    return counted.steps - stepsOf(hours.filter((_, at) => !slots.some(({ hour }) => hour === at)));
+  });
+  return sum(byDate);
+}
 
 /** The reading from which the counter's steps are measured. */
 export const beginCounter = (walker: Walker, reading: CounterReading, stepsAhead = 0) =>

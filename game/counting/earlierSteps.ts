@@ -1,28 +1,27 @@
-import type { DatedSteps, EarlierSteps } from '@/types/diary';
+import type { Tally } from '@/types/day';
+import type { EarlierSteps } from '@/types/diary';
 import type { Walker } from '@/types/walker';
 
-import { askAfresh, oldestRememberedAt, startOf } from './ledger';
+import { askAfresh, memoryOf, startOf } from './ledger';
 import { markRead } from './readTime';
 import { raiseDay, totalOnly } from './tally';
 import { zoneAt } from '../clock/zoneLog';
 import { addToDiary } from '../days/diary';
 import { dayOrBlank } from '../days/pastDays';
 import { withoutMorning } from '../duels/myTotal';
-import { dateAt, datesIn, endOfDate, startOfDate } from '../time/calendar';
+import { dateAt, datesIn, startOfDate, wholeOf } from '../time/calendar';
+import { within } from '../time/ranges';
 import { rebuildAwards } from '../walker/judgeDays';
 import { withProfile, withProgress } from '../walker/walker';
 
 /** The days that the phone still holds from their midnight on, the last of them up to the start. */
 export function planEarlierSteps(walker: Walker) {
-  const [oldest, start] = [oldestRememberedAt(walker.ledger), startOf(walker)];
+  const [oldest, start] = [walker.ledger.seenAt - memoryOf(walker), startOf(walker)];
   if (start <= oldest || start > walker.ledger.seenAt) return [];
   const zone = zoneAt(walker.timeline.zones, start);
-  return datesIn({ first: dateAt(oldest, zone), last: dateAt(start, zone) })
-    .map((date) => {
-      const to = Math.min(start, endOfDate(date, zone));
-      return { date, from: startOfDate(date, zone), to };
-    })
-    .filter(({ from, to }) => from >= oldest && from < to);
+  const dates = datesIn({ first: dateAt(oldest, zone), last: dateAt(start, zone) });
+  const days = dates.map((date) => ({ date, ...wholeOf(date, zone) }));
+  return within(days, { from: 0, to: start }).filter(({ from }) => from >= oldest);
 }
 
 function morningOf(walker: Walker) {
@@ -32,17 +31,10 @@ function morningOf(walker: Walker) {
   return { date, from: startOfDate(date, zone), to };
 }
 
-export function earlierStepsOf(
-  walker: Walker,
-  answered: readonly DatedSteps[],
-): EarlierSteps | null {
-  const walked = answered.filter(({ steps }) => steps > 0);
-  if (walked.length === 0) return null;
-  const first = morningOf(walker).date;
-  return {
-    morning: walked.find(({ date }) => date === first)?.steps ?? 0,
-    days: walked.filter(({ date }) => date < first),
-  };
+export function earlierStepsOf(walker: Walker, totals: readonly Tally[]): EarlierSteps | null {
+  const walked = totals.flatMap(({ date, counted: { steps } }) => (steps ? { date, steps } : []));
+  const days = walked.filter(({ date }) => date < morningOf(walker).date);
+  return walked.length > 0 ? { days, morning: walked[days.length]?.steps ?? 0 } : null;
 }
 
 /** The start moves back to its midnight, and the days before it go to the diary. */

@@ -1,38 +1,30 @@
 import type { Tally } from '@/types/day';
 import type { StepPoint } from '@/types/ledger';
-import type { Instant, TimeRange } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { groupBy } from '@/utils/groupBy';
 
-import { countableTime, startOf, unzonedTime, withLedger, withTimeline } from './ledger';
+import { countableTime, startOf, unzonedTime, withLedger } from './ledger';
 import { withActiveMinutes } from './minutes';
 import { countBySlot, liesIn, stepsOf, talliesOf, trimPoints } from './points';
 import { markRead, unreadIn } from './readTime';
 import { raiseDays, totalOnly } from './tally';
-import { loggedDateAt, loggedDatesOf, timeOn } from '../clock/zoneLog';
-import { changeDay, dayOn, recordsIn } from '../days/pastDays';
+import { loggedDateAt, loggedDatesOf, timeOn, wholeHoursOf } from '../clock/zoneLog';
+import { changeDays, dayOn, recordsIn } from '../days/pastDays';
 import { DAY, HOUR, datesIn } from '../time/calendar';
-import { ALL_TIME, inBoth, joined, lengthOf, overlap, widened } from '../time/ranges';
+import { ALL_TIME, inBoth, lengthOf, overlap, widened } from '../time/ranges';
 import { rebuildAwards } from '../walker/judgeDays';
 import { withProgress } from '../walker/walker';
 
 /** A watch can hand over its records days late. */
 const ASKED_AGAIN = 7 * DAY;
 
-export interface HealthPlan {
-  askedAt: Instant;
-  revision: number;
-  /** The time for which Health may give steps, and the parts of it to ask about now. */
-  allowed: TimeRange[];
-  ranges: TimeRange[];
-}
+type Plan = ReturnType<typeof planHealth>;
 
-export const switchHealth = (walker: Walker, isOn: boolean) =>
-  withLedger(withProgress(walker, { isHealthNewsDue: false }), {
-    health: isOn
-      ? { addedAt: null, ...walker.ledger.health, answeredAt: null, revision: null }
-      : null,
-  });
+export function switchHealth(walker: Walker, isOn: boolean): Walker {
+  const health = isOn ? { addedAt: null, answeredAt: null, revision: null } : null;
+  return withLedger(withProgress(walker, { isHealthNewsDue: false }), { health });
+}
 
 /** The dates in a range that have no steps, and that no flight or wrong clock emptied. */
 function emptyTimeIn(walker: Walker, range: TimeRange) {
@@ -43,7 +35,8 @@ function emptyTimeIn(walker: Walker, range: TimeRange) {
   return empty.flatMap((date) => inBoth(timeOn(walker.timeline.zones, date), [range]));
 }
 
-export function planHealth(walker: Walker): HealthPlan {
+/** The time for which Health is `allowed` to give steps, and the `ranges` of it to ask about now. */
+export function planHealth(walker: Walker) {
   const { seenAt: now, health } = walker.ledger;
   const { revision, zones } = walker.timeline;
   const last = health?.revision === revision ? health.answeredAt : null;
@@ -54,7 +47,7 @@ export function planHealth(walker: Walker): HealthPlan {
     ...(isFirstToday ? unreadIn(walker, ALL_TIME) : []),
   ].map((range) => widened(range, DAY));
   const fillable = inBoth(unzonedTime(walker), wanted).flatMap((range) => [
-    ...unreadIn(walker, range),
+    ...unreadIn(walker, range).map((gap) => wholeHoursOf(walker, gap)),
     ...emptyTimeIn(walker, range),
   ]);
   // Health never forgets, so a clock set back past onboarding has to last before it is believed.
@@ -77,21 +70,8 @@ function withoutOverlaps(records: readonly StepPoint[]): StepPoint[] {
     });
 }
 
-/** An earlier release's day may have no hours. Steps from after its last reading add to its total. */
-function withOldCuts(walker: Walker): Walker {
-  const { zones, cuts } = walker.timeline;
-  const gaps = unzonedTime(walker).flatMap((range) => unreadIn(walker, range));
-  const old = gaps.flatMap(({ from, to }) => {
-    const day = dayOn(walker, loggedDateAt(zones, from - 1));
-    return day && from > startOf(walker) && loggedDateAt(zones, to) > day.date
-      ? { ...day, at: from }
-      : [];
-  });
-  return withTimeline(walker, { cuts: [...old, ...cuts] });
-}
-
 /** What one device or app says of each day. A record of over an hour adds only to its day's total. */
-export function talliesOfSource(walker: Walker, { allowed }: HealthPlan, records: StepPoint[]) {
+export function talliesOfSource(walker: Walker, { allowed }: Plan, records: StepPoint[]) {
   const isTimed = (record: StepPoint) => lengthOf(record) <= HOUR;
   const usable = withoutOverlaps(records).filter(
     (record) => isTimed(record) || allowed.some((range) => liesIn(record, range)),
@@ -100,32 +80,25 @@ export function talliesOfSource(walker: Walker, { allowed }: HealthPlan, records
   const timed = points.filter(isTimed);
   const whole = timed.length < points.length ? countBySlot(walker, points) : [];
   const totals = [...groupBy(whole, ({ date }) => date)].map(([date, slots]) =>
-    totalOnly(date, stepsOf(slots.map(({ count }) => count))),
+    totalOnly(date, stepsOf(slots)),
   );
   const counts = withActiveMinutes(countBySlot(walker, timed), timed);
-  return [...talliesOf(withOldCuts(walker), counts), ...totals];
+  return [...talliesOf(walker, counts), ...totals];
 }
 
 /** A refusal looks like no steps, so Health proves only the dates on which it has some. */
-export function takeHealth(walker: Walker, plan: HealthPlan, tallies: readonly Tally[]): Walker {
+export function takeHealth(walker: Walker, plan: Plan, tallies: readonly Tally[]): Walker {
   const { health } = walker.ledger;
   if (!health) return walker;
   const dates = [...new Set(tallies.flatMap(({ date, counted }) => (counted.steps ? date : [])))];
   const raised = raiseDays(walker, tallies);
   const stepsOn = (of: Walker, date: string) => dayOn(of, date)?.counted.steps ?? 0;
   const gained = dates.filter((date) => stepsOn(raised, date) > stepsOn(walker, date)).sort();
-  const marked = gained.reduce(
-    (next, date) => changeDay(next, date, (day) => ({ ...day, hasHealthSteps: true })),
-    raised,
-  );
-  const proven = joined(dates.flatMap((date) => timeOn(walker.timeline.zones, date)));
-  const [first] = gained;
-  const read = withLedger(markRead(marked, inBoth(proven, plan.ranges)), {
-    health: {
-      answeredAt: plan.askedAt,
-      revision: dates.length > 0 ? plan.revision : health.revision,
-      addedAt: first ? plan.askedAt : health.addedAt,
-    },
-  });
-  return first && first < walker.today.date ? rebuildAwards(read, first) : read;
+  const marked = changeDays(raised, gained, { hasHealthSteps: true });
+  const proven = dates.flatMap((date) => timeOn(walker.timeline.zones, date));
+  const revision = dates.length > 0 ? plan.revision : health.revision;
+  const addedAt = gained.length > 0 ? plan.askedAt : health.addedAt;
+  const noted = withLedger(marked, { health: { answeredAt: plan.askedAt, revision, addedAt } });
+  const read = markRead(noted, inBoth(proven, plan.ranges));
+  return gained[0] && gained[0] < walker.today.date ? rebuildAwards(read, gained[0]) : read;
 }

@@ -51,20 +51,17 @@ export const withTimeline = (walker: Walker, changes: Partial<Timeline>): Walker
 export const askAfresh = (walker: Walker) =>
   withTimeline(walker, { revision: walker.timeline.revision + 1 });
 
-/** Opened on 9 June at 12:00, an iPhone still holds 2 June from 12:00. */
-export const oldestRememberedAt = ({ seenAt, history }: Ledger) =>
-  seenAt - (history?.days ?? 0) * DAY;
+/** How far back the phone remembers. Opened on 9 June at 12:00, an iPhone still holds 2 June from 12:00. */
+export const memoryOf = ({ ledger }: Walker) => (ledger.history?.days ?? 0) * DAY;
 
 /** Whether a reading will bring in whatever the live sensor misses. */
 export const hasSecondSource = ({ history, counter }: Ledger) => !!(history ?? counter);
 
 /** The earliest time that the clock has fallen to. A fall that was undone counts until it is read. */
-const earliestFallTo = ({ timeline, ledger }: Walker) =>
-  Math.min(
-    ...timeline.falls.flatMap(({ to, backAt, isUndone }) =>
-      isUndone && (backAt ?? 0) <= ledger.readAt ? [] : to,
-    ),
-  );
+function earliestFallTo({ timeline: { falls }, ledger }: Walker) {
+  const standing = falls.filter((fall) => !fall.isUndone || (fall.backAt ?? 0) > ledger.readAt);
+  return Math.min(...standing.map(({ to }) => to));
+}
 
 /** No step from before this counts. */
 export const startOf = (walker: Walker): Instant =>
@@ -75,11 +72,10 @@ export const unzonedTime = (walker: Walker) =>
   within(walker.timeline.unzoned, { from: -Infinity, to: earliestFallTo(walker) });
 
 /** The time for which a source may give steps. */
-export const countableTime = (walker: Walker): TimeRange[] =>
-  without(
-    [{ from: startOf(walker), to: Infinity }],
-    [...unzonedTime(walker), ...walker.timeline.barred],
-  );
+export function countableTime(walker: Walker): TimeRange[] {
+  const closed = [...unzonedTime(walker), ...walker.timeline.barred];
+  return without([{ from: startOf(walker), to: Infinity }], closed);
+}
 
 // Every live step asks.
 const dateOfLastReading = memoizeLast(loggedDateAt);

@@ -3,13 +3,12 @@ import type { Slot, StepPoint } from '@/types/ledger';
 import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { spreadLump } from './counter';
-import { hasSecondSource, withLedger } from './ledger';
+import { LARGEST_BATCH, isPossible, spreadLump } from './counter';
+import { hasSecondSource } from './ledger';
 import { ACTIVE_MINUTE_STEPS, countActive, minuteOf, minutesOf } from './minutes';
 import { stepsOf } from './points';
-import { slotFrom } from './slots';
-import { LARGEST_BATCH, isPlausible, isPossible } from './spikes';
 import { raiseDay, withMore } from './tally';
+import { slotFrom } from '../clock/zoneLog';
 import { countOfSteps } from '../days/count';
 import { hourOf } from '../days/day';
 import { allDays, dayOrBlank } from '../days/pastDays';
@@ -25,6 +24,13 @@ export interface LiveCount {
   /** The steps in the minute of the latest change. */
   minute: StepPoint;
 }
+
+/** The sensor waits for about this many steps before it believes that a walk has begun. */
+const FIRST_STEPS = 20;
+
+/** Any other rise is left for a second source to confirm. */
+export const isPlausible = (rise: number, duration: number) =>
+  rise > 0 && rise <= LARGEST_BATCH && isPossible(rise, duration, FIRST_STEPS);
 
 const atInstant = (to: Instant, steps: number): StepPoint => ({ from: to - 1, to, steps });
 
@@ -46,17 +52,15 @@ export function isInStep({ slot, said }: LiveCount, walker: Walker) {
 
 /** A batch was walked just now, however long the sensor had been still. */
 function takeBatch(walker: Walker, live: LiveCount, steps: number) {
-  const { seenAt: now, filedUntil } = walker.ledger;
+  const now = walker.ledger.seenAt;
   const from = Math.min(now - 1, Math.max(live.changedAt, now - MINUTE));
   const minutes = minutesOf([live.minute, { from, to: now, steps }]);
   const active = countActive(minutes.values()) - countActive([live.minute.steps]);
   const { hour, isBoosted } = live.slot;
   const said = withMore(live.said, [{ hour, count: countOfSteps(steps, isBoosted, active) }]);
   const minute = atInstant(now, minutes.get(minuteOf(now - 1)) ?? 0);
-  return {
-    walker: withLedger(raiseDay(walker, said), { filedUntil: Math.max(filedUntil, now) }),
-    live: { slot: live.slot, said, value: live.value + steps, changedAt: now, minute },
-  };
+  const next = { ...live, said, value: live.value + steps, changedAt: now, minute };
+  return { walker: raiseDay(walker, said), live: next };
 }
 
 /** Takes the sensor's next value. Null if it needs a new subscription and a second source's word. */
@@ -73,11 +77,9 @@ export function takeLive(walker: Walker, live: LiveCount, value: number) {
     const { slot, said } = beginLive(walker);
     return takeBatch(walker, { ...live, slot, said }, steps);
   }
-  const isLump = steps > 0 && isPossible(steps, duration);
-  return {
-    walker: isLump ? spreadLump(walker, { from: live.changedAt, to: now, steps }) : walker,
-    live: { ...live, value, changedAt: now },
-  };
+  const lump = { from: live.changedAt, to: now, steps };
+  const spread = steps > 0 && isPossible(steps, duration) ? spreadLump(walker, lump) : walker;
+  return { walker: spread, live: { ...live, value, changedAt: now } };
 }
 
 /** Keeps the steps counted in memory while storage was unread, where no reading will bring them. */

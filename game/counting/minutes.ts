@@ -29,16 +29,13 @@ export function minutesOf(points: readonly StepPoint[]) {
 }
 
 /** Gives the slots their active minutes, from the points of a few minutes each that they lie over. */
-export function withActiveMinutes(slots: readonly SlotCount[], points: readonly StepPoint[]) {
-  const active = slots.map(() => 0);
+export function withActiveMinutes<Part extends SlotCount>(slots: Part[], points: StepPoint[]) {
+  const timed = slots.map((slot) => ({ ...slot, count: { ...slot.count } }));
   let place = 0;
   minutesOf(points).forEach((steps, minute) => {
-    if (steps < ACTIVE_MINUTE_STEPS) return;
-    while ((slots[place]?.to ?? Infinity) <= minute * MINUTE) place++;
-    active[place] = (active[place] ?? 0) + 1;
+    while ((timed[place]?.to ?? Infinity) <= minute * MINUTE) place++;
+    const count = timed[place]?.count;
+    if (count && steps >= ACTIVE_MINUTE_STEPS) count.activeMinutes++;
   });
-  return slots.map((slot, index) => ({
-    ...slot,
-    count: { ...slot.count, activeMinutes: active[index] ?? 0 },
-  }));
+  return timed;
 }

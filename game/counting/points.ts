@@ -5,8 +5,8 @@ import type { Walker } from '@/types/walker';
 import { groupBy } from '@/utils/groupBy';
 import { apportion, sum } from '@/utils/numbers';
 
-import { slotsOver } from './slots';
 import { totalOnly, withMore, type HourCount } from './tally';
+import { slotsOver } from '../clock/zoneLog';
 import { countOfSteps } from '../days/count';
 import { hourOf } from '../days/day';
 import { dayOn } from '../days/pastDays';
@@ -23,16 +23,12 @@ export const liesIn = (point: TimeRange, range: TimeRange) =>
 
 /** The points that have steps, and of one across the edge of the `allowed` time, its share by time. */
 export const trimPoints = (points: readonly StepPoint[], allowed: readonly TimeRange[]) =>
-  points
-    .flatMap((point) =>
-      allowed.some((range) => liesIn(point, range))
-        ? point
-        : within(allowed, point).map((part) => ({
-            ...part,
-            steps: Math.floor((point.steps * lengthOf(part)) / lengthOf(point)),
-          })),
-    )
-    .filter(({ steps }) => steps > 0);
+  points.flatMap((point) => {
+    if (allowed.some((range) => liesIn(point, range))) return point.steps > 0 ? point : [];
+    const shareOf = (part: TimeRange) =>
+      Math.floor((point.steps * lengthOf(part)) / lengthOf(point));
+    return within(allowed, point).map((part) => ({ ...part, steps: shareOf(part) }));
+  });
 
 type Share = Slot & { steps: number };
 
@@ -56,7 +52,7 @@ function unexplainedIn(walker: Walker, slot: Slot, shares: readonly Share[]) {
  * Shares one source's points, oldest first, among slots. Say a point has 700 steps from 10:57 to 11:04.
  * By time, 300 are before 11:00. But if the live sensor saw 380 there, 380 it is, or 700 would be 780.
  */
-export function countBySlot(walker: Walker, points: readonly StepPoint[]): SlotCount[] {
+export function countBySlot(walker: Walker, points: readonly StepPoint[]) {
   const shares = slotsOver(walker, points).map((slot): Share => ({ ...slot, steps: 0 }));
   const crossing: [StepPoint, Share[]][] = [];
   let first = 0;
@@ -91,10 +87,8 @@ export function countBySlot(walker: Walker, points: readonly StepPoint[]): SlotC
 /** What one source says of each day: its own whole count, and each cut with the steps after it. */
 export const talliesOf = ({ timeline }: Walker, counts: readonly SlotCount[]): Tally[] =>
   [...groupBy(counts, ({ date }) => date)].flatMap(([date, ofDate]) =>
-    [{ ...totalOnly(date), at: -Infinity }, ...timeline.cuts]
-      .filter((cut) => cut.date === date)
-      .map((cut) => {
-        const after = ofDate.filter(({ from }) => from >= cut.at);
-        return withMore(cut, after);
-      }),
+    [{ ...totalOnly(date), at: -Infinity }, ...timeline.cuts].flatMap((cut) => {
+      const after = ofDate.filter(({ from }) => from >= cut.at);
+      return cut.date === date ? withMore(cut, after) : [];
+    }),
   );

@@ -1,3 +1,4 @@
+import type { Excuse } from '@/types/day';
 import type { DateKey, DateRange, Instant, TimeRange } from '@/types/time';
 import type { Cut, LapseCause } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
@@ -7,11 +8,21 @@ import { startOf, withLedger, withTimeline } from './ledger';
 import { tallyOf } from './tally';
 import { loggedDateAt, loggedDatesOf, timeAround, timeOn } from '../clock/zoneLog';
 import { MOST_DAYS_PASSED_OVER } from '../days/passOver';
-import { changeDay, dayOn, recordsIn } from '../days/pastDays';
-import { SECOND, isNextDate, shiftDate, wakingHoursOf } from '../time/calendar';
-import { holesIn, joined, lengthOf } from '../time/ranges';
+import { changeDays, dayOn, firstDateOf, recordsIn } from '../days/pastDays';
+import {
+  datesFrom,
+  datesIn,
+  earlierDate,
+  laterDate,
+  shiftDate,
+  wakingHoursOf,
+} from '../time/calendar';
+import { holesIn, joined, lengthOf, without } from '../time/ranges';
 
 const CUTS_KEPT = 8;
+const REACH = MOST_DAYS_PASSED_OVER + 1;
+/** A clock that leaps by years must not give every date between a record. */
+const MOST_DAYS_EXCUSED = 90;
 
 /** The parts of a range since the start that no source has covered. */
 export const unreadIn = (walker: Walker, { from, to }: TimeRange) =>
@@ -23,7 +34,7 @@ export const unreadIn = (walker: Walker, { from, to }: TimeRange) =>
 function unreadSecondsOn(walker: Walker, date: DateKey) {
   if (unreadIn(walker, timeAround(date)).length === 0) return 0;
   const waking = timeOn(walker.timeline.zones, date, wakingHoursOf);
-  return Math.floor(sum(waking.flatMap((each) => unreadIn(walker, each)).map(lengthOf)) / SECOND);
+  return Math.floor(sum(waking.flatMap((each) => unreadIn(walker, each)).map(lengthOf)) / 1000);
 }
 
 /**
@@ -31,24 +42,29 @@ function unreadSecondsOn(walker: Walker, date: DateKey) {
  * record is a missed day, so every date that a streak could still reach is given one.
  */
 export function noteUnreadTime(walker: Walker, { first, last }: DateRange): Walker {
-  const reach = MOST_DAYS_PASSED_OVER + 1;
-  const records = recordsIn(walker, {
-    first: shiftDate(first, -reach),
-    last: shiftDate(last, reach),
+  const near = { first: shiftDate(first, -REACH), last: shiftDate(last, REACH) };
+  const records = new Map(recordsIn(walker, near).map((day) => [day.date, day]));
+  const reached = [...records.values()].flatMap(({ date, steps, savedByStreakSaver, excuse }) => {
+    const isLast = !records.get(shiftDate(date, 1))?.steps;
+    return (steps > 0 || savedByStreakSaver || excuse) && isLast
+      ? datesFrom(date, REACH + 1)
+      : date;
   });
-  let noted = walker;
-  let datesLeft = 0;
-  records.forEach((record, index) => {
-    const next = records[index + 1]?.date ?? walker.today.date;
-    if (record.steps > 0 || record.savedByStreakSaver || record.excuse) datesLeft = reach;
-    for (let { date } = record; record.isClosed; date = shiftDate(date, 1)) {
-      const unreadSeconds = unreadSecondsOn(walker, date);
-      const isKnown = date === record.date && unreadSeconds === record.unreadSeconds;
-      if (!isKnown) noted = changeDay(noted, date, (day) => ({ ...day, unreadSeconds }));
-      if (datesLeft-- <= 0 || isNextDate(date, next)) break;
-    }
-  });
-  return noted;
+  return reached.reduce((noted, date) => {
+    if (date >= walker.today.date) return noted;
+    const unreadSeconds = unreadSecondsOn(walker, date);
+    const isKnown = unreadSeconds === (records.get(date) ?? dayOn(walker, date))?.unreadSeconds;
+    return isKnown ? noted : changeDays(noted, [date], { unreadSeconds });
+  }, walker);
+}
+
+/** Excuses the walker's days from the earliest of some dates to the latest. */
+export function excuseDays(walker: Walker, dates: readonly DateKey[], excuse: Excuse): Walker {
+  const last = dates.reduce(laterDate);
+  const limits = [firstDateOf(walker), shiftDate(last, -MOST_DAYS_EXCUSED)];
+  const range = { first: limits.reduce(laterDate, dates.reduce(earlierDate)), last };
+  const blamed = datesIn(range).filter((date) => !dayOn(walker, date)?.excuse);
+  return noteUnreadTime(changeDays(walker, blamed, { excuse }), range);
 }
 
 /** Replaces the read time, which differs from before only in the `changed` ranges. */
@@ -63,9 +79,11 @@ export function markRead(walker: Walker, covered: readonly TimeRange[]): Walker 
   const { read } = walker.timeline;
   const fresh = joined(covered).flatMap((range) => unreadIn(walker, range));
   const filedUntil = Math.max(walker.ledger.filedUntil, ...fresh.map(({ to }) => to));
-  if (fresh.length === 0) return walker;
   return withReadTime(withLedger(walker, { filedUntil }), joined([...read, ...fresh]), fresh);
 }
+
+export const markUnread = (walker: Walker, range: TimeRange) =>
+  withReadTime(walker, without(walker.timeline.read, [range]), joined([range]));
 
 /** Gives the reason for whatever is unread between the last reading and `until`. */
 export function explainUnread(walker: Walker, until: Instant, reason: LapseCause): Walker {

@@ -1,51 +1,42 @@
 import type { Ledger, RecorderMemory, StepPoint } from '@/types/ledger';
-import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { beginHistory } from './history';
+import { withHistory } from './history';
 import { withLedger, withTimeline } from './ledger';
-import { cutAfterLastSteps, explainUnread, withReadTime } from './readTime';
+import { cutAfterLastSteps, explainUnread, markUnread } from './readTime';
 import { DAY, HOUR } from '../time/calendar';
-import { joined, without } from '../time/ranges';
+import { joined } from '../time/ranges';
 
 /** About a day of wakes. A recorder that fails for this long needs the counter beside it. */
 const MOST_FAILED_HOURS = 12;
 
-const newRecorder = (startedAt: Instant): RecorderMemory => ({
-  startedAt,
-  failedHours: 0,
-  failedAt: 0,
-  lastStepAt: startedAt,
-  foundSilentAt: null,
-});
+function recorderOf({ recorder, readAt }: Ledger, startedAt = readAt): RecorderMemory {
+  const noSigns = { failedHours: 0, failedAt: 0, foundSilentAt: null };
+  return recorder ?? { startedAt, lastStepAt: startedAt, ...noSigns };
+}
 
-const withRecorder = (walker: Walker, change: (recorder: RecorderMemory) => RecorderMemory) =>
-  withLedger(walker, {
-    recorder: change(walker.ledger.recorder ?? newRecorder(walker.ledger.readAt)),
-  });
+export function noteFailure(walker: Walker): Walker {
+  const [recorder, failedAt] = [recorderOf(walker.ledger), walker.ledger.seenAt];
+  if (Math.abs(failedAt - recorder.failedAt) < HOUR) return walker;
+  const failedHours = recorder.failedHours + 1;
+  return withLedger(walker, { recorder: { ...recorder, failedHours, failedAt } });
+}
 
-export const noteFailure = (walker: Walker) =>
-  withRecorder(walker, (recorder) =>
-    Math.abs(walker.ledger.seenAt - recorder.failedAt) < HOUR
-      ? recorder
-      : { ...recorder, failedHours: recorder.failedHours + 1, failedAt: walker.ledger.seenAt },
-  );
-
-export const keepsFailing = ({ recorder }: Ledger) =>
-  (recorder?.failedHours ?? 0) >= MOST_FAILED_HOURS;
+export const isTrusted = ({ history, recorder }: Ledger) =>
+  !!history && (recorder?.failedHours ?? 0) < MOST_FAILED_HOURS;
 
 /** A recorder that answers needs no counter. */
-export const noteAnswer = (walker: Walker, points: readonly StepPoint[]) =>
-  withRecorder(withLedger(walker, { counter: null }), (recorder) => {
-    const now = walker.ledger.seenAt;
-    const latest = points.findLast(({ from }) => from < now)?.to ?? 0;
-    const lastStepAt = Math.min(now, Math.max(recorder.lastStepAt, latest));
-    // A clock that leapt finds silence too, so that starts the wait again.
-    const since = recorder.foundSilentAt ?? now;
-    const goesOn = lastStepAt < since && since <= now;
-    const foundSilentAt = now - lastStepAt < DAY ? null : goesOn ? since : now;
-    return { ...recorder, failedHours: 0, failedAt: 0, lastStepAt, foundSilentAt };
-  });
+export function noteAnswer(walker: Walker, points: readonly StepPoint[]): Walker {
+  const [before, now] = [recorderOf(walker.ledger), walker.ledger.seenAt];
+  const latest = points.findLast(({ from }) => from < now)?.to ?? 0;
+  const lastStepAt = Math.min(now, Math.max(before.lastStepAt, latest));
+  // A clock that leapt finds silence too, so that starts the wait again.
+  const since = before.foundSilentAt ?? now;
+  const silentSince = lastStepAt < since && since <= now ? since : now;
+  const foundSilentAt = now - lastStepAt < DAY ? null : silentSince;
+  const recorder = { ...before, failedHours: 0, failedAt: 0, lastStepAt, foundSilentAt };
+  return withLedger(walker, { recorder, counter: null });
+}
 
 /** Starting the recorder again may erase what it holds, so one silent reading is not enough. */
 export function seemsStopped({ recorder, lostAccess, seenAt }: Ledger) {
@@ -58,19 +49,14 @@ export function seemsStopped({ recorder, lostAccess, seenAt }: Ledger) {
 export const loseRecorder = (walker: Walker) =>
   withLedger(walker, { history: null, recorder: null });
 
-/** It was started just now, so it holds no step that the days do. */
+/** It was started just now. If that was for its silence, its zeros were no readings after all. */
 export function beginRecorder(walker: Walker, days: number): Walker {
-  const now = walker.ledger.seenAt;
-  const ended = explainUnread(cutAfterLastSteps(loseRecorder(walker)), now, 'recorderStopped');
-  return withLedger(beginHistory(ended, days, now), { recorder: newRecorder(now), counter: null });
-}
-
-/** Its zeros were no readings after all, so the time of its silence is unread. */
-export function distrustSilence(walker: Walker): Walker {
-  const { recorder, lostAccess, readAt, seenAt } = walker.ledger;
-  const from = Math.max(recorder?.lastStepAt ?? seenAt, lostAccess ? readAt : 0);
-  const silence = [{ from, to: seenAt }];
-  return withReadTime(walker, without(walker.timeline.read, silence), silence);
+  const { recorder: silent, lostAccess, readAt, seenAt: now } = walker.ledger;
+  const from = Math.max(silent?.lastStepAt ?? now, lostAccess ? readAt : 0);
+  const unread = markUnread(walker, { from, to: now });
+  const ended = explainUnread(cutAfterLastSteps(loseRecorder(unread)), now, 'recorderStopped');
+  const recorder = recorderOf(ended.ledger, now);
+  return withLedger(withHistory(ended, { days, answeredAt: now }), { recorder, counter: null });
 }
 
 /** Android's transfer carries all that is stored to a new phone, where every source starts anew. */

@@ -9,7 +9,6 @@ import { loggedDateAt } from '../clock/zoneLog';
 import { NO_COUNT, countOfSteps, larger, plus, totalOf } from '../days/count';
 import { NO_HOURS, hasHours, revise } from '../days/day';
 import { changeDay, dayOrBlank } from '../days/pastDays';
-import { earlierDate } from '../time/calendar';
 
 /** Steps in one hour. */
 export interface HourCount {
@@ -68,12 +67,14 @@ export function raiseDay(walker: Walker, said: Tally): Walker {
   const isFirst = held.isClosed && held.steps === 0;
   const raised = isFirst ? noteUnreadTime(changed, { first: said.date, last: said.date }) : changed;
 
-  const { counter } = walker.ledger;
-  if (!counter) return raised;
-  const lastRead = loggedDateAt(walker.timeline.zones, counter.answeredAt);
-  if (said.date < earlierDate(lastRead, walker.today.date)) return raised;
-  const stepsAhead = counter.stepsAhead + tally.counted.steps - held.counted.steps;
-  return withLedger(raised, { counter: { ...counter, stepsAhead } });
+  const { counter, seenAt, filedUntil } = walker.ledger;
+  const lastRead = Math.min(counter?.answeredAt ?? seenAt, seenAt);
+  const isAhead = counter && said.date >= loggedDateAt(walker.timeline.zones, lastRead);
+  const gain = tally.counted.steps - held.counted.steps;
+  return withLedger(raised, {
+    filedUntil: Math.max(filedUntil, seenAt),
+    counter: isAhead ? { ...counter, stepsAhead: counter.stepsAhead + gain } : counter,
+  });
 }
 
 export const raiseDays = (walker: Walker, tallies: readonly Tally[]) =>

@@ -145,3 +145,7 @@ export function changeDay(walker: Walker, date: DateKey, change: (day: Day) => D
   const side = date < walker.today.date ? 'pastDays' : 'laterDays';
   return { ...walker, [side]: withPastDay(walker[side], day) };
 }
+
+/** Sets marks that no figure of a day follows from. */
+export const changeDays = (walker: Walker, dates: readonly DateKey[], marks: Partial<Day>) =>
+  dates.reduce((next, date) => changeDay(next, date, (day) => ({ ...day, ...marks })), walker);

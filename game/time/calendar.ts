@@ -108,6 +108,11 @@ export const startOfDate = (date: DateKey, zone: string) => instantOf(date, '00:
 
 export const endOfDate = (date: DateKey, zone: string) => startOfDate(shiftDate(date, 1), zone);
 
+export const wholeOf = (date: DateKey, zone: string) => ({
+  from: startOfDate(date, zone),
+  to: endOfDate(date, zone),
+});
+
 export const isNight = (hour: number) => hour < 6 || hour >= 22;
 
 export const wakingHoursOf = (date: DateKey, zone: string) => ({

@@ -1,4 +1,4 @@
-import { slotFrom } from '@/game/counting/slots';
+import { slotFrom } from '@/game/clock/zoneLog';
 import { MINUTE } from '@/game/time/calendar';
 import { withProgress } from '@/game/walker/walker';
 import type { Phone } from '@/services/phone';

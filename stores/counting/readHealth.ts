@@ -4,21 +4,26 @@ import { DAY } from '@/game/time/calendar';
 import type { Health } from '@/services/health/Health';
 import type { Tally } from '@/types/day';
 
-import { ask } from './ask';
-import type { Records } from '../records';
+import type { Inquiry } from './inquiry';
 
-/** Each question also takes in two days of the next, so that every day comes whole in one of them. */
+/** Each question takes in two days of the next, so that every day comes whole in one of them. */
 const [STRIDE, REACH] = [28 * DAY, 30 * DAY];
 
-/** Reads what a watch and other apps have counted. It is all taken at once, so awards get their true dates. */
-export async function readHealth(health: Health, records: Records, signal: AbortSignal) {
+/** Health may be alone in holding the days of a flight, so it has its say before any are filed. */
+export async function placeMoveByHealth(health: Health, { records, ask }: Inquiry) {
+  const { move } = records.walker().timeline;
+  const points = move ? (await ask(health.readRecords(move))).flat() : [];
+  if (points.length > 0) records.updateInMemory((walker) => placeMove(walker, points));
+}
+
+/** Reads what a watch and other apps counted. It is taken at once, so awards get their true dates. */
+export async function readHealth(health: Health, { records, ask }: Inquiry) {
   const plan = planHealth(records.walker());
   const tallies: Tally[] = [];
   for (const range of plan.ranges) {
     for (let { from } = range; from < range.to; from += STRIDE) {
-      const to = Math.min(range.to, from + REACH);
-      const sources = await ask(health.readRecords({ from, to }), signal);
-      if (sources.length > 0) records.updateInMemory((walker) => placeMove(walker, sources));
+      const sources = await ask(health.readRecords({ from, to: Math.min(range.to, from + REACH) }));
+      if (sources.length > 0) records.updateInMemory((walker) => placeMove(walker, sources.flat()));
       tallies.push(...sources.flatMap((each) => talliesOfSource(records.walker(), plan, each)));
     }
   }

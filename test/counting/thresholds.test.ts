@@ -1,6 +1,6 @@
 import { sampleWalker } from '@/dev/samples/sampleWalker';
 import { milestoneAt } from '@/game/climb/milestones';
-import { isPlausible } from '@/game/counting/spikes';
+import { isPlausible } from '@/game/counting/live';
 import { raiseDay, totalOnly } from '@/game/counting/tally';
 import { percentOf } from '@/game/days/day';
 import { allDays } from '@/game/days/pastDays';
