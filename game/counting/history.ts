@@ -63,11 +63,12 @@ export function takeHours(before: Walker, { askedAt, slots }: Plan, points: Step
   const ahead = within(slots, { from: askedAt, to: Infinity });
   const walker = placeMove(barEarlierSteps(before, ahead, points), points);
   const { history, recorder } = walker.ledger;
-  const firstSign = recorder?.startedAt ?? points.find(({ steps }) => steps > 0)?.from;
-  const countingFrom = Math.min(history?.answeredAt ?? Infinity, firstSign ?? Infinity);
-  const proven = { from: Math.max(countingFrom, askedAt - memoryOf(walker)), to: askedAt };
+  const firstStepAt = points.find(({ steps }) => steps > 0)?.from ?? Infinity;
+  const countingFrom = Math.min(history?.answeredAt ?? Infinity, firstStepAt);
+  const from = Math.max(countingFrom, recorder?.startedAt ?? 0, askedAt - memoryOf(walker));
+  const proven = within(slots, { from, to: askedAt });
   const raised = raiseDays(walker, talliesOf(walker, countsOf(walker, points)));
-  return withHistory(markRead(raised, within(slots, proven)), { answeredAt: askedAt });
+  return withHistory(markRead(raised, proven), { answeredAt: askedAt });
 }
 
 /** For each day, newest first, the slots of the hours whose active minutes may have changed. */
