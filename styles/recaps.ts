@@ -50,7 +50,7 @@ export const SEASON_LOOKS: Record<Season, SeasonLook> = {
     sky: { light: ['#FFC896', '#FFE0BE', '#FFF3DC'], dark: ['#2C1424', '#4A1F28', '#65322A'] },
     outline: OUTLINES.Meadow,
     met: ['#8F2C10', '#C9481A', '#EE7028', '#FF9C4A', '#FFCD94'],
-    walked: ['#6F7428', '#9AA23E', '#B9C05A', '#D5D985', '#EFF0BE'],
+    walked: ['#85573C', '#B5825C', '#D1A47C', '#E6C49F', '#F8E7D0'],
     scatter: [
       ['clay', 'M-7 6Q-8 -7 8 -7Q8 7 -7 6Z'],
       ['rust', 'M-9 8L3 -3', 1.2],

@@ -14,13 +14,15 @@ import { Journey, type JourneyProps } from './Journey';
 
 interface NewGroundProps extends Omit<JourneyProps, 'layout'> {
   whatIsNew: string;
+  /** Of the scene, on the smallest phones and on tall ones. */
+  heights?: [number, number];
 }
 
 /** The walk to a new place, over the name of what is new there. */
-export function NewGround({ whatIsNew, ...journey }: NewGroundProps) {
+export function NewGround({ whatIsNew, heights = [124, 228], ...journey }: NewGroundProps) {
   const { to, staging } = journey;
   const fit = useSizeForHeight();
-  const layout = sceneLayout(useSafeAreaFrame().width, fit(124, 228));
+  const layout = sceneLayout(useSafeAreaFrame().width, fit(...heights));
   const backgroundColor = useGroundAt(to)[useTheme().scheme];
   return (
     <>

@@ -20,21 +20,21 @@ const LABEL = { width: 24, height: 14 };
 /** A month as a trail of stones, from its first day at the foot to its last at the top. */
 export function MonthTrail({ recap, season, staging, buildUpMs, width, height }: ArtProps) {
   const { scheme } = useTheme();
-  const { path, pace, stones, scatter } = useMemo(
+  const { path, unit, stones, scatter } = useMemo(
     () => layOutTrail(recap, { width, height }),
     [recap, width, height],
   );
   const look = SEASON_LOOKS[season];
   const { bed, verge, pebble, halo } = MONTH_TRAIL[scheme];
   const best = stones.find(({ kind }) => kind === 'best');
-  const pebbles = discs(stones.map(({ x, y }) => [x, y, pace / 9, pace / 12]).join(' '));
+  const pebbles = discs(stones.map(({ x, y }) => [x, y, unit / 4, unit / 5.5]).join(' '));
 
   return (
     <>
       <Overlay
         drawing={[
-          [verge, path, pace * 0.74],
-          [bed, path, pace * 0.48],
+          [verge, path, unit * 1.6],
+          [bed, path, unit * 1.05],
           [pebble, pebbles],
         ]}
       />
@@ -61,14 +61,14 @@ export function MonthTrail({ recap, season, staging, buildUpMs, width, height }:
             (stone === best || index === 0 || index === stones.length - 1) && (
               <ArtLabel key={index} {...LABEL} x={stone.x} y={stone.y + stone.radius + 10}>
                 <AppText variant="caption" allowFontScaling={false} style={styles.date}>
-                  {formatNumber(index + 1)}
+                  {formatNumber(stone.dayOfMonth)}
                 </AppText>
               </ArtLabel>
             ),
         )}
       </View>
       {best && staging.hasArrived && (
-        <BurstAt {...best} kind={recap.standing === 'best' ? 'band' : 'level'} size={pace * 7} />
+        <BurstAt {...best} kind={recap.standing === 'best' ? 'band' : 'level'} size={unit * 14} />
       )}
     </>
   );

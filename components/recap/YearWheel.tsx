@@ -53,7 +53,7 @@ export function YearWheel({ recap, staging, buildUpMs, width, height, totalId }:
 
   return (
     <>
-      {staging.hasArrived && <BurstAt x={x} y={y} kind="top" size={hub * 5} />}
+      {staging.hasArrived && <BurstAt {...best.tip} kind="top" size={hub * 3.2} />}
       <Overlay drawing={face} />
       <Spokes spokes={spokes} duration={buildUpMs} />
       <Reveal

@@ -2,11 +2,12 @@ import { selectOrdinal } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { NewGround } from '@/components/celebration/NewGround';
 import { NightFrame } from '@/components/celebration/NightFrame';
 import { PICTURE_WIDTH } from '@/components/celebration/ShareCard';
 import { AppText } from '@/components/common/AppText';
 import { Reveal } from '@/components/common/Reveal';
-import { NightCairn } from '@/components/scene/NightCairn';
+import { useGroundAt } from '@/hooks/celebration/useGroundAt';
 import { AT_REST } from '@/hooks/celebration/useShow';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useConstellationCelebration } from '@/hooks/sky/useConstellationCelebration';
@@ -45,28 +46,32 @@ interface ConstellationCelebrationProps {
 
 export function ConstellationCelebration({ number }: ConstellationCelebrationProps) {
   const { show, skip } = useConstellationCelebration(number);
-  const { constellation, story, others, outlook, pictureDates, staging } = show;
+  const { constellation, story, others, outlook, pictureDates, xp, staging } = show;
   const { title, caption } = describePlace(number);
   const { width, height } = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
   const fit = useSizeForHeight();
-  const room = height - top - bottom - fit(304, 432) - (others ? EXTRA_LINE : 0);
+  const room = height - top - bottom - fit(346, 488) - (others ? EXTRA_LINE : 0);
   const line = { centred: true, style: { fontSize: fit(14, 16) } };
   const picture = (
-    <SkyPicture name={constellation.name} caption={caption}>
+    <SkyPicture name={constellation.name} caption={caption} xp={xp} landHeight={98}>
       <FinishedChart
         {...show}
         {...AT_REST}
         dates={pictureDates}
         width={PICTURE_WIDTH}
-        height={250}
+        height={226}
       />
-      <NightCairn width={PICTURE_WIDTH} height={70} />
     </SkyPicture>
   );
 
   return (
-    <NightFrame subject={`constellation-${number}`} picture={picture} onSkip={skip}>
+    <NightFrame
+      subject={`constellation-${number}`}
+      ground={useGroundAt(xp).dark}
+      picture={picture}
+      onSkip={skip}
+    >
       <SkyHeading title={title} name={constellation.name} testID="celebration-constellation" />
       <View style={styles.sky}>
         <FinishedChart {...show} width={width} height={clamp(room, 200, 480)} />
@@ -83,7 +88,7 @@ export function ConstellationCelebration({ number }: ConstellationCelebrationPro
         </AppText>
       </Reveal>
       {staging.hasArrived && !staging.isInstant && <ShootingStar />}
-      <NightCairn width={width} height={fit(52, 116)} />
+      <NewGround {...show} from={xp - 1} to={xp} heights={[78, 156]} />
     </NightFrame>
   );
 }

@@ -19,10 +19,10 @@ interface NewStarChartProps extends StarShow, Size {}
 /** A line runs to the new star, which flares and outshines the rest of its figure. */
 export function NewStarChart(props: NewStarChartProps) {
   const { constellation, place, staging, buildUpMs, width, height } = props;
-  const size = height * 0.52;
+  const size = 76 + height * 0.3;
   const chart = useMemo(
-    () => placeChart(constellation, { width, height }, { x: width / 6, y: height / 7.5 }),
-    [constellation, width, height],
+    () => placeChart(constellation, { width, height }, { x: width / 6, y: size / 3.6 }),
+    [constellation, width, height, size],
   );
   const { x = 0, y = 0 } = chart.stars[place - 1] ?? {};
   const flare = useGlide(Number(staging.hasArrived), { from: 0, duration: buildUpMs / 2 });

@@ -2,18 +2,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Headline } from '@/components/celebration/Headline';
-import { PICTURE_HEADLINE } from '@/components/celebration/ShareCard';
+import { PICTURE_HEADLINE, PICTURE_WIDTH } from '@/components/celebration/ShareCard';
 import { AppText } from '@/components/common/AppText';
+import { TrailScene } from '@/components/scene/TrailScene';
+import { useSeason } from '@/hooks/scene/useScene';
 import { STARLIGHT } from '@/styles/nightSky';
 
 interface SkyPictureProps {
   name: string;
   caption: string;
-  /** The chart, and the ground below it. */
+  /** Of the place on the trail. */
+  xp: number;
+  landHeight: number;
+  /** The chart. */
   children: ReactNode;
 }
 
-export function SkyPicture({ name, caption, children }: SkyPictureProps) {
+export function SkyPicture({ name, caption, xp, landHeight, children }: SkyPictureProps) {
   return (
     <>
       <View>
@@ -25,6 +30,7 @@ export function SkyPicture({ name, caption, children }: SkyPictureProps) {
         </AppText>
       </View>
       {children}
+      <TrailScene xp={xp} season={useSeason()} width={PICTURE_WIDTH} height={landHeight} />
     </>
   );
 }

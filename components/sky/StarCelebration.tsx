@@ -7,12 +7,10 @@ import { NightFrame } from '@/components/celebration/NightFrame';
 import { PICTURE_WIDTH } from '@/components/celebration/ShareCard';
 import { AppText } from '@/components/common/AppText';
 import { Reveal } from '@/components/common/Reveal';
-import { TrailScene } from '@/components/scene/TrailScene';
 import { xpOfStar } from '@/game/climb/levels';
 import { useGroundAt } from '@/hooks/celebration/useGroundAt';
 import { AT_REST } from '@/hooks/celebration/useShow';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
-import { useSeason } from '@/hooks/scene/useScene';
 import { useStarCelebration } from '@/hooks/sky/useStarCelebration';
 import { GUTTER } from '@/styles/theme';
 import { formatNumber } from '@/utils/format';
@@ -40,9 +38,8 @@ export function StarCelebration({ star }: StarCelebrationProps) {
     other: `My ${number}th star, lit on foot`,
   });
   const picture = (
-    <SkyPicture name={name} caption={caption}>
+    <SkyPicture name={name} caption={caption} xp={xp} landHeight={144}>
       <NewStarChart {...show} {...AT_REST} width={PICTURE_WIDTH} height={180} />
-      <TrailScene xp={xp} season={useSeason()} width={PICTURE_WIDTH} height={144} />
     </SkyPicture>
   );
 

@@ -2,8 +2,11 @@ import { plural, t } from '@lingui/core/macro';
 
 import { STARS_IN_THE_SKY, chartOf, type Constellation } from '@/game/sky/constellations';
 import { skyAt, starOf } from '@/game/sky/nightSky';
+import { landOfStage } from '@/game/trail/places';
 import type { DateKey } from '@/types/time';
 import { formatDate, formatNumber } from '@/utils/format';
+
+import { landName } from '../scene/sceneWords';
 
 /** "Cassiopeia, 3 of 5 stars lit" */
 export function describeSky(stars: number) {
@@ -19,6 +22,12 @@ export function describeSky(stars: number) {
 
 /** What a walker with so many stars is walking to: "Schedar", or "a new star". */
 export const nextStarName = (stars: number) => starOf(stars + 1)?.name ?? t`a new star`;
+
+/** Names the land that a star leads into. */
+export function describeStage(star: number) {
+  const land = landName(landOfStage(star));
+  return t`On to the next land: ${land}`;
+}
 
 /** A chart has no room for years. */
 export const formatStarDate = (date: DateKey, today?: DateKey) =>

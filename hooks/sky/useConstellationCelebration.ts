@@ -7,7 +7,7 @@ import type { AppState } from '@/stores/state';
 import { formatDate, formatNumber } from '@/utils/format';
 import { clamp } from '@/utils/numbers';
 
-import { formatStarDate } from './skyWords';
+import { describeStage, formatStarDate } from './skyWords';
 import { useShow } from '../celebration/useShow';
 import { withWait } from '../celebration/withWait';
 
@@ -45,6 +45,8 @@ function describe(state: AppState, number: number) {
     dates: dates.map((each) => formatStarDate(each, walker.today.date)),
     /** A picture is still looked at when its day is over. */
     pictureDates: dates.map((each) => formatStarDate(each)),
+    xp: xpOfStar(lastStarOf(constellation)),
+    whatIsNew: describeStage(lastStarOf(constellation)),
     buildUpMs: clamp(size * 340, 1100, 3000),
   };
 }

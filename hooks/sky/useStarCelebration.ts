@@ -2,18 +2,15 @@ import { selectOrdinal, t } from '@lingui/core/macro';
 
 import { STARS_IN_THE_SKY } from '@/game/sky/constellations';
 import { skyAt, starOf } from '@/game/sky/nightSky';
-import { landOfStage } from '@/game/trail/places';
 import { formatNumber } from '@/utils/format';
 
-import { describeSky } from './skyWords';
+import { describeSky, describeStage } from './skyWords';
 import { useShow } from '../celebration/useShow';
-import { landName } from '../scene/sceneWords';
 
 function describe(star: number) {
   // Once the sky is full, its figures light again in turn.
   const { constellation, lit } = skyAt((star - 1) % STARS_IN_THE_SKY);
   const number = formatNumber(star);
-  const land = landName(landOfStage(star));
   return {
     constellation,
     place: lit + 1,
@@ -25,7 +22,7 @@ function describe(star: number) {
     }),
     name: starOf(star)?.name ?? t`A new star`,
     sky: describeSky(star),
-    whatIsNew: t({ message: `Next stage: ${land}`, comment: 'The land that the walker enters.' }),
+    whatIsNew: describeStage(star),
     buildUpMs: 1400,
   };
 }

@@ -14,7 +14,7 @@ test('a star and a finished constellation are each celebrated once, and the latt
   await app.walkBetween(30_000, '2027-01-07 16:00', '2027-01-07 22:00');
   await expect(app.id('celebration-star')).toHaveText('Schedar');
   await expect(app.id('celebration-old-land')).toBeAttached();
-  await expect(app.id('celebration-landmark')).toHaveText('Next stage: Highland');
+  await expect(app.id('celebration-landmark')).toHaveText('On to the next land: Highland');
   await app.id('celebration-dismiss').click();
   await expect(app.id('celebration-star')).toBeHidden();
 

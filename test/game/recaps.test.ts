@@ -128,3 +128,12 @@ test.each([
     });
   }
 });
+
+test('only a first trail leaves out the days before its first steps', () => {
+  const late = [...days(21, 0), ...days(9)];
+  const history = historyOf({ '2027-06': late, '2027-07': late });
+  const starts = history.map(
+    ({ key }) => layOutTrail(recapOf(history, key), { width: 390, height: 340 }).stones[0],
+  );
+  expect(starts).toMatchObject([{ dayOfMonth: 22 }, { dayOfMonth: 1, kind: 'rest' }]);
+});
