@@ -38,7 +38,6 @@ export const suggestedGoal = ({ walker, game, readProblem }: AppState) =>
 
 export function createCelebrations({ store, time, updateAndSave }: Records) {
   const addHolds = (count: number) => store.setState(({ holds }) => ({ holds: holds + count }));
-  const showAgain = (replayed: Occasion) => store.setState({ replayed });
 
   return {
     /** Keeps celebrations and notices waiting until the returned function is called. */
@@ -50,8 +49,7 @@ export function createCelebrations({ store, time, updateAndSave }: Records) {
       const { now, zone } = time();
       store.setState({ openedOn: dateAt(now, zone) });
     },
-    replay: (level: number) => showAgain({ kind: 'level', level }),
-    showAgain,
+    showAgain: (replayed: Occasion) => store.setState({ replayed }),
     /** Closes the celebration that is showing. */
     dismiss() {
       const state = store.getState();
