@@ -108,7 +108,7 @@ function migrateLedger(old: OldLedger, today: Day, start: number, gaps: KnownGap
         ...within(doubt ? [] : old.retired, { from: seenAt, to: Infinity }),
       ]),
       falls: doubt
-        ? [{ from: doubt.fellFrom, to: doubt.fellTo, backAt: null, isUndone: false }]
+        ? [{ from: doubt.fellFrom, to: doubt.fellTo, backAt: null, isUndone: false, excused: [] }]
         : [],
     },
   } satisfies Partial<Walker>;
