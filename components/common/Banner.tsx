@@ -13,7 +13,6 @@ interface BannerProps extends CardProps {
   text?: string;
   /** A short button, beside the words where both fit. Leave out the icon to make room for it. */
   action?: ReactNode;
-  trailing?: ReactNode;
   onClose?: () => unknown;
   closeLabel?: string;
 }
@@ -23,7 +22,6 @@ export function Banner({
   title,
   text,
   action,
-  trailing,
   onClose,
   closeLabel,
   children,
@@ -43,7 +41,6 @@ export function Banner({
           </View>
           {action}
         </View>
-        {trailing}
         {onClose && <CloseButton label={closeLabel ?? t`Dismiss`} onPress={onClose} />}
       </View>
       {children}

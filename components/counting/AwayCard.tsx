@@ -1,7 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 
 import { Banner } from '@/components/common/Banner';
-import { IconButton } from '@/components/common/IconButton';
 import { untoldGaps } from '@/game/counting/gaps';
 import type { AwaySummary } from '@/game/news/absence';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
@@ -46,7 +45,7 @@ export function AwayCard() {
       icon="footsteps"
       title={away ? t`While you were away` : t`Some steps may be missing`}
       text={[...(away ? describe(away) : []), losses].filter(Boolean).join(' ')}
-      trailing={<IconButton icon="close" label={t`Dismiss`} onPress={dismiss} />}
+      onClose={dismiss}
       testID="away-card"
     >
       {!!losses && <HealthOffer testID="health-fill" />}

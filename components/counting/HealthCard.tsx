@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 
 import { Banner } from '@/components/common/Banner';
-import { IconButton } from '@/components/common/IconButton';
 import { useHealth } from '@/hooks/counting/useHealth';
 
 import { HealthOffer } from './HealthOffer';
@@ -14,7 +13,7 @@ export function HealthCard() {
       tint="mintWash"
       icon="heart-outline"
       title={isOn ? t`${health} is on` : t`A watch’s steps can count too`}
-      trailing={<IconButton icon="close" label={t`Dismiss`} onPress={dismissOffer} />}
+      onClose={dismissOffer}
       testID="health-card"
     >
       <HealthOffer testID="health-fill" />

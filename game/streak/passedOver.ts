@@ -2,7 +2,6 @@ import type { PassOver } from '@/types/day';
 import type { DateRange } from '@/types/time';
 import type { PastDays } from '@/types/walker';
 
-import { tallyOf } from './tally';
 import { passOverOf } from '../days/passOver';
 import { isNextDate } from '../time/calendar';
 
@@ -17,7 +16,7 @@ export function latestPassedOver(pastDays: PastDays, count: number): PassedOver[
   for (const month of [...pastDays].reverse()) {
     // The last one found may begin in an earlier month.
     if (found.length > count) break;
-    if (tallyOf(month).daysPassedOver === 0) continue;
+    if (month.totals().daysPassedOver === 0) continue;
     for (const day of [...month.records()].reverse()) {
       const reason = day.savedByStreakSaver ? 'saved' : passOverOf(day);
       if (!reason) continue;

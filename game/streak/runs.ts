@@ -4,7 +4,6 @@ import type { Totals } from '@/types/totals';
 import type { PastDays } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
-import { tallyOf } from './tally';
 import { splitPastDays } from '../days/pastDays';
 import { NO_TOTALS, joinTotals, totalsOfDay } from '../days/totals';
 import { EVERY_DATE, monthOf } from '../time/calendar';
@@ -44,7 +43,7 @@ function metDayBefore(pastDays: PastDays, date: DateKey, count: number) {
   let left = count;
   for (const month of pastDays.filter((each) => each.key <= key).reverse()) {
     const metDays = () => month.records().filter((day) => day.goalMet && day.date < date);
-    const held = month.key < key ? tallyOf(month).daysMet : metDays().length;
+    const held = month.key < key ? month.totals().daysMet : metDays().length;
     if (held >= left) return metDays()[held - left]?.date ?? date;
     left -= held;
   }
@@ -85,4 +84,4 @@ export function bestRuns(pastDays: PastDays, count: number): Run[] {
 }
 
 export const countDaysMet = (pastDays: PastDays) =>
-  sum(pastDays.map((month) => tallyOf(month).daysMet));
+  sum(pastDays.map((month) => month.totals().daysMet));

@@ -29,6 +29,17 @@ test('the last step to the goal wins the ring and the first day', async ({ app }
   await expect(app.id('streak')).toHaveText('0 days');
 });
 
+test('a goal that is raised after it was met is named', async ({ app }) => {
+  await app.openSample(3, { outings: [['09:00', 80, 8080]], path: '/settings' });
+  await app.fill({ goal: '22000' });
+  await app.id('settings-save').click();
+  await app.open();
+  await expect(app.id('today-percent')).toHaveText('36%');
+  await expect(app.id('today-to-go')).toHaveText('Goal of 8,000 met');
+  await app.openAt('2027-01-08 09:00', '/days/2027-01-07');
+  await expect(app.text('Goal of 8,000 met')).toBeVisible();
+});
+
 test('the ring and the days open the day, and the scene opens Levels', async ({ app, page }) => {
   await app.openSample(3);
   await expect(app.id('ring-2027-01-06')).toHaveAccessibleName('Wed 6 Jan: goal met');
@@ -130,7 +141,7 @@ test('past the top, the constellation shows by day and the next star has its nam
   await expect(app.id('home-constellation')).toBeVisible();
   await expect(app.id('scene')).toHaveAccessibleName(/Triangulum, 0 of 3 stars lit/);
   await expect(app.id('xp-to-go')).toHaveText('25,000 XP to Mothallah');
-  await app.phone('walk', 25_000);
+  await app.walkToNextLevel(25_000);
   await expect(app.id('scene')).toHaveAccessibleName(/1 of 3 stars lit/);
   await expect(app.id('level')).toHaveText('Level 30');
 });

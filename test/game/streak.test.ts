@@ -19,7 +19,7 @@ const KINDS = {
   M: { counted: countOfSteps(9000) },
   '-': {},
   S: { savedByStreakSaver: true },
-  T: { isDisrupted: true, excuse: 'travel' },
+  T: { excuse: 'travel' },
 };
 
 /** One letter a day: Met, missed (-), Saved, Travelled, or a space for a date with no record. */
@@ -37,6 +37,12 @@ describe('the best runs', () => {
       { days: 2, first: '2026-06-09', last: '2026-06-10', endedOn: null },
       { days: 2, first: '2026-05-25', last: '2026-05-26', endedOn: '2026-05-27' },
     ]);
+  });
+
+  test('end after more than seven days in a row are passed over', () => {
+    const lengths = (gap) => bestRuns(lived(`MMM${'T'.repeat(gap)}MM`), 3).map(({ days }) => days);
+    expect(lengths(7)).toEqual([5]);
+    expect(lengths(8)).toEqual([3, 2]);
   });
 
   test('are those that a reading of every day finds', () => {
