@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -16,7 +17,7 @@ interface GoalPresetsProps {
 export function GoalPresets({ value, onChangeText }: GoalPresetsProps) {
   const theme = useTheme();
   return (
-    <View role="radiogroup" aria-label="Presets" style={styles.presets}>
+    <View role="radiogroup" aria-label={t`Presets`} style={styles.presets}>
       {GOAL_PRESETS.map(({ name, steps }) => {
         const isChosen = value.replace(/\D/g, '') === String(steps);
         return (

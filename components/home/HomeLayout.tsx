@@ -30,20 +30,22 @@ export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutPro
   const backgroundColor = useGroundColour();
   const isGroundFixed = fontScale <= LARGEST_TEXT_ON_FIXED_GROUND;
   const minHeight = LEAST_SCENE_HEIGHT * Math.max(1, fontScale);
+  const onGround = <View style={[styles.ground, { backgroundColor }]}>{ground}</View>;
 
   return (
     <View role="main" style={[styles.home, { backgroundColor, paddingBottom: insets.bottom }]}>
       <View style={{ height: insets.top, backgroundColor: zenith }} />
-      <ScrollView bounces={false} contentContainerStyle={styles.grows}>
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={[styles.grows, { backgroundColor: middle }]}
+      >
         <LinearGradient colors={[zenith, middle]}>{sky}</LinearGradient>
-        <View style={[styles.grows, { backgroundColor: middle }]}>
-          {figures}
-          {cards}
-          <View style={[styles.grows, { minHeight }]}>{scene}</View>
-        </View>
-        {!isGroundFixed && ground}
+        {figures}
+        {cards}
+        <View style={[styles.grows, { minHeight }]}>{scene}</View>
+        {!isGroundFixed && onGround}
       </ScrollView>
-      {isGroundFixed && ground}
+      {isGroundFixed && onGround}
     </View>
   );
 }
@@ -51,4 +53,6 @@ export function HomeLayout({ sky, figures, cards, scene, ground }: HomeLayoutPro
 const styles = StyleSheet.create({
   home: { flex: 1 },
   grows: { flexGrow: 1 },
+  // It overlaps the scene, whose height can end within a pixel.
+  ground: { marginTop: -1, paddingTop: 1 },
 });

@@ -44,7 +44,7 @@ test('the ring and the days open the day, and the scene opens Levels', async ({ 
   await app.openSample(3);
   await expect(app.id('ring-2027-01-06')).toHaveAccessibleName('Wed 6 Jan: goal met');
   await expect(app.id('scene')).toHaveAccessibleName(
-    'The River trail, with your cairn of 12 stones and a heron’s ford',
+    'River, winter. Newest landmark: a heron’s ford. Your cairn of 12 stones',
   );
   for (const [id, path] of [
     ['today-ring', /days\/2027-01-07/],
@@ -134,13 +134,13 @@ test('the walker keeps the colours that they choose', async ({ app, page }) => {
     await expect(app.id('walker-figure').locator(`[fill="${colour}"]`).first()).toBeVisible();
 });
 
-test('past the top, the constellation shows by day and the next star has its name', async ({
+test('past the top, the constellation shows by day and the next waymark has its name', async ({
   app,
 }) => {
   await openAtLevel(app, 30, { part: 0.5 });
   await expect(app.id('home-constellation')).toBeVisible();
   await expect(app.id('scene')).toHaveAccessibleName(/Triangulum, 0 of 3 stars lit/);
-  await expect(app.id('xp-to-go')).toHaveText('25,000 XP to Mothallah');
+  await expect(app.id('xp-to-go')).toHaveText('5,000 XP to Balloon');
   await app.walkToNextLevel(25_000);
   await expect(app.id('scene')).toHaveAccessibleName(/1 of 3 stars lit/);
   await expect(app.id('level')).toHaveText('Level 30');
