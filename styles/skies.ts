@@ -32,9 +32,9 @@ export const HOURS: Record<Theme['scheme'], Record<SkyPhase, Hour>> = {
     night: { sky: ['#9A8CE0', '#CBC3F5', '#E4DCFA'], light: '#DAD8FF' },
   },
   dark: {
-    dawn: { sky: ['#171A47', '#4A2C63', '#E08A96'], light: '#7C80BC' },
-    day: { sky: ['#0E2747', '#17426F', '#4F9AD0'], light: '#94A4BC' },
-    dusk: { sky: ['#211542', '#60284A', '#F08C50'], light: '#966C9C' },
-    night: { sky: [NIGHT.sky[0], NIGHT.sky[1], '#6150BC'], light: '#4650B0' },
+    dawn: { sky: ['#171A47', '#4A2C63', '#E08A96'], light: '#6468AC' },
+    day: { sky: ['#0E2747', '#17426F', '#4F9AD0'], light: '#54789C' },
+    dusk: { sky: ['#211542', '#60284A', '#F08C50'], light: '#80588C' },
+    night: { sky: [NIGHT.sky[0], NIGHT.sky[1], '#6150BC'], light: '#3A42A0' },
   },
 };

@@ -4,10 +4,11 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import type { LandId } from '@/config/lands';
 import { useGlide } from '@/hooks/common/useGlide';
+import { useTheme } from '@/hooks/common/useTheme';
 import { ANIMAL_BOX } from '@/styles/scene/land';
-import { artOf } from '@/styles/scene/lands';
 
 import { Layer } from './Layer';
+import { animalPiece } from './pieces';
 import { AT_HEEL, viewBoxOf } from './sceneLayout';
 
 /** How far behind the figure it comes out, and the hops and time in which it catches up. */
@@ -23,6 +24,7 @@ interface CompanionProps {
 
 /** The land's animal, to go inside `OnTrail` with the figure. It hops once for each pace. */
 export const Companion = memo(function Companion({ land, isOut, scale, paces }: CompanionProps) {
+  const { scheme } = useTheme();
   const arrived = useGlide(Number(isOut), { duration: isOut ? ARRIVAL.duration : 0 });
   const motion = useAnimatedStyle(() => {
     const hop = Math.abs(Math.sin((paces.get() + arrived.get() * ARRIVAL.hops) * Math.PI));
@@ -38,7 +40,7 @@ export const Companion = memo(function Companion({ land, isOut, scale, paces }: 
   return (
     isOut && (
       <Animated.View style={[styles.animal, size, motion]} testID="companion">
-        <Layer viewBox={viewBoxOf(ANIMAL_BOX)} pieces={[{ drawing: artOf(land).animal }]} />
+        <Layer viewBox={viewBoxOf(ANIMAL_BOX)} pieces={[animalPiece(land, scheme)]} />
       </Animated.View>
     )
   );

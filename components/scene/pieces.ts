@@ -29,9 +29,10 @@ export interface Setting extends Lighting {
 }
 
 /** How much of its own colour a landmark keeps in a dim light. */
-const BRIGHTENING = { newest: 0.88, passed: 0.42, air: 0.45 };
-/** Warm colours under a blue light would otherwise be brown. */
-const DARK_HAZE = 0.2;
+const BRIGHTENING = { newest: 0.92, passed: 0.42, air: 0.45 };
+
+/** In the dark, warm ground would otherwise be brown, and wood and rock would be lost against it. */
+const PALING = { light: 0, dark: 0.17 };
 
 const isSeasonal = (paint: string): paint is SeasonalPaint => paint in SEASONAL_PAINTS;
 
@@ -66,7 +67,7 @@ export const groundPiece = (colour: Paint, layout: SceneLayout): Piece => ({
 export function landShapes(id: LandId, lighting: Lighting, layout: SceneLayout): Shape[] {
   const { season, scheme } = lighting;
   const land = artOf(id);
-  const lit = { light: lightOn(land, lighting), haze: scheme === 'dark' ? DARK_HAZE : 0 };
+  const lit = { light: lightOn(land, lighting), paling: PALING[scheme] };
   const terrain: Art = [...land.terrain, ['trail', trailPath(0, LAND_BOX.width), 13]];
   return shapesOf(
     { drawing: paintFor(terrain, land, season), transform: stretched(layout), ...lit },
@@ -110,6 +111,7 @@ export function newestLandmark({ place, ...lighting }: Setting, layout: SceneLay
     ),
     transform: standAt(spot, layout),
     light: lightOn(land, lighting, BRIGHTENING.newest),
+    paling: PALING[lighting.scheme],
   };
   return { piece, foot: { x, y } };
 }
@@ -136,6 +138,13 @@ export function sceneryShapes(setting: Setting, layout: SceneLayout, lacksNewest
     }),
   ];
 }
+
+/** Like the figure, an animal is never dimmed. */
+export const animalPiece = (land: LandId, scheme: Theme['scheme']): Piece => ({
+  drawing: artOf(land).animal,
+  light: PAINTS.white,
+  paling: PALING[scheme],
+});
 
 export function weatherPieces(
   { halo = [], cloud = [], solid = [] }: Weather,

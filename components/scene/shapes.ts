@@ -6,8 +6,8 @@ export interface Piece {
   drawing: Drawing;
   transform?: string;
   light?: string;
-  /** How far, from 0 to 1, its colours fade into that of the light. */
-  haze?: number;
+  /** How far, from 0 to 1, its colours are paled before the light falls on them. */
+  paling?: number;
   /** Of each mark by itself, since a group with an opacity costs Android a bitmap. */
   opacity?: number;
 }
@@ -25,12 +25,12 @@ export interface Shape {
 const isNamed = (paint: string): paint is keyof typeof PAINTS => paint in PAINTS;
 
 export const shapesOf = (...pieces: Piece[]): Shape[] =>
-  pieces.flatMap(({ drawing, light, haze = 0, ...placing }) =>
+  pieces.flatMap(({ drawing, light, paling = 0, ...placing }) =>
     drawing.map(([paint, d, strokeWidth]) => {
       const own = isNamed(paint) ? PAINTS[paint] : paint;
       const colour =
         light && !(paint in LIGHTS)
-          ? underLight(haze ? mixColours(own, PAINTS.white, haze) : own, light)
+          ? underLight(mixColours(own, PAINTS.white, paling), light)
           : own;
       return strokeWidth
         ? { ...placing, d, fill: 'none', stroke: colour, strokeWidth }

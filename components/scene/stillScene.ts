@@ -1,11 +1,9 @@
 import { cairnShapes } from '@/components/stones/cairnLayout';
 import { levelAt, rankOf } from '@/game/climb/levels';
 import { placeAt } from '@/game/trail/places';
-import type { Drawing } from '@/styles/scene/drawing';
 import { figureParts, type Look } from '@/styles/scene/figure';
-import { artOf } from '@/styles/scene/lands';
 
-import { sceneryShapes, type Lighting } from './pieces';
+import { animalPiece, sceneryShapes, type Lighting } from './pieces';
 import { AT_HEEL, PAST_THE_LANDMARK, cairnFrame, footingAt, type SceneLayout } from './sceneLayout';
 import { shapesOf, type Shape } from './shapes';
 
@@ -25,15 +23,15 @@ export function stillScene(
   const cairn = cairnFrame(level, layout);
   const onCairnSpot = `translate(${cairn.left} ${cairn.top}) scale(${cairn.scale})`;
   const { x, y } = footingAt(PAST_THE_LANDMARK, layout);
-  const walking = (drawing: Drawing, behind = 0) =>
-    shapesOf({
-      drawing,
-      transform: `translate(${x - behind * layout.figureScale} ${y}) scale(${layout.figureScale})`,
-    });
+  const { figureScale } = layout;
+  const onTrail = (behind: number) =>
+    `translate(${x - behind * figureScale} ${y}) scale(${figureScale})`;
+  const animal = { ...animalPiece(place.land, lighting.scheme), transform: onTrail(AT_HEEL) };
+  const figure = figureParts(rankOf(level).band, look).flatMap(({ drawing }) => drawing);
   return [
     ...sceneryShapes({ ...lighting, place }, layout),
     ...cairnShapes(level).map((shape) => ({ ...shape, transform: onCairnSpot })),
-    ...(hasCompany ? walking(artOf(place.land).animal, AT_HEEL) : []),
-    ...walking(figureParts(rankOf(level).band, look).flatMap(({ drawing }) => drawing)),
+    ...(hasCompany ? shapesOf(animal) : []),
+    ...shapesOf({ drawing: figure, transform: onTrail(0) }),
   ];
 }

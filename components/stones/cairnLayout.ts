@@ -19,7 +19,7 @@ const ROW_STEP = 0.48;
 
 /** By the number of bands in the pile. The more there are, the smaller and plainer each stone. */
 const PILE_SHADES = [8, 8, 8, 6, 4, 3, 3];
-const CAP_SHADES = 5;
+const CAP_SHADES = 4;
 
 /** The stones in each row, from the ground up to the single one on top. */
 function rowsFor(count: number): number[] {

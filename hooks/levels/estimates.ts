@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 
 import { daysToEarn, recentPace } from '@/game/climb/pace';
+import { boostMinutesLeft } from '@/game/rewards/boost';
 import type { AppState } from '@/stores/state';
 import { formatNumber, formatXp } from '@/utils/format';
 import { memoizeLast } from '@/utils/memoizeLast';
@@ -55,7 +56,8 @@ function estimate(xp: number, { walker, game }: Standing) {
   const pace = paceOf(walker, game.firstDate);
   if (xpToGo < Math.max(pace, walker.today.dailyGoal)) {
     // During a boost the number of steps depends on how soon they are taken.
-    return { xpToGo, steps: walker.ledger.current.isBoosted ? null : describeSteps(xpToGo) };
+    const isBoosted = boostMinutesLeft(walker, walker.ledger.seenAt) > 0;
+    return { xpToGo, steps: isBoosted ? null : describeSteps(xpToGo) };
   }
   const days = daysToEarn(xpToGo, pace);
   return { xpToGo, time: days === null ? null : describeDays(days) };

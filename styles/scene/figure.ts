@@ -70,9 +70,8 @@ export function figureParts(band: Band, look: Look): FigurePart[] {
     ...from('Woodland', ['wood', 'M12 -38L10 -1', 2]),
     ...from(
       'Summit',
-      ['wood', 'M12 -38q2 -5 6 -2v3', 1.4],
       ['glow', discs('18,-33,3,3.8')],
-      ['coal', 'M16 -36.6h4M16 -29.4h4', 1.4],
+      ['bark', 'M12 -38q2 -5 6 -2v3M16 -36.6h4M16 -29.4h4', 1.4],
     ),
     [sleeve, 'M0 -31L3 -25L8.5 -24', 4.4],
     [skin, discs('11,-24,2.3')],

@@ -38,8 +38,11 @@ export const SKY_SIDES: Record<SkyPhase, [Weather, Weather]> = {
     {
       halo: [['white', discs('42,36,32')]],
       solid: [
-        ['white', discs('14,104,1 44,150,.8 18,196,1.2 62,222,.8')],
-        ['#FFF79A', 'M39 17A19 19 0 1 0 61 40A15 15 0 0 1 39 17Z'],
+        [
+          '#FFF79A',
+          'M39 17A19 19 0 1 0 61 40A15 15 0 0 1 39 17Z' +
+            discs('14,104,1 44,150,.8 18,196,1.2 62,222,.8'),
+        ],
       ],
     },
     {

@@ -156,7 +156,7 @@ export const VOLCANO: Land = {
     ['field', FIELD],
   ],
   plants: [
-    [lavaPool, '16,134,.8 206,154,.9 330,130,.9'],
+    [lavaPool, '16,134,.8 206,154,.9 372,130,.8'],
     [lupins, '16,195,1 280,154,.7 326,195,.9 388,196,1.1'],
   ],
   paints: {
