@@ -24,7 +24,9 @@ export function createHealth({ health }: Phone, records: Records, counting: Coun
     const before = lifetimeSteps();
     if (!(await setOn(true))) return 'unsaved';
     await counting.sync();
-    return records.walker().ledger.health?.answeredAt ? lifetimeSteps() - before : 'failed';
+    const memory = records.walker().ledger.health;
+    if (!memory?.answeredAt) return 'failed';
+    return memory.revision === null ? 'empty' : lifetimeSteps() - before;
   }
 
   return {

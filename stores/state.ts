@@ -15,7 +15,8 @@ import { freshCelebrationState, type CelebrationState } from './celebrationState
 export type StorageProblem = ReadProblem | 'unsaved' | 'repaired';
 
 /** The steps that it added, or why it is not on or gave none. */
-export type HealthOutcome = number | 'reading' | 'refused' | 'needsUpdate' | 'failed' | 'unsaved';
+export type HealthOutcome =
+  number | 'reading' | 'empty' | 'refused' | 'needsUpdate' | 'failed' | 'unsaved';
 
 export interface AppState extends CelebrationState {
   phase: 'loading' | 'onboarding' | 'walking';

@@ -24,7 +24,8 @@ export function describeHealthOutcome(outcome: Exclude<HealthOutcome, 'unsaved'>
   if (outcome === 'refused') return t`Cairnstep is not allowed to read steps in ${health}.`;
   if (outcome === 'needsUpdate') return t`${health} has to be installed or updated first.`;
   if (outcome === 'failed') return t`${health} didn’t answer. Try again.`;
-  if (outcome === 0) return [t`${health} had no steps to add.`, HOW_TO_ALLOW[kind]].join(' ');
+  if (outcome === 0) return t`All the steps in ${health} were counted already.`;
+  if (outcome === 'empty') return [t`${health} had no steps to add.`, HOW_TO_ALLOW[kind]].join(' ');
   const count = formatNumber(outcome);
   return plural(outcome, {
     one: `${count} step was added from ${health}.`,
