@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Overlay } from '@/components/celebration/Overlay';
 import { Reveal } from '@/components/common/Reveal';
+import { Layer } from '@/components/scene/Layer';
 import { useCountUp } from '@/hooks/common/useCountUp';
 import type { SeasonLook } from '@/styles/recaps';
 
@@ -29,7 +29,11 @@ export function FallingStones({ stones, look, duration }: FallingStonesProps) {
   const settled = Math.max(0, dropped - IN_THE_AIR);
   return (
     <>
-      <Overlay drawing={mergeByPaint(cut.slice(0, settled).flatMap((stone) => stone.drawing))} />
+      <Layer
+        pieces={[
+          { drawing: mergeByPaint(cut.slice(0, settled).flatMap((stone) => stone.drawing)) },
+        ]}
+      />
       {cut.slice(settled, dropped).map(({ x, y, radius, drawing }, place) => {
         const size = Math.ceil(radius * 3);
         const [left, top] = [Math.round(x - size / 2), Math.round(y - size / 2)];
@@ -40,7 +44,7 @@ export function FallingStones({ stones, look, duration }: FallingStonesProps) {
             offset={-22}
             style={[styles.falling, { left, top, width: size, height: size }]}
           >
-            <Overlay viewBox={`${left} ${top} ${size} ${size}`} drawing={drawing} />
+            <Layer viewBox={`${left} ${top} ${size} ${size}`} pieces={[{ drawing }]} />
           </Reveal>
         );
       })}

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { ArtLabel } from '@/components/celebration/ArtLabel';
 import { BurstAt } from '@/components/celebration/BurstAt';
-import { Overlay } from '@/components/celebration/Overlay';
 import { AppText } from '@/components/common/AppText';
 import { Reveal } from '@/components/common/Reveal';
+import { Layer } from '@/components/scene/Layer';
 import { useTheme } from '@/hooks/common/useTheme';
 import { MONTH_TRAIL, SEASON_LOOKS } from '@/styles/recaps';
-import { discs } from '@/styles/scene/drawing';
+import { discs, type Drawing } from '@/styles/scene/drawing';
 import { formatNumber } from '@/utils/format';
 
 import { FallingStones } from './FallingStones';
@@ -28,17 +28,20 @@ export function MonthTrail({ recap, season, staging, buildUpMs, width, height }:
   const { bed, verge, pebble, halo } = MONTH_TRAIL[scheme];
   const best = stones.find(({ kind }) => kind === 'best');
   const pebbles = discs(stones.map(({ x, y }) => [x, y, unit / 4, unit / 5.5]).join(' '));
+  const trail: Drawing = [
+    [verge, path, unit * 1.6],
+    [bed, path, unit * 1.05],
+    [pebble, pebbles],
+  ];
 
   return (
     <>
-      <Overlay
-        drawing={[
-          [verge, path, unit * 1.6],
-          [bed, path, unit * 1.05],
-          [pebble, pebbles],
+      <Layer
+        pieces={[
+          { drawing: trail },
+          ...scatter.map((transform) => ({ drawing: look.scatter, transform })),
         ]}
       />
-      <Overlay drawing={look.scatter} transforms={scatter} />
       {best && (
         <Reveal
           isShown={staging.hasArrived}
@@ -46,11 +49,10 @@ export function MonthTrail({ recap, season, staging, buildUpMs, width, height }:
           offset={0}
           style={StyleSheet.absoluteFill}
         >
-          <Overlay
-            drawing={[1.6, 1.3].map((size) => [
-              halo,
-              discs(`${best.x},${best.y},${best.radius * size}`),
-            ])}
+          <Layer
+            pieces={[1.6, 1.3].map((size) => ({
+              drawing: [[halo, discs(`${best.x},${best.y},${best.radius * size}`)]],
+            }))}
           />
         </Reveal>
       )}

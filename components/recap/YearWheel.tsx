@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ArtLabel } from '@/components/celebration/ArtLabel';
 import { BurstAt } from '@/components/celebration/BurstAt';
-import { Overlay } from '@/components/celebration/Overlay';
 import { AppText } from '@/components/common/AppText';
 import { Reveal } from '@/components/common/Reveal';
+import { Layer } from '@/components/scene/Layer';
 import { useCountUp } from '@/hooks/common/useCountUp';
 import { monthInitial, stepsUnit } from '@/hooks/recap/recapWords';
 import { phoneRegion } from '@/services/region';
@@ -28,7 +28,7 @@ interface SpokesProps {
 
 function Spokes({ spokes, duration }: SpokesProps) {
   const turns = useCountUp(Math.ceil(spokes.length / DAYS_AT_ONCE), { from: 0, duration });
-  return <Overlay drawing={mergeByPaint(spokes.slice(0, turns * DAYS_AT_ONCE))} />;
+  return <Layer pieces={[{ drawing: mergeByPaint(spokes.slice(0, turns * DAYS_AT_ONCE)) }]} />;
 }
 
 /** A year as a wheel of its days, with a star on the best. */
@@ -54,7 +54,7 @@ export function YearWheel({ recap, staging, buildUpMs, width, height, totalId }:
   return (
     <>
       {staging.hasArrived && <BurstAt {...best.tip} kind="top" size={hub * 3.2} />}
-      <Overlay drawing={face} />
+      <Layer pieces={[{ drawing: face }]} />
       <Spokes spokes={spokes} duration={buildUpMs} />
       <Reveal
         isShown={staging.hasArrived}
@@ -62,7 +62,7 @@ export function YearWheel({ recap, staging, buildUpMs, width, height, totalId }:
         offset={0}
         style={StyleSheet.absoluteFill}
       >
-        <Overlay drawing={bestDay} />
+        <Layer pieces={[{ drawing: bestDay }]} />
       </Reveal>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {months.map(({ date, ...place }) => (

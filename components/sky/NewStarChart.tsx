@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { BurstAt } from '@/components/celebration/BurstAt';
-import { Overlay } from '@/components/celebration/Overlay';
 import { Rays } from '@/components/celebration/Rays';
+import { Layer } from '@/components/scene/Layer';
 import { useGlide } from '@/hooks/common/useGlide';
 import type { Size } from '@/hooks/common/useMeasure';
 import type { StarShow } from '@/hooks/sky/useStarCelebration';
@@ -42,7 +42,7 @@ export function NewStarChart(props: NewStarChartProps) {
       {staging.hasArrived && <BurstAt x={x} y={y} kind="level" size={size * 1.4} />}
       <Animated.View style={[styles.star, spot, flaring]}>
         <Rays size={size} count={12} colour={STARLIGHT} strength={0.13} />
-        <Overlay viewBox="-50 -50 100 100" drawing={NEW_STAR} />
+        <Layer viewBox="-50 -50 100 100" pieces={[{ drawing: NEW_STAR }]} />
       </Animated.View>
     </View>
   );

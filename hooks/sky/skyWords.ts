@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 
 import { STARS_IN_THE_SKY, chartOf, type Constellation } from '@/game/sky/constellations';
-import { skyAt, starOf } from '@/game/sky/nightSky';
+import { skyAt } from '@/game/sky/nightSky';
 import { landOfStage } from '@/game/trail/places';
 import type { DateKey } from '@/types/time';
 import { formatDate, formatNumber } from '@/utils/format';
@@ -19,9 +19,6 @@ export function describeSky(stars: number) {
     other: `${name}, ${lit} of ${count} stars lit`,
   });
 }
-
-/** What a walker with so many stars is walking to: "Schedar", or "a new star". */
-export const nextStarName = (stars: number) => starOf(stars + 1)?.name ?? t`a new star`;
 
 /** Names the land that a star leads into. */
 export function describeStage(star: number) {
