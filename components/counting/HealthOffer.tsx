@@ -16,6 +16,7 @@ export function HealthOffer({ testID }: HealthOfferProps) {
   const { isAvailable, isOn, outcome, name: health, effect, turnOn } = useHealth();
   return (
     <>
+      <HealthFeedback />
       {isAvailable && !isOn && (
         <>
           <ButtonRow>
@@ -27,10 +28,9 @@ export function HealthOffer({ testID }: HealthOfferProps) {
               testID={testID}
             />
           </ButtonRow>
-          <AppText variant="label">{effect}</AppText>
+          {outcome === null && <AppText variant="label">{effect}</AppText>}
         </>
       )}
-      <HealthFeedback />
     </>
   );
 }
