@@ -1,6 +1,8 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const textRules = require('./locales/build/lintRules');
+
 // Imports of the compiled catalogs have to resolve.
 require('./locales/build/catalogs').compileCatalogs();
 
@@ -40,8 +42,9 @@ const PLATFORM = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/'] },
+  { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/', 'locales/compiled/'] },
   expoConfig,
+  textRules,
   {
     rules: {
       'import/order': [

@@ -66,8 +66,10 @@ export const formatPercent = (percent: number) => formatShare(percent / 100);
 export const labelled = (label: string, value: string) =>
   t({ message: `${label}: ${value}`, comment: 'Punctuation only.' });
 
+type OptionalText = string | false | null | undefined;
+
 /** Items in a row, with no "and". Those that are missing are left out. */
-export const formatList = (items: readonly (string | false | null | undefined)[]) =>
+export const formatList = (items: readonly OptionalText[]) =>
   items.reduce<string>(
     (first, next) =>
       first && next
@@ -78,6 +80,13 @@ export const formatList = (items: readonly (string | false | null | undefined)[]
         : next || first,
     '',
   );
+
+/** Whole sentences in a row, less those that are missing. A Japanese stop has its own space. */
+export const joinSentences = (sentences: readonly OptionalText[]) =>
+  sentences
+    .filter(Boolean)
+    .join(' ')
+    .replace(/([。！？]) /g, '$1');
 
 export const formatCount = (count: number, noun: string) =>
   `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;

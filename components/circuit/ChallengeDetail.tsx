@@ -12,6 +12,7 @@ import {
   useChallengeDays,
 } from '@/hooks/circuit/useChallenge';
 import { METALS } from '@/styles/metals';
+import { joinSentences } from '@/utils/format';
 
 import { DayList } from './DayList';
 
@@ -35,8 +36,10 @@ export function ChallengeDetail({ challenge }: ChallengeDetailProps) {
         {nextTry && <AppText>{nextTry}</AppText>}
       </Card>
       <AppText>
-        {status === 'locked' ? describeUnlock(challenge.tier) : dates}{' '}
-        {status !== 'completed' && rule}
+        {joinSentences([
+          status === 'locked' ? describeUnlock(challenge.tier) : dates,
+          status !== 'completed' && rule,
+        ])}
       </AppText>
       {days.length > 0 && (
         <Section title={t`Day by day`}>

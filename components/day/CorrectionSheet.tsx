@@ -8,7 +8,7 @@ import { StorageRefusal } from '@/components/common/StorageRefusal';
 import type { ShownHour } from '@/game/stats/shownHours';
 import { useCorrection } from '@/hooks/day/useCorrection';
 import type { DayRecord } from '@/types/day';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, joinSentences } from '@/utils/format';
 import { formatHour } from '@/utils/formatTime';
 import { unitSymbol } from '@/utils/typing/quantity';
 
@@ -35,11 +35,13 @@ export function CorrectionSheet({ day, hour, counted, takenOff, onClose }: Corre
   return (
     <Sheet title={`${formatHour(hour)} – ${formatHour((hour + 1) % 24)}`} onClose={onClose}>
       <AppText>
-        {plural(counted, {
-          one: `Your phone counted ${countedSteps} step.`,
-          other: `Your phone counted ${countedSteps} steps.`,
-        })}{' '}
-        {takenOff > 0 ? corrected : invitation}
+        {joinSentences([
+          plural(counted, {
+            one: `Your phone counted ${countedSteps} step.`,
+            other: `Your phone counted ${countedSteps} steps.`,
+          }),
+          takenOff > 0 ? corrected : invitation,
+        ])}
       </AppText>
       <Field
         label={t`What you really walked`}

@@ -1,15 +1,15 @@
 import { plural, t } from '@lingui/core/macro';
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
-import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { StorageRefusal } from '@/components/common/StorageRefusal';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { DAYS_BETWEEN_REMINDERS } from '@/game/reminders/plan';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
 import { useTheme } from '@/hooks/common/useTheme';
@@ -43,22 +43,15 @@ export function ReminderSettings() {
   return (
     <Section title={t`Reminders`}>
       <View style={styles.rows}>
-        <ListRow
+        <SwitchRow
           title={t`Remind me to walk`}
           detail={plural(DAYS_BETWEEN_REMINDERS, {
             one: `At most one every ${count} day.`,
             other: `At most one every ${count} days.`,
           })}
-          trailing={
-            <Switch
-              accessibilityLabel={t`Remind me to walk`}
-              value={isOn}
-              onValueChange={(value) => report(reminders.setOn(value))}
-              trackColor={{ true: theme.green, false: theme.outline }}
-              style={styles.switch}
-              testID="reminders-switch"
-            />
-          }
+          isOn={isOn}
+          onChange={(value) => report(reminders.setOn(value))}
+          testID="reminders-switch"
         />
         {isBlocked && (
           <Banner
@@ -101,7 +94,6 @@ export function ReminderSettings() {
 
 const styles = StyleSheet.create({
   rows: { gap: 10 },
-  switch: { height: 30 },
   picker: {
     ...TYPE.section,
     minHeight: 52,

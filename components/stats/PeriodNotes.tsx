@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 
 import { AppText } from '@/components/common/AppText';
 import { totalOf, type ShownDay } from '@/game/stats/shownDays';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, joinSentences } from '@/utils/format';
 import { groupBy } from '@/utils/groupBy';
 import { UNREAD_CAUSES } from '@/utils/unreadCauses';
 
@@ -19,17 +19,17 @@ function describeEarlier(days: readonly ShownDay[]) {
   ];
 }
 
-function describeUnreadDays(days: number, cause: string) {
+function describeUnreadDays(days: number) {
   const count = formatNumber(days);
   return plural(days, {
-    one: `${count} day not read in full: ${cause}.`,
-    other: `${count} days not read in full: ${cause}.`,
+    one: `${count} day not read in full.`,
+    other: `${count} days not read in full.`,
   });
 }
 
 const describeUnread = (days: readonly ShownDay[]) =>
   [...groupBy(days, (day) => day.unread)].flatMap(([cause, { length }]) =>
-    cause ? describeUnreadDays(length, UNREAD_CAUSES[cause]) : [],
+    cause ? joinSentences([describeUnreadDays(length), UNREAD_CAUSES[cause]]) : [],
   );
 
 interface PeriodNotesProps {

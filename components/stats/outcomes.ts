@@ -2,7 +2,7 @@ import { msg, t } from '@lingui/core/macro';
 
 import type { IconName } from '@/components/common/Icon';
 import type { Outcome, ShownDay } from '@/game/stats/shownDays';
-import { formatList, formatNumber, formatSteps } from '@/utils/format';
+import { formatList, formatNumber, formatSteps, labelled } from '@/utils/format';
 import { translated } from '@/utils/translated';
 import { UNREAD_CAUSES } from '@/utils/unreadCauses';
 
@@ -46,7 +46,7 @@ export function describeDay({ steps, goal, outcome, unread }: ShownDay) {
     Boolean(goal) &&
       t({ message: `goal ${count}`, comment: 'Spoken, in a list of facts about a day.' }),
     SPOKEN_OUTCOMES[outcome],
-    cause && (steps > 0 ? t`not read in full: ${cause}` : t`not read: ${cause}`),
+    cause && labelled(steps > 0 ? t`not read in full` : t`not read`, cause),
   ]);
 }
 

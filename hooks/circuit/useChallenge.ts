@@ -22,6 +22,7 @@ import {
   formatNumber,
   formatSteps,
   formatTargetDistance,
+  joinSentences,
 } from '@/utils/format';
 import { translated } from '@/utils/translated';
 import { UNREAD_CAUSES } from '@/utils/unreadCauses';
@@ -162,12 +163,11 @@ export function useChallengeDays(challenge: Challenge, { startDate, endDate }: C
     return t`${steps} of ${goal}`;
   }
   return datesIn({ first: startDate, last: endDate }).map((date) => {
-    const unread = whyUnread(walker, date);
-    const cause = unread && UNREAD_CAUSES[unread];
+    const cause = whyUnread(walker, date);
     return {
       date,
       value: describe(date),
-      note: cause && t`Not read in full: ${cause}.`,
+      note: cause && joinSentences([t`Not read in full.`, UNREAD_CAUSES[cause]]),
     };
   });
 }

@@ -3,7 +3,7 @@ import { msg, t } from '@lingui/core/macro';
 import { datesOf, findDuel, outcomeOf, stateOf } from '@/game/duels/duel';
 import { myStepsIn } from '@/game/duels/myTotal';
 import type { Duel } from '@/types/duel';
-import { formatDateRange, formatDay, formatDays, isolate } from '@/utils/format';
+import { formatDateRange, formatDay, formatDays, isolate, joinSentences } from '@/utils/format';
 import { translated } from '@/utils/translated';
 
 import { useAppState } from '../common/useEngine';
@@ -68,7 +68,7 @@ function nextStepOf(duel: Duel, today: string) {
         duel.endDate === today
           ? t`Walk until midnight tonight.`
           : t`Walk until the end of ${lastDay}.`;
-      return `${walk} ${describeEnd(duel)}`;
+      return joinSentences([walk, describeEnd(duel)]);
     }
     case 'awaitingResult':
       return describeSwap(duel);

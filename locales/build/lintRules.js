@@ -2,7 +2,7 @@
 const lingui = require('eslint-plugin-lingui');
 
 const CODE = [
-  /^Cairnstep$/,
+  /^(Cairnstep|UTC)$/,
   // An identifier, a key or a file name. LONE_WORDS finds those that are words after all.
   /^[^A-Z\s]\S*$/,
   /^[A-Z][a-z]*[A-Z]\w*[a-z]\w*$/,
@@ -70,7 +70,7 @@ const LONE_WORDS = [
 module.exports = [
   {
     files: ['*/**/*.{ts,tsx}'],
-    ignores: ['test/**', 'dev/**'],
+    ignores: ['test/**', 'dev/**', 'components/importing/**'],
     plugins: { lingui },
     rules: {
       'lingui/t-call-in-function': 'error',
@@ -91,6 +91,17 @@ module.exports = [
     ],
     rules: { 'lingui/no-unlocalized-strings': unlocalized('^\\w+$') },
   },
-  // What other apps write in their files.
-  { files: ['config/importWords.ts'], rules: { 'lingui/no-unlocalized-strings': 'off' } },
+  {
+    files: ['styles/scene/figure.ts'],
+    rules: {
+      'lingui/no-unlocalized-strings': unlocalized(
+        '^(Meadow|Woodland|River|Canyon|Highland|Summit)$',
+      ),
+    },
+  },
+  // Drawings, and what other apps write in their files.
+  {
+    files: ['styles/scene/lands/*.ts', 'config/importWords.ts'],
+    rules: { 'lingui/no-unlocalized-strings': 'off' },
+  },
 ];
