@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode, RefObject } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/common/useTheme';
@@ -46,7 +46,16 @@ export function Screen({ title, onBack, top, footer, scrollRef, children }: Scre
         <FormScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
           {children}
         </FormScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.foot}
+            contentContainerStyle={styles.footer}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -69,5 +78,7 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingBottom: GUTTER,
   },
+  // A long refusal in large text would otherwise leave the content no room.
+  foot: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   footer: { gap: 6, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
 });

@@ -54,7 +54,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
           >
             <View style={styles.header}>
-              <AppText variant="title" role="heading" style={styles.fill}>
+              <AppText variant="title" role="heading" style={styles.title}>
                 {title}
               </AppText>
               <IconButton icon="close" label={t`Close`} onPress={onClose} />
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: 14, padding: GUTTER },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

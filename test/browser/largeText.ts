@@ -46,7 +46,8 @@ export function findDamagedText() {
             (line.top < edge.top || line.bottom > edge.bottom);
           if (isCutAcross || isCutDown) faults.push(`cut off: ${text}`);
         }
-        if (line.scroller?.clientHeight < 120) faults.push('no room left to scroll in');
+        if (line.scroller?.clientHeight < Math.min(120, line.scroller?.scrollHeight))
+          faults.push('no room left to scroll in');
         lines.push(line);
       }
     }
@@ -61,13 +62,13 @@ export function findDamagedText() {
   return [...new Set(faults)];
 }
 
-/** Words too long for their place, which break over two lines with no hyphen. */
+/** Words too long for their place, which break over two lines with no hyphen. Codes and addresses may. */
 export function findBrokenWords() {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const words = [];
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     if (getComputedStyle(node.parentElement).fontFamily.includes('SpaceMono')) continue;
-    for (const word of node.textContent.matchAll(/\p{Script=Latin}{2,}/gu)) {
+    for (const word of node.textContent.matchAll(/(?<!\/\S*)\p{Script=Latin}{2,}/gu)) {
       const range = document.createRange();
       // A soft hyphen before the word is drawn as part of its first letter.
       range.setStart(node, word.index + 1);

@@ -1,7 +1,7 @@
 import { correctHour } from '@/game/days/corrections';
 import { NO_HOURS } from '@/game/days/day';
 import { addToDiary } from '@/game/days/diary';
-import { changeDay, markDays } from '@/game/days/pastDays';
+import { changeDay, changeDays } from '@/game/days/pastDays';
 
 import { LONG_DAY, fresh, sample } from './ways';
 import { APP_EXPORTS, sampleDays } from '../../fixtures/appExports';
@@ -39,7 +39,9 @@ export const DAYS_SCENES = {
   day: day('2027-01-06'),
   'day-long': (app) => app.openSample(30, { path: '/days/2027-01-07', outings: LONG_DAY }),
   'day-corrected': day('2027-01-05', corrected('2027-01-05')),
-  'day-estimated': day('2027-01-05', (walker) => markDays(walker, ['2027-01-05'], 'isEstimated')),
+  'day-estimated': day('2027-01-05', (walker) =>
+    changeDays(walker, ['2027-01-05'], { isEstimated: true }),
+  ),
   async 'day-without-hours'(app) {
     const date = '2027-01-04';
     await day(date, (walker) => changeDay(walker, date, (old) => ({ ...old, hours: NO_HOURS })))(

@@ -7,10 +7,10 @@ export const PHONE_SCENES = {
     await app.openSample(730);
     await app.openAt('2027-01-21 09:00', '/settings/counting');
     await app.phone('setHealth', 'denied');
-    await app.tap('Fill from Apple Health');
-    await app.text(/Health gave no steps/).waitFor();
+    await app.tap(/^Fill from/);
+    await app.text('had no steps to add').waitFor();
   },
-  async 'home-clock-question'(app) {
+  async 'home-clock-set-back'(app) {
     await app.openSample(3);
     await app.openAt('2027-01-04 15:00');
   },
