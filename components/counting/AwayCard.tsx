@@ -5,7 +5,7 @@ import { untoldGaps } from '@/game/counting/gaps';
 import type { AwaySummary } from '@/game/news/absence';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
 import { describeGaps } from '@/hooks/counting/describeGaps';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, joinSentences } from '@/utils/format';
 
 import { HealthOffer } from './HealthOffer';
 
@@ -44,7 +44,7 @@ export function AwayCard() {
       tint={losses ? 'lemonWash' : 'mintWash'}
       icon="footsteps"
       title={away ? t`While you were away` : t`Some steps may be missing`}
-      text={[...(away ? describe(away) : []), losses].filter(Boolean).join(' ')}
+      text={joinSentences([...(away ? describe(away) : []), losses])}
       onClose={dismiss}
       testID="away-card"
     >

@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/common/useAction';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
 import { earlierStepsOffer } from '@/stores/earlierSteps';
 import type { AppState } from '@/stores/state';
-import { formatDate, formatNumber } from '@/utils/format';
+import { formatDate, formatNumber, joinSentences } from '@/utils/format';
 
 function describeMorning(steps: number, { walker: { today }, game: { firstDate } }: AppState) {
   const [count, date] = [formatNumber(steps), formatDate(firstDate, today.date)];
@@ -25,16 +25,14 @@ function describeMorning(steps: number, { walker: { today }, game: { firstDate }
 function describeOffer(state: AppState) {
   const { morning = 0, days = [] } = earlierStepsOffer(state) ?? {};
   const [dayCount, count] = [days.length, formatNumber(days.length)];
-  return [
+  return joinSentences([
     morning > 0 && describeMorning(morning, state),
     dayCount > 0 &&
       plural(dayCount, {
         one: `It has ${count} earlier day for your calendar.`,
         other: `It has ${count} earlier days for your calendar.`,
       }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
 }
 
 /** On Home until it is answered, and in Counting status for as long as the phone holds the steps. */

@@ -1,21 +1,30 @@
-import { msg, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { StreakPill } from '@/components/streak/StreakPill';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 
-const LINKS = [
-  { screen: 'Stats', icon: 'stats-chart', label: msg`Stats` },
-  { screen: 'Badges', icon: 'ribbon', label: msg`Badges` },
-  { screen: 'Settings', icon: 'settings', label: msg`Settings` },
-] as const;
+interface HeaderLinkProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+function HeaderLink({ label, icon, onPress }: HeaderLinkProps) {
+  return (
+    <Touchable onPress={onPress} style={styles.link}>
+      <Icon name={icon} size={24} />
+      <AppText variant="caption">{label}</AppText>
+    </Touchable>
+  );
+}
 
 export function HomeHeader() {
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const fit = useSizeForHeight();
   return (
     <View
@@ -28,12 +37,9 @@ export function HomeHeader() {
         <StreakPill />
       </View>
       <View style={styles.links}>
-        {LINKS.map(({ screen, icon, label }) => (
-          <Touchable key={screen} onPress={() => navigation.navigate(screen)} style={styles.link}>
-            <Icon name={icon} size={24} />
-            <AppText variant="caption">{t(label)}</AppText>
-          </Touchable>
-        ))}
+        <HeaderLink label={t`Stats`} icon="stats-chart" onPress={() => navigate('Stats')} />
+        <HeaderLink label={t`Badges`} icon="ribbon" onPress={() => navigate('Badges')} />
+        <HeaderLink label={t`Settings`} icon="settings" onPress={() => navigate('Settings')} />
       </View>
     </View>
   );

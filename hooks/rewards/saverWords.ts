@@ -5,7 +5,7 @@ import { dayOn } from '@/game/days/pastDays';
 import { DAYS_BETWEEN_SAVERS } from '@/game/rewards/saver';
 import { shiftDate } from '@/game/time/calendar';
 import type { Walker } from '@/types/walker';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, joinSentences } from '@/utils/format';
 
 function describeShortfall(walker: Walker) {
   const date = shiftDate(walker.today.date, -1);
@@ -26,7 +26,7 @@ export function describeSaverOffer(walker: Walker) {
     one: `An ad saves it, once in ${count} day.`,
     other: `An ad saves it, once in ${count} days.`,
   });
-  return `${describeShortfall(walker)} ${rule}`;
+  return joinSentences([describeShortfall(walker), rule]);
 }
 
 export function describeNextSaver() {

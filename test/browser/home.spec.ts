@@ -131,7 +131,7 @@ test('the walker keeps the colours that they choose', async ({ app, page }) => {
   await expect(page.getByRole('radio', { name: 'Teal jacket' })).toBeChecked();
   await app.open();
   for (const colour of ['#6b432c', '#0fa396'])
-    await expect(app.id('walker-figure').locator(`[fill="${colour}"]`).first()).toBeVisible();
+    await expect(app.id('walker-figure').locator(`[fill="${colour}" i]`).first()).toBeVisible();
 });
 
 test('past the top, the constellation shows by day and the next waymark has its name', async ({
