@@ -10,7 +10,7 @@ import { useAppState } from '@/hooks/common/useEngine';
 import { useTheme } from '@/hooks/common/useTheme';
 import { useGlidingFigure, type LiveFigure } from '@/hooks/home/useLiveFigure';
 import { describeProgressTo } from '@/hooks/scene/stopWords';
-import { usePlace } from '@/hooks/scene/useScene';
+import { useWaymarksReached } from '@/hooks/scene/useScene';
 import { BAND_STYLES, STAR_BAR, WAYMARK_PASSED } from '@/styles/bands';
 import { RADIUS } from '@/styles/theme';
 import { roundTo } from '@/utils/numbers';
@@ -44,7 +44,7 @@ function Track({ children }: TrackProps) {
 
 /** A stage's first waymark is where the bar starts, and the other four stand along it. */
 function Waymarks() {
-  const { passed } = usePlace();
+  const reached = useWaymarksReached();
   const { raised, outline } = useTheme();
   const ahead = { backgroundColor: raised, borderColor: outline };
   return LANDMARK_NUMBERS.slice(1).map((number) => (
@@ -54,7 +54,7 @@ function Waymarks() {
       style={[
         styles.waymark,
         { start: `${(100 * number) / LANDMARK_NUMBERS.length}%` },
-        number <= passed.length ? WAYMARK_PASSED : ahead,
+        number < reached ? WAYMARK_PASSED : ahead,
       ]}
     />
   ));

@@ -9,7 +9,12 @@ import { landOfStage, nextWaymarkAt } from '@/game/trail/places';
 import { useAppState } from '@/hooks/common/useEngine';
 import { describeWayTo } from '@/hooks/levels/estimates';
 import { landName, landmarkName } from '@/hooks/scene/sceneWords';
-import { useGroundColour, useNextStop, useTrailPosition } from '@/hooks/scene/useScene';
+import {
+  useGroundColour,
+  useNextStop,
+  useTrailPosition,
+  useWaymarksReached,
+} from '@/hooks/scene/useScene';
 
 import { StagePicture } from './StagePicture';
 
@@ -22,7 +27,7 @@ function WayToNextStop() {
 export function Stage() {
   const { place, stars } = useTrailPosition();
   const next = nextWaymarkAt(useNextStop() - 1);
-  const [reached, total] = [place.passed.length + 1, LANDMARK_NUMBERS.length];
+  const [reached, total] = [useWaymarksReached(), LANDMARK_NUMBERS.length];
   const newest = landmarkName(place);
   const name = next ? landmarkName(next.place) : landName(landOfStage(stars + 1));
   return (

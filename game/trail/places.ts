@@ -52,6 +52,10 @@ export const waymarksOfStage = (stars: number): Waymark[] =>
     return { xp, place: placeAt(xp) };
   });
 
+/** How many of its stage's waymarks an XP has reached. None on the climb. */
+export const waymarksReachedAt = (xp: number) =>
+  waymarksOfStage(starsAt(xp)).filter((waymark) => waymark.xp <= xp).length;
+
 /** Undefined where a rank or a star comes first. */
 export const nextWaymarkAt = (xp: number) =>
   levelAt(xp) === TOP_LEVEL

@@ -1,5 +1,5 @@
 import { constellationsAt } from '@/game/sky/nightSky';
-import { nextStopAt, placeAt } from '@/game/trail/places';
+import { nextStopAt, placeAt, waymarksReachedAt } from '@/game/trail/places';
 import { seasonOn } from '@/game/trail/seasons';
 import { phoneRegion } from '@/services/region';
 import { groundOf } from '@/styles/scene/lands';
@@ -14,6 +14,9 @@ export const usePlace = () => useAppState(({ game }) => placeAt(game.lifetime.to
 
 /** The XP in all of the next rank, waymark or star. */
 export const useNextStop = () => useAppState(({ game }) => nextStopAt(game.lifetime.totalXp));
+
+export const useWaymarksReached = () =>
+  useAppState(({ game }) => waymarksReachedAt(game.lifetime.totalXp));
 
 export const useTrailPosition = () =>
   useAppState(({ game: { level, stars, lifetime }, walker }) => ({

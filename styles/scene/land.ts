@@ -8,7 +8,7 @@ export const LAND_BOX = { width: 400, height: 200 };
 
 /** About 120 wide and at most 95 tall. */
 export interface Landmark {
-  /** All that is seen once it has been passed, so seven marks at most. */
+  /** All that is seen once it has been passed, so it has few marks. */
   form: Art;
   /** Drawn over the form while it is the newest. */
   detail: Art;

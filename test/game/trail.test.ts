@@ -2,7 +2,13 @@ import { LAND_IDS } from '@/config/lands';
 import { RANKS } from '@/config/ranks';
 import { xpOfStar } from '@/game/climb/levels';
 import { shiftDate } from '@/game/time/calendar';
-import { landOfStage, nextStopAt, nextWaymarkAt, placeAt } from '@/game/trail/places';
+import {
+  landOfStage,
+  nextStopAt,
+  nextWaymarkAt,
+  placeAt,
+  waymarksReachedAt,
+} from '@/game/trail/places';
 import { seasonOn } from '@/game/trail/seasons';
 import { describeLandmark, describeScene } from '@/hooks/scene/sceneWords';
 import { describeWayOn } from '@/hooks/scene/stopWords';
@@ -30,6 +36,11 @@ test('past the top, exactly each 10,000 XP brings a landmark, and twelve stars b
   }
   expect(new Set(waymarks.map((xp) => describeLandmark(placeAt(xp)))).size).toBe(60);
   expect([nextWaymarkAt(217_499), nextWaymarkAt(257_500)]).toEqual([undefined, undefined]);
+});
+
+test('every stage starts at its first waymark, the one from the top too', () => {
+  const xps = [217_499, 217_500, 227_499, 227_500, 267_499, 267_500];
+  expect(xps.map(waymarksReachedAt)).toEqual([0, 1, 1, 2, 5, 1]);
 });
 
 test.each(['DE', 'AU'])(

@@ -24,10 +24,12 @@ test('a ring’s round ends stay apart until the goal is met', () => {
 
 test.each([
   [{}, 'short'],
-  [{ isDisrupted: true }, 'excused'],
-  [{ isEstimated: true }, 'excused'],
-  [{ isEstimated: true, isClosed: false }, 'open'],
-  [{ isEstimated: true, goalMet: true }, 'met'],
+  [{ unreadSeconds: 3600 }, 'excused'],
+  [{ stepsGuessedAway: 1000 }, 'excused'],
+  [{ stepsGuessedAway: 1000, isClosed: false }, 'open'],
+  [{ stepsGuessedAway: 1000, goalMet: true }, 'met'],
 ])('the small ring of a day with %j is %s', (day, outcome) => {
-  expect(ringOutcomeOf({ isClosed: true, ...day }, false)).toBe(outcome);
+  expect(ringOutcomeOf({ isClosed: true, dailyGoal: 8000, steps: 7000, ...day }, false)).toBe(
+    outcome,
+  );
 });

@@ -33,6 +33,7 @@ export const weekOf = (steps) => async (app) => {
   );
   await app.openAt('2026-06-08 07:00');
   await app.id('celebration-dismiss').click();
+  await app.tap('Dismiss');
   await app.id('goal-suggestion').waitFor();
 };
 
