@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     paddingBottom: 4,
   },
   centred: { alignItems: 'center' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -18,6 +18,7 @@ const unlocalized = (...ignore) => [
     ignore: [...CODE, ...ignore],
     ignoreNames: [
       'testID',
+      'screen',
       'band',
       'fontFamily',
       'timeZone',

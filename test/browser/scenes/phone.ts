@@ -8,7 +8,7 @@ export const PHONE_SCENES = {
     await app.openAt('2027-01-21 09:00', '/settings/counting');
     await app.phone('setHealth', 'denied');
     await app.tap(/^Fill from/);
-    await app.text('had no steps to add').waitFor();
+    await app.text('switch on Steps').first().waitFor();
   },
   async 'home-clock-set-back'(app) {
     await app.openSample(3);
