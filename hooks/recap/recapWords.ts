@@ -5,7 +5,13 @@ import { wasGoalUsual, type Recap } from '@/game/recap/recap';
 import type { Period } from '@/types/recap';
 import type { DateKey } from '@/types/time';
 import type { Units } from '@/types/walker';
-import { dateFormat, formatDays, formatDistance, formatNumber } from '@/utils/format';
+import {
+  dateFormat,
+  formatDays,
+  formatDistance,
+  formatNumber,
+  joinSentences,
+} from '@/utils/format';
 
 /** The screen speaks to the walker, and a shared picture for them. */
 export type Voice = 'your' | 'my';
@@ -92,7 +98,7 @@ export function describeDays({ period, daysWalked, goalsMet, bestDay }: Recap) {
   const [walked, met] = [formatNumber(daysWalked), formatNumber(goalsMet)];
   const steps = bestDay?.steps ?? 0;
   const [date, count] = [bestDay && dayAndMonth(bestDay.date), formatNumber(steps)];
-  return [
+  return joinSentences([
     isYear(period)
       ? t`A wheel with a spoke for each day, longer for more steps.`
       : t`A trail with a stone for each day, larger for more steps.`,
@@ -110,7 +116,5 @@ export function describeDays({ period, daysWalked, goalsMet, bestDay }: Recap) {
         one: `The best was ${date}, with ${count} step.`,
         other: `The best was ${date}, with ${count} steps.`,
       }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
 }

@@ -4,7 +4,7 @@ import { STARS_IN_THE_SKY, chartOf, type Constellation } from '@/game/sky/conste
 import { skyAt } from '@/game/sky/nightSky';
 import { landOfStage } from '@/game/trail/places';
 import type { DateKey } from '@/types/time';
-import { formatDate, formatNumber } from '@/utils/format';
+import { formatDate, formatNumber, joinSentences } from '@/utils/format';
 
 import { landName } from '../scene/sceneWords';
 
@@ -46,5 +46,5 @@ export function describeStars(constellation: Constellation, dates: readonly stri
   const stars = chartOf(constellation).stars.flatMap((star, index) =>
     describeStar(star.name, index + 1, dates[index]),
   );
-  return [t`The stars of ${name}.`, ...stars].join(' ');
+  return joinSentences([t`The stars of ${name}.`, ...stars]);
 }

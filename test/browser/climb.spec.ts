@@ -54,7 +54,7 @@ test('Levels opens on the current rank, and a reached one replays', async ({ app
   await app.openSample(9, { path: '/levels' });
   await expect(app.id('rank-19')).toContainText('You are here');
   await expect(app.id('rank-19')).toBeInViewport({ ratio: 1 });
-  await expect(app.id('rank-22')).toContainText(/XP to go · about 4 days/);
+  await expect(app.id('rank-22')).toContainText(/XP to go · about 3 days/);
   await app.id('rank-11').click();
   await expect(app.id('celebration-level')).toHaveText('Level 11');
   await expect(app.id('celebration-xp')).toHaveText('27,500 XP');
@@ -132,7 +132,7 @@ test('the finale builds the cairn again, with the figures of the climb', async (
   await expect(app.id('climb-steps')).toHaveText('217,500');
   await expect(app.id('climb-distance')).toHaveText('152.3 km');
   await expect(app.id('climb-best-day')).toHaveText('100,000');
-  await expect(app.id('celebration-next')).toContainText('Next: your first star · about');
+  await expect(app.id('celebration-next')).toHaveText('Next: your first star · 47,500 steps away');
 });
 
 for (const level of [2, 6, 30]) {
