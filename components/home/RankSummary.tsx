@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 6,
   },
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
 });

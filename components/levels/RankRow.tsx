@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 4,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, maxWidth: '100%' },
   replay: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });
