@@ -7,7 +7,7 @@ import { useHealth } from '@/hooks/counting/useHealth';
 import type { OpenedDay } from '@/hooks/day/useDay';
 import type { DayRecord, PassOver } from '@/types/day';
 import type { DiarySource } from '@/types/diary';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, joinSentences } from '@/utils/format';
 import { sum } from '@/utils/numbers';
 import { translated } from '@/utils/translated';
 import { UNREAD_CAUSES } from '@/utils/unreadCauses';
@@ -72,7 +72,7 @@ export function DayNotes({ day: { outcome, unread, source, record } }: DayNotesP
         <Banner
           icon="help-circle"
           title={record?.counted.steps ? t`Not read in full` : t`Not read`}
-          text={[t`Steps may be missing.`, UNREAD_CAUSES[unread]].join(' ')}
+          text={joinSentences([t`Steps may be missing.`, UNREAD_CAUSES[unread]])}
         >
           <HealthOffer />
         </Banner>
@@ -97,10 +97,10 @@ export function DayNotes({ day: { outcome, unread, source, record } }: DayNotesP
           tint="card"
           icon="play-skip-forward"
           title={t`Passed over`}
-          text={[
+          text={joinSentences([
             PASS_OVERS[passOver],
             t`A streak goes on across up to seven such days in a row.`,
-          ].join(' ')}
+          ])}
         />
       )}
       {record && takenOff > 0 && (

@@ -8,7 +8,7 @@ import { HealthOffer } from '@/components/counting/HealthOffer';
 import { useEngine } from '@/hooks/common/useEngine';
 import { useShortfall } from '@/hooks/duels/useShortfall';
 import type { Duel } from '@/types/duel';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, joinSentences } from '@/utils/format';
 
 interface ShortTotalProps {
   duel: Duel;
@@ -24,7 +24,7 @@ export function ShortTotal({ duel, onAccept }: ShortTotalProps) {
     <Banner
       icon="warning"
       title={t`Your total may be short`}
-      text={[lacks, t`Once you go on, your total can’t change.`].join(' ')}
+      text={joinSentences([lacks, t`Once you go on, your total can’t change.`])}
       testID="duel-short"
     >
       {isInGap && <HealthOffer />}

@@ -2,7 +2,7 @@ import { msg, plural, t } from '@lingui/core/macro';
 
 import type { Health } from '@/services/health/Health';
 import type { HealthOutcome } from '@/stores/state';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, joinSentences } from '@/utils/format';
 import { translated } from '@/utils/translated';
 
 type Kind = Health['kind'];
@@ -25,7 +25,8 @@ export function describeHealthOutcome(outcome: Exclude<HealthOutcome, 'unsaved'>
   if (outcome === 'needsUpdate') return t`${health} has to be installed or updated first.`;
   if (outcome === 'failed') return t`${health} didn’t answer. Try again.`;
   if (outcome === 0) return t`All the steps in ${health} were counted already.`;
-  if (outcome === 'empty') return [t`${health} had no steps to add.`, HOW_TO_ALLOW[kind]].join(' ');
+  if (outcome === 'empty')
+    return joinSentences([t`${health} had no steps to add.`, HOW_TO_ALLOW[kind]]);
   const count = formatNumber(outcome);
   return plural(outcome, {
     one: `${count} step was added from ${health}.`,

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { lostTime } from '@/game/counting/gaps';
 import type { AppState } from '@/stores/state';
 import type { Ledger } from '@/types/ledger';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, joinSentences } from '@/utils/format';
 import { formatInstant } from '@/utils/formatTime';
 
 import { describeGaps } from './describeGaps';
@@ -84,7 +84,9 @@ export function useCountingFacts(): { question: string; answer: string }[] {
     ...(isAvailable ? [watch] : []),
     {
       question: t`Which days could not be read?`,
-      answer: unread ? [unread, t`Those days keep what was already counted.`].join(' ') : t`None.`,
+      answer: unread
+        ? joinSentences([unread, t`Those days keep what was already counted.`])
+        : t`None.`,
     },
   ];
 }

@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 
 import { earlierStepsOnOffer, myStepsIn, unreadDays } from '@/game/duels/myTotal';
 import type { Duel } from '@/types/duel';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, joinSentences } from '@/utils/format';
 
 import { useAppState } from '../common/useEngine';
 import { describeGaps } from '../counting/describeGaps';
@@ -25,7 +25,7 @@ export const useShortfall = (duel: Duel) =>
         other: `It leaves out the ${count} steps above.`,
       });
     return {
-      lacks: [describeGaps(unread, walker.today.date), leftOut].filter(Boolean).join(' '),
+      lacks: joinSentences([describeGaps(unread, walker.today.date), leftOut]),
       total: myStepsIn(duel, walker),
       isInGap: unread.some(({ cause }) => cause !== 'late'),
       mayBeInBackup: causes.has('betweenPhones'),
