@@ -32,7 +32,7 @@ export function HonourCard({ run }: HonourCardProps) {
       icon="trophy"
       title={describeRun(run.days, isBest)}
       text={t({
-        message: `${dates} · Every step of it is yours to keep.`,
+        message: `${dates} · Every step is yours.`,
         comment: 'Kind words about a streak that has ended.',
       })}
       onClose={() => cards.noteRunHonoured(run.last)}

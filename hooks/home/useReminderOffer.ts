@@ -10,6 +10,7 @@ export function useReminderOffer() {
     ({ walker, game, lastVisit, notifications, readProblem }) =>
       !readProblem && notifications !== 'denied' && areRemindersToOffer(walker, game, lastVisit),
   );
+  const isOn = useAppState(({ walker }) => walker.profile.remindersOn);
   const { run, isBusy, outcome, reset } = useAction(async () => {
     if (!(await reminders.setOn(true))) return 'unsaved';
     void cards.noteRemindersOffered();
@@ -21,7 +22,8 @@ export function useReminderOffer() {
     void cards.noteRemindersOffered();
   }
 
-  return isDue || isBusy || outcome ? { accept: run, outcome, close } : null;
+  const hasAnswer = outcome === 'unsaved' || (outcome === 'on' && isOn);
+  return isDue || isBusy || hasAnswer ? { accept: run, outcome, close } : null;
 }
 
 export type ReminderOffer = NonNullable<ReturnType<typeof useReminderOffer>>;

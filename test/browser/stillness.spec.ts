@@ -15,7 +15,9 @@ function watchButtons() {
   window.framesSeen = 0;
   const placeOf = (button) => {
     const { x, y, width, height } = button.getBoundingClientRect();
-    return `${button.dataset.testid ?? ''} ${[x, y, width, height].map(Math.round)}`;
+    const id = button.dataset.testid ?? '';
+    // The figure walks along the trail by the steps taken since the last visit.
+    return `${id} ${[id === 'walker-figure' ? 0 : x, y, width, height].map(Math.round)}`;
   };
   addEventListener('DOMContentLoaded', () => {
     const ticker = document.body.appendChild(document.createElement('div'));
