@@ -15,22 +15,13 @@ export const stillUnread = (walker: Walker) =>
   gapsIn(walker, { from: walker.ledger.readAt, to: Infinity });
 
 export function makeBackup(walker: Walker): Backup {
-  const { profile, progress, completions, badges, duels, diary, ledger } = walker;
+  const { profile, progress, completions, badges, duels, diary } = walker;
+  const { countingSince, seenAt: savedAt } = walker.ledger;
   const { zones, read, unzoned, lapses, toldUntil, falls } = walker.timeline;
-  const thisInstall = { from: ledger.countingSince, to: ledger.seenAt };
-  const installs = joined([...walker.timeline.installs, thisInstall]);
-  return {
-    profile,
-    progress,
-    completions,
-    badges,
-    duels,
-    diary,
-    savedAt: ledger.seenAt,
-    countingSince: ledger.countingSince,
-    days: allDays(walker),
-    timeline: { zones, read, unzoned, installs, lapses, toldUntil, falls },
-  };
+  const installs = joined([...walker.timeline.installs, { from: countingSince, to: savedAt }]);
+  const timeline = { zones, read, unzoned, installs, lapses, toldUntil, falls };
+  const counted = { savedAt, countingSince, days: allDays(walker), timeline };
+  return { profile, progress, completions, badges, duels, diary, ...counted };
 }
 
 export function summariseBackup(backup: Backup) {

@@ -1,6 +1,6 @@
 import { DEFAULT_PREFERENCES } from '@/config/settings';
 import type { Backup } from '@/types/backup';
-import type { Boost, Profile, Progress, WalkSettings, Walker } from '@/types/walker';
+import type { Awards, Boost, Profile, Progress, WalkSettings, Walker } from '@/types/walker';
 
 import { summariseBackup } from './makeBackup';
 import { mergeDays } from './mergeDays';
@@ -39,18 +39,15 @@ function takeSettings(walker: Walker, saved: Profile, defaults: WalkSettings) {
   const days = allDays(walker).map((day) => {
     const taken = forUntouched(settingsOf(day), savedSettings, settingsOf(defaults));
     const isInItsTime = day.date >= saved.createdAt.slice(0, 10) || !day.isClosed;
-    return isInItsTime
-      ? revise(day, { ...taken, startingGoal: taken.dailyGoal ?? day.startingGoal })
-      : day;
+    const startingGoal = taken.dailyGoal ?? day.startingGoal;
+    return isInItsTime ? revise(day, { ...taken, startingGoal }) : day;
   });
-  const untouched = forUntouched<Partial<Profile>>(profile, saved, {
-    ...defaults,
-    ...DEFAULT_PREFERENCES,
-  });
+  const asInstalled = { ...defaults, ...DEFAULT_PREFERENCES };
+  const untouched = forUntouched<Partial<Profile>>(profile, saved, asInstalled);
   return { profile: { ...profile, ...untouched, id: saved.id, createdAt }, days };
 }
 
-function mergeProgress({ progress: held, ledger, completions }: Walker, backup: Backup): Progress {
+function mergeProgress({ progress: held, ledger }: Walker, backup: Backup, won: Awards): Progress {
   const saved = backup.progress;
   const isNewBoost = ({ from }: Boost) =>
     from <= ledger.seenAt && !held.boosts.some((boost) => boost.from === from);
@@ -63,11 +60,7 @@ function mergeProgress({ progress: held, ledger, completions }: Walker, backup: 
     lastSaverUsedDate: later(held.lastSaverUsedDate, saved.lastSaverUsedDate),
     lastReminderAt: later(held.lastReminderAt, saved.lastReminderAt),
     lastBackupAt: later(held.lastBackupAt, Math.min(backup.savedAt, ledger.seenAt)),
-    winningDays: joinWinningDays(
-      held.winningDays,
-      saved.winningDays,
-      joinAwards(completions, backup.completions),
-    ),
+    winningDays: joinWinningDays(held.winningDays, saved.winningDays, won),
     boosts: [
       ...saved.boosts.filter(isNewBoost).slice(-BOOSTS_PER_DAY),
       ...held.boosts.slice(-2 * BOOSTS_PER_DAY),
@@ -79,21 +72,20 @@ function mergeProgress({ progress: held, ledger, completions }: Walker, backup: 
 export function mergeBackup(walker: Walker, backup: Backup, defaults: WalkSettings): Walker {
   const { profile, days } = takeSettings(walker, backup.profile, defaults);
   // The steps from before a later start are now inside the walker's own time.
-  const [own, saved] = [walker, backup].map(({ profile: { createdAt }, duels }) =>
-    createdAt === profile.createdAt ? duels : duels.map((duel) => ({ ...duel, earlierSteps: 0 })),
-  );
-  const earlierStepsAnswer =
-    profile.createdAt === walker.profile.createdAt
-      ? walker.progress.earlierStepsAnswer
-      : (backup.progress.earlierStepsAnswer ?? 'declined');
+  const hasStart = (side: Walker | Backup) => side.profile.createdAt === profile.createdAt;
+  const duelsOf = (side: Walker | Backup) =>
+    hasStart(side) ? side.duels : side.duels.map((duel) => ({ ...duel, earlierSteps: 0 }));
+  const savedAnswer = backup.progress.earlierStepsAnswer ?? 'declined';
+  const earlierStepsAnswer = hasStart(walker) ? walker.progress.earlierStepsAnswer : savedAnswer;
+  const completions = joinAwards(walker.completions, backup.completions);
   const merged: Walker = {
     ...withAllDays(walker, mergeDays(walker, days, backup)),
     profile,
-    progress: { ...mergeProgress(walker, backup), earlierStepsAnswer },
+    progress: { ...mergeProgress(walker, backup, completions), earlierStepsAnswer },
     diary: joinDiaries(walker.diary, backup.diary),
-    completions: joinAwards(walker.completions, backup.completions),
+    completions,
     badges: joinAwards(walker.badges, backup.badges),
-    duels: mergeDuels(own ?? [], saved ?? []),
+    duels: mergeDuels(duelsOf(walker), duelsOf(backup)),
   };
   return rebuildAwards(mergeTimeline(merged, backup));
 }

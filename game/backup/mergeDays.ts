@@ -4,12 +4,11 @@ import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { countedTimeOf, ownTimeOf } from './mergeTimeline';
-import { slotsOver, timeAround, timeOn, zoneAt, type ZoneLog } from '../clock/zoneLog';
+import { disputedIn, slotsOver, timeAround, timeOn, type ZoneLog } from '../clock/zoneLog';
 import { atLeast, hasExactHours, tallyOf, withMore } from '../counting/tally';
 import { latestCorrections } from '../days/corrections';
 import { plus } from '../days/count';
 import { hourOf, revise, settingsOf } from '../days/day';
-import { offsetAt } from '../time/calendar';
 import { holesIn, inBoth } from '../time/ranges';
 
 /** One phone's count of a day, and the time in which it was counting. */
@@ -32,27 +31,20 @@ function withUnseen(walker: Walker, side: Side, other: Side): Tally {
   return hasExactHours(other.tally) ? withMore(side.tally, all.filter(isUnseen)) : side.tally;
 }
 
-/** The time in which two logs name zones whose clocks differ. */
-function disagreementOf(a: ZoneLog, b: ZoneLog) {
-  const changes = [...a, ...b].map(({ from }) => from).sort((one, other) => one - other);
-  return changes
-    .map((from, index) => ({ from, to: changes[index + 1] ?? Infinity }))
-    .filter(({ from }) => offsetAt(from, zoneAt(a, from)) !== offsetAt(from, zoneAt(b, from)));
-}
-
 /** `walker` is as before the restore, and `held` its days with the settings that they now take. */
 export function mergeDays(walker: Walker, held: readonly Day[], backup: Backup): Day[] {
   const [zones, savedZones] = [walker.timeline.zones, backup.timeline.zones];
   const [ownTime, savedTime] = [ownTimeOf(walker), countedTimeOf(backup.timeline)];
   const sharedTime = inBoth(ownTime, savedTime);
-  const disputed = inBoth(sharedTime, disagreementOf(zones, savedZones));
+  const disputed = sharedTime.flatMap((time) => disputedIn(time, zones, savedZones));
 
   function mergeCounts(own: Tally, saved: Tally): Tally {
-    const isForeign = disputed.length > 0 && inBoth(timeOn(zones, own.date), disputed).length > 0;
-    const theirs = isForeign ? { ...saved, hasForeignHours: true } : saved;
-    if (holesIn(sharedTime, timeAround(own.date)).length === 0) return atLeast(own, theirs);
+    const isDisputed = (log: ZoneLog) => inBoth(timeOn(log, own.date), disputed).length > 0;
+    const isForeign = disputed.length > 0 && [zones, savedZones].some(isDisputed);
+    if (isForeign) return atLeast(own, { ...saved, hasForeignHours: true });
+    if (holesIn(sharedTime, timeAround(own.date)).length === 0) return atLeast(own, saved);
     const a = { tally: own, time: inBoth(timeOn(zones, own.date), ownTime) };
-    const b = { tally: theirs, time: inBoth(timeOn(savedZones, own.date), savedTime) };
+    const b = { tally: saved, time: inBoth(timeOn(savedZones, own.date), savedTime) };
     return atLeast(withUnseen(walker, a, b), withUnseen(walker, b, a));
   }
 

@@ -4,10 +4,11 @@ import type { SavedTimeline } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
 
 import { excuseTravel, logMove } from '../clock/travel';
-import { loggedDateAt, zoneAt, type ZoneLog } from '../clock/zoneLog';
+import { loggedDateAt, spliceZones, zoneAt } from '../clock/zoneLog';
 import { askAfresh, withLedger, withTimeline } from '../counting/ledger';
 import { excuseDays, withCut, withReadTime } from '../counting/readTime';
-import { holdsInstant, joined, within, without } from '../time/ranges';
+import { DAY } from '../time/calendar';
+import { joined, within, without } from '../time/ranges';
 
 /** The time that a backup's steps can be from. */
 export const countedTimeOf = ({ read, installs }: SavedTimeline) => joined([...read, ...installs]);
@@ -15,18 +16,6 @@ export const countedTimeOf = ({ read, installs }: SavedTimeline) => joined([...r
 /** The same for this phone. */
 export const ownTimeOf = ({ timeline, ledger }: Walker) =>
   joined([...countedTimeOf(timeline), { from: ledger.countingSince, to: Infinity }]);
-
-/** One log in the time that is `taken`, and another in the rest. */
-function spliceZones(saved: ZoneLog, taken: readonly TimeRange[], own: ZoneLog) {
-  const changes = [...saved, ...own].map(({ from }) => from);
-  return [...new Set([...changes, ...taken.flatMap(({ from, to }) => [from, to])])]
-    .sort((a, b) => a - b)
-    .map((from) => {
-      const log = taken.some((range) => holdsInstant(range, from)) ? saved : own;
-      return { from, zone: zoneAt(log, from) };
-    })
-    .filter(({ zone }, index, all) => zone !== all[index - 1]?.zone);
-}
 
 /** The backup's zones hold wherever this phone has filed no steps, up to the time when it next did. */
 function mergeZones(walker: Walker, { timeline: saved, savedAt }: Backup, ownTime: TimeRange[]) {
@@ -64,16 +53,17 @@ export function mergeTimeline(walker: Walker, backup: Backup): Walker {
       ...without(saved.unzoned, without(ownTime, own.unzoned)),
     ]),
     lapses: [...saved.lapses.filter(({ until }) => until < ownFrom), ...between, ...own.lapses],
+    barred: without(own.barred, [everything]),
     toldUntil: Math.max(own.toldUntil, saved.toldUntil),
     falls: [...new Map([...saved.falls, ...own.falls].map((fall) => [fall.from, fall])).values()],
   });
-  const read = joined([...own.read, ...within(saved.read, { from: 0, to: ledger.seenAt })]);
-  const merged = withReadTime(mergeZones(joint, backup, ownTime), read, [everything]);
+  const savedRead = without(saved.read, [{ from: ledger.seenAt, to: savedAt }]);
+  const merged = withReadTime(mergeZones(joint, backup, ownTime), savedRead, [everything]);
 
   const lastDate = loggedDateAt(merged.timeline.zones, savedAt);
   const lastDay = backup.days.findLast(({ date }) => date === lastDate);
-  const filed = withLedger(merged, { filedUntil: Math.max(ledger.filedUntil, savedAt) });
+  const filed = withLedger(merged, { filedUntil: Math.max(merged.ledger.filedUntil, savedAt) });
   // Under a clock that has gone back, the day may hold steps from after the backup's instant.
-  const isCut = lastDay && !saved.read.some((range) => holdsInstant(range, savedAt));
+  const isCut = lastDay && within(saved.read, { from: savedAt, to: savedAt + DAY }).length === 0;
   return excuseChangeOfPhones(isCut ? withCut(filed, { ...lastDay, at: savedAt }) : filed, backup);
 }

@@ -6,14 +6,14 @@ import type { Walker } from '@/types/walker';
 import { loggedDateAt } from './zoneLog';
 import { withAwardsFrom } from '../awards/awards';
 import { askAfresh, memoryOf, startOf, withTimeline } from '../counting/ledger';
-import { excuseDays, markUnread } from '../counting/readTime';
+import { excuseDays, markUnread, noteUnreadTime, withReadTime } from '../counting/readTime';
 import { withMore } from '../counting/tally';
 import { totalOf } from '../days/count';
 import { revise } from '../days/day';
 import { allDays, changeDays, dayOn, firstDateOf, withAllDays } from '../days/pastDays';
 import { reopenUnfinishedDuels } from '../duels/duel';
 import { DAY, HOUR, dateAt, datesFrom, shiftDate } from '../time/calendar';
-import { joined, widened, within, without } from '../time/ranges';
+import { inBoth, joined, widened, within, without } from '../time/ranges';
 
 const WEEK = 7 * DAY;
 const FALLS_KEPT = 12;
@@ -28,10 +28,11 @@ export function noteFall(walker: Walker, from: Instant): Walker {
   const excused = week.filter(
     (date) => date >= firstDateOf(walker) && !dayOn(walker, date)?.excuse,
   );
+  // Until an iPhone has said which hours hold steps from before onboarding, all of them may.
+  const earliest = walker.ledger.installId ? start : start - WEEK;
   const fallen = withTimeline(askAfresh(reopenUnfinishedDuels(walker)), {
     falls: [...falls, { from, to, backAt: null, isUndone: false, excused }].slice(-FALLS_KEPT),
-    // Until history has said which hours hold steps from before onboarding, all of them may.
-    barred: joined([...barred, { from: Math.max(to, start - WEEK), to: start }]),
+    barred: joined([...barred, { from: Math.max(to, earliest), to: start }]),
     move: null,
   });
   return excuseDays(fallen, week, 'clock');
@@ -65,22 +66,25 @@ export function timeLeftBehind(walker: Walker): TimeRange[] {
   return within(around, { from: walker.ledger.seenAt, to: Infinity });
 }
 
-/** Of the barred time that history was asked about before it came, the empty hours are let go. */
-export function barEarlierSteps(walker: Walker, ahead: TimeRange[], points: StepPoint[]): Walker {
-  const walked = ahead.length > 0 ? points.filter(({ steps }) => steps > 0) : [];
-  return withTimeline(walker, { barred: without(walker.timeline.barred, without(ahead, walked)) });
+/** Of the time that history was asked about before it came, the steps are read and the rest let go. */
+export function noteStepsAhead(walker: Walker, ahead: TimeRange[], points: StepPoint[]): Walker {
+  if (ahead.length === 0) return walker;
+  const walked = points.filter(({ steps }) => steps > 0);
+  const barred = without(walker.timeline.barred, without(ahead, walked));
+  return withReadTime(withTimeline(walker, { barred }), inBoth(ahead, walked));
 }
 
 /** Once a fall to before the start is undone, what was walked under that clock goes to today. */
-export function gatherMisdatedSteps(walker: Walker): Walker {
-  const [{ falls, zones, unzoned }, start] = [walker.timeline, startOf(walker)];
-  const first = loggedDateAt(zones, start - (unzoned.length > 0 ? DAY : 0));
-  if (!falls.some(({ to }) => to < start) || firstDateOf(walker) >= first) return walker;
+export function gatherMisdatedSteps(walker: Walker, fallenStart: Instant): Walker {
+  const [{ zones, unzoned }, start] = [walker.timeline, startOf(walker)];
+  if (start === fallenStart) return walker;
 
+  const first = loggedDateAt(zones, start - (unzoned.length > 0 ? DAY : 0));
   const days = allDays(walker);
   const count = totalOf(days.filter(({ date }) => date < first).map(({ counted }) => counted));
   // No source has these steps under today's date, so they go where it is least likely to have any.
   const today = revise(walker.today, withMore(walker.today, [{ hour: 3, count }]));
   const kept = days.filter(({ date }) => date >= first);
-  return withAwardsFrom(withAllDays(walker, [...kept, today]), first);
+  const gathered = withAwardsFrom(withAllDays(walker, [...kept, today]), first);
+  return noteUnreadTime(gathered, { first, last: first });
 }

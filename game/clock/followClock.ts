@@ -1,10 +1,10 @@
-import type { DateKey, LocalTime } from '@/types/time';
+import type { DateKey, LocalTime, TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { noteAdvance, noteFall } from './falls';
 import { DISRUPTION, excuseTravel, logMove } from './travel';
-import { zoneAt } from './zoneLog';
-import { withLedger } from '../counting/ledger';
+import { spliceZones, zoneAt } from './zoneLog';
+import { withLedger, withTimeline } from '../counting/ledger';
 import { noteUnreadTime } from '../counting/readTime';
 import { withSettings } from '../days/day';
 import { daysOf, pastDaysOf, withOpenDate } from '../days/pastDays';
@@ -28,13 +28,14 @@ function openDate(before: Walker, date: DateKey): Walker {
   return noteUnreadTime({ ...walker, today }, { first: before.today.date, last: date });
 }
 
-function followZone(walker: Walker, last: LocalTime, time: LocalTime): Walker {
-  const { zones, read } = walker.timeline;
-  const excused = last.zone === time.zone ? walker : excuseTravel(walker, last, time);
-  if (zoneAt(zones, time.now) === time.zone) return excused;
-  // Time that the clock passes again keeps the zone by which its steps were filed.
-  if (read.some((range) => holdsInstant(range, time.now))) return excused;
-  return logMove(excused, { from: last.now, to: time.now }, time.zone);
+/** Time that a wrong clock has `read` before keeps the zone by which its steps were filed. */
+function followZone(walker: Walker, read: TimeRange[], last: LocalTime, time: LocalTime): Walker {
+  const [{ zones }, { now, zone }] = [walker.timeline, time];
+  const excused = last.zone === zone ? walker : excuseTravel(walker, last, time);
+  if (zoneAt(zones, now) === zone || read.some((range) => holdsInstant(range, now))) return excused;
+  const from = Math.max(last.now, read.findLast(({ to }) => to <= now)?.to ?? 0);
+  const moved = logMove(excused, { from, to: now }, zone);
+  return withTimeline(moved, { zones: spliceZones(zones, read, moved.timeline.zones) });
 }
 
 /** Brings the walker to what the clock shows, forward or back. It reads no steps, so it never waits. */
@@ -50,5 +51,5 @@ export function followClock(before: Walker, time: LocalTime): Walker {
   if (date !== walker.today.date) walker = openDate(walker, date);
   if (now <= last.now - DISRUPTION) walker = noteFall(walker, last.now);
   else if (walker.timeline.falls.length > 0) walker = noteAdvance(walker, last.now);
-  return followZone(walker, last, time);
+  return followZone(walker, before.timeline.read, last, time);
 }

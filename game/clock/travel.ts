@@ -4,8 +4,7 @@ import type { Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
 import { slotsIn, zoneAt } from './zoneLog';
-import { withTimeline } from '../counting/ledger';
-import { excuseDays } from '../counting/readTime';
+import { excuseDays, reviseTime } from '../counting/readTime';
 import { DAY, HOUR, dateAt, hourAt, isNight, offsetAt } from '../time/calendar';
 import { lengthOf, overlap } from '../time/ranges';
 
@@ -29,7 +28,7 @@ export function logMove(walker: Walker, { from, to }: TimeRange, zone: string): 
   // A phone takes its new zone on landing, so the steps just before a look are the walk off the plane.
   const move = to - earliest > HOUR ? { from: earliest, to } : null;
   const entry = { from: move ? to : Math.min(earliest, to), zone };
-  return withTimeline(walker, { zones: [...before, entry, ...after], move });
+  return reviseTime(walker, { zones: [...before, entry, ...after], move }, [{ from, to }]);
 }
 
 /** Puts the move at the hour that leaves the fewest steps at night, and of several at the latest. */
@@ -47,5 +46,5 @@ export function placeMove(walker: Walker, found: readonly StepPoint[]): Walker {
     if (nightSteps <= best.nightSteps) best = { at: slot.to, nightSteps };
   }
   const placed = zones.map(({ from, zone }) => ({ from: from === move.to ? best.at : from, zone }));
-  return withTimeline(walker, { zones: placed, move: null });
+  return reviseTime(walker, { zones: placed, move: null }, [move]);
 }

@@ -3,8 +3,8 @@ import type { DateKey, DateRange, Instant, TimeRange } from '@/types/time';
 import type { ZoneEntry } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
 
-import { DAY, HOUR, clockHourAt, dateAt, wholeOf } from '../time/calendar';
-import { holdsInstant, joined, widened, within } from '../time/ranges';
+import { DAY, HOUR, clockHourAt, dateAt, offsetAt, wholeOf } from '../time/calendar';
+import { holdsInstant, inOrder, joined, widened, within, without } from '../time/ranges';
 
 export type ZoneLog = readonly ZoneEntry[];
 
@@ -23,6 +23,20 @@ function staysIn(zones: ZoneLog, range: TimeRange) {
   }));
   return within(stays, range);
 }
+
+/** One log in the time that is `taken`, and another in the rest. */
+export function spliceZones(one: ZoneLog, taken: readonly TimeRange[], other: ZoneLog) {
+  const rest = without([{ from: 0, to: Infinity }], taken).flatMap((time) => staysIn(other, time));
+  return inOrder([...taken.flatMap((time) => staysIn(one, time)), ...rest])
+    .filter(({ zone }, index, all) => zone !== all[index - 1]?.zone)
+    .map(({ from, zone }) => ({ from, zone }));
+}
+
+/** The time in a range for which two logs name zones whose clocks differ. */
+export const disputedIn = (range: TimeRange, one: ZoneLog, other: ZoneLog) =>
+  staysIn(one, range)
+    .flatMap((stay) => staysIn(other, stay))
+    .filter(({ from, zone }) => offsetAt(from, zone) !== offsetAt(from, zoneAt(one, from)));
 
 /** The earliest and the latest date in a range, which after a flight west need not be at its ends. */
 export function loggedDatesOf(zones: ZoneLog, range: TimeRange): DateRange {
@@ -66,7 +80,7 @@ export function slotsOver(walker: Walker, ranges: readonly TimeRange[]): Slot[] 
   const slots: Slot[] = [];
   let laidUntil = -Infinity;
   for (const { from, to } of ranges) {
-    while (Math.max(from, laidUntil) < to) {
+    while (laidUntil < to && from < to) {
       const slot = slotFrom(walker, Math.max(from, laidUntil));
       slots.push(slot);
       laidUntil = slot.to;

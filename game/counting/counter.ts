@@ -92,7 +92,9 @@ export function takeCounter(before: Walker, reading: CounterReading): Walker {
   const isNew = rest > 0 && isPossible(rest, elapsed);
   const spread = isNew ? spreadLump(walker, { ...lump, steps: rest }) : walker;
 
-  const covered = { from: hasRestarted ? from : Math.min(from, last.answeredAt), to: now };
+  // A clock that leapt by days passed no time that could be read.
+  const isBroken = hasRestarted || from - last.answeredAt > DAY;
+  const covered = { from: isBroken ? from : Math.min(from, last.answeredAt), to: now };
   const read = markRead(spread, [covered]);
   // The live sensor may be a few steps ahead. More than that is another device's walk.
   const stepsAhead = rest < 0 && -rest <= LARGEST_BATCH && !hasRestarted ? -rest : 0;

@@ -5,7 +5,7 @@ import type { Walker } from '@/types/walker';
 import { askAfresh, memoryOf, startOf } from './ledger';
 import { markRead } from './readTime';
 import { raiseDay, totalOnly } from './tally';
-import { zoneAt } from '../clock/zoneLog';
+import { loggedDateAt, zoneAt } from '../clock/zoneLog';
 import { addToDiary } from '../days/diary';
 import { dayOrBlank } from '../days/pastDays';
 import { withoutMorning } from '../duels/myTotal';
@@ -26,9 +26,8 @@ export function planEarlierSteps(walker: Walker) {
 
 function morningOf(walker: Walker) {
   const to = startOf(walker);
-  const zone = zoneAt(walker.timeline.zones, to);
-  const date = dateAt(to, zone);
-  return { date, from: startOfDate(date, zone), to };
+  const date = loggedDateAt(walker.timeline.zones, to);
+  return { date, from: startOfDate(date, zoneAt(walker.timeline.zones, to)), to };
 }
 
 export function earlierStepsOf(walker: Walker, totals: readonly Tally[]): EarlierSteps | null {

@@ -14,15 +14,12 @@ import { lengthOf } from '../time/ranges';
 export function gapsIn(walker: Walker, range: TimeRange): Gap[] {
   const { zones, lapses } = walker.timeline;
   const waiting = walker.ledger.lostAccess ? 'accessOff' : 'late';
-  return unreadIn(walker, range)
-    .map((time): Gap => {
-      const cause = lapses.find(({ until }) => until > time.from)?.cause ?? waiting;
-      return { ...time, ...loggedDatesOf(zones, time), cause };
-    })
-    .filter(
-      (gap) =>
-        lengthOf(gap) >= HOUR || recordsIn(walker, gap).some((day) => passOverOf(day) === 'unread'),
-    );
+  return unreadIn(walker, range).flatMap((time) => {
+    const cause = lapses.find(({ until }) => until > time.from)?.cause ?? waiting;
+    const gap: Gap = { ...time, ...loggedDatesOf(zones, time), cause };
+    const isLong = lengthOf(gap) >= HOUR;
+    return isLong || recordsIn(walker, gap).some((day) => passOverOf(day) === 'unread') ? gap : [];
+  });
 }
 
 /** The gaps from some time on that the phone will not fill any more. */
@@ -31,8 +28,7 @@ export const lostTime = (walker: Walker, from = -Infinity) =>
 
 /** Less than a day between two phones is no news, and a phone's restarts are news only once. */
 export function untoldGaps(walker: Walker) {
-  const { toldUntil } = walker.timeline;
-  return lostTime(walker, toldUntil).filter(({ cause, ...time }) =>
+  return lostTime(walker, walker.timeline.toldUntil).filter(({ cause, ...time }) =>
     cause === 'restarted'
       ? !walker.progress.wereRestartsExplained
       : cause !== 'betweenPhones' || lengthOf(time) >= DAY,

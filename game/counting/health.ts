@@ -26,13 +26,14 @@ export function switchHealth(walker: Walker, isOn: boolean): Walker {
   return withLedger(withProgress(walker, { isHealthNewsDue: false }), { health });
 }
 
-/** The dates in a range that have no steps, and that no flight or wrong clock emptied. */
+/** The dates wholly in a range that have no steps, and that no flight or wrong clock emptied. */
 function emptyTimeIn(walker: Walker, range: TimeRange) {
-  const dates = loggedDatesOf(walker.timeline.zones, range);
+  const { zones } = walker.timeline;
+  const dates = loggedDatesOf(zones, range);
   const used = recordsIn(walker, dates).filter((day) => day.counted.steps > 0 || day.excuse);
   const usedDates = new Set(used.map(({ date }) => date));
   const empty = datesIn(dates).filter((date) => !usedDates.has(date));
-  return empty.flatMap((date) => inBoth(timeOn(walker.timeline.zones, date), [range]));
+  return empty.flatMap((date) => timeOn(zones, date)).filter((time) => liesIn(time, range));
 }
 
 /** The time for which Health is `allowed` to give steps, and the `ranges` of it to ask about now. */
@@ -79,9 +80,8 @@ export function talliesOfSource(walker: Walker, { allowed }: Plan, records: Step
   const points = trimPoints(usable, allowed);
   const timed = points.filter(isTimed);
   const whole = timed.length < points.length ? countBySlot(walker, points) : [];
-  const totals = [...groupBy(whole, ({ date }) => date)].map(([date, slots]) =>
-    totalOnly(date, stepsOf(slots)),
-  );
+  const byDate = groupBy(whole, ({ date }) => date);
+  const totals = [...byDate].map(([date, slots]) => totalOnly(date, stepsOf(slots)));
   const counts = withActiveMinutes(countBySlot(walker, timed), timed);
   return [...talliesOf(walker, counts), ...totals];
 }

@@ -7,8 +7,7 @@ import { withActiveMinutes } from './minutes';
 import { countBySlot, talliesOf, trimPoints, type SlotCount } from './points';
 import { cutAfterLastSteps, markRead } from './readTime';
 import { raiseDays } from './tally';
-import { barEarlierSteps, timeLeftBehind } from '../clock/falls';
-import { placeMove } from '../clock/travel';
+import { noteStepsAhead, timeLeftBehind } from '../clock/falls';
 import { slotsIn, wholeHoursOf } from '../clock/zoneLog';
 import { NO_COUNT } from '../days/count';
 import { DAY } from '../time/calendar';
@@ -34,7 +33,7 @@ export function cutIfForgotten(walker: Walker) {
 /** The slots to ask about, each with what history said of it last time. */
 export function planHours(walker: Walker) {
   const { seenAt: now, history } = walker.ledger;
-  const { revision, answers, move } = walker.timeline;
+  const { revision, answers } = walker.timeline;
   const isRoutine = history?.revision === revision;
   const [last, oldest] = [history?.answeredAt ?? now, now - memoryOf(walker)];
   const wanted = [
@@ -48,7 +47,7 @@ export function planHours(walker: Walker) {
     .map((slot) => ({ ...slot, steps: expected.get(slot.from) ?? 0 }));
 
   // After days away, the hours take many questions and a day's total only one, so those come first.
-  const isWaiting = ({ date }: Slot) => date >= firstWaitingDate(walker) && !move;
+  const isWaiting = ({ date }: Slot) => date >= firstWaitingDate(walker);
   const waitingDays = [...groupBy(slots.filter(isWaiting), ({ date }) => date)]
     .filter(([date]) => date < walker.today.date)
     .flatMap(([date, ofDate]) => joined(ofDate).map((time) => ({ ...time, date })));
@@ -61,12 +60,12 @@ const countsOf = (walker: Walker, points: readonly StepPoint[]) =>
 /** A new iPhone answers 0 for the time before it was unpacked, so only its first step proves more. */
 export function takeHours(before: Walker, { askedAt, slots }: Plan, points: StepPoint[]): Walker {
   const ahead = within(slots, { from: askedAt, to: Infinity });
-  const walker = placeMove(barEarlierSteps(before, ahead, points), points);
-  const { history, recorder } = walker.ledger;
+  const walker = noteStepsAhead(before, ahead, points);
   const firstStepAt = points.find(({ steps }) => steps > 0)?.from ?? Infinity;
-  const countingFrom = Math.min(history?.answeredAt ?? Infinity, firstStepAt);
-  const from = Math.max(countingFrom, recorder?.startedAt ?? 0, askedAt - memoryOf(walker));
-  const proven = within(slots, { from, to: askedAt });
+  const countingFrom = Math.min(walker.ledger.history?.answeredAt ?? Infinity, firstStepAt);
+  const { startedAt = 0 } = walker.ledger.recorder ?? {};
+  const heldFrom = Math.max(askedAt - memoryOf(walker), startedAt <= askedAt ? startedAt : 0);
+  const proven = within(slots, { from: Math.max(countingFrom, heldFrom), to: askedAt });
   const raised = raiseDays(walker, talliesOf(walker, countsOf(walker, points)));
   return withHistory(markRead(raised, proven), { answeredAt: askedAt });
 }

@@ -3,7 +3,6 @@ import type { Instant } from '@/types/time';
 
 import type { SlotCount } from './points';
 import { MINUTE } from '../time/calendar';
-import { lengthOf } from '../time/ranges';
 
 export const ACTIVE_MINUTE_STEPS = 60;
 
@@ -16,13 +15,12 @@ export const countActive = (stepsByMinute: Iterable<number>) =>
 /** Steps by minute. Each point's steps fall evenly over its time. */
 export function minutesOf(points: readonly StepPoint[]) {
   const minutes = new Map<number, number>();
-  for (const point of points) {
-    let given = 0;
-    for (let minute = minuteOf(point.from); given < point.steps; minute++) {
-      const part = Math.min(1, ((minute + 1) * MINUTE - point.from) / lengthOf(point));
-      const steps = Math.round(point.steps * part) - given;
-      minutes.set(minute, (minutes.get(minute) ?? 0) + steps);
-      given += steps;
+  for (const { from, to, steps } of points) {
+    for (let minute = minuteOf(from), given = 0; given < steps; minute++) {
+      const end = (minute + 1) * MINUTE;
+      const due = end >= to ? steps : Math.round((steps * (end - from)) / (to - from));
+      minutes.set(minute, (minutes.get(minute) ?? 0) + due - given);
+      given = due;
     }
   }
   return minutes;
@@ -33,9 +31,10 @@ export function withActiveMinutes<Part extends SlotCount>(slots: Part[], points:
   const timed = slots.map((slot) => ({ ...slot, count: { ...slot.count } }));
   let place = 0;
   minutesOf(points).forEach((steps, minute) => {
+    if (steps < ACTIVE_MINUTE_STEPS) return;
     while ((timed[place]?.to ?? Infinity) <= minute * MINUTE) place++;
     const count = timed[place]?.count;
-    if (count && steps >= ACTIVE_MINUTE_STEPS) count.activeMinutes++;
+    if (count) count.activeMinutes++;
   });
   return timed;
 }

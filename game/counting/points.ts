@@ -10,7 +10,7 @@ import { slotsOver } from '../clock/zoneLog';
 import { countOfSteps } from '../days/count';
 import { hourOf } from '../days/day';
 import { dayOn } from '../days/pastDays';
-import { lengthOf, overlap, within } from '../time/ranges';
+import { lengthOf, within } from '../time/ranges';
 
 /** One source's count for one slot. */
 export type SlotCount = Slot & HourCount;
@@ -32,8 +32,15 @@ export const trimPoints = (points: readonly StepPoint[], allowed: readonly TimeR
 
 type Share = Slot & { steps: number };
 
-/** What a slot's hour holds at its XP rate and on its side of any cut, beyond the shares so far. */
-function unexplainedIn(walker: Walker, slot: Slot, shares: readonly Share[]) {
+function splitByTime(point: StepPoint, touched: readonly Share[]) {
+  const byTime = apportion(point.steps, within(touched, point).map(lengthOf));
+  return touched.map((share, index) => ({ share, steps: byTime[index] ?? 0 }));
+}
+
+const kindOf = ({ date, hour, isBoosted }: Slot) => `${date} ${hour} ${isBoosted}`;
+
+/** What a slot's hour holds at its XP rate, up to any cut after it, beyond one source's shares. */
+function lackingIn(walker: Walker, slot: Slot, alike: readonly Share[] = []) {
   const cuts = walker.timeline.cuts.filter(({ date }) => date === slot.date);
   const before = cuts.findLast(({ at }) => at <= slot.from);
   const after = cuts.find(({ at }) => at > slot.from);
@@ -41,11 +48,9 @@ function unexplainedIn(walker: Walker, slot: Slot, shares: readonly Share[]) {
     const { steps, bonusXp } = hourOf(tally, slot.hour);
     return slot.isBoosted ? bonusXp : steps - bonusXp;
   };
-  const side = { from: before?.at ?? -Infinity, to: after?.at ?? Infinity };
-  const alike = shares.filter(
-    (each) => each.hour === slot.hour && each.isBoosted === slot.isBoosted && liesIn(each, side),
-  );
-  return atItsRate(after ?? dayOn(walker, slot.date)) - atItsRate(before) - stepsOf(alike);
+  const since = (from = -Infinity) => stepsOf(within(alike, { from, to: after?.at ?? Infinity }));
+  const said = Math.max(since(), atItsRate(before) + since(before?.at));
+  return Math.max(0, atItsRate(after ?? dayOn(walker, slot.date)) - said);
 }
 
 /**
@@ -54,7 +59,7 @@ function unexplainedIn(walker: Walker, slot: Slot, shares: readonly Share[]) {
  */
 export function countBySlot(walker: Walker, points: readonly StepPoint[]) {
   const shares = slotsOver(walker, points).map((slot): Share => ({ ...slot, steps: 0 }));
-  const crossing: [StepPoint, Share[]][] = [];
+  const crossing: { share: Share; steps: number }[][] = [];
   let first = 0;
   for (const point of points) {
     while ((shares[first]?.to ?? Infinity) <= point.from) first++;
@@ -62,24 +67,20 @@ export function countBySlot(walker: Walker, points: readonly StepPoint[]) {
     while ((shares[end]?.from ?? Infinity) < point.to) end++;
     const share = shares[first];
     if (share && end === first + 1) share.steps += point.steps;
-    else crossing.push([point, shares.slice(first, end)]);
+    else crossing.push(splitByTime(point, shares.slice(first, end)));
   }
+  for (const { share, steps } of crossing.flat()) share.steps += steps;
 
-  const byDate = groupBy(shares, ({ date }) => date);
-  for (const [point, touched] of crossing) {
-    let left = point.steps;
-    const give = (share: Share, wanted: number) => {
-      const steps = Math.min(left, Math.max(0, wanted));
-      share.steps += steps;
-      left -= steps;
-      return steps;
-    };
-    const covered = touched.map((share) =>
-      give(share, unexplainedIn(walker, share, byDate.get(share.date) ?? [])),
-    );
-    const lengths = touched.map((share) => overlap(share, point));
-    const byTime = apportion(point.steps, lengths);
-    touched.forEach((share, index) => give(share, (byTime[index] ?? 0) - (covered[index] ?? 0)));
+  const byKind = groupBy(shares, kindOf);
+  for (const parts of crossing) {
+    for (const part of parts) {
+      for (const { share } of parts.filter((other) => other !== part)) {
+        const steps = Math.min(part.steps, lackingIn(walker, share, byKind.get(kindOf(share))));
+        part.steps -= steps;
+        part.share.steps -= steps;
+        share.steps += steps;
+      }
+    }
   }
   return shares.map((share) => ({ ...share, count: countOfSteps(share.steps, share.isBoosted) }));
 }

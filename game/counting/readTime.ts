@@ -1,6 +1,6 @@
 import type { Excuse } from '@/types/day';
 import type { DateKey, DateRange, Instant, TimeRange } from '@/types/time';
-import type { Cut, LapseCause } from '@/types/timeline';
+import type { Cut, LapseCause, Timeline } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
@@ -9,14 +9,7 @@ import { tallyOf } from './tally';
 import { loggedDateAt, loggedDatesOf, timeAround, timeOn } from '../clock/zoneLog';
 import { MOST_DAYS_PASSED_OVER } from '../days/passOver';
 import { changeDays, dayOn, firstDateOf, recordsIn } from '../days/pastDays';
-import {
-  datesFrom,
-  datesIn,
-  earlierDate,
-  laterDate,
-  shiftDate,
-  wakingHoursOf,
-} from '../time/calendar';
+import { datesIn, earlierDate, laterDate, shiftDate, wakingHoursOf } from '../time/calendar';
 import { holesIn, joined, lengthOf, without } from '../time/ranges';
 
 const CUTS_KEPT = 8;
@@ -45,10 +38,9 @@ export function noteUnreadTime(walker: Walker, { first, last }: DateRange): Walk
   const near = { first: shiftDate(first, -REACH), last: shiftDate(last, REACH) };
   const records = new Map(recordsIn(walker, near).map((day) => [day.date, day]));
   const reached = [...records.values()].flatMap(({ date, steps, savedByStreakSaver, excuse }) => {
-    const isLast = !records.get(shiftDate(date, 1))?.steps;
-    return (steps > 0 || savedByStreakSaver || excuse) && isLast
-      ? datesFrom(date, REACH + 1)
-      : date;
+    const isLast =
+      (steps || savedByStreakSaver || excuse) && !records.get(shiftDate(date, 1))?.steps;
+    return isLast ? datesIn({ first: date, last: shiftDate(date, REACH) }) : date;
   });
   return reached.reduce((noted, date) => {
     if (date >= walker.today.date) return noted;
@@ -67,23 +59,27 @@ export function excuseDays(walker: Walker, dates: readonly DateKey[], excuse: Ex
   return noteUnreadTime(changeDays(walker, blamed, { excuse }), range);
 }
 
-/** Replaces the read time, which differs from before only in the `changed` ranges. */
-export const withReadTime = (walker: Walker, read: TimeRange[], changed: readonly TimeRange[]) =>
-  changed
+/** Changes the read time or the zones in the `changed` ranges, and with them the days' unread time. */
+export const reviseTime = (walker: Walker, changes: Partial<Timeline>, changed: TimeRange[]) =>
+  joined(changed)
     .map((range) => loggedDatesOf(walker.timeline.zones, range))
     .filter(({ first }) => first < walker.today.date)
-    .reduce(noteUnreadTime, withTimeline(walker, { read }));
+    .reduce(noteUnreadTime, withTimeline(walker, changes));
+
+export function withReadTime(walker: Walker, more: TimeRange[], changed = more): Walker {
+  const read = joined([...walker.timeline.read, ...more]);
+  const filedUntil = Math.max(walker.ledger.filedUntil, ...more.map(({ to }) => to));
+  return reviseTime(withLedger(walker, { filedUntil }), { read }, changed);
+}
 
 /** Notes time that a source is known to have covered. */
 export function markRead(walker: Walker, covered: readonly TimeRange[]): Walker {
-  const { read } = walker.timeline;
   const fresh = joined(covered).flatMap((range) => unreadIn(walker, range));
-  const filedUntil = Math.max(walker.ledger.filedUntil, ...fresh.map(({ to }) => to));
-  return withReadTime(withLedger(walker, { filedUntil }), joined([...read, ...fresh]), fresh);
+  return withReadTime(walker, fresh);
 }
 
 export const markUnread = (walker: Walker, range: TimeRange) =>
-  withReadTime(walker, without(walker.timeline.read, [range]), joined([range]));
+  reviseTime(walker, { read: without(walker.timeline.read, [range]) }, [range]);
 
 /** Gives the reason for whatever is unread between the last reading and `until`. */
 export function explainUnread(walker: Walker, until: Instant, reason: LapseCause): Walker {

@@ -10,10 +10,14 @@ import { joined } from '../time/ranges';
 /** About a day of wakes. A recorder that fails for this long needs the counter beside it. */
 const MOST_FAILED_HOURS = 12;
 
-function recorderOf({ recorder, readAt }: Ledger, startedAt = readAt): RecorderMemory {
-  const noSigns = { failedHours: 0, failedAt: 0, foundSilentAt: null };
-  return recorder ?? { startedAt, lastStepAt: startedAt, ...noSigns };
-}
+const recorderOf = ({ recorder, readAt }: Ledger, startedAt = readAt): RecorderMemory =>
+  recorder ?? {
+    startedAt,
+    lastStepAt: startedAt,
+    failedHours: 0,
+    failedAt: 0,
+    foundSilentAt: null,
+  };
 
 export function noteFailure(walker: Walker): Walker {
   const [recorder, failedAt] = [recorderOf(walker.ledger), walker.ledger.seenAt];

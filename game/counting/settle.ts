@@ -2,7 +2,7 @@ import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { LONGEST_LUMP } from './counter';
-import { firstWaitingDate, hasSecondSource, memoryOf, withLedger } from './ledger';
+import { firstWaitingDate, hasSecondSource, memoryOf, startOf, withLedger } from './ledger';
 import { explainUnread, markRead } from './readTime';
 import { gatherMisdatedSteps } from '../clock/falls';
 import { rebuildAwards } from '../walker/judgeDays';
@@ -23,7 +23,7 @@ export function settle(walker: Walker, answeredAt: Instant | null): Walker {
   // Where the live sensor is all there is, what it saw is taken for the whole.
   const isLiveOnly = answeredAt !== null && !hasSecondSource(ledger) && !ledger.lostAccess;
   const read = isLiveOnly ? markRead(walker, [{ from: ledger.readAt, to: readAt }]) : walker;
-  const dated = gatherMisdatedSteps(withLedger(read, { readAt }));
+  const dated = gatherMisdatedSteps(withLedger(read, { readAt }), startOf(walker));
   const explained = explainUnread(dated, readAt, ledger.history ? 'forgotten' : 'recorderStopped');
   const settled = answeredAt === null ? explained : withLedger(explained, { lostAccess: false });
   const waitedFrom = firstWaitingDate(walker);

@@ -1,3 +1,5 @@
+import { placeMove } from '@/game/clock/travel';
+import { slotsIn } from '@/game/clock/zoneLog';
 import { earlierStepsOf, planEarlierSteps } from '@/game/counting/earlierSteps';
 import * as rules from '@/game/counting/history';
 import { raiseDays, totalOnly } from '@/game/counting/tally';
@@ -13,6 +15,13 @@ const totalsOf = (history: StepHistory, days: (TimeRange & { date: DateKey })[])
 
 /** Reads the phone's history by the hour. The active minutes take longer, and are left for later. */
 export async function readHistory(history: StepHistory, { records, ask, signal }: Inquiry) {
+  // An iPhone's totals cannot be cut anew, so the hours are laid out only once a move is placed.
+  const { move } = records.walker().timeline;
+  if (move) {
+    const hours = slotsIn(records.walker(), move).map((slot) => ({ ...slot, steps: 0 }));
+    const found = await ask(history.readRanges(hours));
+    records.updateInMemory((walker) => placeMove(walker, found));
+  }
   const plan = rules.planHours(records.walker());
   const totals = await ask(totalsOf(history, plan.waitingDays));
   records.updateInMemory((walker) => raiseDays(walker, totals));
