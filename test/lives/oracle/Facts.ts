@@ -1,0 +1,174 @@
+import { DAY } from '@/game/time/calendar';
+
+import { dateOf, datesSpanning, hoursOf, union, without } from './time';
+import { LONGEST_WRONG_CLOCK } from '../draw';
+
+const earlier = (a, b) => (b.at < a.at ? b : a);
+const joined = (...lists) => [...new Set(lists.flat())];
+
+/**
+ * All that one install has had the chance to learn, which is also what its backup carries.
+ * A look is `{ at, shown, zone }`: the true time, and the time and zone that the phone showed.
+ */
+export class Facts {
+  start;
+  firstLook;
+  lastLook;
+  hasRestored = false;
+  /** For each source, the minutes that it told of, and how. */
+  told = new Map();
+  /** The minutes that two installs filed, each by its own calendar. */
+  filedTwice = [];
+  surelyRead = [];
+  perhapsRead = [];
+  /** Each two looks that followed one another: `{ first, next }`. */
+  stretches = [];
+  falls = [];
+  boosts = [];
+  lumps = [];
+  /** For each change of phones, the dates on which both installs counted. */
+  changes = [];
+
+  constructor(look) {
+    this.start = look.at;
+    this.firstLook = this.lastLook = look;
+  }
+
+  /** `doubt` names the allowance by which the app may have missed the minute. */
+  tell(source, minute, telling) {
+    if (!this.told.has(source)) this.told.set(source, new Map());
+    const before = this.told.get(source).get(minute);
+    const isBetter =
+      !before || (!telling.doubt && (before.doubt || (telling.isBoosted && !before.isBoosted)));
+    if (isBetter) this.told.get(source).set(minute, telling);
+  }
+
+  isSurelyTold(minute, sources = [...this.told.keys()]) {
+    return sources.some((source) => this.told.get(source)?.get(minute)?.doubt === null);
+  }
+
+  addStretch(first, next) {
+    this.stretches.push({ first, next });
+  }
+
+  sourcesOf(minute) {
+    return [...this.told.values()].filter((minutes) => minutes.has(minute)).length;
+  }
+
+  markRead(range, isSure) {
+    this.perhapsRead = union([...this.perhapsRead, range]);
+    const sinceStart = { ...range, from: Math.max(range.from, this.start) };
+    if (isSure) this.surelyRead = union([...this.surelyRead, sinceStart]);
+  }
+
+  markUnread(range, isSure) {
+    this.surelyRead = without(this.surelyRead, [range]);
+    if (isSure) this.perhapsRead = without(this.perhapsRead, [range]);
+  }
+
+  /** The minutes that some source has told of, and this one perhaps not. */
+  lackedBy(source) {
+    const lacked = new Set();
+    const own = this.told.get(source);
+    for (const minutes of this.told.values())
+      minutes.forEach((_, minute) => own?.get(minute)?.doubt === null || lacked.add(minute));
+    return [...lacked];
+  }
+
+  tellingsByMinute() {
+    const byMinute = new Map();
+    for (const minutes of this.told.values())
+      minutes.forEach((telling, minute) =>
+        byMinute.set(minute, [telling].concat(byMinute.get(minute) ?? [])),
+      );
+    return byMinute;
+  }
+
+  get looks() {
+    return this.stretches.flatMap(({ first, next }) => [first, next]);
+  }
+
+  get zones() {
+    return joined(
+      this.stretches.map(({ first }) => first.zone),
+      this.lastLook.zone,
+    );
+  }
+
+  /** A wrong clock has shown this time, or the last look's, before. The log may then keep any zone. */
+  isRelived({ from, to }) {
+    return this.falls.some((fall) => {
+      const shownUntil = fall.from.shown + LONGEST_WRONG_CLOCK;
+      const after = this.stretches.find(
+        ({ next }) => next.at > fall.to.at && next.shown > shownUntil,
+      );
+      return Math.min(fall.to.shown, fall.from.at) < to && from < (after?.next.shown ?? Infinity);
+    });
+  }
+
+  /** The zones of the looks on either side of some time, which may depend on the zone. */
+  zonesDuring(rangeIn, at = NaN) {
+    const zones = [];
+    const note = (zone, { first, next }) => {
+      if (zones.includes(zone)) return;
+      const { from, to } = rangeIn(zone);
+      const wasShown = first.shown < to && from < next.shown;
+      const wasLived = (first.at < to && from < next.at) || (first.at <= at && at < next.at);
+      if (wasShown || wasLived) zones.push(zone);
+    };
+    for (const stretch of this.stretches) {
+      note(stretch.first.zone, stretch);
+      note(stretch.next.zone, stretch);
+    }
+    return zones.length > 0 ? zones : [this.looks.reduce(earlier).zone];
+  }
+
+  zonesAround({ at, shown }) {
+    const range = { from: shown, to: shown + 1 };
+    return this.isRelived(range) ? this.zones : this.zonesDuring(() => range, at);
+  }
+
+  zonesOn(date) {
+    const isRelived = this.isRelived({ from: (date - 1) * DAY, to: (date + 2) * DAY });
+    return isRelived ? this.zones : this.zonesDuring((zone) => hoursOf(date, zone));
+  }
+
+  copy() {
+    const copy = Object.assign(new Facts(this.firstLook), { lastLook: this.lastLook });
+    copy.add(this);
+    return copy;
+  }
+
+  add(other) {
+    this.start = Math.min(this.start, other.start);
+    this.hasRestored ||= other.hasRestored;
+    for (const [source, minutes] of other.told)
+      for (const [minute, telling] of minutes) this.tell(source, minute, telling);
+    for (const list of ['surelyRead', 'perhapsRead'])
+      this[list] = union([...this[list], ...other[list]]);
+    for (const list of ['stretches', 'boosts', 'lumps', 'changes', 'filedTwice'])
+      this[list] = joined(this[list], other[list]);
+    const isNew = (fall) => !this.falls.some(({ to }) => to === fall.to);
+    this.falls.push(...other.falls.filter(isNew).map((fall) => ({ ...fall })));
+  }
+
+  restore(backup) {
+    const saved = backup.lastLook;
+    const isCovered = this.stretches.some(
+      ({ first, next }) => first.at <= saved.at && saved.at <= next.at,
+    );
+    const later = this.looks.filter(({ at }) => at > saved.at);
+    if (!isCovered) this.addStretch(saved, later.reduce(earlier));
+    const isAnotherInstall = backup.firstLook !== this.firstLook;
+    const didOverlap = saved.at > this.firstLook.at || dateOf(saved) >= dateOf(this.firstLook);
+    if (isAnotherInstall && didOverlap)
+      this.changes.push(datesSpanning(dateOf(this.firstLook), dateOf(saved)));
+    const [own, others] = [this.tellingsByMinute(), backup.tellingsByMinute()];
+    others.forEach((tellings, minute) => {
+      const isFiledApart = own.get(minute)?.every((telling) => !tellings.includes(telling));
+      if (isFiledApart) this.filedTwice.push(minute);
+    });
+    this.add(backup);
+    this.hasRestored = true;
+  }
+}

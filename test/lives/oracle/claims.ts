@@ -1,0 +1,111 @@
+import { DAY, HOUR, MINUTE } from '@/game/time/calendar';
+
+import { dateAt, dateOf, datesSpanning, hourAt, wallAt } from './time';
+
+const LONGEST_TIMED_LUMP = 15 * MINUTE;
+
+const dateOfHour = (hour) => Math.floor(hour / 24);
+
+/** A lump lies between its readings, by the clock of either. */
+export function datesOfLump({ from, to, zones }) {
+  const instants = [from.shown, to.shown, to.shown - (to.at - from.at)];
+  return datesSpanning(...zones.flatMap((zone) => instants.map((at) => dateAt(at, zone))));
+}
+
+/** The allowance by which a lump's minute may count again when another source tells of it. */
+function repeatOf(minute, { from, fromAtLatest, to, looks, news }, dates) {
+  const isTakenForTimed = to.at - fromAtLatest.at <= LONGEST_TIMED_LUMP;
+  if (news.has(minute) && (dates.length > 1 || isTakenForTimed)) return 'toldAfterLump';
+  return looks.some(({ at, shown }) => shown - at !== from.shown - from.at) && 'lumpBetweenClocks';
+}
+
+const mayBeBoosted = ({ from, to }, { boosts }) =>
+  boosts.some(
+    (boost) =>
+      (from.shown < boost.to && boost.from <= to.shown) ||
+      (from.at + boost.error < boost.to && boost.from <= to.at + boost.error),
+  );
+
+/** How many edges of an hour or a boost lie at the ends of a minute. */
+function edgesAt({ shown }, zones, { boosts }) {
+  const isEdge = (instant) =>
+    zones.some((zone) => wallAt(instant, zone) % HOUR === 0) ||
+    boosts.some(({ from, to }) => instant === from || instant === to);
+  return [shown, shown + MINUTE].filter(isEdge).length;
+}
+
+const placeOf = (instants, zones) => {
+  const hours = zones.flatMap((zone) => instants.map((instant) => hourAt(instant, zone)));
+  return { hours, dates: hours.map(dateOfHour) };
+};
+
+/** Whether a point crosses an edge, and another source has steps near it that its own lacks. */
+function mayBeDrawnOver(point, lacked, zones, facts) {
+  const crosses =
+    zones.some((zone) => hourAt(point.from, zone) !== hourAt(point.to - 1, zone)) ||
+    facts.boosts.some(({ from, to }) => [from, to].some((at) => point.from < at && at < point.to));
+  if (!crosses) return false;
+  // After a flight west, one hour of the clock can be lived again a day later.
+  const reach = facts.hasOneZone ? HOUR : DAY + 2 * HOUR;
+  const isNear = ({ shown }) => point.from - reach < shown && shown < point.to + reach;
+  return lacked.some(isNear);
+}
+
+function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, telling) {
+  const { doubt, isBoosted, isBoostCut, lump, point } = telling;
+  const lumpDates = datesByLump.get(lump);
+  const zones = facts.zonesAround(minute);
+  const byFlight = zones.includes(minute.zone) ? 'hourOfFlight' : 'unseenZone';
+  const otherZone = facts.isRelived({ from: minute.shown, to: minute.shown + 1 })
+    ? 'loggedZone'
+    : byFlight;
+  const truePlace = placeOf([minute.shown], [minute.zone]);
+  const seenPlace = placeOf([minute.shown], zones);
+  const drawnPlace =
+    point &&
+    mayBeDrawnOver(point, lacked, zones, facts) &&
+    placeOf([point.from, point.to - 1], zones);
+  const isBeforeStart = (lump?.looks ?? [minute]).some(({ shown }) => shown < facts.start);
+  // No phone holds both times at once, if they are a week apart or in two installs.
+  const isFarOut = Math.abs(minute.shown - minute.at) >= (facts.hasRestored ? 1 : 7 * DAY);
+  const isFiledTwice = new Set(seenPlace.dates).size > 1 && facts.filedTwice.includes(minute);
+  const repeat = lump && facts.sourcesOf(minute) > 1 && repeatOf(minute, lump, lumpDates);
+  const edges = source.startsWith('recorder') ? edgesAt(minute, zones, facts) : 0;
+
+  return (allows) => {
+    const isGuessed = lump && allows.lumpIsGuessed;
+    const isApart = isFarOut && allows.hourLivedTwice;
+    const isDrawn = drawnPlace && allows.pointDrawnOverEdge;
+    const place = isDrawn ? drawnPlace : allows[otherZone] ? seenPlace : truePlace;
+    const dates = isGuessed ? lumpDates : place.dates;
+    const putRight = isBeforeStart && allows.datedBeforeStart ? facts.falls : [];
+    return {
+      minute,
+      source: isApart ? `${source}, misdated` : source,
+      isSure: !allows[doubt],
+      isTimed: !lump,
+      hours: lump || isApart || place.dates.some((date) => estimated.has(date)) ? [] : place.hours,
+      dates: dates.concat(putRight.flatMap(({ back }) => (back ? dateOf(back) : []))),
+      isBoosted: isBoosted && !isGuessed && !isDrawn && !(isBoostCut && allows.boostCutByClock),
+      mayBeBoosted: mayBeBoosted(isGuessed ? lump : { from: minute, to: minute }, facts),
+      mayRepeat: allows[repeat],
+      mayBeOnTwoDates: allows.twoCalendars && isFiledTwice,
+      rounding: allows.rounding ? edges : 0,
+    };
+  };
+}
+
+/**
+ * One claim for each minute that each source told of: where its steps may be, and whether they must
+ * be counted. Both depend on the allowances, so this gives a function of those.
+ */
+export function claimsOf(facts) {
+  const datesByLump = new Map(facts.lumps.map((lump) => [lump, datesOfLump(lump)]));
+  const estimated = new Set([...datesByLump.values()].flat());
+  const claims = [];
+  facts.told.forEach((minutes, source) => {
+    const teller = { source, lacked: facts.lackedBy(source), datesByLump, estimated };
+    minutes.forEach((telling, minute) => claims.push(claimOf(facts, teller, minute, telling)));
+  });
+  return (allows) => claims.map((claim) => claim(allows));
+}
