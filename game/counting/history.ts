@@ -41,7 +41,7 @@ export function planHours(walker: Walker) {
     // What looks like a long absence may be a leap of the clock, and then this is not forgotten.
     { from: last - ASKED_AGAIN, to: Math.min(now, last + memoryOf(walker)) },
   ].map((range) => ({ ...wholeHoursOf(walker, range), to: range.to }));
-  const expected = new Map(answers.filter(([from]) => isRoutine && from >= oldest));
+  const expected = new Map(answers.filter(([from]) => isRoutine && oldest <= from && from < last));
   const slots = joined([...inBoth(wanted, countableTime(walker)), ...timeLeftBehind(walker)])
     .flatMap((range) => slotsIn(walker, range))
     .map((slot) => ({ ...slot, steps: expected.get(slot.from) ?? 0 }));
