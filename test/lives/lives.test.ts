@@ -6,7 +6,9 @@ import { Life } from './Life';
 import { lives } from './draw';
 import { ALLOWANCES } from './oracle/allowances';
 import { scriptOf } from './script';
-import { LIVES, SEED, seeded } from '../support/lives';
+import { SEED, seeded } from '../support/lives';
+
+const LIVES = Number(process.env.LIVES ?? 50);
 
 jest.setTimeout(HOUR);
 

@@ -97,12 +97,13 @@ export class Facts {
 
   /** A wrong clock has shown this time, or the last look's, before. The log may then keep any zone. */
   isRelived({ from, to }) {
-    return this.falls.some((fall) => {
-      const shownUntil = fall.from.shown + LONGEST_WRONG_CLOCK;
+    return this.stretches.some(({ first, next }) => {
+      if (next.shown >= first.shown) return false;
+      const shownUntil = first.shown + (this.falls.length > 0 ? LONGEST_WRONG_CLOCK : 0);
       const after = this.stretches.find(
-        ({ next }) => next.at > fall.to.at && next.shown > shownUntil,
+        (later) => later.next.at > next.at && later.next.shown > shownUntil,
       );
-      return Math.min(fall.to.shown, fall.from.at) < to && from < (after?.next.shown ?? Infinity);
+      return Math.min(next.shown, first.at) < to && from < (after?.next.shown ?? Infinity);
     });
   }
 

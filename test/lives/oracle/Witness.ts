@@ -51,7 +51,11 @@ export class Witness {
     const leap = look.shown - last.shown;
     facts.addStretch(last, look);
     facts.lastLook = look;
-    if (leap < 0) for (const boost of facts.boosts) boost.cutAt = Math.min(boost.cutAt, look.shown);
+    for (const boost of leap < 0 ? facts.boosts : []) {
+      boost.cutAt = Math.min(boost.cutAt, look.shown);
+      // It runs on through a fall that is shorter than itself.
+      if (-leap < HOUR) boost.from = Math.min(boost.from, look.shown);
+    }
     if (-leap >= SMALLEST_FALL) this.falls(last, look);
     else this.advances(last, look);
   }

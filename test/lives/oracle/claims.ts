@@ -26,11 +26,12 @@ const mayBeBoosted = ({ from, to }, { boosts }) =>
       (from.at + boost.error < boost.to && boost.from <= to.at + boost.error),
   );
 
-/** How many edges of an hour or a boost lie at the ends of a minute. */
-function edgesAt({ shown }, zones, { boosts }) {
+/** How many edges of an hour, a boost or a zone lie at the ends of a minute. */
+function edgesAt({ shown }, zones, { boosts, stretches }) {
   const isEdge = (instant) =>
     zones.some((zone) => wallAt(instant, zone) % HOUR === 0) ||
-    boosts.some(({ from, to }) => instant === from || instant === to);
+    boosts.some(({ from, to }) => instant === from || instant === to) ||
+    (zones.length > 1 && stretches.some(({ first }) => first.shown === instant));
   return [shown, shown + MINUTE].filter(isEdge).length;
 }
 
@@ -65,7 +66,10 @@ function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, tell
     point &&
     mayBeDrawnOver(point, lacked, zones, facts) &&
     placeOf([point.from, point.to - 1], zones);
-  const isBeforeStart = (lump?.looks ?? [minute]).some(({ shown }) => shown < facts.start);
+  const earliest = Math.min(...(lump?.looks ?? [minute]).map(({ shown }) => shown));
+  const putRightOn = facts.falls.flatMap(({ start, back }) =>
+    back && earliest < start ? dateOf(back) : [],
+  );
   // No phone holds both times at once, if they are a week apart or in two installs.
   const isFarOut = Math.abs(minute.shown - minute.at) >= (facts.hasRestored ? 1 : 7 * DAY);
   const isFiledTwice = new Set(seenPlace.dates).size > 1 && facts.filedTwice.includes(minute);
@@ -78,14 +82,13 @@ function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, tell
     const isDrawn = drawnPlace && allows.pointDrawnOverEdge;
     const place = isDrawn ? drawnPlace : allows[otherZone] ? seenPlace : truePlace;
     const dates = isGuessed ? lumpDates : place.dates;
-    const putRight = isBeforeStart && allows.datedBeforeStart ? facts.falls : [];
     return {
       minute,
       source: isApart ? `${source}, misdated` : source,
       isSure: !allows[doubt],
       isTimed: !lump,
       hours: lump || isApart || place.dates.some((date) => estimated.has(date)) ? [] : place.hours,
-      dates: dates.concat(putRight.flatMap(({ back }) => (back ? dateOf(back) : []))),
+      dates: allows.datedBeforeStart ? dates.concat(putRightOn) : dates,
       isBoosted: isBoosted && !isGuessed && !isDrawn && !(isBoostCut && allows.boostCutByClock),
       mayBeBoosted: mayBeBoosted(isGuessed ? lump : { from: minute, to: minute }, facts),
       mayRepeat: allows[repeat],

@@ -68,7 +68,10 @@ class PhoneSource extends Source {
     const news = untimed.filter((minute) => !facts.isSurelyTold(minute));
 
     const looks = [from, ...facts.looks.filter(({ at }) => at >= from.at)];
-    const isRelived = facts.isRelived({ from: from.shown, to: now.shown });
+    const isRelived = facts.isRelived({
+      from: Math.min(from.shown, now.shown),
+      to: Math.max(from.shown, now.shown),
+    });
     const lump = {
       source: this.name,
       from,

@@ -53,7 +53,7 @@ function travel({ date, facts }) {
     must: flights.some(
       ({ first, next }) =>
         first.shown - first.at === next.shown - next.at &&
-        !facts.isRelived({ from: first.shown, to: next.shown }),
+        !(facts.hasRestored && facts.isRelived({ from: first.shown, to: next.shown })),
     ),
     may: flights.length > 0 && 'edgeOfWrongClock',
   };
@@ -67,7 +67,9 @@ function wrongClock({ date, facts }) {
   );
   // A day that a backup brought afterwards was not lived under this install's clock.
   return {
-    must: falls.some(({ start }) => facts.zones.every((zone) => date >= dateAt(start, zone))),
+    must: falls.some(
+      ({ start }) => !facts.hasRestored || facts.zones.every((zone) => date >= dateAt(start, zone)),
+    ),
     may: falls.length > 0 && 'edgeOfWrongClock',
   };
 }
