@@ -5,7 +5,7 @@ import { groupBy } from '@/utils/groupBy';
 
 import { withLedger } from './ledger';
 import { noteUnreadTime } from './readTime';
-import { loggedDateAt } from '../clock/zoneLog';
+import { loggedDatesOf } from '../clock/zoneLog';
 import { NO_COUNT, countOfSteps, larger, plus, totalOf } from '../days/count';
 import { NO_HOURS, hasHours, revise } from '../days/day';
 import { changeDay, dayOrBlank } from '../days/pastDays';
@@ -68,8 +68,8 @@ export function raiseDay(walker: Walker, said: Tally): Walker {
   const raised = isFirst ? noteUnreadTime(changed, { first: said.date, last: said.date }) : changed;
 
   const { counter, seenAt, filedUntil } = walker.ledger;
-  const lastRead = Math.min(counter?.answeredAt ?? seenAt, seenAt);
-  const isAhead = counter && said.date >= loggedDateAt(walker.timeline.zones, lastRead);
+  const sinceRead = { from: Math.min(counter?.answeredAt ?? seenAt, seenAt), to: seenAt + 1 };
+  const isAhead = counter && said.date >= loggedDatesOf(walker.timeline.zones, sinceRead).first;
   const gain = tally.counted.steps - held.counted.steps;
   return withLedger(raised, {
     filedUntil: Math.max(filedUntil, seenAt),

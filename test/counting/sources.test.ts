@@ -168,6 +168,16 @@ describe('a walk counts once', () => {
     },
   );
 
+  test('without a recorder, though a flight west puts it on the date before the last reading', async () => {
+    const phone = await turnHealthOn(await new TestPhone('android-no-recorder').onboard());
+    await phone.relaunch('2026-06-02 00:30');
+    phone.zone = 'America/New_York';
+    walkWithWatch(phone, '2026-06-01 20:00', 6000);
+    await walkAt(phone, '2026-06-01 20:00', 6000);
+    await phone.relaunch('2026-06-02 08:00');
+    expect(phone.stepsByDate).toEqual({ '06-01': 6000 });
+  });
+
   test('for XP too, when recorded points cross both the start of a boost and the hour', async () => {
     const phone = await new TestPhone('android').onboard();
     const from = phone.instant('2026-06-01 10:42');

@@ -16,7 +16,7 @@ export const ALLOWANCES = [
   'unseenZone',
   /** Steps that a wrong clock filed where the app has no cause to ask may be missing. */
   'filedOutOfReach',
-  /** An hour lived twice may keep one count only: a week or more apart, or where Health's records overlap. */
+  /** An hour lived twice may keep one count only: a week apart, in two installs, or where Health's records overlap. */
   'hourLivedTwice',
 
   /** Steps that two installs both counted, each in another zone and on another date, count twice. */

@@ -53,7 +53,7 @@ function mayBeDrawnOver(point, lacked, zones, facts) {
 }
 
 function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, telling) {
-  const { doubt, isBoosted, isBoostCut, lump, point } = telling;
+  const { doubt, isBoosted, isBoostCut, lump, point, install } = telling;
   const lumpDates = datesByLump.get(lump);
   const zones = facts.zonesAround(minute);
   const byFlight = zones.includes(minute.zone) ? 'hourOfFlight' : 'unseenZone';
@@ -71,20 +71,22 @@ function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, tell
     back && earliest < start ? dateOf(back) : [],
   );
   // No phone holds both times at once, if they are a week apart or in two installs.
-  const isFarOut = Math.abs(minute.shown - minute.at) >= (facts.hasRestored ? 1 : 7 * DAY);
+  const error = Math.abs(minute.shown - minute.at);
+  const isOfFlight = zones.length > 1 && install !== facts.firstLook.at;
+  const mayCollide = error >= 7 * DAY || isOfFlight || (error > 0 && facts.hasRestored);
   const isFiledTwice = new Set(seenPlace.dates).size > 1 && facts.filedTwice.includes(minute);
   const repeat = lump && facts.sourcesOf(minute) > 1 && repeatOf(minute, lump, lumpDates);
   const edges = source.startsWith('recorder') ? edgesAt(minute, zones, facts) : 0;
 
   return (allows) => {
     const isGuessed = lump && allows.lumpIsGuessed;
-    const isApart = isFarOut && allows.hourLivedTwice;
+    const isApart = mayCollide && allows.hourLivedTwice;
     const isDrawn = drawnPlace && allows.pointDrawnOverEdge;
     const place = isDrawn ? drawnPlace : allows[otherZone] ? seenPlace : truePlace;
     const dates = isGuessed ? lumpDates : place.dates;
     return {
       minute,
-      source: isApart ? `${source}, misdated` : source,
+      source: isApart ? `${source}, apart` : source,
       isSure: !allows[doubt],
       isTimed: !lump,
       hours: lump || isApart || place.dates.some((date) => estimated.has(date)) ? [] : place.hours,

@@ -42,7 +42,14 @@ class Source {
       (each) => holds(each, minute.shown) && each.error === minute.shown - minute.at,
     );
     const isBoostCut = minute.shown >= boost?.cutAt;
-    facts.tell(name, minute, { doubt, isBoosted: !!boost, isBoostCut, lump, point });
+    facts.tell(name, minute, {
+      doubt,
+      isBoosted: !!boost,
+      isBoostCut,
+      lump,
+      point,
+      install: facts.firstLook.at,
+    });
   }
 }
 
