@@ -4,7 +4,7 @@ import { countActive, minuteOf } from '@/game/counting/minutes';
 import { NO_HOURS } from '@/game/days/day';
 import { HOUR, MINUTE, endOfDate, hourAt, startOfDate } from '@/game/time/calendar';
 import type { Day } from '@/types/day';
-import type { Instant } from '@/types/time';
+import type { DateKey, Instant, TimeRange } from '@/types/time';
 import { sum } from '@/utils/numbers';
 
 import { dateKey, shortList } from '../schemas';
@@ -39,15 +39,27 @@ export function withHoursFrom(day: Day, start: Instant, minutes: number[], zone:
 
 const unreadSchema = v.object({ unread: shortList(v.object({ first: dateKey, last: dateKey })) });
 
-/** Format 1 kept, in its progress, only the dates of what the phone had forgotten. */
-export function gapsFrom(progress: unknown, zone: string): KnownGap[] {
+/** Format 1 kept when each day began and ended. */
+export type DayTimes = ReadonlyMap<DateKey, TimeRange>;
+
+/**
+ * Format 1 kept, in its progress, only the dates of what the phone had forgotten. The first and the
+ * last hold some steps, so they can be read again only if this zone's midnights cut them.
+ */
+export function gapsFrom(progress: unknown, times: DayTimes, zone: string): KnownGap[] {
   const ranges = v.is(unreadSchema, progress) ? progress.unread : [];
-  return ranges.map(({ first, last }) => ({
-    from: startOfDate(first, zone),
-    to: endOfDate(last, zone),
-    cause: 'forgotten',
-    isTold: false,
-  }));
+  function livedElsewhere(date: DateKey) {
+    const time = times.get(date);
+    return time && time.from !== startOfDate(date, zone) ? time : undefined;
+  }
+  return ranges
+    .map(({ first, last }): KnownGap => ({
+      from: livedElsewhere(first)?.to ?? startOfDate(first, zone),
+      to: livedElsewhere(last)?.from ?? endOfDate(last, zone),
+      cause: 'forgotten',
+      isTold: false,
+    }))
+    .filter(({ from, to }) => from < to);
 }
 
 const SHORTEST_FAIR_DAY = 12 * HOUR;

@@ -1,13 +1,12 @@
 import * as v from 'valibot';
 
 import { newLedger } from '@/game/counting/ledger';
-import { tallyOf } from '@/game/counting/tally';
 import { pastDaysOf } from '@/game/days/pastDays';
 import { totalsOfDays } from '@/game/days/totals';
-import { HOUR, isRealDate, startOfDate } from '@/game/time/calendar';
+import { dateAt, isRealDate } from '@/game/time/calendar';
 import { joined, within } from '@/game/time/ranges';
 import type { Day } from '@/types/day';
-import type { Instant } from '@/types/time';
+import type { Instant, TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { gapsFrom, minutesSchema, withExcuseFor, withHoursFrom } from './shared';
@@ -15,12 +14,11 @@ import { soundFields } from '../collection';
 import { decodeUnchanged } from '../collections';
 import { dayFigures, dayFrom } from '../dayFigures';
 import type { Envelope } from '../envelope';
+import { BOOSTED, cutsAt, startOfLog } from '../oldSpans';
 import { count, dateKey, instant, timeRange } from '../schemas';
 import { unzonedTimeline, type KnownGap } from '../unzonedTimeline';
 
-/** Format 1 kept when each day began. */
-interface TimedDay {
-  from: Instant;
+interface TimedDay extends TimeRange {
   day: Day;
 }
 
@@ -51,7 +49,7 @@ function unpackRow(row: string): TimedDay {
     strideCm,
     weightKg,
   });
-  return { from, day: withExcuseFor(day, length) };
+  return { from, to: from + length, day: withExcuseFor(day, length) };
 }
 
 const daysSchema = v.object({
@@ -79,14 +77,21 @@ function areDaysWhole(data: unknown, rows: string[]) {
 }
 
 const spanSchema = v.pipe(
-  v.looseTuple([dateKey, instant, count, count]),
-  v.transform(([, from, length, steps]) => ({ from, to: from + length, steps })),
+  v.looseTuple([dateKey, instant, count, count, count, count]),
+  v.transform(([date, from, length, steps, , flags]) => ({
+    date,
+    from,
+    to: from + length,
+    steps,
+    isBoosted: (flags & BOOSTED) > 0,
+  })),
 );
 
 const todayEntries = {
   today: v.object({ ...dayFigures, start: instant, minutes: minutesSchema }),
   ledger: v.object({
     countingSince: instant,
+    past: v.array(spanSchema),
     current: spanSchema,
     readAt: instant,
     historyDays: count,
@@ -97,24 +102,19 @@ const todayEntries = {
 type OldLedger = v.InferOutput<typeof todayEntries.ledger>;
 
 interface Counted {
-  days: TimedDay[];
-  today: Day;
+  days: Day[];
   start: Instant;
   gaps: KnownGap[];
 }
 
-function migrateLedger(old: OldLedger, { days, today, start, gaps }: Counted, zone: string) {
+function migrateLedger(old: OldLedger, { days, start, gaps }: Counted, zone: string) {
   const now = old.current.to;
   const readAt = old.historyDays > 0 ? Math.min(old.readAt, now) : now;
-  // The log begins with the days that history may still add to, if this zone's midnights cut them.
-  const recent = days.slice(
-    Math.max(
-      0,
-      days.findLastIndex(({ from }) => from < readAt - 3 * HOUR),
-    ),
+  const spans = [...old.past, old.current];
+  const misfiled = within(spans, { from: 0, to: readAt }).filter(({ from, to, date }) =>
+    [from, to - 1].some((at) => dateAt(at, zone) !== date),
   );
-  const lastAstray = recent.findLastIndex(({ from, day }) => from !== startOfDate(day.date, zone));
-  const loggedFrom = recent[lastAstray + 1]?.from ?? now;
+  const loggedFrom = startOfLog(spans, misfiled, readAt, zone);
   return {
     ledger: {
       ...newLedger({ now, zone }),
@@ -127,7 +127,7 @@ function migrateLedger(old: OldLedger, { days, today, start, gaps }: Counted, zo
     },
     timeline: {
       ...unzonedTimeline({ time: { from: start, to: readAt }, gaps, loggedFrom, zone }),
-      cuts: today.steps > 0 ? [{ ...tallyOf(today), at: now }] : [],
+      cuts: cutsAt(loggedFrom, zone, spans, days),
       barred: joined(within(old.misdated, { from: now, to: Infinity })),
     },
   } satisfies Partial<Walker>;
@@ -147,9 +147,10 @@ export function decodeFormat1(values: ReadonlyMap<string, Envelope>, zone: strin
   if (!today) return { parts, damaged };
   const day = (parts.today = withHoursFrom(dayFrom(today), today.start, today.minutes, zone));
   if (!ledger) return { parts, damaged };
-  days.push({ from: today.start, day });
+  days.push({ from: today.start, to: ledger.current.to, day });
   const start = parts.profile ? Date.parse(parts.profile.createdAt) : ledger.countingSince;
-  const gaps = gapsFrom(values.get('progress')?.data, zone);
-  const counted = { days, today: day, start, gaps };
+  const times = new Map(days.map((each) => [each.day.date, each]));
+  const gaps = gapsFrom(values.get('progress')?.data, times, zone);
+  const counted = { days: days.map((each) => each.day), start, gaps };
   return { parts: { ...parts, ...migrateLedger(ledger, counted, zone) }, damaged };
 }

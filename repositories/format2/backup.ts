@@ -18,13 +18,9 @@ export function completeFormat2(backup: Omit<Backup, 'timeline'>, file: unknown,
   if (!dropped.success) return undefined;
   const { gaps, days } = dropped.output;
   const time = { from: Date.parse(backup.profile.createdAt), to: backup.savedAt };
-  // What its phone had yet to answer for is still to be read.
-  const waiting = gaps.find(
-    ({ from, cause }) => cause === 'betweenPhones' && from >= backup.countingSince,
-  );
   return {
     ...backup,
-    timeline: unzonedTimeline({ time, gaps, loggedFrom: waiting?.from ?? time.to, zone }),
+    timeline: unzonedTimeline({ time, gaps, loggedFrom: time.to, zone }),
     days: backup.days.map((day, index): Day => ({
       ...day,
       excuse: day.isEstimated || days[index]?.isDisrupted ? 'earlierRelease' : null,

@@ -1,29 +1,23 @@
 import * as v from 'valibot';
 
 import { DEFAULT_SETTINGS } from '@/config/settings';
-import { zoneAt } from '@/game/clock/zoneLog';
-import { newLedger } from '@/game/counting/ledger';
 import { stepsOf } from '@/game/counting/points';
-import { tallyOf } from '@/game/counting/tally';
 import { daysOf, pastDaysOf } from '@/game/days/pastDays';
 import { datesOf } from '@/game/duels/duel';
-import { HOUR, clockHourAt, holdsDate, startOfDate } from '@/game/time/calendar';
-import { joined, within } from '@/game/time/ranges';
+import { holdsDate } from '@/game/time/calendar';
 import type { Day } from '@/types/day';
 import type { Walker } from '@/types/walker';
 
+import { ledgerSchema, migrateLedger } from './ledger';
 import { gapSchema } from './shared';
 import { soundFields } from '../collection';
 import { decodeUnchanged } from '../collections';
 import { salvagePastDays } from '../days';
 import type { Envelope } from '../envelope';
 import { JOURNAL } from '../journal';
-import { counterReading } from '../ledger';
 import { looseDay } from '../looseDay';
 import { soundRows } from '../rows';
-import { count, instant, timeRange, zone } from '../schemas';
 import { visitSchema } from '../today';
-import { unzonedTimeline, type KnownGap } from '../unzonedTimeline';
 
 /** Its rows read as today's do, but the flag for Health marked a day that travel or a clock disrupted. */
 const migrateDay = (day: Day): Day => ({
@@ -32,87 +26,14 @@ const migrateDay = (day: Day): Day => ({
   excuse: day.hasHealthSteps || day.isEstimated ? 'earlierRelease' : null,
 });
 
-/** Rows of `start,length,steps[,date,hour,…]`. Each start counts from the end before, in base 36. */
-const spans = v.pipe(
-  v.string(),
-  v.transform((text) => {
-    let to = 0;
-    return (text ? text.split(';') : []).map((row) => {
-      const [start = '', length = '', , date, hour] = row.split(',');
-      const from = to + parseInt(start, 36);
-      to = from + parseInt(length, 36);
-      return { from, to, date, hour: Number(hour) };
-    });
-  }),
-);
-
 const oldDay = v.pipe(looseDay, v.transform(migrateDay));
 
 const todayEntries = {
   today: oldDay,
   laterDays: v.array(oldDay),
   lastVisit: visitSchema,
-  ledger: v.object({
-    countingSince: instant,
-    seenAt: instant,
-    zone,
-    past: spans,
-    current: spans,
-    retired: spans,
-    readAt: instant,
-    historyDays: count,
-    counter: v.nullable(v.object(counterReading)),
-    installId: v.nullable(v.string()),
-    lostAccess: v.boolean(),
-    move: v.nullable(v.object({ ...timeRange, zones: v.tuple([zone, zone]) })),
-    doubt: v.nullable(v.object({ fellFrom: instant, fellTo: instant, readAt: instant })),
-  }),
+  ledger: ledgerSchema,
 };
-
-type OldLedger = v.InferOutput<typeof todayEntries.ledger>;
-
-function migrateLedger(old: OldLedger, today: Day, start: number, gaps: KnownGap[]) {
-  const { countingSince, installId, seenAt, readAt, lostAccess, move, doubt } = old;
-  const zones = [
-    { from: 0, zone: move?.zones[0] ?? old.zone },
-    ...(move ? [{ from: move.to, zone: old.zone }] : []),
-  ];
-  // The log begins early enough for steps that history was still holding back, where the spans agree.
-  const lastAstray = [...old.past, ...old.current].findLast(({ from, date, hour }) => {
-    const logged = clockHourAt(from, zoneAt(zones, from));
-    return from < (move?.from ?? Infinity) && (logged.date !== date || logged.hour !== hour);
-  });
-  const lagging = clockHourAt(readAt, old.zone).to - 3 * HOUR;
-  const wanted = Math.min(lagging, startOfDate(today.date, old.zone));
-  const loggedFrom = doubt ? seenAt : Math.max(lastAstray?.to ?? 0, wanted);
-  const time = { from: start, to: Math.max(readAt, doubt?.readAt ?? 0) };
-  const isCut = today.steps > 0 && !doubt && clockHourAt(seenAt, old.zone).date === today.date;
-  return {
-    ledger: {
-      ...newLedger({ now: seenAt, zone: old.zone }),
-      ...{ countingSince, installId, readAt, lostAccess },
-      history:
-        old.historyDays > 0
-          ? { days: old.historyDays, answeredAt: readAt, finishedAt: 0, revision: 0 }
-          : null,
-      counter: old.counter && { ...old.counter, answeredAt: readAt, stepsAhead: 0 },
-    },
-    timeline: {
-      ...unzonedTimeline({ time, gaps, loggedFrom, zone: old.zone }),
-      zones,
-      move: move && { from: move.from, to: move.to },
-      cuts: isCut ? [{ ...tallyOf(today), at: seenAt }] : [],
-      // These steps were moved to other dates, and the phone still has them where they were.
-      barred: joined([
-        ...(doubt ? [{ from: doubt.fellTo, to: seenAt }] : []),
-        ...within(doubt ? [] : old.retired, { from: seenAt, to: Infinity }),
-      ]),
-      falls: doubt
-        ? [{ from: doubt.fellFrom, to: doubt.fellTo, backAt: null, isUndone: false, excused: [] }]
-        : [],
-    },
-  } satisfies Partial<Walker>;
-}
 
 const earlierEntries = {
   earlier: v.object({
@@ -150,7 +71,15 @@ export function decodeFormat2(values: ReadonlyMap<string, Envelope>) {
   if (ledger && parts.today && open?.isIntact) {
     const gaps = soundRows(gapSchema, values.get('gaps')?.data, values.get('gaps')?.text ?? '');
     const start = parts.profile ? Date.parse(parts.profile.createdAt) : ledger.countingSince;
-    Object.assign(parts, migrateLedger(ledger, parts.today, start, gaps.rows));
+    Object.assign(
+      parts,
+      migrateLedger(ledger, {
+        days: [...days, parts.today, ...laterDays],
+        today: parts.today,
+        start,
+        gaps: gaps.rows,
+      }),
+    );
   }
   const isDamaged = (name: string) => name !== JOURNAL && !values.get(name)?.isIntact;
   return { parts, damaged: [...values.keys()].filter(isDamaged) };

@@ -1,12 +1,14 @@
 import { outcomeOf } from '@/game/duels/duel';
 import { storageProblemOf } from '@/stores/state';
 
+import { killAtEachWrite, stepsAndStreak, testCountingGoesOn, upgradedFrom } from './upgrading';
 import backup from '../fixtures/format-1/backup.json';
+import phones from '../fixtures/format-1/phones.json';
 import stored from '../fixtures/format-1/storage.json';
 import { createMemoryStorage } from '../standins/memoryStorage';
 import { TestPhone } from '../support/TestPhone';
 
-// Release 1.0.0 wrote these two samples. Every later release must open them, so never edit them.
+// Release 1.0.0 wrote these samples. Every later release must open them, so never edit them.
 
 const FIRST_DUEL = { myNick: 'Zoë 🚶', startDate: '2026-06-03', days: 3, mySteps: 28_200 };
 
@@ -69,28 +71,10 @@ test('a backup in format 1 restores whole', async () => {
   expectWholeWalker(phone);
 });
 
-function upgraded(when) {
-  const phone = new TestPhone('ios', when);
-  phone.storage = createMemoryStorage(Object.entries(stored));
-  return phone;
-}
+const upgraded = (now) => upgradedFrom({ now, storage: stored });
 
-test('a kill at any write of the migration loses nothing', async () => {
-  for (let writes = 0, wasKilled = true; wasKilled; writes++) {
-    const phone = upgraded('2026-06-30 22:30');
-    let left = writes;
-    phone.storage.onCall = (call) => call === 'write' && left-- <= 0 && new Promise(() => {});
-    await phone.open();
-    wasKilled = left < 0;
-    phone.storage.onCall = undefined;
-    await phone.relaunch();
-    expectWholeWalker(phone);
-    expect(
-      new Set([...phone.storage.values.values()].map((text) => JSON.parse(text).format)),
-    ).toEqual(new Set([3]));
-    phone.kill();
-  }
-});
+test('a kill at any write of the migration loses nothing', () =>
+  killAtEachWrite({ now: '2026-06-30 22:30', storage: stored }, expectWholeWalker));
 
 test('a change that format 1 left in its journal is finished', async () => {
   const phone = upgraded('2026-06-30 22:30');
@@ -135,4 +119,25 @@ test('a changed figure in format 1’s archive is noticed', async () => {
   phone.storage.values.set('cairnstep/days', stored['cairnstep/days'].replace(',7000,', ',1000,'));
   await phone.open();
   expect(storageProblemOf(phone.state)).toBe('repaired');
+});
+
+testCountingGoesOn(phones);
+
+test.each(['storage', 'backup'])(
+  'a day cut short by a flight to Tokyo stays passed over in its %s',
+  async (sample) => {
+    const { storage, backup: file, ...rest } = phones.flownToTokyo;
+    const phone = upgradedFrom({ ...rest, storage: sample === 'storage' ? storage : {} });
+    await phone.open();
+    if (sample === 'backup') await phone.restore(file);
+    await phone.relaunch('2026-06-21 08:00');
+    expect(stepsAndStreak(phone)).toEqual([19 * 9000, 19]);
+  },
+);
+
+test('the days that its phone had not answered for when a backup was made are read', async () => {
+  const phone = upgradedFrom({ ...phones.unanswered, storage: {} });
+  await phone.open();
+  await phone.restore(phones.unanswered.backup);
+  expect(stepsAndStreak(phone)).toEqual([45_000, 4]);
 });
