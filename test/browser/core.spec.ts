@@ -111,9 +111,9 @@ test('Counting status names the days that could not be read', async ({ app }) =>
   await app.openAt('2026-06-12 09:00', '/settings');
   await app.tap('Counting status');
   await expect(
-    app.text(/^1 Jun – 5 Jun could not be read in full: the phone had forgotten/),
+    app.text(/^1 Jun – 5 Jun could not be read in full. The phone had forgotten/),
   ).toBeVisible();
-  await expect(app.text(/12 Jun, 0?9:00. It had 0 steps for today/)).toBeVisible();
+  await expect(app.text(/12 Jun, 0?9:00\s+It had 0 steps for today/)).toBeVisible();
 });
 
 test('the panel plays the phone', async ({ app, page }) => {
