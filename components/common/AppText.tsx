@@ -18,7 +18,11 @@ export function AppText({ variant = 'body', tone = 'ink', centred, style, ...res
     variant === 'display' &&
     displayFaceFor(Children.toArray(rest.children).join(''), StyleSheet.flatten(style));
   return (
-    <Text {...rest} style={[TYPE[variant], { color }, centred && styles.centred, style, face]} />
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      {...rest}
+      style={[TYPE[variant], { color }, centred && styles.centred, style, face]}
+    />
   );
 }
 

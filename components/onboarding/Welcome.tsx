@@ -51,5 +51,5 @@ export function Welcome() {
 
 const styles = StyleSheet.create({
   scene: { gap: 8, marginTop: 8 },
-  words: { alignItems: 'center', alignSelf: 'stretch' },
+  words: { alignItems: 'center', alignSelf: 'stretch', paddingHorizontal: 12 },
 });
