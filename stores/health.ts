@@ -14,10 +14,12 @@ export const hasHealthStore = ({ healthAccess }: AppState) =>
 export function createHealth({ health }: Phone, records: Records, counting: Counting) {
   const { store } = records;
   const lifetimeSteps = () => store.getState().game.lifetime.steps;
+  const dismissOutcome = () => store.setState({ healthOutcome: null });
   const setOn = (isOn: boolean) => records.updateIfSaved((walker) => switchHealth(walker, isOn));
 
   async function askAndRead(): Promise<HealthOutcome> {
     const access = await health.requestAccess();
+    store.setState({ healthAccess: access });
     if (access !== 'asked') return access === 'needsUpdate' ? access : 'refused';
     // The phone's own steps come first, so that they are not taken for Health's.
     await counting.sync();
@@ -28,6 +30,13 @@ export function createHealth({ health }: Phone, records: Records, counting: Coun
     if (!memory?.answeredAt) return 'failed';
     return memory.revision === null ? 'empty' : lifetimeSteps() - before;
   }
+
+  // Advice to allow access is out of date once the walker has done so and Health gives steps.
+  store.subscribe(({ walker, healthOutcome, healthAccess }) => {
+    const isBlocked = healthOutcome === 'refused' || healthOutcome === 'needsUpdate';
+    const hasSteps = healthOutcome === 'empty' && walker.ledger.health?.revision != null;
+    if (hasSteps || (isBlocked && healthAccess === 'asked')) dismissOutcome();
+  });
 
   return {
     kind: () => health.kind,
@@ -45,7 +54,7 @@ export function createHealth({ health }: Phone, records: Records, counting: Coun
       store.setState({ healthOutcome: (await setOn(false)) ? null : 'unsaved' });
     },
 
-    dismissOutcome: () => store.setState({ healthOutcome: null }),
+    dismissOutcome,
 
     /** Closes Home's card, which tells of unread days and offers Health. */
     dismissOffer() {

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
@@ -14,10 +15,10 @@ export function HealthFeedback() {
   if (outcome === 'unsaved') return <StorageRefusal />;
   const isBlocked = outcome === 'refused' || outcome === 'needsUpdate';
   return (
-    <>
+    <View style={styles.outcome}>
       <Feedback
         text={describeHealthOutcome(outcome, kind)}
-        tone={isBlocked || outcome === 'failed' ? 'danger' : 'success'}
+        tone={typeof outcome === 'number' || outcome === 'reading' ? 'success' : 'danger'}
         testID="health-outcome"
       />
       {isBlocked && (
@@ -25,6 +26,10 @@ export function HealthFeedback() {
           <Button label={t`Open ${health}`} kind="second" compact onPress={openSettings} />
         </ButtonRow>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: { gap: 8, paddingVertical: 6 },
+});
