@@ -27,7 +27,12 @@ const celebrationOf = (level) => async (app) => {
 
 const today = (days, steps) => (app) => app.openSample(days, { outings: [['09:00', 80, steps]] });
 
-const NOTHING_SHOWN_YET = { wereRemindersOffered: false, wasBackupMentioned: false };
+const NOTHING_SHOWN_YET = {
+  wereRemindersOffered: false,
+  wasBackupMentioned: false,
+  // It is mentioned for one visit only, so it must not be a month old before 8 January.
+  lastBackupAt: Date.parse('2026-12-09T06:00Z'),
+};
 const withEveryCard = (walker) => withProgress(walker, NOTHING_SHOWN_YET);
 
 /** A sample's last six days are met. With 7 January they make a week, which 8 January ends. */
