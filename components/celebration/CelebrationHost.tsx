@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Deferred } from '@/components/common/Deferred';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
-import { TapShield } from '@/components/common/TapShield';
+import { PatientModal } from '@/components/common/PatientModal';
 import { RecapCelebration } from '@/components/recap/RecapCelebration';
 import { ConstellationCelebration } from '@/components/sky/ConstellationCelebration';
 import { StarCelebration } from '@/components/sky/StarCelebration';
@@ -54,17 +54,11 @@ export function CelebrationHost() {
       {() => {
         const { label, content } = stage(occasion);
         return (
-          <Modal
-            statusBarTranslucent
-            navigationBarTranslucent
-            accessibilityLabel={label}
-            onRequestClose={dismiss}
-          >
+          <PatientModal accessibilityLabel={label} onRequestClose={dismiss}>
             <ErrorBoundary key={key} fallback={wayBack}>
               {content}
             </ErrorBoundary>
-            <TapShield />
-          </Modal>
+          </PatientModal>
         );
       }}
     </Deferred>

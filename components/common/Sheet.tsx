@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
@@ -11,8 +11,8 @@ import { GUTTER, RADIUS } from '@/styles/theme';
 import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { PatientModal } from './PatientModal';
 import { Reveal } from './Reveal';
-import { TapShield } from './TapShield';
 
 interface SheetProps {
   title: string;
@@ -26,13 +26,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   useCelebrationHold(true);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      accessibilityLabel={title}
-      onRequestClose={onClose}
-    >
+    <PatientModal transparent accessibilityLabel={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, { backgroundColor: theme.scrim }]}
@@ -63,8 +57,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           </FormScrollView>
         </Reveal>
       </KeyboardAvoidingView>
-      <TapShield />
-    </Modal>
+    </PatientModal>
   );
 }
 

@@ -22,8 +22,8 @@ export function androidSteps(module: StepRecorder): Partial<StepSource> {
     });
     return recorded
       .map(({ start, end, steps }) => ({
-        from: Math.min(start, end - 1),
-        to: end,
+        from: Math.round(Math.min(start, end - 1)),
+        to: Math.round(end),
         steps: soundCount(steps),
       }))
       .filter((point) => point.steps > 0 && point.to > from && point.from < to)

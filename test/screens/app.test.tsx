@@ -9,6 +9,7 @@ import { Screens } from '@/navigation/Screens';
 import { createPhone } from '@/services/phone';
 import { createEngine } from '@/stores/engine';
 
+import { systemSheet } from '../fakes/FakeModal';
 import { plugIn } from '../fakes/nativeModules';
 import { EVERY_PHONE, TestPhone, runTimers } from '../support/TestPhone';
 
@@ -92,4 +93,21 @@ test('an error on one screen offers a way back, and counting goes on', async () 
   await walk(120);
   await press(screen.getByText('Go back'));
   expect(screen.getByTestId('today-steps')).toHaveTextContent('120');
+});
+
+test('a celebration earned under a system sheet takes no touches, and opens once that is gone', async () => {
+  const walk = await onboard('ios');
+  systemSheet.isOpen = true;
+  await walk(300);
+  await walk(300);
+  const around = [];
+  for (let view = screen.getByTestId('modal-never-presented'); view; view = view.parent)
+    around.push(view.props.pointerEvents);
+  systemSheet.isOpen = false;
+  expect(around).toContain('none');
+
+  await wait();
+  await wait();
+  await press('celebration-dismiss');
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });

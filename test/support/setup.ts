@@ -2,6 +2,10 @@ import { activateLanguage } from '@/locales/activate';
 
 import { installNativeModules } from '../fakes/nativeModules';
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default: jest.requireActual('../fakes/FakeModal').FakeModal,
+}));
+
 installNativeModules();
 activateLanguage();
 
