@@ -38,6 +38,7 @@ const guardInLanguage = (screen: { children: ReactElement }) => (
   <InLanguage>{guardScreen(screen)}</InLanguage>
 );
 
+/** With `getComponent`, a screen's modules are not loaded until it is opened. */
 export function Screens() {
   const isOnboarding = useAppState(({ phase }) => phase === 'onboarding');
   const navigation = useLinkAfterOnboarding(isOnboarding);
@@ -57,26 +58,30 @@ export function Screens() {
         screenListeners={{ focus: shieldLastTap }}
       >
         {isOnboarding ? (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} layout={guardScreen} />
+          <Stack.Screen
+            name="Onboarding"
+            getComponent={() => OnboardingScreen}
+            layout={guardScreen}
+          />
         ) : (
           <>
-            <Stack.Screen name="Home" component={HomeScreen} />
-            <Stack.Screen name="Levels" component={LevelsScreen} />
-            <Stack.Screen name="Circuit" component={CircuitScreen} />
-            <Stack.Screen name="Challenge" component={ChallengeScreen} />
-            <Stack.Screen name="Duels" component={DuelsScreen} />
-            <Stack.Screen name="NewDuel" component={NewDuelScreen} />
-            <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
-            <Stack.Screen name="Duel" component={DuelScreen} />
-            <Stack.Screen name="Stats" component={StatsScreen} />
-            <Stack.Screen name="Day" component={DayScreen} />
-            <Stack.Screen name="Badges" component={BadgesScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="CountingStatus" component={CountingStatusScreen} />
+            <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+            <Stack.Screen name="Levels" getComponent={() => LevelsScreen} />
+            <Stack.Screen name="Circuit" getComponent={() => CircuitScreen} />
+            <Stack.Screen name="Challenge" getComponent={() => ChallengeScreen} />
+            <Stack.Screen name="Duels" getComponent={() => DuelsScreen} />
+            <Stack.Screen name="NewDuel" getComponent={() => NewDuelScreen} />
+            <Stack.Screen name="EnterCode" getComponent={() => EnterCodeScreen} />
+            <Stack.Screen name="Duel" getComponent={() => DuelScreen} />
+            <Stack.Screen name="Stats" getComponent={() => StatsScreen} />
+            <Stack.Screen name="Day" getComponent={() => DayScreen} />
+            <Stack.Screen name="Badges" getComponent={() => BadgesScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="CountingStatus" getComponent={() => CountingStatusScreen} />
           </>
         )}
         {/* Health Connect can ask for the privacy policy before onboarding too. */}
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
