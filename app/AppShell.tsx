@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -24,7 +23,7 @@ interface AppShellProps {
 
 export function AppShell({ engine, children }: AppShellProps) {
   const { page } = useTheme();
-  const [hasFonts, fontError] = useFonts({ ...FONTS, ...Ionicons.font });
+  const [hasFonts, fontError] = useFonts(FONTS);
   const phase = useStore(engine.store, (state) => state.phase);
   const isReady = phase !== 'loading' && (hasFonts || fontError !== null);
 

@@ -3,6 +3,7 @@ import { StyleSheet, type TextStyle } from 'react-native';
 export const FONTS = {
   Karantina: require('@/assets/fonts/Karantina-Bold.ttf'),
   SpaceMono: require('@/assets/fonts/SpaceMono-Regular.ttf'),
+  ionicons: require('@/assets/fonts/Ionicons-Subset.ttf'),
 };
 
 export const TYPE = StyleSheet.create({

@@ -1,12 +1,17 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { StyleSheet, View } from 'react-native';
 
+import glyphs from '@/assets/fonts/Ionicons-Subset.json';
 import { useTheme } from '@/hooks/common/useTheme';
+import { FONTS } from '@/styles/typography';
 import { isMirrored } from '@/utils/isMirrored';
 
 import type { Tone } from './AppText';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** For another of Ionicons, add its name to dev/art/icons.txt and run `npm run art`. */
+export type IconName = keyof typeof glyphs;
+
+const Ionicons = createIconSet(glyphs, 'ionicons', FONTS.ionicons);
 
 const POINTS_ALONG_A_ROW = /-(back|forward)/;
 
