@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -7,10 +8,9 @@ import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Card } from '@/components/common/Card';
 import { Feedback } from '@/components/common/Feedback';
-import { useAction } from '@/hooks/common/useAction';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import { useTheme } from '@/hooks/common/useTheme';
-import { copyText, shareText } from '@/services/messages';
+import { copyText, shareText, type Handover } from '@/services/messages';
 import { RADIUS } from '@/styles/theme';
 
 import type { DuelMessage } from './duelMessages';
@@ -24,9 +24,13 @@ interface CodeCardProps {
 export function CodeCard({ title, message: { code, link, text }, testID }: CodeCardProps) {
   const theme = useTheme();
   const fit = useSizeForHeight();
-  const { run, outcome } = useAction((way: 'copy' | 'share') =>
-    way === 'copy' ? copyText(code) : shareText(text),
-  );
+  const [outcome, setOutcome] = useState<Handover>();
+
+  function report(handover: Promise<Handover>) {
+    setOutcome(undefined);
+    void handover.then(setOutcome);
+  }
+
   return (
     <Card tint="pinkWash">
       <AppText variant="section" role="heading" aria-level={2} centred>
@@ -44,9 +48,15 @@ export function CodeCard({ title, message: { code, link, text }, testID }: CodeC
           kind="second"
           compact
           grows
-          onPress={() => run('copy')}
+          onPress={() => report(copyText(code))}
         />
-        <Button label={t`Share`} icon="share-outline" compact grows onPress={() => run('share')} />
+        <Button
+          label={t`Share`}
+          icon="share-outline"
+          compact
+          grows
+          onPress={() => report(shareText(text))}
+        />
       </ButtonRow>
       <Feedback
         centred
@@ -72,11 +82,13 @@ export function CodeCard({ title, message: { code, link, text }, testID }: CodeC
           backgroundColor={theme.paper}
         />
       </View>
-      <AppText
-        variant="caption"
-        tone="quiet"
-        centred
-      >{t`Or let your friend scan it with their camera.`}</AppText>
+      <AppText variant="caption" tone="quiet" centred>
+        {t({
+          message:
+            'Your friend pastes the code under Duels, Enter code. Some cameras can also open it from here.',
+          comment: 'Under a QR code. Duels and Enter code are the names of screens.',
+        })}
+      </AppText>
     </Card>
   );
 }

@@ -24,7 +24,7 @@ export function RemoveSheet({ duel, onClose }: RemoveSheetProps) {
   });
   return (
     <Sheet title={t`Remove this duel?`} onClose={onClose}>
-      <AppText>{t`It leaves your list, and a win still counts. Entering your friend’s code for it brings it back.`}</AppText>
+      <AppText>{t`It leaves your list, and a win still counts. Entering its invite or a result brings it back.`}</AppText>
       {removal.outcome === 'refused' && <StorageRefusal />}
       <Button label={t`Remove`} kind="danger" onPress={removal.run} />
       <Button

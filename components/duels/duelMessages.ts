@@ -17,7 +17,7 @@ export interface DuelMessage {
 function messageWith(greeting: string, code: string): DuelMessage {
   const link = linkTo(code);
   const instructions = t({
-    message: 'Tap the link, or paste this whole message into Cairnstep under Duels, Enter code.',
+    message: 'Paste this whole message into Cairnstep under Duels, Enter code. Or try the link.',
     comment: 'Sent to a friend. Duels and Enter code are the names of screens.',
   });
   return { code, link, text: `${greeting}\n\n${code}\n\n${instructions}\n${link}` };

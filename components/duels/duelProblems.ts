@@ -29,6 +29,9 @@ export const describeCodeProblem = (problem: CodeProblem | 'nothingToPaste') =>
     ownCode: notRecognised(
       t`This is your own code. Send it to your friend, and enter theirs here.`,
     ),
+    sameInvite: notRecognised(
+      t`This result is from someone who took the same invite as you. Enter the result of the friend who sent the invite.`,
+    ),
     unknownDuel: notRecognised(
       t`This looks like a result for a duel that is not on this phone. If you changed phones, restore your backup first.`,
     ),

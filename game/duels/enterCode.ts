@@ -12,6 +12,7 @@ export const LONGEST_MESSAGE = 2000;
 export type CodeProblem =
   | 'unrecognised'
   | 'ownCode'
+  | 'sameInvite'
   | 'unknownDuel'
   | 'tooEarly'
   | 'ended'
@@ -23,6 +24,8 @@ type Entry = Result<{ walker: Walker; duelId: string; isRepeat: boolean }, CodeP
 
 const taken = (walker: Walker, duelId: string) => succeed({ walker, duelId, isRepeat: false });
 const repeated = (walker: Walker, { id }: Duel) => succeed({ walker, duelId: id, isRepeat: true });
+const ownCode = (walker: Walker, duel: Duel): Entry =>
+  duel.isRemoved ? repeated(walker, duel) : fail('ownCode');
 
 function acceptInvite(
   walker: Walker,
@@ -30,7 +33,7 @@ function acceptInvite(
   id: string,
 ): Entry {
   const known = walker.duels.find((duel) => duel.key === key && duel.startDate === startDate);
-  if (known) return known.role === 'opponent' ? repeated(walker, known) : fail('ownCode');
+  if (known) return known.role === 'opponent' ? repeated(walker, known) : ownCode(walker, known);
 
   const daysIn = daysBetween(startDate, walker.today.date);
   if (daysIn >= days) return fail('ended');
@@ -39,12 +42,19 @@ function acceptInvite(
   return taken(addDuel(walker, { id, key, role: 'opponent', ...names, startDate, days }), id);
 }
 
-function attachResult(walker: Walker, { key, role, startMark, steps }: DuelResult): Entry {
-  const known = walker.duels.filter(
-    (duel) => duel.key === key && startMarkOf(duel.startDate) === startMark,
-  );
-  const duel = known.findLast((each) => each.role !== role);
-  if (!duel) return fail(known.length > 0 ? 'ownCode' : 'unknownDuel');
+const duelsFor = ({ duels }: Walker, { key, startMark }: DuelResult) =>
+  duels.filter((duel) => duel.key === key && startMarkOf(duel.startDate) === startMark);
+
+function attachResult(walker: Walker, result: DuelResult): Entry {
+  const { role, steps } = result;
+  const known = duelsFor(walker, result);
+  const duel = known.findLast((each) => each.role !== role) ?? known.at(-1);
+  if (!duel) return fail('unknownDuel');
+  if (duel.role === role) {
+    // An invite has one sender, but any number of friends can take it.
+    const isMine = role === 'challenger' || steps === duel.mySteps;
+    return isMine ? ownCode(walker, duel) : fail('sameInvite');
+  }
   if (duel.opponentSteps === steps) return repeated(walker, duel);
   if (duel.opponentSteps !== null) return fail('secondResult');
   return taken(changeDuel(walker, duel.id, { opponentSteps: steps }), duel.id);
@@ -63,6 +73,7 @@ const MOST_TELLING: ReturnType<typeof kindOf>[] = [
   'secondResult',
   'ended',
   'repeat',
+  'sameInvite',
   'ownCode',
   'tooEarly',
   'unknownDuel',
@@ -71,7 +82,7 @@ const MOST_TELLING: ReturnType<typeof kindOf>[] = [
 /** Acts on the code in a pasted text. `newId` is for the duel that an invite creates. */
 export function enterCode(walker: Walker, text: string, newId: string): Entry {
   if (text.length > LONGEST_MESSAGE) return fail('tooLong');
-  const entries = findCodes(text)
+  const entries = findCodes(text, (result) => duelsFor(walker, result).length > 0)
     .filter(
       (code, index, codes) =>
         codes.findIndex((other) => identityOf(other) === identityOf(code)) === index,
@@ -86,6 +97,7 @@ export function enterCode(walker: Walker, text: string, newId: string): Entry {
 
   const [entry = fail('unrecognised')] = MOST_TELLING.flatMap(ofKind);
   if (!entry.ok) return entry;
-  const { value } = entry;
-  return succeed({ ...value, walker: setRemoved(value.walker, value.duelId, false) });
+  const { duelId } = entry.value;
+  const listed = setRemoved(entry.value.walker, duelId, false);
+  return succeed({ walker: listed, duelId, isRepeat: listed === walker });
 }

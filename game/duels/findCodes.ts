@@ -9,6 +9,7 @@ const NAMED_INVITE =
   /(^|[^\dA-Za-z])(?=((?:[\dA-Za-z] *-? *){9}[\dA-Za-z])(?: ?[\p{Pd}\u2212\u30fc] ?|[ _])(.+))/gu;
 const RESULT_WORD = /(?:^|[^\dA-Za-z])(?=((?:[\dA-Za-z] ?){11}[\dA-Za-z])(?![\dA-Za-z]))/g;
 const BARE_CODE = /^[\s\p{P}`<>~\u2212\dA-Za-z]+$/u;
+const BREAK_AFTER_TEN = /^(?:[^\dA-Za-z]*[\dA-Za-z]){10}[^\dA-Za-z]/;
 const PUNCTUATION = /[\p{P}`<>~]/u;
 
 /** Japanese and Korean join these to the name before them, with no space. */
@@ -50,17 +51,27 @@ function namedInvites(text: string) {
   });
 }
 
-/** Every well-formed code in whatever was typed or pasted. */
-export function findCodes(pasted: string): (Invite | DuelResult)[] {
+/**
+ * Every well-formed code in whatever was typed or pasted. A few short words, or a mistyped invite
+ * with a two-letter name, can pass for a result, so such a one counts only if it `isAwaited`.
+ */
+export function findCodes(
+  pasted: string,
+  isAwaited: (result: DuelResult) => boolean = () => true,
+): (Invite | DuelResult)[] {
   const text = fromFullWidth(withoutUnseen(withLinksOpened(pasted)))
     .replace(/ +/g, ' ')
     .trim();
   // Ordinary words pass a 5-bit check, so an invite with no name counts only when it stands alone.
   const bare = BARE_CODE.test(text) ? symbolsIn(text) : '';
+  const resultIn = (code: string, isDoubtful: boolean) => {
+    const result = readResult(symbolsIn(code));
+    return result && (!isDoubtful || isAwaited(result)) ? result : null;
+  };
   return [
     ...namedInvites(text),
     readInvite(bare, null),
-    readResult(bare),
-    ...[...text.matchAll(RESULT_WORD)].map(([, code = '']) => readResult(symbolsIn(code))),
+    resultIn(bare, BREAK_AFTER_TEN.test(text)),
+    ...[...text.matchAll(RESULT_WORD)].map(([, code = '']) => resultIn(code, code.includes(' '))),
   ].filter((code) => code !== null);
 }

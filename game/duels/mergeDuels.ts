@@ -7,8 +7,8 @@ function joinDuels(saved: Duel, held: Duel): Duel {
     ...held,
     myNick: held.myNick ?? saved.myNick,
     opponentNick: held.opponentNick ?? saved.opponentNick,
-    // The old phone's total is the one that the friend was sent.
-    mySteps: saved.mySteps ?? held.mySteps,
+    // The friend may have been sent a total that is fixed here, so nothing changes it.
+    mySteps: held.mySteps ?? saved.mySteps,
     opponentSteps: held.opponentSteps ?? saved.opponentSteps,
     earlierSteps: Math.max(held.earlierSteps, saved.earlierSteps),
     isRemoved,
@@ -16,11 +16,16 @@ function joinDuels(saved: Duel, held: Duel): Duel {
   };
 }
 
+const inviteOf = ({ key, startDate }: Duel) => `${key} ${startDate}`;
+
 export function mergeDuels(held: readonly Duel[], saved: readonly Duel[]): Duel[] {
+  const all = [...saved, ...held];
+  const ownInvites = new Set(all.filter(({ role }) => role === 'challenger').map(inviteOf));
   const duels = new Map<string, Duel>();
-  for (const duel of [...saved, ...held]) {
-    const identity = `${duel.key} ${duel.startDate} ${duel.role}`;
-    duels.set(identity, joinDuels(duels.get(identity) ?? duel, duel));
+  for (const duel of all) {
+    const invite = inviteOf(duel);
+    const isAgainstSelf = duel.role === 'opponent' && ownInvites.has(invite);
+    if (!isAgainstSelf) duels.set(invite, joinDuels(duels.get(invite) ?? duel, duel));
   }
   return [...duels.values()];
 }

@@ -164,7 +164,7 @@ describe('a shared message', () => {
       '',
       '8BG49NF6YC-Mira',
       '',
-      expect.stringContaining('Tap the link'),
+      expect.stringMatching(/^Paste this whole message/),
       'cairnstep://duels/enter?code=8BG49NF6YC-Mira',
     ]);
     expect(resultMessage(duel, 24_680).text).toMatch(
