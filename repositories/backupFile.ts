@@ -32,6 +32,7 @@ const daySchema = v.pipe(
   v.object({
     ...dayFigures,
     startingGoal: v.optional(daySettings.dailyGoal),
+    startingStrideCm: v.optional(daySettings.strideCm),
     excuse: v.optional(v.nullable(v.picklist(EXCUSES)), null),
     stepsGuessedAway: v.optional(count, 0),
     isEstimated: flag,
@@ -50,6 +51,7 @@ const daySchema = v.pipe(
     dayFrom(day, {
       ...day,
       startingGoal: day.startingGoal ?? day.dailyGoal,
+      startingStrideCm: day.startingStrideCm ?? day.strideCm,
       hours,
       boostHours,
       corrections,
@@ -83,6 +85,7 @@ const spellOut = (day: Day): v.InferInput<typeof daySchema> => ({
   savedByStreakSaver: day.savedByStreakSaver,
   ...settingsOf(day),
   startingGoal: day.startingGoal === day.dailyGoal ? undefined : day.startingGoal,
+  startingStrideCm: day.startingStrideCm === day.strideCm ? undefined : day.startingStrideCm,
   excuse: day.excuse ?? undefined,
   stepsGuessedAway: day.stepsGuessedAway || undefined,
   isEstimated: day.isEstimated || undefined,

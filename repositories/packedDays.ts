@@ -49,14 +49,17 @@ function unpackMarks(text: string | undefined) {
   return marks;
 }
 
+const packSetting = (value: number, starting: number) =>
+  starting === value ? value : `${value}:${starting}`;
+
 export function packDay(day: DayRecord) {
   const { date, counted, dailyGoal, strideCm, weightKg, boostHours, corrections } = day;
   return [
     date,
     packCount(counted),
     packMarks(day),
-    day.startingGoal === dailyGoal ? dailyGoal : `${dailyGoal}:${day.startingGoal}`,
-    strideCm,
+    packSetting(dailyGoal, day.startingGoal),
+    packSetting(strideCm, day.startingStrideCm),
     weightKg,
     boostHours.join(':'),
     ...corrections.map((each) =>
@@ -66,10 +69,11 @@ export function packDay(day: DayRecord) {
 }
 
 export function unpackDay(row: string, rest: Partial<Day> = { isClosed: true }): Day {
-  const [date = '', counted, marks, goals, stride, weight, boostHours, ...corrections] =
+  const [date = '', counted, marks, goals, strides, weight, boostHours, ...corrections] =
     row.split(',');
   const [dailyGoal = 0, startingGoal = dailyGoal] = numbersIn(goals);
-  const settings = { dailyGoal, strideCm: Number(stride), weightKg: Number(weight) };
+  const [strideCm = 0, startingStrideCm = strideCm] = numbersIn(strides);
+  const settings = { dailyGoal, strideCm, weightKg: Number(weight) };
   return revise(blankDay(date, settings), {
     counted: unpackCount(counted),
     boostHours: numbersIn(boostHours),
@@ -82,6 +86,7 @@ export function unpackDay(row: string, rest: Partial<Day> = { isClosed: true }):
         madeAt,
       })),
     startingGoal,
+    startingStrideCm,
     ...unpackMarks(marks),
     ...rest,
   });

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { daysBetween } from '@/game/time/calendar';
 import { NEW_PROGRESS } from '@/game/walker/walker';
+import { CHOICES } from '@/types/walker';
 
 import { AWARD_SCHEMAS } from './awards';
 import { soundFields, type Collection } from './collection';
@@ -23,6 +24,8 @@ export const progressSchema = v.object({
   winningDays: v.optional(v.record(AWARD_SCHEMAS.completions.entries.id, winningDays), {}),
   lastReminderAt: v.nullable(instant),
   plannedReminders: shortList(instant),
+  ownChoices: v.optional(shortList(v.picklist(CHOICES)), []),
+  choicesSavedAt: v.optional(v.nullable(instant), null),
   lastBackupAt: v.optional(v.nullable(instant), null),
   hasUnseenRepair: v.optional(v.boolean(), false),
   wasBackupMentioned: v.optional(v.boolean(), false),

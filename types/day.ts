@@ -50,6 +50,8 @@ export interface DayRecord extends DaySettings, Omit<Tally, 'hours'> {
   activeMinutes: number;
   /** The goal with which it began. A closed day keeps it only if that is the goal that it met. */
   startingGoal: number;
+  /** The stride with which the open day began. */
+  startingStrideCm: number;
   goalMet: boolean;
   savedByStreakSaver: boolean;
   excuse: Excuse | null;

@@ -27,6 +27,20 @@ export interface Profile extends WalkSettings {
   createdAt: string;
 }
 
+/** The fields of a profile that the walker chooses. */
+export const CHOICES = [
+  'dailyGoal',
+  'strideCm',
+  'weightKg',
+  'units',
+  'nickname',
+  'skin',
+  'jacket',
+  'remindersOn',
+  'reminderTime',
+] as const;
+export type Choice = (typeof CHOICES)[number];
+
 export interface Boost extends TimeRange {
   /** The day whose allowance it used. */
   date: DateKey;
@@ -45,6 +59,10 @@ export interface Progress extends News {
   isHealthNewsDue: boolean;
   /** Home has said that this phone loses its unread steps when it is switched off. */
   wereRestartsExplained: boolean;
+  /** What the walker changed on this phone, which no restore replaces. */
+  ownChoices: Choice[];
+  /** When the backup that gave the other choices was saved. Null if none has. */
+  choicesSavedAt: Instant | null;
   lastBackupAt: Instant | null;
   /** Home has said that the last backup is old. */
   wasBackupMentioned: boolean;

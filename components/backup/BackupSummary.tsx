@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { summariseBackup } from '@/game/backup/makeBackup';
 import { rankOf } from '@/game/climb/levels';
+import { useAppState } from '@/hooks/common/useEngine';
 import type { Backup } from '@/types/backup';
 import { formatDateRange, formatDays, formatNumber, formatSteps, labelled } from '@/utils/format';
 
@@ -18,9 +19,10 @@ interface BackupSummaryProps {
 }
 
 export function BackupSummary({ backup }: BackupSummaryProps) {
+  const today = useAppState(({ walker }) => walker.today.date);
   const { dates, days, steps, level, challenges, badges, duels } = useMemo(
-    () => summariseBackup(backup),
-    [backup],
+    () => summariseBackup(backup, today),
+    [backup, today],
   );
   const { rankName } = rankOf(level);
   return (

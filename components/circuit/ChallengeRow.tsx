@@ -20,7 +20,7 @@ interface ChallengeRowProps {
 
 export function ChallengeRow({ challenge }: ChallengeRowProps) {
   const { navigate } = useNavigation();
-  const { status, target, soFar, fraction, nextTry } = useChallenge(challenge);
+  const { status, target, soFar, fraction, windowDates, nextTry } = useChallenge(challenge);
   return (
     <ListRow
       title={challenge.title}
@@ -35,6 +35,11 @@ export function ChallengeRow({ challenge }: ChallengeRowProps) {
         {STATUS_NAMES[status]}
         {status === 'active' && ` · ${soFar}`}
       </AppText>
+      {windowDates && (
+        <AppText variant="label" tone="quiet">
+          {windowDates}
+        </AppText>
+      )}
       {nextTry && <AppText variant="label">{nextTry}</AppText>}
     </ListRow>
   );

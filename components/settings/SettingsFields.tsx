@@ -5,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Field } from '@/components/common/Field';
 import { Segments, type Option } from '@/components/common/Segments';
+import { useAppState } from '@/hooks/common/useEngine';
 import type { SettingsForm } from '@/hooks/settings/useSettingsForm';
 import type { Units } from '@/types/walker';
 
@@ -25,6 +26,9 @@ export function SettingsFields({
   underGoal,
 }: SettingsFieldsProps) {
   const [isHelping, setIsHelping] = useState(false);
+  const isStrideLonger = useAppState(
+    ({ walker: { today } }) => today.strideCm > today.startingStrideCm,
+  );
   return (
     <>
       <Field
@@ -37,7 +41,11 @@ export function SettingsFields({
       <Segments label={t`Units`} options={unitOptions()} value={units} onChange={setUnits} />
       <Field
         label={t({ message: 'Stride', comment: 'The length of one step.' })}
-        hint={t`The length of one step, from heel to heel.`}
+        hint={
+          isStrideLonger
+            ? t`A longer stride counts for badges and challenges from midnight.`
+            : t`The length of one step, from heel to heel.`
+        }
         inputMode="decimal"
         testID="stride-input"
         {...field('strideCm')}

@@ -1,4 +1,5 @@
 import { BADGES, type BadgeCategory } from '@/config/badges';
+import type { DayRecord } from '@/types/day';
 import type { DateKey } from '@/types/time';
 import type { Awards, Walker } from '@/types/walker';
 
@@ -12,6 +13,10 @@ export function award(awards: Awards, id: string, date: DateKey): Awards {
 
 export const joinAwards = (a: Awards, b: Awards) =>
   Object.entries(b).reduce((joined, [id, date]) => award(joined, id, date), a);
+
+/** A longer stride may be a slip of the thumb, so it wins nothing before midnight. */
+export const awardDistanceCmOf = (day: DayRecord) =>
+  day.steps * Math.min(day.strideCm, day.startingStrideCm);
 
 export function awardBadges(
   badges: Awards,

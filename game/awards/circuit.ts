@@ -10,8 +10,7 @@ import type { DateKey, DateRange } from '@/types/time';
 import type { Awards, WinningDays } from '@/types/walker';
 import { memoizeLast } from '@/utils/memoizeLast';
 
-import { award } from './awards';
-import { distanceCmOf } from '../days/day';
+import { award, awardDistanceCmOf } from './awards';
 import { isPassedOver } from '../days/passOver';
 import { daysBetween, shiftDate } from '../time/calendar';
 
@@ -42,6 +41,14 @@ export const tierStarts = memoizeLast((completions: Awards, firstDate: DateKey) 
   return starts;
 });
 
+/** The highest tier that would still be locked without the completions of `ids`. */
+export const tierOpenedBy = (ids: readonly string[], completions: Awards) =>
+  TIERS.findLast((_, index) => {
+    const done = CHALLENGES.filter(({ id, tier }) => tier === TIERS[index - 1] && completions[id]);
+    const earlier = done.filter(({ id }) => !ids.includes(id));
+    return earlier.length < COMPLETIONS_TO_UNLOCK && done.length >= COMPLETIONS_TO_UNLOCK;
+  });
+
 export const isInARow = ({ type, target, windowDays }: Challenge) =>
   type === 'consistency' && target === windowDays;
 
@@ -51,7 +58,7 @@ const hasMetForGood = (day: DayRecord) =>
 
 export function contributionOf({ type }: Challenge, day: DayRecord) {
   if (type === 'consistency') return Number(hasMetForGood(day));
-  return type === 'distance' ? distanceCmOf(day) : day.steps;
+  return type === 'distance' ? awardDistanceCmOf(day) : day.steps;
 }
 
 /** Of the back-to-back windows that run from `start`, the one that holds `date`. */

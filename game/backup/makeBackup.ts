@@ -1,8 +1,10 @@
 import type { Backup } from '@/types/backup';
+import type { DateKey } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { levelAt, starsAt } from '../climb/levels';
 import { gapsIn } from '../counting/gaps';
+import { revise } from '../days/day';
 import { allDays } from '../days/pastDays';
 import { totalsOfDays } from '../days/totals';
 import { DAY } from '../time/calendar';
@@ -24,8 +26,10 @@ export function makeBackup(walker: Walker): Backup {
   return { profile, progress, completions, badges, duels, diary, ...counted };
 }
 
-export function summariseBackup(backup: Backup) {
-  const { firstDate, lastDate, steps, totalXp } = totalsOfDays(backup.days);
+/** As the screens would show it: a correction of `today` still waits for midnight. */
+export function summariseBackup(backup: Backup, today?: DateKey) {
+  const days = backup.days.map((day) => revise(day, { isClosed: day.date !== today }));
+  const { firstDate, lastDate, steps, totalXp } = totalsOfDays(days);
   return {
     dates: { first: firstDate ?? '', last: lastDate ?? '' },
     days: backup.days.length,
@@ -34,7 +38,7 @@ export function summariseBackup(backup: Backup) {
     stars: starsAt(totalXp),
     challenges: Object.keys(backup.completions).length,
     badges: Object.keys(backup.badges).length,
-    duels: backup.duels.length,
+    duels: backup.duels.filter((duel) => !duel.isRemoved).length,
   };
 }
 

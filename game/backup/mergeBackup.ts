@@ -1,6 +1,5 @@
-import { DEFAULT_PREFERENCES } from '@/config/settings';
 import type { Backup } from '@/types/backup';
-import type { Awards, Boost, Profile, Progress, WalkSettings, Walker } from '@/types/walker';
+import type { Awards, Boost, Progress, WalkSettings, Walker } from '@/types/walker';
 
 import { summariseBackup } from './makeBackup';
 import { mergeDays } from './mergeDays';
@@ -8,44 +7,18 @@ import { mergeTimeline } from './mergeTimeline';
 import { joinAwards } from '../awards/awards';
 import { joinWinningDays } from '../awards/circuit';
 import { stepsOf } from '../counting/points';
-import { revise, settingsOf } from '../days/day';
 import { joinDiaries } from '../days/diary';
-import { allDays, dayOn, withAllDays } from '../days/pastDays';
+import { dayOn, withAllDays } from '../days/pastDays';
 import { mergeDuels } from '../duels/mergeDuels';
 import { BOOSTS_PER_DAY } from '../rewards/boost';
 import { rebuildAwards } from '../walker/judgeDays';
+import { restoredChoices } from '../walker/restoredChoices';
 
 const FEWEST_DAYS_TO_COMPARE = 7;
 const MOST_LIKELY_GROWTH = 1.25;
 
 const later = <T extends string | number>(a: T | null, b: T | null) =>
   a === null || (b !== null && b > a) ? b : a;
-
-/** The saved value of each field that still has its default. */
-function forUntouched<Fields extends object>(held: Fields, saved: Fields, defaults: Fields) {
-  const taken: Partial<Fields> = {};
-  for (const name in defaults) if (held[name] === defaults[name]) taken[name] = saved[name];
-  return taken;
-}
-
-/** A new phone takes what the walker has not set on it, for the days that it has counted too. */
-function takeSettings(walker: Walker, saved: Profile, defaults: WalkSettings) {
-  const { profile } = walker;
-  const createdAt = profile.createdAt < saved.createdAt ? profile.createdAt : saved.createdAt;
-  if (profile.id === saved.id) return { profile: { ...profile, createdAt }, days: allDays(walker) };
-
-  const settings = forUntouched(settingsOf(profile), saved, settingsOf(defaults));
-  const savedSettings = { ...settingsOf(defaults), ...settings };
-  const days = allDays(walker).map((day) => {
-    const taken = forUntouched(settingsOf(day), savedSettings, settingsOf(defaults));
-    const isInItsTime = day.date >= saved.createdAt.slice(0, 10) || !day.isClosed;
-    const startingGoal = taken.dailyGoal ?? day.startingGoal;
-    return isInItsTime ? revise(day, { ...taken, startingGoal }) : day;
-  });
-  const asInstalled = { ...defaults, ...DEFAULT_PREFERENCES };
-  const untouched = forUntouched<Partial<Profile>>(profile, saved, asInstalled);
-  return { profile: { ...profile, ...untouched, id: saved.id, createdAt }, days };
-}
 
 function mergeProgress({ progress: held, ledger }: Walker, backup: Backup, won: Awards): Progress {
   const saved = backup.progress;
@@ -70,7 +43,10 @@ function mergeProgress({ progress: held, ledger }: Walker, backup: Backup, won: 
 
 /** Adds a backup to what the phone holds. Doing it again changes no day. `defaults` are onboarding's. */
 export function mergeBackup(walker: Walker, backup: Backup, defaults: WalkSettings): Walker {
-  const { profile, days } = takeSettings(walker, backup.profile, defaults);
+  const { days, ...chosen } = restoredChoices(walker, backup, defaults);
+  const { createdAt } = (backup.profile.createdAt < walker.profile.createdAt ? backup : walker)
+    .profile;
+  const profile = { ...chosen.profile, id: backup.profile.id, createdAt };
   // The steps from before a later start are now inside the walker's own time.
   const hasStart = (side: Walker | Backup) => side.profile.createdAt === profile.createdAt;
   const duelsOf = (side: Walker | Backup) =>
@@ -81,7 +57,10 @@ export function mergeBackup(walker: Walker, backup: Backup, defaults: WalkSettin
   const merged: Walker = {
     ...withAllDays(walker, mergeDays(walker, days, backup)),
     profile,
-    progress: { ...mergeProgress(walker, backup, completions), earlierStepsAnswer },
+    progress: {
+      ...mergeProgress({ ...walker, ...chosen }, backup, completions),
+      earlierStepsAnswer,
+    },
     diary: joinDiaries(walker.diary, backup.diary),
     completions,
     badges: joinAwards(walker.badges, backup.badges),

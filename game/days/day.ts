@@ -30,6 +30,7 @@ export const blankDay = (date: DateKey, { dailyGoal, strideCm, weightKg }: DaySe
   xpEarned: 0,
   activeMinutes: 0,
   startingGoal: dailyGoal,
+  startingStrideCm: strideCm,
   goalMet: false,
   savedByStreakSaver: false,
   excuse: null,
@@ -50,6 +51,7 @@ export function revise(before: Day, changes: Partial<Day>): Day {
   day.xpEarned = day.counted.steps + day.counted.bonusXp;
   if (day.isClosed) {
     if (!day.goalMet || day.steps >= day.dailyGoal) day.startingGoal = day.dailyGoal;
+    day.startingStrideCm = day.strideCm;
     for (const correction of day.corrections) {
       day.steps = Math.max(0, day.steps - correction.steps);
       day.activeMinutes = Math.max(0, day.activeMinutes - correction.activeMinutes);

@@ -4,7 +4,7 @@ import type { Totals } from '@/types/totals';
 import type { Awards, PastDays, Walker } from '@/types/walker';
 
 import { withProgress } from './walker';
-import { awardBadges } from '../awards/awards';
+import { awardBadges, awardDistanceCmOf } from '../awards/awards';
 import { circuitAfter, joinWinningDays, type Circuit } from '../awards/circuit';
 import { firstWaitingDate } from '../counting/ledger';
 import { MOST_DAYS_PASSED_OVER } from '../days/passOver';
@@ -21,6 +21,8 @@ export interface JudgedDays {
   totals: Totals;
   circuit: Circuit;
   badges: Awards;
+  /** The lifetime distance that counts for badges. */
+  awardDistanceCm: number;
   /** The streak that the latest day ended, if it ended one. */
   streakLost: number;
 }
@@ -29,6 +31,7 @@ export const startJudging = (totals: Totals, completions: Awards, badges: Awards
   totals,
   circuit: { completions, attempts: {}, winningDays: {} },
   badges,
+  awardDistanceCm: totals.distanceCm,
   streakLost: 0,
 });
 
@@ -39,12 +42,13 @@ export function judgeDay(before: JudgedDays, day: DayRecord): JudgedDays {
   const reached = {
     milestone: totals.steps,
     streak: totals.longestStreak,
-    distance: totals.distanceCm,
+    distance: before.awardDistanceCm + awardDistanceCmOf(day),
   };
   return {
     totals,
     circuit: circuitAfter(before.circuit, totals.firstDate ?? day.date, day, goesOn),
     badges: awardBadges(before.badges, reached, day.date),
+    awardDistanceCm: reached.distance,
     streakLost: isNextDay && totals.currentStreak === 0 ? before.totals.currentStreak : 0,
   };
 }

@@ -1,6 +1,12 @@
 import { DEFAULT_PREFERENCES } from '@/config/settings';
 import type { LocalTime } from '@/types/time';
-import type { Profile, Progress, WalkSettings, Walker } from '@/types/walker';
+import {
+  CHOICES,
+  type Profile,
+  type Progress,
+  type WalkSettings,
+  type Walker,
+} from '@/types/walker';
 
 import { newLedger, newTimeline } from '../counting/ledger';
 import { blankDay, withSettings } from '../days/day';
@@ -16,6 +22,8 @@ export const NEW_PROGRESS: Progress = {
   earlierStepsAnswer: null,
   isHealthNewsDue: false,
   wereRestartsExplained: false,
+  ownChoices: [],
+  choicesSavedAt: null,
   lastBackupAt: null,
   wasBackupMentioned: false,
   hasUnseenRepair: false,
@@ -48,15 +56,20 @@ export function newWalker(id: string, settings: WalkSettings, { now, zone }: Loc
   };
 }
 
-export const withProfile = (walker: Walker, changes: Partial<Profile>): Walker => ({
-  ...walker,
-  profile: { ...walker.profile, ...changes },
-});
-
 export const withProgress = (walker: Walker, changes: Partial<Progress>): Walker => ({
   ...walker,
   progress: { ...walker.progress, ...changes },
 });
+
+/** Also notes each choice that it changes as this phone's own. */
+export function withProfile(walker: Walker, changes: Partial<Profile>): Walker {
+  const changed = { ...walker, profile: { ...walker.profile, ...changes } };
+  const held = walker.progress.ownChoices;
+  const added = CHOICES.filter(
+    (name) => changed.profile[name] !== walker.profile[name] && !held.includes(name),
+  );
+  return added.length > 0 ? withProgress(changed, { ownChoices: [...held, ...added] }) : changed;
+}
 
 /** Applies from the open day onward. Closed days keep their own. */
 export const changeSettings = (walker: Walker, settings: WalkSettings): Walker => ({

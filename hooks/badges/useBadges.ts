@@ -43,9 +43,9 @@ export type ShownBadge = ReturnType<typeof useBadges>[number];
 
 /** These are the figures that badges are awarded from, so a locked one never reads as reached. */
 function amountToward({ category }: Badge, { walker, game }: AppState) {
-  const { steps, currentStreak, distanceCm } = game.judged.totals;
+  const { totals, awardDistanceCm: distance } = game.judged;
   const duel = winDates(walker.duels).length;
-  return { milestone: steps, streak: currentStreak, distance: distanceCm, duel }[category];
+  return { milestone: totals.steps, streak: totals.currentStreak, distance, duel }[category];
 }
 
 export const useBadgePercent = (badge: Badge) =>

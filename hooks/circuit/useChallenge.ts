@@ -16,6 +16,7 @@ import type { DateKey } from '@/types/time';
 import type { Units } from '@/types/walker';
 import {
   formatDate,
+  formatDateRange,
   formatDay,
   formatDays,
   formatDistance,
@@ -108,6 +109,15 @@ function describeDates({ startDate, endDate, completedAt }: ChallengeState, toda
   return completedAt ? t`Started ${start}. Completed ${end}.` : t`Started ${start}. Ends ${end}.`;
 }
 
+/** Only a try that spans days has a window to tell of. */
+const describeWindow = (
+  { status, startDate: first, endDate: last }: ChallengeState,
+  today: DateKey,
+) =>
+  status === 'active' && first && last && first < last
+    ? formatDateRange({ first, last }, today)
+    : null;
+
 export const useTierStatus = (tier: Tier) => useAppState(({ game }) => tierStatusOf(tier, game));
 
 export const useChallenge = (challenge: Challenge) =>
@@ -127,6 +137,7 @@ export const useChallenge = (challenge: Challenge) =>
       nextTry: day && t`Out of reach this time. The next try starts ${day}.`,
       fraction: state.progress / challenge.target,
       dates: describeDates(state, today.date),
+      windowDates: describeWindow(state, today.date),
     };
   });
 

@@ -1,10 +1,21 @@
-import { plural, t } from '@lingui/core/macro';
+import { msg, plural, t } from '@lingui/core/macro';
 
 import { BADGES } from '@/config/badges';
 import { CHALLENGES } from '@/config/challenges';
+import { tierOpenedBy } from '@/game/awards/circuit';
 import type { Notice } from '@/types/news';
 import type { DateKey } from '@/types/time';
+import type { Awards, Walker } from '@/types/walker';
 import { formatDay, formatNumber } from '@/utils/format';
+
+const OPENED = {
+  silver: msg({ message: 'Silver is open', comment: 'A tier of challenges is unlocked. Short.' }),
+  gold: msg({ message: 'Gold is open', comment: 'A tier of challenges is unlocked. Short.' }),
+  platinum: msg({
+    message: 'Platinum is open',
+    comment: 'A tier of challenges is unlocked. Short.',
+  }),
+};
 
 /** A notice has room for one title. */
 function titlesOf(awards: readonly { id: string; title: string }[], ids: string[]) {
@@ -14,6 +25,11 @@ function titlesOf(awards: readonly { id: string; title: string }[], ids: string[
   return others > 0
     ? plural(others, { one: `${title} and ${count} more`, other: `${title} and ${count} more` })
     : title;
+}
+
+function describeChallenges(ids: string[], completions: Awards) {
+  const [titles, tier] = [titlesOf(CHALLENGES, ids), tierOpenedBy(ids, completions)];
+  return tier && tier !== 'bronze' ? `${titles} · ${t(OPENED[tier])}` : titles;
 }
 
 function describeRun(days: number) {
@@ -26,7 +42,7 @@ function describeRecord(date: DateKey, today: DateKey) {
   return date === today ? t`Today beat your record.` : t`${day} beat your record.`;
 }
 
-export function describeNotice(notice: Notice, today: DateKey) {
+export function describeNotice(notice: Notice, { today, completions }: Walker) {
   const awards = 'ids' in notice ? notice.ids.length : 0;
   switch (notice.kind) {
     case 'goal':
@@ -34,7 +50,7 @@ export function describeNotice(notice: Notice, today: DateKey) {
     case 'challenge':
       return {
         title: plural(awards, { one: 'Challenge completed', other: 'Challenges completed' }),
-        detail: titlesOf(CHALLENGES, notice.ids),
+        detail: describeChallenges(notice.ids, completions),
       };
     case 'badge':
       return {
@@ -42,7 +58,7 @@ export function describeNotice(notice: Notice, today: DateKey) {
         detail: titlesOf(BADGES, notice.ids),
       };
     case 'bestDay':
-      return { title: t`Your best day yet`, detail: describeRecord(notice.date, today) };
+      return { title: t`Your best day yet`, detail: describeRecord(notice.date, today.date) };
     case 'streak':
       return { title: t`Your longest streak yet`, detail: describeRun(notice.days) };
   }

@@ -7,7 +7,7 @@ import { useAppState } from '../common/useEngine';
 export const useNotice = () =>
   useAppState((state) => {
     const notice = currentNotice(state);
-    return notice && { kind: notice.kind, ...describeNotice(notice, state.walker.today.date) };
+    return notice && { kind: notice.kind, ...describeNotice(notice, state.walker) };
   });
 
 export type ShownNotice = NonNullable<ReturnType<typeof useNotice>>;

@@ -2,14 +2,16 @@ import { BADGES } from '@/config/badges';
 import { CHALLENGES } from '@/config/challenges';
 import { DEFAULT_SETTINGS } from '@/config/settings';
 import { challengeStateOf, nextTryIfOutOfReach, tierStatusOf } from '@/game/awards/challengeState';
+import { tierOpenedBy } from '@/game/awards/circuit';
 import { countOfSteps } from '@/game/days/count';
 import { blankDay, revise } from '@/game/days/day';
 import { NO_TOTALS } from '@/game/days/totals';
 import { shiftDate } from '@/game/time/calendar';
 import { judgeDay, startJudging } from '@/game/walker/judgeDays';
+import { describeNotice } from '@/hooks/notices/noticeWords';
 
 import { TestPhone } from '../support/TestPhone';
-import { walkNightly } from '../support/walkers';
+import { walkAt, walkNightly } from '../support/walkers';
 
 const dayNumber = (number) => shiftDate('2026-06-01', number - 1);
 const times = (count, steps) => new Array(count).fill(steps);
@@ -216,4 +218,51 @@ describe('a completed challenge lists the days that won it', () => {
       completedAt: '2026-06-05',
     });
   });
+});
+
+describe.each([
+  [6000, 'badges', BADGES.find(({ category }) => category === 'distance').id],
+  [55_000, 'completions', CHALLENGES.find(({ type }) => type === 'distance').id],
+])('after %i steps, a stride of 175', (steps, awards, id) => {
+  let phone;
+  const wonOn = () => phone.state.walker[awards][id];
+  beforeEach(async () => {
+    phone = await new TestPhone().onboard({ strideCm: 20 });
+    // It takes two such days to open Platinum.
+    for (const date of awards === 'badges' ? ['2026-06-02'] : ['2026-06-01', '2026-06-02']) {
+      await walkAt(phone, `${date} 09:00`, steps);
+    }
+    await phone.relaunch('2026-06-02 21:00');
+    await phone.changeSettings({ strideCm: 175 });
+  });
+
+  test('wins at midnight, and not at a launch before it', async () => {
+    await phone.relaunch();
+    expect(wonOn()).toBeUndefined();
+    await phone.relaunch('2026-06-03 00:00');
+    expect(wonOn()).toBe('2026-06-02');
+  });
+
+  test('wins nothing if it is put right, be that on a new phone', async () => {
+    const backup = await phone.backUp();
+    phone.kill();
+    phone = await new TestPhone('ios', '2026-06-02 22:00').onboard();
+    await phone.restore(backup);
+    expect(phone.today).toMatchObject({ steps, strideCm: 175 });
+    await phone.changeSettings({ strideCm: 75 });
+    await phone.relaunch('2026-06-03 00:00');
+    expect(wonOn()).toBeUndefined();
+  });
+});
+
+test.each([
+  [['bronze-day'], [], undefined],
+  [['bronze-total'], ['bronze-day'], 'silver'],
+  [['bronze-goals'], ['bronze-day', 'bronze-total'], undefined],
+  [['bronze-day', 'bronze-total', 'silver-day', 'silver-total'], [], 'gold'],
+])('completing %j after %j opens %s', (ids, earlier, tier) => {
+  const completions = Object.fromEntries([...earlier, ...ids].map((id) => [id, '2026-06-01']));
+  expect(tierOpenedBy(ids, completions)).toBe(tier);
+  const { detail } = describeNotice({ kind: 'challenge', ids }, { completions });
+  expect(detail.toLowerCase().match(/(\w+) is open/)?.[1]).toBe(tier);
 });

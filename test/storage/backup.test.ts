@@ -1,4 +1,4 @@
-import { isBackupWorthMentioning } from '@/game/backup/makeBackup';
+import { isBackupWorthMentioning, summariseBackup } from '@/game/backup/makeBackup';
 import { datesFrom } from '@/game/time/calendar';
 
 import { EVERY_PHONE, TestPhone, settle } from '../support/TestPhone';
@@ -236,3 +236,20 @@ test.each([true, false])(
     expect(phone.game.lifetime.steps).toBe(0);
   },
 );
+
+test.each([
+  ['2026-06-03 13:00', 18_000],
+  ['2026-06-04 08:00', 17_000],
+])('at %s a backup’s summary has the figures of Stats and Duels', async (when, steps) => {
+  const { phone } = await oldPhone();
+  await phone.open();
+  await phone.engine.corrections.save({ date: '2026-06-01', hour: 10 }, 6000);
+  await phone.engine.corrections.save({ date: '2026-06-03', hour: 10 }, 2000);
+  await phone.engine.duels.remove(phone.state.walker.duels[0].id);
+  const text = await phone.backUp();
+  await phone.relaunch(when);
+  phone.picked = { size: text.length, text: async () => text };
+  const { value } = await phone.engine.backups.pick();
+  expect(summariseBackup(value, phone.today.date)).toMatchObject({ steps, duels: 0 });
+  expect(phone.game.lifetime.steps).toBe(steps);
+});

@@ -188,3 +188,57 @@ test.each([
     expect(backups.doubtAbout((await backups.pick()).value)).toEqual(doubt);
   },
 );
+
+describe.each([
+  [0, 1],
+  [1, 0],
+])('restoring backups %i and %i, of which the newer has other settings', (...order) => {
+  async function restoreBoth(setUp) {
+    const old = await new TestPhone().onboard({ dailyGoal: 5000, strideCm: 80, weightKg: 60 });
+    const backups = [await backUpAt(old, '2026-06-01 20:00')];
+    await old.open();
+    await old.changeSettings({ dailyGoal: 12_000, strideCm: 70, weightKg: 65 });
+    await old.engine.reminders.setTime('07:30');
+    backups.push(await backUpAt(old, '2026-06-02 20:00'));
+
+    const phone = new TestPhone('ios', '2026-06-03 08:00');
+    await setUp(phone);
+    for (const index of order) {
+      await phone.relaunch('2026-06-04 08:00');
+      await phone.restore(backups[index]);
+    }
+    return phone;
+  }
+
+  test('takes the newer one’s, for this phone’s days too', async () => {
+    const phone = await restoreBoth((fresh) => fresh.onboard());
+    const newer = { dailyGoal: 12_000, strideCm: 70, weightKg: 65 };
+    expect(phone.state.walker.profile).toMatchObject({ ...newer, reminderTime: '07:30' });
+    expect([phone.day('2026-06-03'), phone.today]).toMatchObject([newer, newer]);
+  });
+
+  test('keeps what was set here, even to a default or to a backup’s value', async () => {
+    const phone = await restoreBoth(async (fresh) => {
+      await fresh.onboard({ dailyGoal: 5000, weightKg: 90 });
+      await fresh.changeSettings({ weightKg: 70 });
+    });
+    expect(phone.state.walker.profile).toMatchObject({
+      dailyGoal: 5000,
+      strideCm: 70,
+      weightKg: 70,
+    });
+  });
+});
+
+test('the new phone’s goal, restored on the old one, leaves the days before it alone', async () => {
+  const old = await walkNightly(await new TestPhone().onboard(), ['2026-06-01'], 6000);
+  const first = await backUpAt(old, '2026-06-02 08:00');
+  const next = await new TestPhone('ios', '2026-06-03 08:00').onboard();
+  await next.restore(first);
+  await next.changeSettings({ dailyGoal: 5000 });
+  const second = await backUpAt(next);
+  await old.open();
+  await old.restore(second);
+  expect(old.today.dailyGoal).toBe(5000);
+  expect(old.day('2026-06-01')).toMatchObject({ dailyGoal: 8000, goalMet: false });
+});
