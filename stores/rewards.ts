@@ -1,6 +1,5 @@
 import { canBoost, startBoost } from '@/game/rewards/boost';
 import { dismissSaver, savableStreak, saveStreak } from '@/game/rewards/saver';
-import type { AdResult } from '@/services/adGate';
 import type { Phone } from '@/services/phone';
 import type { MotionAccess } from '@/types/ledger';
 import type { Walker } from '@/types/walker';
@@ -9,9 +8,9 @@ import { createAds } from './ads';
 import type { Celebrations } from './celebrations';
 import type { Counting } from './counting/counting';
 import type { Records } from './records';
+import type { AdRequest, RewardOutcome } from './state';
 
-type Reward = (walker: Walker) => Walker;
-export type RewardOutcome = AdResult | 'unsaved';
+type Grant = (walker: Walker) => Walker;
 
 export const lacksMotion = (access: MotionAccess | null) => access !== null && access !== 'granted';
 
@@ -23,26 +22,27 @@ export function createRewards(
   celebrations: Celebrations,
 ) {
   const ads = createAds(phone.ads, store);
-  let isPlaying = false;
 
-  async function playFor(reward: Reward): Promise<RewardOutcome> {
+  async function playFor(grant: Grant): Promise<RewardOutcome> {
     const { id } = store.getState().walker.profile;
     if (!(await canSave())) return 'unsaved';
     const result = await ads.play();
     if (result !== 'completed' || store.getState().walker.profile.id !== id) return result;
     // A counter knows only the time between two readings, so one has to part the two XP rates.
     if (store.getState().walker.ledger.counter) await counting.sync();
-    return (await updateIfSaved(reward)) ? result : 'unsaved';
+    return (await updateIfSaved(grant)) ? result : 'unsaved';
   }
 
-  async function earn(reward: Reward) {
-    if (isPlaying) return null;
-    isPlaying = true;
+  async function earn(reward: AdRequest['reward'], grant: Grant) {
+    if (store.getState().lastAd?.outcome === 'waiting') return null;
+    store.setState({ lastAd: { reward, outcome: 'waiting' } });
     const release = celebrations.hold();
+    let outcome: RewardOutcome = 'failed';
     try {
-      return await playFor(reward);
+      outcome = await playFor(grant);
+      return outcome;
     } finally {
-      isPlaying = false;
+      store.setState({ lastAd: { reward, outcome } });
       release();
     }
   }
@@ -52,13 +52,13 @@ export function createRewards(
 
     async boost() {
       const { walker, access } = store.getState();
-      return canBoost(walker) && !lacksMotion(access) ? earn(startBoost) : null;
+      return canBoost(walker) && !lacksMotion(access) ? earn('boost', startBoost) : null;
     },
 
     async saveStreak() {
       const { walker, game } = store.getState();
       if (savableStreak(walker, game) === 0) return null;
-      return earn((later) => saveStreak(later, walker.today.date));
+      return earn('saver', (later) => saveStreak(later, walker.today.date));
     },
 
     dismissSaver: () => updateAndSave(dismissSaver),

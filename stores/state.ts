@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AwaySummary } from '@/game/news/absence';
 import { gameStateOf, type GameState } from '@/game/walker/gameState';
 import type { ReadProblem } from '@/repositories/reader';
+import type { AdResult } from '@/services/adGate';
 import type { HealthAccess } from '@/services/health/Health';
 import type { NotificationAccess } from '@/services/reminders/Notifier';
 import type { EarlierSteps } from '@/types/diary';
@@ -17,6 +18,13 @@ export type StorageProblem = ReadProblem | 'unsaved' | 'repaired';
 /** The steps that it added, or why it is not on or gave none. */
 export type HealthOutcome =
   number | 'reading' | 'empty' | 'refused' | 'needsUpdate' | 'failed' | 'unsaved';
+
+export type RewardOutcome = AdResult | 'unsaved';
+
+export interface AdRequest {
+  reward: 'boost' | 'saver';
+  outcome: RewardOutcome | 'waiting';
+}
 
 export interface AppState extends CelebrationState {
   phase: 'loading' | 'onboarding' | 'walking';
@@ -41,6 +49,7 @@ export interface AppState extends CelebrationState {
   lastVisit: Visit;
   away: AwaySummary | null;
   adsOnline: boolean;
+  lastAd: AdRequest | null;
   notifications: NotificationAccess | null;
   remindersFailed: boolean;
   inForeground: boolean;
@@ -72,12 +81,16 @@ export const createAppStore = (blank: Walker, time: LocalTime): AppStore =>
   createStore<AppState>(() => ({
     ...freshState('loading', blank, time),
     adsOnline: false,
+    lastAd: null,
     notifications: null,
     remindersFailed: false,
     healthAccess: null,
     inForeground: false,
     holds: 0,
   }));
+
+export const isStorageFailing = (state: AppState) =>
+  state.readProblem !== null || state.writeFailed;
 
 export function storageProblemOf(state: AppState): StorageProblem | null {
   if (state.readProblem) return state.readProblem;

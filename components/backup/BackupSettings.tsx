@@ -5,6 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { ImportRows } from '@/components/importing/ImportRows';
 import { dateAt } from '@/game/time/calendar';
+import { useBackupProblem } from '@/hooks/backup/useBackupProblem';
 import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
 import { useAction } from '@/hooks/common/useAction';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
@@ -13,7 +14,6 @@ import type { AppState } from '@/stores/state';
 import { formatDate } from '@/utils/format';
 
 import { Restore } from './Restore';
-import { describeProblem } from './backupProblems';
 
 function describeLastBackup({ walker: { progress, ledger } }: AppState) {
   if (progress.lastBackupAt === null) return t`No backup yet`;
@@ -24,6 +24,7 @@ function describeLastBackup({ walker: { progress, ledger } }: AppState) {
 export function BackupSettings() {
   const { share, canSaveToFolder } = useEngine().backups;
   const { run, isBusy, outcome } = useAction(share);
+  const problem = useBackupProblem(outcome);
   const lackedDates = describeDates((outcome?.ok && outcome.value?.lacks) || []);
   useCelebrationHold(isBusy);
   return (
@@ -39,7 +40,7 @@ export function BackupSettings() {
       <ListRow title={t`Export days as CSV`} icon="grid-outline" onPress={() => run('days')} />
       <Feedback
         text={
-          describeProblem(outcome) ||
+          problem ??
           (lackedDates &&
             t`That file lacks the steps of ${lackedDates}, which could not be read yet. Save another once they are.`)
         }

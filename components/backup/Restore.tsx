@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
 import { Sheet } from '@/components/common/Sheet';
+import { useBackupProblem } from '@/hooks/backup/useBackupProblem';
 import { useCelebrationHold } from '@/hooks/celebration/useCelebrationHold';
 import { useAction } from '@/hooks/common/useAction';
 import { useEngine } from '@/hooks/common/useEngine';
 
 import { BackupSummary } from './BackupSummary';
 import { RestoreAdvice } from './RestoreAdvice';
-import { describeProblem } from './backupProblems';
 
 interface RestoreProps {
   /** Draws whatever the walker taps to pick a file. */
@@ -22,6 +22,7 @@ export function Restore({ children }: RestoreProps) {
   const picking = useAction(backups.pick);
   const restoring = useAction(backups.restore);
   const backup = picking.outcome?.ok && picking.outcome.value;
+  const problem = useBackupProblem(restoring.outcome ?? picking.outcome);
   useCelebrationHold(picking.isBusy || restoring.isBusy);
 
   function pick() {
@@ -32,7 +33,7 @@ export function Restore({ children }: RestoreProps) {
   return (
     <>
       {children(pick)}
-      <Feedback text={describeProblem(picking.outcome) || describeProblem(restoring.outcome)} />
+      <Feedback text={problem} />
       <Feedback tone="success" text={restoring.outcome?.ok && t`Your backup is restored.`} />
       {backup && (
         <Sheet title={t`Restore this backup?`} onClose={picking.reset}>

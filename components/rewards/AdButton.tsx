@@ -1,9 +1,8 @@
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import type { IconName } from '@/components/common/Icon';
-import { useAction } from '@/hooks/common/useAction';
-import { useAdsOnline } from '@/hooks/rewards/useRewards';
-import type { RewardOutcome } from '@/stores/rewards';
+import { useAdOutcome, useAdsOnline } from '@/hooks/rewards/useRewards';
+import type { AdRequest } from '@/stores/state';
 
 import { AdOutcome } from './AdOutcome';
 import { OfflineAdButton } from './OfflineAdButton';
@@ -14,19 +13,21 @@ interface AdButtonProps {
   note?: string;
   /** Why the reward is not on offer, if it is not. */
   obstacle?: string;
-  earn: () => Promise<RewardOutcome | null>;
+  reward: AdRequest['reward'];
+  onPress: () => unknown;
   testID: string;
 }
 
-export function AdButton({ note, obstacle, earn, ...button }: AdButtonProps) {
+export function AdButton({ note, obstacle, reward, ...button }: AdButtonProps) {
   const isOnline = useAdsOnline();
-  const { run, isBusy, outcome } = useAction(earn);
-  if (!isOnline) return <OfflineAdButton {...button} onPress={run} />;
+  const outcome = useAdOutcome(reward);
+  if (!isOnline) return <OfflineAdButton {...button} />;
 
-  const caption = obstacle ?? note;
+  const isWaiting = outcome === 'waiting';
+  const caption = !isWaiting && (obstacle ?? note);
   return (
     <>
-      <Button {...button} disabled={isBusy || obstacle !== undefined} onPress={run} />
+      <Button {...button} disabled={isWaiting || obstacle !== undefined} />
       <AdOutcome outcome={outcome} />
       {caption && (
         <AppText variant="caption" tone="quiet" centred>

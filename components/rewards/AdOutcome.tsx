@@ -1,8 +1,9 @@
 import { msg, t } from '@lingui/core/macro';
 
+import { AppText } from '@/components/common/AppText';
 import { Feedback } from '@/components/common/Feedback';
 import { StorageRefusal } from '@/components/common/StorageRefusal';
-import type { RewardOutcome } from '@/stores/rewards';
+import type { AdRequest } from '@/stores/state';
 
 const UNEARNED = {
   skipped: msg`The ad was skipped, so nothing changed.`,
@@ -10,12 +11,18 @@ const UNEARNED = {
 };
 
 interface AdOutcomeProps {
-  outcome: RewardOutcome | null | undefined;
+  outcome: AdRequest['outcome'] | null;
 }
 
-/** Says why an ad earned nothing. */
+/** Says that an ad is awaited, or why it earned nothing. */
 export function AdOutcome({ outcome }: AdOutcomeProps) {
   if (!outcome || outcome === 'completed') return null;
+  if (outcome === 'waiting')
+    return (
+      <AppText variant="caption" tone="quiet" role="status" centred>
+        {t`Waiting for the ad…`}
+      </AppText>
+    );
   return outcome === 'unsaved' ? (
     <StorageRefusal />
   ) : (

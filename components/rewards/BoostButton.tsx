@@ -34,7 +34,8 @@ export function BoostButton() {
       icon="flash"
       note={describeTerms(boost.leftToday)}
       obstacle={describeObstacle(boost)}
-      earn={rewards.boost}
+      reward="boost"
+      onPress={rewards.boost}
       testID="boost-button"
     />
   );

@@ -2,10 +2,9 @@ import { t } from '@lingui/core/macro';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { useAction } from '@/hooks/common/useAction';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
 import { describeSaverOffer } from '@/hooks/rewards/saverWords';
-import { useAdsOnline, useSaver } from '@/hooks/rewards/useRewards';
+import { useAdOutcome, useAdsOnline, useSaver } from '@/hooks/rewards/useRewards';
 import { formatDays } from '@/utils/format';
 
 import { AdOutcome } from './AdOutcome';
@@ -19,16 +18,17 @@ interface SaverOfferProps {
 
 /** The Streak Saver with its terms, while it is on offer. */
 export function SaverOffer(banner: SaverOfferProps) {
+  const { rewards } = useEngine();
   const { streak } = useSaver();
   const terms = useAppState(({ walker }) => streak > 0 && describeSaverOffer(walker));
   const isOnline = useAdsOnline();
-  const { run, isBusy, outcome } = useAction(useEngine().rewards.saveStreak);
+  const outcome = useAdOutcome('saver');
   if (!terms) return null;
 
   const days = formatDays(streak);
   const button = {
     label: t({ message: 'Keep it', comment: 'Plays an ad that keeps the streak. Very short.' }),
-    onPress: run,
+    onPress: rewards.saveStreak,
     testID: 'saver-button',
   };
   return (
@@ -36,7 +36,7 @@ export function SaverOffer(banner: SaverOfferProps) {
       {...banner}
       title={t({ message: `Streak Saver · ${days}`, comment: '{days} is the streak: "5 days".' })}
       text={terms}
-      action={isOnline && <Button {...button} compact disabled={isBusy} />}
+      action={isOnline && <Button {...button} compact disabled={outcome === 'waiting'} />}
     >
       {isOnline ? <AdOutcome outcome={outcome} /> : <OfflineAdButton {...button} icon="play" />}
     </Banner>

@@ -6,10 +6,10 @@ import type { Notifier } from './Notifier';
 
 const CHANNEL_ID = 'reminders';
 
-// The goal may have been met with the app closed, so the words never say that it wasn't.
+// The goal or the last level may be reached with the app closed, so the words rest on neither.
 const content = () => ({
   title: t`Fancy a walk?`,
-  body: t`See how today is going, and how near your next stone is.`,
+  body: t`See how today is going, and how far you have come.`,
 });
 
 // Without a handler, a reminder that falls due with the app on screen is dropped.

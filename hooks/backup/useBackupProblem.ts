@@ -1,7 +1,10 @@
 import { t } from '@lingui/core/macro';
 
 import { LARGEST_BACKUP_MB, type BackupProblem } from '@/stores/backups';
+import { isStorageFailing } from '@/stores/state';
 import type { Result } from '@/utils/result';
+
+import { useAppState } from '../common/useEngine';
 
 const messages = (): Record<BackupProblem, string> => ({
   foreign: t`That file is not a Cairnstep backup. Look for one named cairnstep-backup, ending in .json.`,
@@ -15,5 +18,10 @@ const messages = (): Record<BackupProblem, string> => ({
   unsaved: t`The phone couldn’t save it, so nothing was changed. Check its free space.`,
 });
 
-export const describeProblem = (outcome: Result<unknown, BackupProblem> | undefined) =>
-  outcome?.ok === false && messages()[outcome.problem];
+/** What went wrong, if anything did. A fault of storage is told only while it lasts. */
+export function useBackupProblem(outcome: Result<unknown, BackupProblem> | undefined) {
+  const isFailing = useAppState(isStorageFailing);
+  if (outcome?.ok !== false) return null;
+  const isOver = !isFailing && ['unsaved', 'storageUnread'].includes(outcome.problem);
+  return isOver ? null : messages()[outcome.problem];
+}
