@@ -91,10 +91,11 @@ const app: ExpoConfig = {
       },
     ],
     'react-native-health-connect',
+    './plugins/withWidgets',
   ],
 };
 
-// Reminders are local, so the push entitlement that expo-notifications adds is taken out again.
+// Reminders are local, so the push entitlement that two of Expo's plugins add is taken out again.
 const withoutPush: ConfigPlugin = (base) =>
   withEntitlementsPlist(base, (config) => {
     delete config.modResults['aps-environment'];

@@ -10,6 +10,7 @@ require('./locales/build/catalogs').compileCatalogs();
 const LAYERS = [
   'navigation',
   'app',
+  'widgets',
   'components',
   'hooks',
   'stores',

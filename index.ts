@@ -7,15 +7,19 @@ import { deviceEngine } from '@/app/deviceEngine';
 import { activateLanguage } from '@/locales/activate';
 import { Screens } from '@/navigation/Screens';
 import { defineBackgroundSync } from '@/services/backgroundSync';
+import { defineWidgetUpdate } from '@/widgets/deviceWidgets';
 
 void preventAutoHideAsync();
 activateLanguage();
 
 // Metro loads a module when it is first used, so a wake loads no screen.
-defineBackgroundSync(() => {
+function wake() {
   // A runtime can outlive a change of language with no screen mounted to hear of it.
   activateLanguage();
   return deviceEngine().wake();
-});
+}
+
+defineBackgroundSync(wake);
+defineWidgetUpdate(wake);
 
 registerRootComponent(() => createElement(App, null, createElement(Screens)));

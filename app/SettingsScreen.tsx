@@ -15,6 +15,7 @@ import { StorageBanner } from '@/components/counting/StorageBanner';
 import { DeleteData } from '@/components/settings/DeleteData';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
 import { SettingsFields } from '@/components/settings/SettingsFields';
+import { WidgetRow } from '@/components/settings/WidgetRow';
 import { useSettings } from '@/hooks/settings/useSettings';
 
 export function SettingsScreen() {
@@ -34,6 +35,7 @@ export function SettingsScreen() {
       <BackupSettings />
       <Section title={t`This phone`}>
         <HealthSwitch />
+        <WidgetRow />
         <ListRow
           title={t`Counting status`}
           icon="pulse"

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { CommonActions, getActionFromState, type LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
 
 import type { DateKey } from '@/types/time';
@@ -35,6 +35,11 @@ const linkingFrom = (initialRouteName: keyof Routes): LinkingOptions<Routes> => 
   prefixes: ['cairnstep://'],
   // React Navigation's own gives up after 150 ms, and a cold start can take longer.
   getInitialURL: () => Linking.getInitialURL(),
+  // A widget's link goes back to the first screen. Left alone, it would open a second one on top.
+  getActionFromState: (state, config) =>
+    state.routes.length === 1
+      ? CommonActions.navigate(initialRouteName, undefined, { pop: true })
+      : getActionFromState(state, config),
   config: {
     initialRouteName,
     screens: {

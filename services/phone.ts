@@ -11,6 +11,7 @@ import type { StepSource } from './steps/StepSource';
 import { createPedometerSource } from './steps/pedometerSource';
 import { deviceStorage, type KeyValueStorage } from './storage';
 import { deviceSystem, type System } from './system';
+import type { Widgets } from './widgets';
 
 /** All that the stores know of the device. */
 export interface Phone {
@@ -23,6 +24,8 @@ export interface Phone {
   files: FileExchange;
   notifier: Notifier;
   ads: AdGate;
+  /** Absent wherever they are not built in. */
+  widgets?: Widgets;
 }
 
 export const createPhone = (): Phone => ({

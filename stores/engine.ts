@@ -19,6 +19,7 @@ import { createMotion } from './motion';
 import { createRecords } from './records';
 import { createReminders } from './reminders';
 import { createRewards } from './rewards';
+import { createWidgets } from './widgets';
 
 /** The whole app below its screens: one store, and the actions that change it. */
 export function createEngine(phone: Phone) {
@@ -29,6 +30,7 @@ export function createEngine(phone: Phone) {
   const motion = createMotion(phone, records, counting);
   const rewards = createRewards(phone, records, counting, celebrations);
   const reminders = createReminders(phone, records);
+  const widgets = createWidgets(phone, records);
 
   /** Runs whenever there is no walker, which also finishes a "Delete all" that a kill cut short. */
   const releasePhone = () =>
@@ -80,6 +82,7 @@ export function createEngine(phone: Phone) {
     earlierSteps: createEarlierSteps(records, counting),
     rewards,
     reminders,
+    widgets,
     cards: createCards(records),
     duels: createDuels(phone, records, counting),
     backups: createBackups(phone, records, counting, reminders),
@@ -105,9 +108,8 @@ export function createEngine(phone: Phone) {
     async wake() {
       await firstLoad;
       await loadIfUnread();
-      if (store.getState().readProblem) return false;
-      const isRead = await counting.sync();
-      await reminders.replan();
+      const isRead = !store.getState().readProblem && (await counting.sync());
+      await Promise.all([widgets.update(), reminders.replan()]);
       return (await records.flush()) && isRead;
     },
 

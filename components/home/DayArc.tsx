@@ -5,7 +5,8 @@ import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '@/hooks/common/useTheme';
 import { percentOfGoal, useGlidingFigure } from '@/hooks/home/useLiveFigure';
 
-import { AnimatedCircle, arcOf, arcShapeOf } from './ringShape';
+import { AnimatedCircle } from './AnimatedCircle';
+import { arcOf, arcShapeOf } from './ringShape';
 
 export const DAY_RING = { size: 30, r: 13.5, strokeWidth: 3 };
 const ARC = arcShapeOf(DAY_RING);

@@ -5,16 +5,21 @@ import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg'
 
 import { useTheme } from '@/hooks/common/useTheme';
 import { useGlidingFigure, type LiveFigure } from '@/hooks/home/useLiveFigure';
-import { sparkles } from '@/styles/scene/drawing';
 import { roundTo } from '@/utils/numbers';
 
-import { AnimatedCircle, arcOf, arcShapeOf } from './ringShape';
+import { AnimatedCircle } from './AnimatedCircle';
+import {
+  GOAL_RING as RING,
+  MEDAL,
+  MEDAL_TICK,
+  RING_REACH,
+  RING_VIEW_BOX,
+  SPARKLES,
+  arcOf,
+  arcShapeOf,
+} from './ringShape';
 
-const RING = { r: 45.5, strokeWidth: 8.6 };
 const ARC = arcShapeOf(RING);
-/** The medal and the sparkles of a met goal reach past the ring. */
-const REACH = 1.12;
-const SPARKLES = sparkles('-43,-37,4 -36,-45,2.4 43,38,4 49,29,2.4');
 
 /** 1 is the goal. A second lap runs in gold, and every later one in pink. */
 const laps: LiveFigure = ({ day }) => {
@@ -37,9 +42,9 @@ export const RingArc = memo(function RingArc({ size, isWon }: RingArcProps) {
 
   return (
     <Svg
-      width={size * REACH}
-      height={size * REACH}
-      viewBox={[-50, -50, 100, 100].map((edge) => edge * REACH).join(' ')}
+      width={size * RING_REACH}
+      height={size * RING_REACH}
+      viewBox={RING_VIEW_BOX}
       style={styles.arc}
       aria-hidden
     >
@@ -60,19 +65,10 @@ export const RingArc = memo(function RingArc({ size, isWon }: RingArcProps) {
       {isWon && (
         <>
           <Path d={SPARKLES} fill={theme.gold} />
-          <Circle
-            cy={-RING.r}
-            r={7.6}
-            fill={theme.gold}
-            stroke={theme.lemon}
-            strokeWidth={1.5}
-            testID="goal-medal"
-          />
+          <Circle {...MEDAL} fill={theme.gold} stroke={theme.lemon} testID="goal-medal" />
           <Path
-            d="M-3.2 -45.3l2.3 2.3l4.2 -4.8"
-            fill="none"
+            {...MEDAL_TICK}
             stroke={theme.onFill}
-            strokeWidth={1.7}
             strokeLinecap="round"
             strokeLinejoin="round"
           />

@@ -1,9 +1,12 @@
 import { cairnShapes } from '@/components/stones/cairnLayout';
+import type { LandId } from '@/config/lands';
 import { levelAt, rankOf } from '@/game/climb/levels';
 import { placeAt } from '@/game/trail/places';
 import { figureParts, type Look } from '@/styles/scene/figure';
+import { artOf, groundOf } from '@/styles/scene/lands';
+import type { SeasonalPaint } from '@/styles/scene/seasons';
 
-import { animalPiece, sceneryShapes, type Lighting } from './pieces';
+import { animalPiece, lightOn, paintFor, sceneryShapes, type Lighting } from './pieces';
 import { AT_HEEL, PAST_THE_LANDMARK, cairnFrame, footingAt, type SceneLayout } from './sceneLayout';
 import { shapesOf, type Shape } from './shapes';
 
@@ -34,4 +37,20 @@ export function stillScene(
     ...(hasCompany ? shapesOf(animal) : []),
     ...shapesOf({ drawing: figure, transform: onTrail(0) }),
   ];
+}
+
+/** A land's colours from the horizon in, for where its shapes cannot be drawn. */
+export function landColours(id: LandId, lighting: Lighting) {
+  const land = artOf(id);
+  const ground: string = groundOf(id, lighting.season, lighting.scheme);
+  const light = lightOn(land, lighting);
+  const lit = (paint: SeasonalPaint) =>
+    shapesOf({ drawing: paintFor([[paint, '']], land, lighting.season), light })[0]?.fill ?? ground;
+  return {
+    far: lit('far'),
+    middle: lit('middle'),
+    near: lit('field'),
+    trail: lit('trail'),
+    ground,
+  };
 }

@@ -18,6 +18,7 @@ import {
   walkToNextLevel,
 } from './demoActions';
 import { controls, phone, phoneState } from './demoPhone';
+import { Widgets } from './widgets/Widgets';
 
 const MODEL_NOTES = {
   iphone: 'It remembers 7 days.',
@@ -136,6 +137,7 @@ export function Panel() {
         </div>
         <p>Each replaces what is on the phone now. The samples have iPhones.</p>
       </section>
+      <Widgets />
       {engine && <FriendControls engine={engine} />}
     </aside>
   );

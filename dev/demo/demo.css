@@ -162,3 +162,19 @@ body:has(.desk) > div:has([aria-modal]) {
   font-family: SpaceMono, monospace;
   user-select: all;
 }
+
+.wallpaper {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 14px 12px;
+  padding: 16px;
+  overflow: hidden;
+  border-radius: 14px;
+  background: linear-gradient(160deg, #46527a, #343c5c);
+  line-height: 1.2;
+}
+
+.wallpaper * {
+  box-sizing: border-box;
+}

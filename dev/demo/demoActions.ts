@@ -1,3 +1,4 @@
+import { flushSync } from 'react-dom';
 import { create } from 'zustand';
 
 import { RANKS } from '@/config/ranks';
@@ -13,6 +14,7 @@ import { NEW_PHONE, type PhoneState } from '@/test/standins/phoneState';
 
 import { stopSampleAd } from './SampleAd';
 import { controls, phone, phoneState, returnToForeground, startsClosed } from './demoPhone';
+import { widget } from './widgets/shown';
 import { sampleWalker } from '../samples/sampleWalker';
 
 const MS_PER_STEP = 550;
@@ -29,6 +31,13 @@ export function closeApp() {
 
 export const openApp = () => useRunningApp.setState({ engine: createEngine(phone) });
 
+/** As a tap on a widget does. */
+export function openHome() {
+  flushSync(closeApp);
+  history.replaceState(null, '', '/');
+  openApp();
+}
+
 /** As on a phone, a wake uses the running app's engine if there is one. */
 export async function wake() {
   await (useRunningApp.getState().engine ?? createEngine(phone)).wake();
@@ -39,7 +48,7 @@ export function restart() {
   controls.restart();
 }
 
-Object.assign(window, { phone: { ...controls, wake, restart } });
+Object.assign(window, { phone: { ...controls, wake, restart, widget } });
 
 const moveClock = (by: number) =>
   phoneState.setState(({ clockOffset }) => ({ clockOffset: clockOffset + by }));

@@ -2,6 +2,7 @@ import { sceneLayout, viewBoxOf } from '@/components/scene/sceneLayout';
 import { shapesOf } from '@/components/scene/shapes';
 import { horizonGradient, horizonShapes } from '@/components/scene/skyShapes';
 import { stillScene } from '@/components/scene/stillScene';
+import { pathsOf, svgOf } from '@/components/scene/svgText';
 import { LANDMARK_NUMBERS, LAND_IDS, SEASONS } from '@/config/lands';
 import { RANKS } from '@/config/ranks';
 import { waymarksOfStage } from '@/game/trail/places';
@@ -9,16 +10,8 @@ import { ANIMAL_BOX } from '@/styles/scene/land';
 import { artOf, groundOf } from '@/styles/scene/lands';
 import { HOURS } from '@/styles/skies';
 
-const attributesOf = (shape) =>
-  Object.entries(shape)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => `${name.replace('Width', '-width')}="${value}"`)
-    .join(' ');
-
-const svgOf = (shapes, viewBox, background) =>
-  `<svg viewBox="${viewBox}" stroke-linecap="round" stroke-linejoin="round" style="background: ${background}; border-radius: 10px">
-    ${shapes.map((shape) => `<path ${attributesOf(shape)}/>`).join('')}
-  </svg>`;
+const tileOf = (shapes, viewBox, background) =>
+  svgOf({ viewBox, style: `background: ${background}; border-radius: 10px` }, pathsOf(shapes));
 
 const gridOf = (pictures, columns) =>
   `<!doctype html><body style="display: grid; grid-template-columns: repeat(${columns}, 1fr); gap: 8px; align-content: start">${pictures.join('')}`;
@@ -40,7 +33,7 @@ function pictureOf(land, number, season, sky) {
     look: { skin: number, jacket: number },
     hasCompany: number % 2 === 0,
   };
-  return svgOf(
+  return tileOf(
     [...horizonShapes({ ...sky, finished: number }, layout), ...stillScene(scene, layout)],
     '0 0 400 210',
     `linear-gradient(${horizonGradient(sky).colors} 60%)`,
@@ -61,7 +54,7 @@ export const landsSheet = (lands, sky, seasons = SEASONS) =>
 export const animalsSheet = () =>
   gridOf(
     LAND_IDS.map((land) =>
-      svgOf(
+      tileOf(
         shapesOf({ drawing: artOf(land).animal }),
         viewBoxOf(ANIMAL_BOX),
         groundOf(land, 'summer', 'light'),

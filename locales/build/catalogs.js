@@ -31,18 +31,20 @@ function readCatalog(language) {
   );
 }
 
-/** Expo's `locales` setting, for texts that iOS shows by itself. */
-const iosLocalesOf = (texts) =>
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+
+/** A table of texts that the system shows by itself, in each language. */
+const translationsOf = (texts) =>
   Object.fromEntries(
     LANGUAGES.map((language) => {
-      const catalog = readCatalog(language);
-      const ios = Object.entries(texts).map(([key, text]) => [
-        key,
-        catalog[text]?.translation || text,
-      ]);
-      return [language, { ios: Object.fromEntries(ios) }];
+      const catalog = readPo(pathOf(language));
+      return [language, mapValues(texts, (text) => catalog[text]?.translation || text)];
     }),
   );
+
+/** Expo's `locales` setting. */
+const iosLocalesOf = (texts) => mapValues(translationsOf(texts), (ios) => ({ ios }));
 
 function compileCatalog(language, template) {
   const { createCompilationErrorMessage, createCompiledCatalog } = require('@lingui/cli/api');
@@ -81,4 +83,12 @@ function compileCatalogs() {
 
 if (require.main === module) compileCatalogs();
 
-module.exports = { compileCatalogs, iosLocalesOf, pathOf, poFormat, readCatalog, readTemplate };
+module.exports = {
+  compileCatalogs,
+  iosLocalesOf,
+  pathOf,
+  poFormat,
+  readCatalog,
+  readTemplate,
+  translationsOf,
+};

@@ -9,6 +9,12 @@ const TEXTS_IN = {
       'In the system’s permission dialog. Use no straight double quotes.',
     ]),
 
+  'widgetTexts.json': (texts) =>
+    Object.values(texts).map((text) => [
+      text,
+      'A widget’s name or description in the system’s list. Use no straight quotes.',
+    ]),
+
   'policy.json': (policy) =>
     [policy, ...policy.sections].flatMap(({ title, text }) => [
       [title, 'A heading of the privacy policy.'],

@@ -81,7 +81,7 @@ module.exports = [
   },
   // Below the screens, a word in capitals is a platform's constant.
   {
-    files: ['{modules,repositories,services}/**/*.ts', 'config/southernRegions.ts'],
+    files: ['{modules,repositories,services,widgets}/**/*.{ts,tsx}', 'config/southernRegions.ts'],
     rules: { 'lingui/no-unlocalized-strings': unlocalized('^[A-Z_ ]+$') },
   },
   // Routes, folders, lands and Health Connect's types have capitalised ids.
@@ -102,7 +102,7 @@ module.exports = [
   },
   // Drawings, and what other apps write in their files.
   {
-    files: ['styles/scene/lands/*.ts', 'config/importWords.ts'],
+    files: ['styles/scene/lands/*.ts', 'components/scene/svgText.ts', 'config/importWords.ts'],
     rules: { 'lingui/no-unlocalized-strings': 'off' },
   },
 ];

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { AdResult } from '@/services/adGate';
 import type { HealthRecord } from '@/services/health/records';
 import type { StepPoint } from '@/types/ledger';
+import type { WidgetContent } from '@/types/widget';
 
 import { NEW_COUNTER, type Counter } from './counter';
 
@@ -24,6 +25,7 @@ export interface PhoneState {
   /** What Health holds besides the phone's walks. */
   healthRecords: HealthRecord[];
   reminders: number[];
+  widget: WidgetContent;
   ads: AdResult | 'offline';
   zone: string | null;
   storageFault: 'read' | 'write' | null;
@@ -42,6 +44,7 @@ export const NEW_PHONE: PhoneState = {
   health: 'askable',
   healthRecords: [],
   reminders: [],
+  widget: 'notSetUp',
   ads: 'completed',
   zone: null,
   storageFault: null,

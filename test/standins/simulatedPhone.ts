@@ -9,6 +9,7 @@ import { createHealthStandIn } from './health';
 import { createNotifierStandIn } from './notifier';
 import { MODELS, type PhoneState, type PhoneStore } from './phoneState';
 import { createStepStandIn } from './stepSource';
+import { createWidgetStandIn } from './widgets';
 
 interface Host extends Pick<Phone, 'storage' | 'clock' | 'system' | 'files'> {
   playAd?: Phone['ads']['showRewarded'];
@@ -51,6 +52,7 @@ export function createSimulatedPhone(host: Host, state: PhoneStore) {
     // Only a script or the panel wakes this phone's app.
     wakes: { start: async () => {}, stop: async () => {} },
     notifier: createNotifierStandIn(state),
+    widgets: createWidgetStandIn(state),
     ads: createAdStandIn(state, host.playAd),
     storage: failable(host.storage, state),
     system: {

@@ -37,6 +37,7 @@ export class TestPhone {
   ads = { isOnline: async () => true, showRewarded: async () => 'completed' };
   zone: string;
   engine: Engine;
+  widgets = undefined;
   shared = [];
   picked = null;
   picksFolder = true;
@@ -64,6 +65,7 @@ export class TestPhone {
     this.engine = createEngine({
       ...createPhone(),
       ads: this.ads,
+      widgets: this.widgets,
       clock: { now: () => Date.now(), zone: () => this.zone },
       system: {
         onPresence: (listener) => {

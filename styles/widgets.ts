@@ -1,0 +1,17 @@
+import { mixColours } from '@/utils/colours';
+
+import { DARK, LIGHT, type Theme } from './theme';
+
+export type Hex = `#${string}`;
+
+/** A widget's colours. Each is opaque, since it has the wallpaper behind it. */
+export function widgetColours(scheme: Theme['scheme']) {
+  const { ink, quiet, mint, green, gold, pink, lemon, flame, onFill } =
+    scheme === 'dark' ? DARK : LIGHT;
+  const face = scheme === 'dark' ? DARK.card : LIGHT.page;
+  const groove = mixColours(face, quiet, scheme === 'dark' ? 0.2 : 0.13);
+  const colours = { face, groove, ink, quiet, mint, green, gold, pink, lemon, flame, onFill };
+  return colours as Record<keyof typeof colours, Hex>;
+}
+
+export type WidgetColours = ReturnType<typeof widgetColours>;
