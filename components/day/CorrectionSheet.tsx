@@ -27,10 +27,6 @@ export function CorrectionSheet({ day, hour, counted, takenOff, onClose }: Corre
         one: `${count} will come off at midnight.`,
         other: `${count} will come off at midnight.`,
       });
-  const invitation =
-    counted > 0
-      ? t`If some were a bus ride or a bumpy road, enter a lower count.`
-      : t`There is nothing to take off.`;
 
   return (
     <Sheet title={`${formatHour(hour)} – ${formatHour((hour + 1) % 24)}`} onClose={onClose}>
@@ -40,7 +36,9 @@ export function CorrectionSheet({ day, hour, counted, takenOff, onClose }: Corre
             one: `Your phone counted ${countedSteps} step.`,
             other: `Your phone counted ${countedSteps} steps.`,
           }),
-          takenOff > 0 ? corrected : invitation,
+          takenOff > 0
+            ? corrected
+            : t`If some were a bus ride or a bumpy road, enter a lower count.`,
         ])}
       </AppText>
       <Field
@@ -60,6 +58,16 @@ export function CorrectionSheet({ day, hour, counted, takenOff, onClose }: Corre
       />
       {form.isUnsaved && <StorageRefusal />}
       <Button label={t`Save`} onPress={form.save} testID="hour-save" />
+      {takenOff < counted && (
+        <Button
+          label={t({
+            message: 'I was not walking',
+            comment: 'A button that sets an hour’s steps to 0.',
+          })}
+          kind="second"
+          onPress={form.takeAllOff}
+        />
+      )}
       {takenOff > 0 && (
         <Button label={t`Undo correction`} kind="second" onPress={form.undo} testID="hour-undo" />
       )}

@@ -1,12 +1,20 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 
 import { Card } from '@/components/common/Card';
 import { Figure } from '@/components/common/Figure';
 import { FigureRow } from '@/components/common/FigureRow';
+import { Footnote } from '@/components/stats/Footnote';
+import { ACTIVE_MINUTE_STEPS } from '@/game/counting/minutes';
 import { caloriesOf, distanceCmOf } from '@/game/days/day';
 import { useAppState } from '@/hooks/common/useEngine';
 import type { DayRecord } from '@/types/day';
-import { formatCalories, formatDistance, formatMinutes, formatXp } from '@/utils/format';
+import {
+  formatCalories,
+  formatDistance,
+  formatMinutes,
+  formatNumber,
+  formatXp,
+} from '@/utils/format';
 
 interface DayFiguresProps {
   day: DayRecord;
@@ -14,6 +22,7 @@ interface DayFiguresProps {
 
 export function DayFigures({ day }: DayFiguresProps) {
   const units = useAppState(({ walker }) => walker.profile.units);
+  const count = formatNumber(ACTIVE_MINUTE_STEPS);
   return (
     <Card>
       <FigureRow minWidth="50%">
@@ -34,6 +43,12 @@ export function DayFigures({ day }: DayFiguresProps) {
           testID="day-xp"
         />
       </FigureRow>
+      <Footnote>
+        {plural(ACTIVE_MINUTE_STEPS, {
+          one: `A minute is active when it has at least ${count} step.`,
+          other: `A minute is active when it has at least ${count} steps.`,
+        })}
+      </Footnote>
     </Card>
   );
 }

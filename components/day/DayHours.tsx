@@ -1,20 +1,16 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Section } from '@/components/common/Section';
-import { shownHours } from '@/game/stats/shownHours';
+import { canBeCorrected, shownHours } from '@/game/stats/shownHours';
 import type { Day } from '@/types/day';
 import { formatNumber } from '@/utils/format';
 import { sum } from '@/utils/numbers';
 
 import { CorrectionSheet } from './CorrectionSheet';
+import { HourChart } from './HourChart';
 import { HourRow } from './HourRow';
-
-const NOON = 12;
-/** A few steps to the kitchen should not draw a full bar. */
-const LEAST_FULL_BAR = 1000;
 
 interface DayHoursProps {
   day: Day;
@@ -24,11 +20,12 @@ export function DayHours({ day }: DayHoursProps) {
   const [openHour, setOpenHour] = useState<number>();
   const hours = shownHours(day);
   const opened = hours.find(({ hour }) => hour === openHour);
-  const most = Math.max(LEAST_FULL_BAR, ...hours.map((hour) => hour.steps));
+  const rows = hours.filter(canBeCorrected);
   const withoutHour = day.counted.steps - sum(hours.map((hour) => hour.counted));
 
   const count = formatNumber(withoutHour);
-  if (withoutHour > 0 && withoutHour === day.counted.steps) {
+  if (day.counted.steps === 0) return null;
+  if (rows.length === 0) {
     return (
       <Section title={t`By hour`}>
         <AppText tone="quiet">{t`Only this day’s total was kept.`}</AppText>
@@ -45,21 +42,11 @@ export function DayHours({ day }: DayHoursProps) {
           })}
         </AppText>
       )}
-      <View style={styles.halves}>
-        {[0, NOON].map((first) => (
-          <View key={first} style={styles.half}>
-            {hours.slice(first, first + NOON).map((hour) => (
-              <HourRow key={hour.hour} {...hour} most={most} onOpen={setOpenHour} />
-            ))}
-          </View>
-        ))}
-      </View>
+      <HourChart hours={hours} />
+      {rows.map((hour) => (
+        <HourRow key={hour.hour} {...hour} onOpen={setOpenHour} />
+      ))}
       {opened && <CorrectionSheet day={day} {...opened} onClose={() => setOpenHour(undefined)} />}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  halves: { flexDirection: 'row', gap: 24, paddingTop: 8 },
-  half: { flex: 1 },
-});

@@ -3,16 +3,14 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import type { ShownHour } from '@/game/stats/shownHours';
 import { useTheme } from '@/hooks/common/useTheme';
-import { RADIUS } from '@/styles/theme';
 import { formatList, formatNumber, formatSteps, labelled } from '@/utils/format';
 import { formatHour } from '@/utils/formatTime';
 
 interface HourRowProps extends ShownHour {
-  /** The steps that fill the bar. */
-  most: number;
   onOpen: (hour: number) => void;
 }
 
@@ -22,10 +20,9 @@ export const HourRow = memo(function HourRow({
   counted,
   takenOff,
   isWaiting,
-  most,
   onOpen,
 }: HourRowProps) {
-  const theme = useTheme();
+  const { hairline } = useTheme();
   const time = formatHour(hour);
   const count = formatNumber(isWaiting ? takenOff : counted);
   const note =
@@ -41,43 +38,32 @@ export const HourRow = memo(function HourRow({
       aria-label={labelled(time, formatList([formatSteps(steps), note]))}
       accessibilityHint={t`Corrects this hour`}
       onPress={() => onOpen(hour)}
-      style={styles.row}
+      style={[styles.row, { borderColor: hairline }]}
       testID={`hour-${hour}`}
     >
       <View style={styles.words}>
-        <AppText variant="label" tone="quiet">
-          {time}
-        </AppText>
-        <AppText variant={steps > 0 ? 'strong' : 'body'} tone={steps > 0 ? 'ink' : 'quiet'}>
-          {formatNumber(steps)}
-        </AppText>
+        <AppText style={styles.time}>{time}</AppText>
+        <AppText variant="strong">{formatNumber(steps)}</AppText>
+        {note && (
+          <AppText variant="label" tone="quiet" style={styles.note}>
+            {note}
+          </AppText>
+        )}
       </View>
-      <View style={[styles.bar, { backgroundColor: theme.track }]}>
-        <View
-          style={[
-            styles.bar,
-            { width: `${(100 * steps) / most}%`, backgroundColor: theme[note ? 'gold' : 'green'] },
-          ]}
-        />
-      </View>
-      {note && (
-        <AppText variant="caption" tone="quiet" style={styles.note}>
-          {note}
-        </AppText>
-      )}
+      <Icon name="chevron-forward" size={18} tone="quiet" />
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 2, minHeight: 50 },
-  words: {
+  row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: 6,
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 12,
+    borderTopWidth: 1,
   },
-  bar: { height: 6, borderRadius: RADIUS.round },
-  note: { alignSelf: 'flex-end' },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
+  time: { flexGrow: 1 },
+  note: { width: '100%', textAlign: 'right' },
 });

@@ -4,7 +4,8 @@ import type { Walker } from '@/types/walker';
 import { clamp } from '@/utils/numbers';
 
 import { hourOf, revise } from './day';
-import { changeDay } from './pastDays';
+import { changeDay, dayOrBlank } from './pastDays';
+import { rebuildAwards } from '../walker/judgeDays';
 
 const correctionOf = (day: Day, hour: number) => day.corrections.find((each) => each.hour === hour);
 
@@ -18,8 +19,7 @@ export function latestCorrections(corrections: readonly Correction[]): Correctio
   return [...latest.values()].sort((a, b) => a.hour - b.hour);
 }
 
-/** Takes a fixed amount off an hour, so that `stepsLeft` of those counted so far remain. */
-export const correctHour = (walker: Walker, { date, hour }: DayHour, stepsLeft: number) =>
+const withCorrection = (walker: Walker, { date, hour }: DayHour, stepsLeft: number) =>
   changeDay(walker, date, (day) => {
     const counted = hourOf(day, hour);
     const steps = clamp(counted.steps - stepsLeft, 0, counted.steps);
@@ -32,6 +32,16 @@ export const correctHour = (walker: Walker, { date, hour }: DayHour, stepsLeft: 
     };
     return revise(day, { corrections: latestCorrections([...day.corrections, correction]) });
   });
+
+/**
+ * Takes a fixed amount off an hour, so that `stepsLeft` of those counted so far remain. Steps that
+ * are put back earn what they would have, however long ago their day was.
+ */
+export function correctHour(walker: Walker, at: DayHour, stepsLeft: number) {
+  const corrected = withCorrection(walker, at, stepsLeft);
+  const hasRisen = dayOrBlank(corrected, at.date).steps > dayOrBlank(walker, at.date).steps;
+  return hasRisen ? rebuildAwards(corrected, at.date) : corrected;
+}
 
 export const undoCorrection = (walker: Walker, hour: DayHour) =>
   correctHour(walker, hour, Infinity);

@@ -17,3 +17,6 @@ export const shownHours = (day: Day): ShownHour[] =>
     const steps = day.isClosed ? Math.max(0, counted - takenOff) : counted;
     return { hour, counted, takenOff, steps, isWaiting: takenOff > 0 && !day.isClosed };
   });
+
+/** An hour that was corrected to 0 is one of these, so that the correction can be undone. */
+export const canBeCorrected = ({ counted, takenOff }: ShownHour) => counted > 0 || takenOff > 0;

@@ -29,6 +29,7 @@ export function useCorrection(hour: DayHour, counted: number, onDone: () => void
       if (steps.ok && steps.value <= counted) void run(() => corrections.save(hour, steps.value));
       else setIsRefused(true);
     },
+    takeAllOff: () => run(() => corrections.save(hour, 0)),
     undo: () => run(() => corrections.undo(hour)),
   };
 }

@@ -1,6 +1,6 @@
 import { caloriesOf, distanceCmOf } from '@/game/days/day';
 import { myStepsIn } from '@/game/duels/myTotal';
-import { shownHours } from '@/game/stats/shownHours';
+import { canBeCorrected, shownHours } from '@/game/stats/shownHours';
 import { averageSteps } from '@/game/stats/stats';
 
 import { TestPhone, WITH_HISTORY } from '../support/TestPhone';
@@ -52,15 +52,32 @@ test('an open challenge and a locked badge need the steps that were taken off', 
   expect(awards()).toEqual(['2026-06-02', '2026-06-02']);
 });
 
-test('undoing a correction awards what it had held back', async () => {
+test.each([
+  ['undone', '2026-06-05', (corrections) => corrections.undo(BUS), 9000],
+  ['undone', '2026-08-05', (corrections) => corrections.undo(BUS), 9000],
+  ['made smaller', '2027-08-05', (corrections) => corrections.save(BUS, 8400), 8400],
+])('a correction %s on %s awards what it had held back', async (_, date, change, steps) => {
   const phone = await afterRide();
   await phone.engine.corrections.save(BUS, 1000);
   await phone.walk(11_000);
-  await phone.relaunch('2026-06-05 12:00');
+  await phone.relaunch(`${date} 12:00`);
   expect(phone.state.walker.completions['bronze-total']).toBeUndefined();
-  await phone.engine.corrections.undo(BUS);
-  expect(phone.day(BUS.date)).toMatchObject({ steps: 9000, activeMinutes: 60 });
-  expect(phone.state.walker.completions['bronze-total']).toBe('2026-06-02');
+  await change(phone.engine.corrections);
+  await phone.relaunch();
+  expect(phone.day(BUS.date)).toMatchObject({ steps, activeMinutes: steps / 150 });
+  expect(phone.state.walker.completions).toEqual({
+    'bronze-day': '2026-06-01',
+    'bronze-total': '2026-06-02',
+    'silver-day': '2026-06-02',
+  });
+});
+
+test('only an hour with steps has a row, and one corrected to 0 keeps its own', async () => {
+  const phone = await afterRide();
+  await phone.engine.corrections.save(BUS, 0);
+  expect(shownHours(phone.day(BUS.date)).filter(canBeCorrected)).toMatchObject([
+    { hour: 10, steps: 0, counted: 9000 },
+  ]);
 });
 
 test('a duel follows until its total is fixed', async () => {

@@ -53,7 +53,7 @@ export const DAYS_SCENES = {
   'day-unread': (app) => afterAbsence(app, '/days/2027-01-10'),
   async 'day-hours'(app) {
     await day('2027-01-07', corrected('2027-01-07'))(app);
-    await app.id('hour-11').scrollIntoViewIfNeeded();
+    await app.id('hour-8').scrollIntoViewIfNeeded();
   },
   correction: day('2027-01-07', undefined, 'hour-8'),
   'correction-undo': day('2027-01-05', corrected('2027-01-05'), 'hour-8'),
