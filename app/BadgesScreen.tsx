@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BadgeTile } from '@/components/badges/BadgeTile';
 import { Figure } from '@/components/common/Figure';
-import { Screen } from '@/components/common/Screen';
+import { HistoryScreen } from '@/components/common/HistoryScreen';
 import { Section } from '@/components/common/Section';
 import { BADGE_CATEGORIES } from '@/config/badges';
 import { useBadges } from '@/hooks/badges/useBadges';
@@ -22,7 +22,7 @@ export function BadgesScreen() {
   const earned = badges.filter((badge) => badge.earnedAt).length;
   const total = formatNumber(badges.length);
   return (
-    <Screen title={t`Badges`}>
+    <HistoryScreen title={t`Badges`}>
       <Figure
         value={formatNumber(earned)}
         label={
@@ -41,7 +41,7 @@ export function BadgesScreen() {
           </View>
         </Section>
       ))}
-    </Screen>
+    </HistoryScreen>
   );
 }
 

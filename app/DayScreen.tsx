@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
+import { HistoryScreen } from '@/components/common/HistoryScreen';
 import { NotFound } from '@/components/common/NotFound';
-import { Screen } from '@/components/common/Screen';
 import { DayAwards } from '@/components/day/DayAwards';
 import { DayFigures } from '@/components/day/DayFigures';
 import { DayHours } from '@/components/day/DayHours';
@@ -24,7 +24,7 @@ export function DayScreen({ route }: StaticScreenProps<{ date: DateKey }>) {
   const stepBy = (days: number) => () => navigate('Day', { date: shiftDate(date, days) });
 
   return (
-    <Screen title={[t`Today`, t`Yesterday`][daysBetween(date, today)] ?? t`Day`}>
+    <HistoryScreen title={[t`Today`, t`Yesterday`][daysBetween(date, today)] ?? t`Day`}>
       <Pager
         unit="day"
         title={formatDayAmongYears(date, today)}
@@ -40,6 +40,6 @@ export function DayScreen({ route }: StaticScreenProps<{ date: DateKey }>) {
           <DayHours key={date} day={record} />
         </>
       )}
-    </Screen>
+    </HistoryScreen>
   );
 }

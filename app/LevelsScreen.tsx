@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { Deferred } from '@/components/common/Deferred';
-import { Screen } from '@/components/common/Screen';
+import { HistoryScreen } from '@/components/common/HistoryScreen';
 import { BandSection } from '@/components/levels/BandSection';
 import { CairnHeader } from '@/components/levels/CairnHeader';
 import { Stage } from '@/components/levels/Stage';
@@ -19,7 +19,7 @@ export function LevelsScreen() {
   const isOnline = useAdsOnline();
 
   return (
-    <Screen
+    <HistoryScreen
       title={t`Levels`}
       top={<CairnHeader />}
       footer={isOnline && <BoostButton />}
@@ -40,6 +40,6 @@ export function LevelsScreen() {
         </View>
       </View>
       {!isOnline && <BoostButton />}
-    </Screen>
+    </HistoryScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 
-import { Screen } from '@/components/common/Screen';
+import { HistoryScreen } from '@/components/common/HistoryScreen';
 import { EarlierHistory } from '@/components/stats/EarlierHistory';
 import { LifetimeFigures } from '@/components/stats/LifetimeFigures';
 import { MonthCalendar } from '@/components/stats/MonthCalendar';
@@ -8,11 +8,11 @@ import { WeekChart } from '@/components/stats/WeekChart';
 
 export function StatsScreen() {
   return (
-    <Screen title={t`Stats`}>
+    <HistoryScreen title={t`Stats`}>
       <WeekChart />
       <LifetimeFigures />
       <EarlierHistory />
       <MonthCalendar />
-    </Screen>
+    </HistoryScreen>
   );
 }

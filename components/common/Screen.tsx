@@ -12,7 +12,7 @@ import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { NoticeSpot } from '../notices/NoticeSpot';
 
-interface ScreenProps {
+export interface ScreenProps {
   /** A screen with a title also has a back button. */
   title?: string;
   onBack?: () => void;
