@@ -7,7 +7,12 @@ import { dateFormat, formatDay, formatNumber } from './format';
 export const formatYear = dateFormat({ year: 'numeric' });
 export const formatMonth = dateFormat({ month: 'long', year: 'numeric' });
 export const formatShortMonth = dateFormat({ month: 'short' });
-export const formatLongDate = dateFormat({ day: 'numeric', month: 'long', year: 'numeric' });
+export const formatLongDate = dateFormat({
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+});
 
 const dayWithYear = dateFormat({
   weekday: 'short',

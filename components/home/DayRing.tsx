@@ -12,13 +12,20 @@ import { useTheme } from '@/hooks/common/useTheme';
 import { useDayOutcome } from '@/hooks/home/useLastSevenDays';
 import { RADIUS } from '@/styles/theme';
 import type { DateKey } from '@/types/time';
-import { formatDay, formatPercent, formatWeekdayInitial, labelled } from '@/utils/format';
+import {
+  formatDay,
+  formatList,
+  formatPercent,
+  formatSteps,
+  formatWeekdayInitial,
+  labelled,
+} from '@/utils/format';
 
 import { DAY_RING, DayArc } from './DayArc';
 
 interface Look {
   words: MessageDescriptor;
-  fill?: 'mint' | 'lemon';
+  fill?: 'mint' | 'lemon' | 'pink';
   icon?: IconName;
 }
 
@@ -26,6 +33,7 @@ const LOOKS: Record<RingOutcome, Look> = {
   met: { words: msg`goal met`, fill: 'mint' },
   saved: { words: msg`streak saved`, fill: 'lemon', icon: 'flame' },
   excused: { words: msg`excused`, fill: 'lemon', icon: 'shield-checkmark' },
+  earlier: { words: msg`earlier history`, fill: 'pink', icon: 'book' },
   unread: { words: msg`not read`, icon: 'help-circle' },
   open: { words: msg`under way` },
   short: { words: msg`short of the goal` },
@@ -47,16 +55,20 @@ interface DayRingProps {
 
 export const DayRing = memo(function DayRing({ date }: DayRingProps) {
   const { navigate } = useNavigation();
-  const { outcome, finalPercent, isToday } = useDayOutcome(date);
+  const { outcome, finalPercent, earlierSteps, isToday } = useDayOutcome(date);
   const theme = useTheme();
   const { words, fill, icon } = LOOKS[outcome];
   const disc = fill
     ? { backgroundColor: theme[fill] }
     : { borderWidth: DAY_RING.strokeWidth, borderColor: theme.track };
   const hasArc = isToday ? outcome !== 'met' : finalPercent !== null;
+  const spoken = formatList([
+    outcome === 'earlier' && formatSteps(earlierSteps),
+    describeOutcome(t(words), finalPercent),
+  ]);
   return (
     <Touchable
-      aria-label={labelled(formatDay(date), describeOutcome(t(words), finalPercent))}
+      aria-label={labelled(formatDay(date), spoken)}
       accessibilityHint={t`Opens the day`}
       onPress={() => navigate('Day', { date })}
       style={styles.day}

@@ -4,24 +4,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { Figure } from '@/components/common/Figure';
 import { FigureRow } from '@/components/common/FigureRow';
-import { RecapButton } from '@/components/recap/RecapButton';
 import { middleOf } from '@/game/recap/periods';
-import { totalOf } from '@/game/stats/shownDays';
+import { isUnknown, totalOf } from '@/game/stats/shownDays';
 import { monthOf } from '@/game/time/calendar';
 import { useMonth } from '@/hooks/stats/useMonth';
 import { formatNumber } from '@/utils/format';
 import { formatMonth } from '@/utils/formatCalendar';
 
 import { CalendarKey } from './CalendarKey';
+import { GoalNotes } from './GoalNotes';
+import { LookBack } from './LookBack';
 import { MonthGrid } from './MonthGrid';
 import { Pager } from './Pager';
 import { PeriodNotes } from './PeriodNotes';
 import { YearSheet } from './YearSheet';
+import { describeTotal } from './totalWords';
 
 export function MonthCalendar() {
   const { month, days, choose, ...arrows } = useMonth();
   const [isChoosing, setIsChoosing] = useState(false);
-  const { steps, average } = totalOf(days);
+  const total = totalOf(days);
+  const average = isUnknown(total) ? '–' : formatNumber(total.average);
 
   return (
     <View style={styles.calendar}>
@@ -32,13 +35,18 @@ export function MonthCalendar() {
         onChoose={() => setIsChoosing(true)}
       />
       <FigureRow minWidth="50%">
-        <Figure label={t`Total steps`} value={formatNumber(steps)} testID="month-total" />
-        <Figure label={t`Daily average`} value={formatNumber(average)} testID="month-average" />
+        <Figure
+          label={t`Total steps`}
+          value={describeTotal(total, formatNumber)}
+          testID="month-total"
+        />
+        <Figure label={t`Daily average`} value={average} testID="month-average" />
       </FigureRow>
+      <PeriodNotes days={days} />
       <MonthGrid first={month.first} days={days} />
       <CalendarKey days={days} />
-      <PeriodNotes days={days} />
-      <RecapButton period={monthOf(middleOf(month))} />
+      <GoalNotes days={days} />
+      <LookBack total={total} period={monthOf(middleOf(month))} />
       {isChoosing && (
         <YearSheet shown={month.first} onChoose={choose} onClose={() => setIsChoosing(false)} />
       )}

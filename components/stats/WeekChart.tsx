@@ -5,11 +5,13 @@ import { AppText } from '@/components/common/AppText';
 import { totalOf } from '@/game/stats/shownDays';
 import { useWeek } from '@/hooks/stats/useWeek';
 import { useWeekGrid } from '@/hooks/stats/useWeekGrid';
-import { formatSteps } from '@/utils/format';
 
+import { Footnote } from './Footnote';
+import { GoalNotes } from './GoalNotes';
 import { Pager } from './Pager';
 import { PeriodNotes } from './PeriodNotes';
 import { WeekBar } from './WeekBar';
+import { describeTotal } from './totalWords';
 
 export function WeekChart() {
   const { days, ...pager } = useWeek();
@@ -20,7 +22,7 @@ export function WeekChart() {
     <View style={styles.chart}>
       <Pager unit="week" {...pager} />
       <AppText variant="figure" centred testID="week-total">
-        {formatSteps(totalOf(days).steps)}
+        {describeTotal(totalOf(days))}
       </AppText>
       <View {...grid}>
         <View style={styles.bars}>
@@ -30,12 +32,9 @@ export function WeekChart() {
         </View>
       </View>
       {days.some((day) => day.goal) && (
-        <AppText
-          variant="caption"
-          tone="quiet"
-          centred
-        >{t`The dashed line is each day’s goal.`}</AppText>
+        <Footnote>{t`The dashed line is each day’s goal.`}</Footnote>
       )}
+      <GoalNotes days={days} />
       <PeriodNotes days={days} />
     </View>
   );

@@ -5,16 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Segments } from '@/components/common/Segments';
 import { Sheet } from '@/components/common/Sheet';
-import { RecapButton } from '@/components/recap/RecapButton';
 import { middleOf, yearOf } from '@/game/recap/periods';
 import { periodAround, periodsIn, shareDates } from '@/game/stats/periods';
 import { totalOf } from '@/game/stats/shownDays';
+import { holdsDate } from '@/game/time/calendar';
 import { useShownDates, useShownDays } from '@/hooks/stats/useShownDays';
 import type { DateKey } from '@/types/time';
-import { formatSteps } from '@/utils/format';
 import { formatMonth, formatYear } from '@/utils/formatCalendar';
 
+import { LookBack } from './LookBack';
 import { MonthTile } from './MonthTile';
+import { PeriodNotes } from './PeriodNotes';
+import { describeTotal } from './totalWords';
 
 interface YearSheetProps {
   /** The first date of the month that the calendar shows. */
@@ -29,6 +31,7 @@ export function YearSheet({ shown, onChoose, onClose }: YearSheetProps) {
   const years = useMemo(() => periodsIn(all, formatYear), [all]);
   const months = useMemo(() => periodsIn(year, formatMonth), [year]);
   const days = useShownDays(year);
+  const total = totalOf(days);
 
   return (
     <Sheet title={t`Go to a month`} onClose={onClose}>
@@ -40,21 +43,21 @@ export function YearSheet({ shown, onChoose, onClose }: YearSheetProps) {
           onChange={(first) => setYear(periodAround(first, formatYear))}
         />
       )}
-      <AppText variant="strong">
+      <AppText variant="strong" centred>
         {formatYear(year.first)} ·{' '}
         <AppText variant="strong" testID="year-total">
-          {formatSteps(totalOf(days).steps)}
+          {describeTotal(total)}
         </AppText>
       </AppText>
+      <PeriodNotes days={days} />
       <View style={styles.months}>
         {months.map((month, place) => (
           <MonthTile
             key={place}
             first={month.first}
-            steps={
+            total={
               shareDates(month, all)
-                ? totalOf(days.filter(({ date }) => date >= month.first && date <= month.last))
-                    .steps
+                ? totalOf(days.filter(({ date }) => holdsDate(month, date)))
                 : null
             }
             isShown={month.first === shown}
@@ -65,7 +68,7 @@ export function YearSheet({ shown, onChoose, onClose }: YearSheetProps) {
           />
         ))}
       </View>
-      <RecapButton period={yearOf(middleOf(year))} onOpen={onClose} />
+      <LookBack total={total} period={yearOf(middleOf(year))} onOpen={onClose} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { msg, t } from '@lingui/core/macro';
 
 import type { IconName } from '@/components/common/Icon';
 import type { Outcome, ShownDay } from '@/game/stats/shownDays';
+import { describeGoalMet } from '@/hooks/goal/describeGoalMet';
 import { formatList, formatNumber, formatSteps, labelled } from '@/utils/format';
 import { translated } from '@/utils/translated';
 import { UNREAD_CAUSES } from '@/utils/unreadCauses';
@@ -36,8 +37,13 @@ const SPOKEN_OUTCOMES: Partial<Record<Outcome, string>> = translated({
   earlier: msg`earlier history`,
 });
 
+/** Which goal was met, for a met day that shows fewer steps than its goal. */
+export const explainGoalMet = ({ record }: ShownDay) =>
+  record?.goalMet && record.steps < record.dailyGoal ? describeGoalMet(record) : null;
+
 /** What a screen reader says of a day, after its date. */
-export function describeDay({ steps, goal, outcome, unread }: ShownDay) {
+export function describeDay(day: ShownDay) {
+  const { steps, goal, outcome, unread } = day;
   if (outcome === 'blank') return t`nothing recorded`;
   const count = formatNumber(goal ?? 0);
   const cause = unread && UNREAD_CAUSES[unread];
@@ -45,7 +51,7 @@ export function describeDay({ steps, goal, outcome, unread }: ShownDay) {
     (steps > 0 || !unread) && formatSteps(steps),
     Boolean(goal) &&
       t({ message: `goal ${count}`, comment: 'Spoken, in a list of facts about a day.' }),
-    SPOKEN_OUTCOMES[outcome],
+    explainGoalMet(day) ?? SPOKEN_OUTCOMES[outcome],
     cause && labelled(steps > 0 ? t`not read in full` : t`not read`, cause),
   ]);
 }

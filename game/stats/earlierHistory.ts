@@ -6,16 +6,29 @@ import { groupBy } from '@/utils/groupBy';
 import { memoizeLast } from '@/utils/memoizeLast';
 import { sum } from '@/utils/numbers';
 
+import { weekOnPage } from './periods';
 import { blankDay } from '../days/day';
 import { diaryIn } from '../days/diary';
 import { monthOf } from '../time/calendar';
 
-const addUp = memoizeLast((diary: Diary, pastDays: PastDays, date: DateKey) => {
-  const facts = { diary, pastDays, today: blankDay(date, DEFAULT_SETTINGS) };
+/** No step of today's changes the diary, so none has it read again. */
+function fromDiary<Result>(read: (facts: Pick<Walker, 'diary' | 'pastDays' | 'today'>) => Result) {
+  const readOnce = memoizeLast((diary: Diary, pastDays: PastDays, date: DateKey) =>
+    read({ diary, pastDays, today: blankDay(date, DEFAULT_SETTINGS) }),
+  );
+  return ({ diary, pastDays, today }: Walker) => readOnce(diary, pastDays, today.date);
+}
+
+export const earlierDaysThisWeek = fromDiary((facts) =>
+  diaryIn(facts, weekOnPage(facts.today.date, 0)),
+);
+
+/** The diary's own total, which stands apart from the lifetime figures. */
+export const earlierHistoryOf = fromDiary((facts) => {
   const shownIn = (month: string) => diaryIn(facts, { first: `${month}-01`, last: `${month}-31` });
-  const firstCounted = pastDays[0]?.key ?? monthOf(date);
+  const firstCounted = facts.pastDays[0]?.key ?? monthOf(facts.today.date);
   const months = groupBy(
-    diary.batches.flatMap((batch) => Object.entries(batch.months)),
+    facts.diary.batches.flatMap((batch) => Object.entries(batch.months)),
     ([month]) => month,
   );
 
@@ -32,7 +45,3 @@ const addUp = memoizeLast((diary: Diary, pastDays: PastDays, date: DateKey) => {
     firstDate: firstMonth && shownIn(firstMonth)[0]?.date,
   };
 });
-
-/** The diary's own total, which stands apart from the lifetime figures. */
-export const earlierHistoryOf = ({ diary, pastDays, today }: Walker) =>
-  addUp(diary, pastDays, today.date);

@@ -26,11 +26,14 @@ export function periodsIn({ first, last }: DateRange, nameOf: PeriodName): DateR
   return [period, ...periodsIn({ first: shiftDate(period.last, 1), last }, nameOf)];
 }
 
-/** Seven days. Page 0 ends today, and each further page is the week before. */
-export const weekOnPage = (today: DateKey, page: number): DateRange => ({
-  first: shiftDate(today, 1 - WEEK * (page + 1)),
-  last: shiftDate(today, -WEEK * page),
+export const daysUpTo = (last: DateKey, days: number): DateRange => ({
+  first: shiftDate(last, 1 - days),
+  last,
 });
+
+/** Seven days. Page 0 ends today, and each further page is the week before. */
+export const weekOnPage = (today: DateKey, page: number) =>
+  daysUpTo(shiftDate(today, -WEEK * page), WEEK);
 
 export const shareDates = (a: DateRange, b: DateRange) => a.first <= b.last && b.first <= a.last;
 

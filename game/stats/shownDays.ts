@@ -28,6 +28,8 @@ export interface ShownDay {
   /** Set whatever the outcome, since a part of a day that met its goal can be missing too. */
   unread: UnreadCause | null;
   source: DiarySource | null;
+  /** Only of a day that Cairnstep counted. */
+  record?: DayRecord;
 }
 
 const byDate = <Day extends { date: DateKey }>(days: readonly Day[]) =>
@@ -57,6 +59,7 @@ export function shownDays({ walker, game }: Facts, range: DateRange): ShownDay[]
       outcome: isWalked ? outcomeOf(record, unread) : 'blank',
       unread,
       source: null,
+      record,
     };
   });
 }
@@ -74,6 +77,12 @@ export function totalOf(days: readonly ShownDay[]) {
   return {
     steps,
     earlierSteps: stepsOf(days.filter((day) => day.outcome === 'earlier')),
+    unreadDays: days.filter((day) => day.unread).length,
     average: Math.round(steps / Math.max(1, days.filter((day) => day.outcome !== 'blank').length)),
   };
 }
+
+export type PeriodTotal = ReturnType<typeof totalOf>;
+
+/** A total of 0 over days that were not read would claim that the walker stood still. */
+export const isUnknown = ({ steps, unreadDays }: PeriodTotal) => steps === 0 && unreadDays > 0;

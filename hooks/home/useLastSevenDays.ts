@@ -2,6 +2,7 @@ import { whyUnread } from '@/game/days/coverage';
 import { percentOf } from '@/game/days/day';
 import { recordsIn } from '@/game/days/pastDays';
 import { ringOutcomeOf } from '@/game/days/ringOutcome';
+import { earlierDaysThisWeek } from '@/game/stats/earlierHistory';
 import { datesFrom, shiftDate } from '@/game/time/calendar';
 import type { DateKey } from '@/types/time';
 import type { Walker } from '@/types/walker';
@@ -19,8 +20,10 @@ export const useLastSevenDates = () => useAppState(({ walker }) => weekUpTo(walk
 export const useDayOutcome = (date: DateKey) =>
   useAppState(({ walker }) => {
     const day = recordOn(walker, date);
+    const earlier = earlierDaysThisWeek(walker).find((each) => each.date === date);
     return {
-      outcome: ringOutcomeOf(day, whyUnread(walker, date) !== null),
+      outcome: ringOutcomeOf(day, whyUnread(walker, date) !== null, earlier !== undefined),
+      earlierSteps: earlier?.steps ?? 0,
       finalPercent: day?.isClosed && !day.goalMet && day.steps > 0 ? percentOf(day) : null,
       isToday: date === walker.today.date,
     };

@@ -1,13 +1,12 @@
-import { averageSteps } from '@/game/stats/stats';
+import { earlierHistoryOf } from '@/game/stats/earlierHistory';
 import { formatDate, formatDays, formatDistance, formatNumber } from '@/utils/format';
 
 import { useAppState } from '../common/useEngine';
 
 export const useLifetimeFigures = () =>
   useAppState(({ walker, game: { lifetime, firstDate } }) => ({
-    isEmpty: lifetime.steps === 0,
-    average7: formatNumber(averageSteps(walker, firstDate, 7)),
-    average30: formatNumber(averageSteps(walker, firstDate, 30)),
+    hasSteps: lifetime.steps > 0,
+    hasEarlierHistory: earlierHistoryOf(walker).days > 0,
     bestDay: formatNumber(lifetime.bestDay?.steps ?? 0),
     bestDate: lifetime.bestDay && formatDate(lifetime.bestDay.date, walker.today.date),
     steps: formatNumber(lifetime.steps),

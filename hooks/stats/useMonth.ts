@@ -1,17 +1,20 @@
 import { useMemo, useState } from 'react';
 
-import { periodAround } from '@/game/stats/periods';
+import { periodAround, shareDates } from '@/game/stats/periods';
 import { shiftDate } from '@/game/time/calendar';
-import type { DateKey } from '@/types/time';
+import type { DateKey, DateRange } from '@/types/time';
 import { formatMonth } from '@/utils/formatCalendar';
 
 import { useShownDates, useShownDays } from './useShownDays';
 
 export function useMonth() {
-  const [chosen, choose] = useState<DateKey>();
+  // Only an earlier month is remembered, so that the current one gives way to the next.
+  const [earlier, setEarlier] = useState<DateRange>();
   const all = useShownDates();
-  const date = chosen ?? all.last;
-  const month = useMemo(() => periodAround(date, formatMonth), [date]);
+  const current = useMemo(() => periodAround(all.last, formatMonth), [all.last]);
+  const month = earlier && shareDates(earlier, all) ? earlier : current;
+  const choose = (date: DateKey) =>
+    setEarlier(date < current.first ? periodAround(date, formatMonth) : undefined);
   return {
     month,
     days: useShownDays(month),
