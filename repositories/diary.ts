@@ -16,6 +16,7 @@ const months = v.pipe(
 
 export const diarySchema = v.object({
   batches: v.array(v.object({ source: v.picklist(DIARY_SOURCES), addedAt: instant, months })),
+  removed: v.optional(v.array(v.object({ addedAt: instant, steps: v.number() }))),
   removedAt: instant,
 });
 

@@ -2,7 +2,6 @@ import { addToDiary, removeImportedDays } from '@/game/days/diary';
 import { possibleDays, timeBeforeFirstDay } from '@/game/importing/healthDays';
 import { planImport, type ImportPlan } from '@/game/importing/planImport';
 import { readDaysFile, type TextFile } from '@/game/importing/readDaysFile';
-import { earlierHistoryOf } from '@/game/stats/earlierHistory';
 import { MINUTE } from '@/game/time/calendar';
 import { fitsInStorage } from '@/repositories/collections';
 import type { Phone } from '@/services/phone';
@@ -10,6 +9,7 @@ import type { DiarySource } from '@/types/diary';
 import type { Answers, FileRefusal, FoundDays, Question } from '@/types/importing';
 import type { Walker } from '@/types/walker';
 import { withDeadline } from '@/utils/deadline';
+import { workThrough, type OnProgress } from '@/utils/longWork';
 
 import type { Records } from './records';
 
@@ -36,11 +36,14 @@ export interface ImportOffer extends FoundDays {
   plan: ImportPlan;
 }
 
+export interface ImportQuery {
+  kind: 'question';
+  question: Question;
+  answer: (answer: Answers, onProgress?: OnProgress) => Promise<ImportStage>;
+}
+
 export type ImportStage =
-  | ImportOffer
-  | ImportRefusal
-  | { kind: 'question'; question: Question; answer: (answer: Answers) => ImportStage }
-  | { kind: 'added'; days: number };
+  ImportOffer | ImportRefusal | ImportQuery | { kind: 'added'; days: number; raised: number };
 
 const refuse = (cause: PhoneRefusal): ImportRefusal => ({ kind: 'refused', cause });
 
@@ -51,18 +54,26 @@ export function createImports({ files, health }: Phone, records: Records) {
     return { kind: 'offer', source, days, leftOut, plan: planImport(records.walker(), days) };
   }
 
-  function readFile(file: TextFile, answers: Answers): ImportStage {
-    const reading = readDaysFile(file, records.time(), answers);
+  async function readFile(
+    file: TextFile,
+    answers: Answers,
+    onProgress?: OnProgress,
+  ): Promise<ImportStage> {
+    const reading = await workThrough(readDaysFile(file, records.time(), answers), onProgress);
     if (reading.kind === 'days') return offer('file', reading);
     if (reading.kind === 'refused') return reading;
-    return { ...reading, answer: (answer) => readFile(file, { ...answers, ...answer }) };
+    return {
+      ...reading,
+      answer: (answer, onNext) => readFile(file, { ...answers, ...answer }, onNext),
+    };
   }
 
-  async function pickFile() {
+  async function pickFile(onProgress?: OnProgress) {
     const file = await files.pick();
     if (!file) return null;
     if (file.size > LARGEST_IMPORT_MB * 1_000_000) return refuse('tooLarge');
-    return readFile({ name: file.name, text: await file.text() }, {});
+    onProgress?.(0);
+    return readFile({ name: file.name, text: await file.text() }, {}, onProgress);
   }
 
   async function readHealth(): Promise<ImportStage> {
@@ -77,21 +88,20 @@ export function createImports({ files, health }: Phone, records: Records) {
     return days.length > 0 ? offer('health', { days, leftOut: [] }) : refuse('healthEmpty');
   }
 
-  const looking = (look: () => Promise<ImportStage | null>, failure: PhoneRefusal) => async () =>
+  const looking = async (look: () => Promise<ImportStage | null>, failure: PhoneRefusal) =>
     store.getState().readProblem ? refuse('storageUnread') : look().catch(() => refuse(failure));
 
   return {
     /** Changes nothing. Null if the walker backs out. */
-    pickFile: looking(pickFile, 'fileFailed'),
-    readHealth: looking(readHealth, 'healthFailed'),
+    pickFile: (onProgress?: OnProgress) => looking(() => pickFile(onProgress), 'fileFailed'),
+    readHealth: () => looking(readHealth, 'healthFailed'),
 
     async add({ source, days }: ImportOffer): Promise<ImportStage> {
       const withDays = (walker: Walker) => addToDiary(walker, source, days);
-      const daysHeld = () => earlierHistoryOf(records.walker()).days;
-      const before = daysHeld();
+      const { added, raised } = planImport(records.walker(), days);
       if (!fitsInStorage(withDays(records.walker()))) return refuse('tooMuch');
       const isSaved = await records.updateIfSaved(withDays);
-      return isSaved ? { kind: 'added', days: daysHeld() - before } : refuse('unsaved');
+      return isSaved ? { kind: 'added', days: added, raised } : refuse('unsaved');
     },
 
     /** Resolves to false, with nothing changed, if storage refuses. */

@@ -8,7 +8,7 @@ export interface DatedSteps {
 export const DIARY_SOURCES = ['phone', 'file', 'health'] as const;
 export type DiarySource = (typeof DIARY_SOURCES)[number];
 
-/** The days that one import added. */
+/** The days of one import. */
 export interface DiaryBatch {
   source: DiarySource;
   addedAt: Instant;
@@ -16,10 +16,18 @@ export interface DiaryBatch {
   months: Record<string, number[]>;
 }
 
+/** Tells a batch from any other, on any phone. */
+export interface BatchMark {
+  addedAt: Instant;
+  steps: number;
+}
+
 /** Earlier history. It is shown, and earns nothing. */
 export interface Diary {
   batches: DiaryBatch[];
-  /** When imported days were last removed. An older backup does not bring them back. */
+  /** The batches that were taken out. An older backup does not bring them back. */
+  removed?: BatchMark[];
+  /** When Cairnstep 1.1 last removed imported days. It did not note which. */
   removedAt: Instant;
 }
 

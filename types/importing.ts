@@ -9,10 +9,16 @@ export interface Row {
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
+/** Whether the counts at a day's times are parts of it, or each its total so far. */
+export type TimedCounts = 'parts' | 'running';
+
 /** What the walker has said about a file that could be read in more than one way. */
 export interface Answers {
   stepColumn?: number;
   dateOrder?: DateOrder;
+  timedCounts?: TimedCounts;
+  /** What a row stands for, where dates are a week or more apart. */
+  span?: 'day' | 'period';
 }
 
 export interface ColumnChoice {
@@ -21,13 +27,17 @@ export interface ColumnChoice {
   examples: string[];
 }
 
-export interface OrderQuestion {
+interface OrderQuestion {
   about: 'dateOrder';
   cell: string;
   choices: { order: DateOrder; date: DateKey }[];
 }
 
-export type Question = { about: 'stepColumn'; choices: ColumnChoice[] } | OrderQuestion;
+export type Question =
+  | { about: 'stepColumn'; choices: ColumnChoice[] }
+  | OrderQuestion
+  | { about: 'timedCounts' }
+  | { about: 'span' };
 
 export type RowFault = 'noSteps' | 'repeated' | 'badDate' | 'badCount' | 'otherSection';
 
@@ -45,8 +55,8 @@ export interface FoundDays {
 
 export type FileRefusal =
   | { cause: 'empty' | 'notText' | 'notCsv' | 'noDates' | 'roundedDates' | 'notSteps' | 'noSteps' }
-  | { cause: 'intervals' | 'periods' }
-  | { cause: 'openQuote'; row: number };
+  | { cause: 'periods' | 'runningTotal' | 'tooManyRows' }
+  | { cause: 'openQuote' | 'badCounts'; row: number };
 
 export type FileReading =
   | ({ kind: 'days' } & FoundDays)

@@ -88,9 +88,6 @@ export const joinSentences = (sentences: readonly OptionalText[]) =>
     .join(' ')
     .replace(/([。！？]) /g, '$1');
 
-export const formatCount = (count: number, noun: string) =>
-  `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-
 /** A figure with its unit, to stand alone. A sentence has a plural of its own. */
 export function formatSteps(steps: number) {
   const count = formatNumber(steps);

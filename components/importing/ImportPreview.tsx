@@ -1,14 +1,18 @@
-import { View } from 'react-native';
+import { t } from '@lingui/core/macro';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Figure } from '@/components/common/Figure';
 import { FigureRow } from '@/components/common/FigureRow';
+import { changesAnything } from '@/game/importing/planImport';
 import type { ImportOffer } from '@/stores/imports';
-import { formatCount, formatDate, formatNumber } from '@/utils/format';
+import { formatDate, formatNumber, formatSteps } from '@/utils/format';
 import { sum } from '@/utils/numbers';
 
-import { describeLeftOut, describePassedOver } from './importMessages';
+import { describeChanges, describeLeftOut, describePassedOver } from './importMessages';
+
+const FIRST_DAYS = 3;
 
 interface ImportPreviewProps {
   offer: ImportOffer;
@@ -21,9 +25,16 @@ export function ImportPreview({ offer: { days, leftOut, plan } }: ImportPreviewP
     <>
       <Card>
         <FigureRow minWidth="40%">
-          <Figure label="Days found" value={formatNumber(days.length)} testID="import-days" />
           <Figure
-            label="Steps"
+            label={t({
+              message: 'Days found',
+              comment: 'Under the number of days in a file. Short.',
+            })}
+            value={formatNumber(days.length)}
+            testID="import-days"
+          />
+          <Figure
+            label={t`Steps`}
             value={formatNumber(sum(days.map((day) => day.steps)))}
             testID="import-steps"
           />
@@ -32,24 +43,37 @@ export function ImportPreview({ offer: { days, leftOut, plan } }: ImportPreviewP
           {ends.map(({ date }) => formatDate(date)).join(' – ')}
         </AppText>
       </Card>
-      <View testID="import-plan">
-        <AppText variant="strong">
-          {plan.added > 0
-            ? `${formatCount(plan.added, 'day')} will be added.`
-            : 'There is nothing new to add.'}
+      <View testID="import-first-days">
+        <AppText variant="label" tone="quiet">
+          {t({
+            message: 'The first days, as read',
+            comment: 'Above a few days from the file that is being imported.',
+          })}
         </AppText>
+        {days.slice(0, FIRST_DAYS).map(({ date, steps }) => (
+          <View key={date} accessible style={styles.day}>
+            <AppText>{formatDate(date)}</AppText>
+            <AppText>{formatSteps(steps)}</AppText>
+          </View>
+        ))}
+      </View>
+      <View testID="import-plan">
+        <AppText variant="strong">{describeChanges(plan)}</AppText>
         {notes.map((note) => (
           <AppText key={note} variant="label" tone="quiet">
             {note}
           </AppText>
         ))}
       </View>
-      {plan.added > 0 && (
+      {changesAnything(plan) && (
         <AppText variant="label">
-          Imported days show in your calendar. They earn no XP, streak or awards, and you can remove
-          them again.
+          {t`Imported days show in your calendar. They earn no XP, streak or awards, and you can remove them again.`}
         </AppText>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+});

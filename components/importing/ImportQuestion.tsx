@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -5,11 +6,81 @@ import { ListRow } from '@/components/common/ListRow';
 import type { Answers, Question } from '@/types/importing';
 import { isolate } from '@/utils/format';
 import { formatLongDate } from '@/utils/formatCalendar';
+import { translated } from '@/utils/translated';
 
 const LONGEST_QUOTE = 60;
-const ORDERS = { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' };
+const ORDERS = translated({
+  dayFirst: msg({ message: 'Day first', comment: 'The order of a date’s parts.' }),
+  monthFirst: msg({ message: 'Month first', comment: 'The order of a date’s parts.' }),
+  yearFirst: msg({ message: 'Year first', comment: 'The order of a date’s parts.' }),
+});
 
 const quote = (cell: string) => isolate(cell.slice(0, LONGEST_QUOTE));
+
+const nameColumn = (number: number) =>
+  t({ message: `Column ${number}`, comment: 'Of a spreadsheet.' });
+
+interface Wording {
+  prompt: string;
+  choices: { title: string; detail: string; answer: Answers }[];
+}
+
+function wordingOf(question: Question): Wording {
+  switch (question.about) {
+    case 'stepColumn':
+      return {
+        prompt: t`Which column holds your steps? If none does, close this and pick another file.`,
+        choices: question.choices.map(({ column, label, examples }) => ({
+          title: label ? quote(label) : nameColumn(column + 1),
+          detail: examples.map(quote).join(' · '),
+          answer: { stepColumn: column },
+        })),
+      };
+    case 'dateOrder': {
+      const writtenDate = quote(question.cell);
+      return {
+        prompt: t`Which date does the file mean by ${writtenDate}?`,
+        choices: question.choices.map(({ order, date }) => ({
+          title: formatLongDate(date),
+          detail: ORDERS[order],
+          answer: { dateOrder: order },
+        })),
+      };
+    }
+    case 'timedCounts':
+      return {
+        prompt: t`The counts in this file rise through each day. What does a row hold?`,
+        choices: [
+          {
+            title: t`The day’s steps so far`,
+            detail: t`Each day takes its last count.`,
+            answer: { timedCounts: 'running' },
+          },
+          {
+            title: t`Only the steps of that time`,
+            detail: t`Each day’s rows are added up.`,
+            answer: { timedCounts: 'parts' },
+          },
+        ],
+      };
+    case 'span':
+      return {
+        prompt: t`The dates in this file are a week or more apart. What does a row hold?`,
+        choices: [
+          {
+            title: t`One day’s steps`,
+            detail: t`The days between stay as they are.`,
+            answer: { span: 'day' },
+          },
+          {
+            title: t`A week’s or a month’s total`,
+            detail: t`Such totals can’t be imported.`,
+            answer: { span: 'period' },
+          },
+        ],
+      };
+  }
+}
 
 interface ImportQuestionProps {
   question: Question;
@@ -17,33 +88,12 @@ interface ImportQuestionProps {
 }
 
 export function ImportQuestion({ question, onAnswer }: ImportQuestionProps) {
-  if (question.about === 'dateOrder') {
-    return (
-      <View>
-        <AppText>Which date does the file mean by {quote(question.cell)}?</AppText>
-        {question.choices.map(({ order, date }) => (
-          <ListRow
-            key={order}
-            title={formatLongDate(date)}
-            detail={ORDERS[order]}
-            onPress={() => onAnswer({ dateOrder: order })}
-          />
-        ))}
-      </View>
-    );
-  }
+  const { prompt, choices } = wordingOf(question);
   return (
     <View>
-      <AppText>
-        Which column holds your steps? If none does, close this and pick another file.
-      </AppText>
-      {question.choices.map(({ column, label, examples }) => (
-        <ListRow
-          key={column}
-          title={label ? quote(label) : `Column ${column + 1}`}
-          detail={examples.map(quote).join(' · ')}
-          onPress={() => onAnswer({ stepColumn: column })}
-        />
+      <AppText>{prompt}</AppText>
+      {choices.map(({ answer, ...words }, place) => (
+        <ListRow key={place} {...words} onPress={() => onAnswer(answer)} />
       ))}
     </View>
   );

@@ -4,26 +4,36 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
+import { changesAnything } from '@/game/importing/planImport';
 import { useHealth } from '@/hooks/counting/useHealth';
 import { useImport } from '@/hooks/importing/useImport';
 
 import { ImportOutcome } from './ImportOutcome';
 import { ImportPreview } from './ImportPreview';
+import { ImportProgress } from './ImportProgress';
 import { ImportQuestion } from './ImportQuestion';
 import { RemoveImported } from './RemoveImported';
 
 export function ImportRows() {
-  const { stage, setStage, isLooking, pickFile, readHealth, add } = useImport();
+  const { stage, fractionRead, isReadingHealth, pickFile, readHealth, answer, add, close } =
+    useImport();
   const health = useHealth().name;
-  const close = () => setStage(null);
+  const progress = fractionRead !== null && <ImportProgress fraction={fractionRead} />;
+  const hasNews = stage?.kind === 'offer' && changesAnything(stage.plan);
 
   return (
     <>
-      <ListRow title={t`Import from another app`} icon="download-outline" onPress={pickFile} />
+      <ListRow title={t`Import from another app`} icon="download-outline" onPress={pickFile}>
+        {!stage && progress}
+      </ListRow>
       {readHealth && (
-        <ListRow title={t`Import from ${health}`} icon="heart-outline" onPress={readHealth} />
+        <ListRow
+          title={t`Import from ${health}`}
+          icon="heart-outline"
+          onPress={readHealth}
+          trailing={isReadingHealth && <ActivityIndicator accessibilityLabel={t`Reading`} />}
+        />
       )}
-      {isLooking && <ActivityIndicator accessibilityLabel={t`Reading`} />}
       {stage && <ImportOutcome stage={stage} />}
       <RemoveImported onRemoved={close} />
       {(stage?.kind === 'question' || stage?.kind === 'offer') && (
@@ -32,16 +42,18 @@ export function ImportRows() {
           onClose={close}
         >
           {stage.kind === 'question' ? (
-            <ImportQuestion
-              question={stage.question}
-              onAnswer={(answer) => setStage(stage.answer(answer))}
-            />
+            progress || (
+              <ImportQuestion
+                question={stage.question}
+                onAnswer={(answers) => answer(stage, answers)}
+              />
+            )
           ) : (
             <>
               <ImportPreview offer={stage} />
               <Button
-                label={stage.plan.added > 0 ? t`Import` : t`Done`}
-                onPress={stage.plan.added > 0 ? () => add(stage) : close}
+                label={hasNews ? t`Import` : t`Done`}
+                onPress={hasNews ? () => add(stage) : close}
                 testID="import-confirm"
               />
             </>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { AppText } from '@/components/common/AppText';
@@ -5,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
 import { StorageRefusal } from '@/components/common/StorageRefusal';
+import { isImported } from '@/game/days/diary';
 import { useAction } from '@/hooks/common/useAction';
 import { useAppState, useEngine } from '@/hooks/common/useEngine';
 
@@ -14,9 +16,7 @@ interface RemoveImportedProps {
 
 export function RemoveImported({ onRemoved }: RemoveImportedProps) {
   const { imports } = useEngine();
-  const hasImported = useAppState(({ walker }) =>
-    walker.diary.batches.some(({ source }) => source !== 'phone'),
-  );
+  const hasImported = useAppState(({ walker }) => walker.diary.batches.some(isImported));
   const [isAsking, setIsAsking] = useState(false);
   const { run, outcome, reset } = useAction(async () => {
     const isRemoved = await imports.remove();
@@ -34,20 +34,23 @@ export function RemoveImported({ onRemoved }: RemoveImportedProps) {
     <>
       {hasImported && (
         <ListRow
-          title="Remove imported days"
+          title={t`Remove imported days`}
           icon="remove-circle-outline"
           onPress={() => setIsAsking(true)}
         />
       )}
       {isAsking && (
-        <Sheet title="Remove imported days?" onClose={close}>
+        <Sheet title={t`Remove imported days?`} onClose={close}>
           <AppText>
-            Every day that you imported leaves your calendar. The days that Cairnstep counted stay,
-            and you can import again.
+            {t`Every day that you imported leaves your calendar. The days that Cairnstep counted stay, and you can import again.`}
           </AppText>
           {outcome === false && <StorageRefusal />}
-          <Button label="Remove" kind="danger" onPress={run} testID="import-remove" />
-          <Button label="Keep them" kind="second" onPress={close} />
+          <Button label={t`Remove`} kind="danger" onPress={run} testID="import-remove" />
+          <Button
+            label={t({ message: 'Keep them', comment: 'Button. The imported days.' })}
+            kind="second"
+            onPress={close}
+          />
         </Sheet>
       )}
     </>

@@ -1,18 +1,28 @@
-import type { DateOrder, OrderQuestion } from '@/types/importing';
+import type { DateOrder, FileReading } from '@/types/importing';
 import type { DateKey, LocalTime } from '@/types/time';
+import { forEachInSlices, type LongWork } from '@/utils/longWork';
+import { memoize } from '@/utils/memoize';
 import { fail, succeed, type Result } from '@/utils/result';
+import { tidyTyping } from '@/utils/typing/typedNumber';
 
-import { instantIn, midnightReader, roundingOf, spreadsheetDayIn } from './numberedDates';
+import { splitAtTime, timeKeyOf } from './clockTimes';
+import { instantIn, instantReader, isLikely, spreadsheetDayIn, utcDateAt } from './numberedDates';
 import { inOrder, writtenDateIn, type WrittenDate } from './writtenDates';
+import { DAY } from '../time/calendar';
 
 export interface Stamp {
   date: DateKey;
-  /** Differs between two stamps of one date only if their times of day do. */
+  /** Tells one time of that date from another, and sorts them. Empty if the row has none. */
   time: string;
 }
 
-/** An earlier date comes from a clock that was never set. */
-const EARLIEST_DATE = '1990-01-01';
+/** A date's spelling, which is read once however many rows share it. */
+interface Spelling extends WrittenDate {
+  text: string;
+  date?: DateKey;
+}
+
+const BEYOND_ASCII = /[^ -~]/;
 
 export const isDate = (cell: string) => (writtenDateIn(cell) ?? instantIn(cell)) !== undefined;
 
@@ -33,35 +43,54 @@ function likelyOrders(dates: readonly WrittenDate[]): DateOrder[] {
 const readingsOf = (written: WrittenDate, orders: readonly DateOrder[]) =>
   orders.flatMap((order) => {
     const date = inOrder(written, order);
-    return date && date >= EARLIEST_DATE ? [{ order, date }] : [];
+    return date && isLikely(Date.parse(date)) ? [{ order, date }] : [];
   });
 
-/** A column of dates, with undefined for a cell that is none. One date can settle the order of all. */
-export function readDates(
+/**
+ * Studies a column of dates, in which one can settle the order of all. Gives a function for the
+ * stamp at each place, which is undefined for a cell that is no date.
+ */
+export function* dateReader(
   cells: readonly string[],
   time: LocalTime,
-  answer?: DateOrder,
-): Result<(Stamp | undefined)[], OrderQuestion> {
-  const written = cells.map(writtenDateIn);
-  const orders = answer
-    ? [answer]
-    : likelyOrders(written.flatMap((date) => (date && !date.order ? date : [])));
-  const dateBegunAt = midnightReader(time, roundingOf(cells) !== 'none');
-  const stamps: (Stamp | undefined)[] = [];
+  { order, hasHeader }: { order?: DateOrder; hasHeader: boolean },
+): LongWork<Result<(place: number) => Stamp | undefined, FileReading>> {
+  const spellings: Spelling[] = [];
+  const spellingOf = memoize((text: string) => {
+    const written = writtenDateIn(text);
+    if (written) spellings.push({ parts: written.parts, order: written.order, text });
+    return written && spellings.at(-1);
+  });
+  const timeIn = memoize(timeKeyOf);
+  const spelt: (Spelling | undefined)[] = [];
+  const times: string[] = [];
+  const unixCells: string[] = [];
+  yield* forEachInSlices(cells, (cell) => {
+    const [date, clock] = splitAtTime(BEYOND_ASCII.test(cell) ? tidyTyping(cell) : cell);
+    const spelling = spellingOf(date);
+    spelt.push(spelling);
+    times.push(timeIn(clock));
+    if (!spelling && instantIn(cell)) unixCells.push(cell);
+  });
 
-  for (const cell of cells) {
-    const date = written[stamps.length];
-    if (date) {
-      const choices = readingsOf(date, date.order ? [date.order] : orders);
-      const [first] = choices;
-      if (choices.some((choice) => choice.date !== first?.date)) {
-        return fail({ about: 'dateOrder', cell, choices });
-      }
-      stamps.push(first && { date: first.date, time: date.time });
-    } else {
-      const midnight = instantIn(cell) ?? spreadsheetDayIn(cell);
-      stamps.push(midnight ? { date: dateBegunAt(midnight), time: cell } : undefined);
+  const orders = order ? [order] : likelyOrders(spellings.filter((date) => !date.order));
+  for (const spelling of spellings) {
+    const choices = readingsOf(spelling, spelling.order ? [spelling.order] : orders);
+    spelling.date = choices[0]?.date;
+    if (choices.some(({ date }) => date !== spelling.date)) {
+      const question = { about: 'dateOrder', cell: spelling.text, choices } as const;
+      return fail({ kind: 'question', question });
     }
   }
-  return succeed(stamps);
+  const dateOfInstant = instantReader(unixCells, time, hasHeader);
+  if (!dateOfInstant) return fail({ kind: 'refused', cause: 'roundedDates' });
+
+  return succeed((place: number) => {
+    const date = spelt[place]?.date;
+    if (date) return { date, time: times[place] ?? '' };
+    const instant = instantIn(cells[place] ?? '');
+    if (instant) return { date: dateOfInstant(instant), time: String(instant) };
+    const day = spreadsheetDayIn(cells[place] ?? '');
+    return day ? { date: utcDateAt(day), time: day % DAY ? String(day) : '' } : undefined;
+  });
 }

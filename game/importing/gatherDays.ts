@@ -1,55 +1,79 @@
-import type { FileReading, LeftOutRows, Row, RowFault } from '@/types/importing';
+import type { Answers, FileReading, LeftOutRows, RowFault } from '@/types/importing';
 import type { DateKey } from '@/types/time';
 
-import { areIntervals, arePeriods } from './cadence';
+import { spanOf } from './cadence';
 import { MOST_STEPS_IN_A_DAY } from './countCells';
 import type { Stamp } from './dateCells';
+import { addCount, mayBeRunningTotals, stepsOfDay, type DayCounts } from './dayCounts';
 
 /** A row as it was read. What could not be read is undefined. */
-export interface Entry {
+interface Entry {
   row: number;
   stamp: Stamp | undefined;
+  device: string;
   steps: number | undefined;
 }
 
-function largestByDate() {
-  const largest = new Map<DateKey, number>();
-  return {
-    has: (date: DateKey) => largest.has(date),
-    add: (date: DateKey, steps: number) =>
-      largest.set(date, Math.max(steps, largest.get(date) ?? 0)),
-    inOrder: () =>
-      [...largest.keys()].sort().map((date) => ({ date, steps: largest.get(date) ?? 0 })),
-  };
+interface ListedDay extends DayCounts {
+  date: DateKey;
+  firstRow: number;
+  rowsTaken: number;
+  /** A count that is too large for one day, and so may be a month's. */
+  excess: number;
 }
 
-/** One day for each date, with its largest count: apps repeat a date for each device or each sync. */
-export function gatherDays(entries: readonly Entry[], otherRows: readonly Row[]): FileReading {
+/** Takes a table's rows one by one, and makes one day of each date. */
+export function dayGatherer() {
+  const listed = new Map<DateKey, ListedDay>();
   const leftOut = new Map<RowFault, LeftOutRows>();
-  function leaveOut(why: RowFault, row: number) {
-    const rows = leftOut.get(why) ?? { why, count: 0, firstRow: row };
-    rows.count++;
+
+  function leaveOut(why: RowFault, firstRow: number, count = 1) {
+    const rows = leftOut.get(why) ?? { why, count: 0, firstRow };
+    rows.count += count;
     leftOut.set(why, rows);
   }
 
-  const [listed, kept] = [largestByDate(), largestByDate()];
-  const walked: Stamp[] = [];
-  for (const { row, stamp, steps } of entries) {
-    if (stamp) listed.add(stamp.date, steps ?? 0);
-    if (!stamp) leaveOut('badDate', row);
-    else if (steps === undefined || steps > MOST_STEPS_IN_A_DAY) leaveOut('badCount', row);
-    else if (steps === 0) leaveOut('noSteps', row);
-    else {
-      if (kept.has(stamp.date)) leaveOut('repeated', row);
-      kept.add(stamp.date, steps);
-      walked.push(stamp);
-    }
+  function list(date: DateKey, firstRow: number) {
+    const day = { date, firstRow, rowsTaken: 0, excess: 0, whole: 0, byDevice: new Map() };
+    listed.set(date, day);
+    return day;
   }
-  otherRows.forEach((row) => leaveOut('otherSection', row.number));
 
-  if (areIntervals(walked)) return { kind: 'refused', cause: 'intervals' };
-  if (arePeriods(listed.inOrder())) return { kind: 'refused', cause: 'periods' };
-  if (walked.length > 0)
-    return { kind: 'days', days: kept.inOrder(), leftOut: [...leftOut.values()] };
-  return { kind: 'refused', cause: entries.some((entry) => entry.stamp) ? 'noSteps' : 'noDates' };
+  function take({ row, stamp, device, steps }: Entry) {
+    if (!stamp) return leaveOut('badDate', row);
+    const day = listed.get(stamp.date) ?? list(stamp.date, row);
+    if (steps === undefined || steps > MOST_STEPS_IN_A_DAY) {
+      day.excess = steps ?? day.excess;
+      leaveOut('badCount', row);
+    } else if (steps === 0) leaveOut('noSteps', row);
+    else if (addCount(day, device, stamp.time, steps)) day.rowsTaken++;
+    else leaveOut('repeated', row);
+  }
+
+  function finish({ timedCounts, span: saidSpan }: Answers, isReport: boolean): FileReading {
+    const dates = [...listed.keys()].sort().flatMap((date) => listed.get(date) ?? []);
+    if (dates.length === 0) return { kind: 'refused', cause: 'noDates' };
+    if (!timedCounts && mayBeRunningTotals(dates))
+      return { kind: 'question', question: { about: 'timedCounts' } };
+
+    const totals = dates.map((day) => {
+      const { steps, overlaps } = stepsOfDay(day, timedCounts ?? 'parts');
+      if (steps > MOST_STEPS_IN_A_DAY) leaveOut('badCount', day.firstRow, day.rowsTaken);
+      else if (overlaps > 0) leaveOut('repeated', day.firstRow, overlaps);
+      return { date: day.date, steps: steps || day.excess };
+    });
+    const span = saidSpan ?? spanOf(totals, isReport);
+    if (span === 'unclear') return { kind: 'question', question: { about: 'span' } };
+    if (span !== 'day')
+      return { kind: 'refused', cause: span === 'period' ? 'periods' : 'runningTotal' };
+
+    const days = totals.filter(({ steps }) => steps > 0 && steps <= MOST_STEPS_IN_A_DAY);
+    if (days.length > 0) return { kind: 'days', days, leftOut: [...leftOut.values()] };
+    const row = leftOut.get('badCount')?.firstRow;
+    return row
+      ? { kind: 'refused', cause: 'badCounts', row }
+      : { kind: 'refused', cause: 'noSteps' };
+  }
+
+  return { take, leaveOut, finish };
 }

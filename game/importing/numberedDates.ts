@@ -1,10 +1,12 @@
 import type { DateKey, Instant, LocalTime } from '@/types/time';
 import { clamp } from '@/utils/numbers';
 
+import { median } from './cadence';
 import { numberIn } from './countCells';
 import { DAY, HOUR, MINUTE, SECOND, dateAt, startOfDate } from '../time/calendar';
 
-const FIRST = Date.UTC(2000, 0);
+/** An earlier date comes from a clock that was never set. */
+const FIRST = Date.UTC(1990, 0);
 const LAST = Date.UTC(2100, 0);
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 
@@ -13,7 +15,10 @@ const USUAL_FURTHEST_EAST = 13 * HOUR + 55 * MINUTE;
 /** How far six digits and summer time together can move a midnight. */
 const ROUNDING = 2.5 * HOUR;
 
-const isLikely = (instant: Instant) => instant >= FIRST && instant < LAST;
+const ZONE_STEP = 15 * MINUTE;
+const SHORTEST_DAY = 20 * HOUR;
+
+export const isLikely = (instant: Instant) => instant >= FIRST && instant < LAST;
 
 /** Milliseconds or seconds since 1970. */
 export function instantIn(cell: string): Instant | undefined {
@@ -23,15 +28,18 @@ export function instantIn(cell: string): Instant | undefined {
 
 /** A date cell that lost its format, as in 45365. Only its column tells it from a step count. */
 export function spreadsheetDayIn(cell: string): Instant | undefined {
-  return [SPREADSHEET_DAY_ZERO + Math.floor(numberIn(cell) ?? 0) * DAY].find(isLikely);
+  return [SPREADSHEET_DAY_ZERO + Math.round((numberIn(cell) ?? 0) * DAY)].find(isLikely);
 }
 
-const digitsKept = (cell: string) => /^\d[.,](\d+)e/i.exec(cell)?.[1]?.length;
+export const utcDateAt = (instant: Instant): DateKey =>
+  new Date(instant).toISOString().slice(0, 10);
+
+const digitsKept = (cell: string) => /^\d[.,](\d+)e/i.exec(cell)?.[1]?.length ?? 0;
 
 /** A spreadsheet saves 1710370800000 as 1.71037E+12, which still tells the date, or as 1.71E+12. */
-export function roundingOf(cells: readonly string[]) {
-  const kept = cells.flatMap((cell) => digitsKept(cell) ?? []);
-  if (kept.length === 0) return 'none';
+function roundingOf(cells: readonly string[]) {
+  const kept = cells.map(digitsKept).filter(Boolean);
+  if (kept.length === 0 || kept.some((digits) => digits >= 9)) return 'none';
   return kept.some((digits) => digits >= 5) ? 'slight' : 'ruinous';
 }
 
@@ -39,11 +47,33 @@ export function roundingOf(cells: readonly string[]) {
  * Gives the date that began at a midnight in some unknown zone. Beside the date line two dates
  * begin at once, and the phone's own side of it decides.
  */
-export function midnightReader({ now, zone }: LocalTime, isRounded: boolean) {
+function midnightReader({ now, zone }: LocalTime, isRounded: boolean) {
   const today = dateAt(now, zone);
   const offset = Date.parse(today) - startOfDate(today, zone);
   const margin = isRounded ? ROUNDING : MINUTE;
   const furthestEast = clamp(USUAL_FURTHEST_EAST, offset + margin, offset + DAY - margin);
-  return (midnight: Instant): DateKey =>
-    new Date(midnight + furthestEast).toISOString().slice(0, 10);
+  return (midnight: Instant) => utcDateAt(midnight + furthestEast);
+}
+
+function areDaysApart(instants: readonly Instant[]) {
+  const sorted = Array.from(Float64Array.from(instants).sort());
+  const gaps = sorted.map((instant, place) => instant - (sorted[place - 1] ?? instant));
+  return !gaps.some(Boolean) || median(gaps.filter(Boolean)) >= SHORTEST_DAY;
+}
+
+/**
+ * Dates a column's Unix times, or is undefined if they are too rounded for that. Apps stamp a day
+ * with its midnight: in UTC, or, in files with no header, wherever the walker was. Any other time
+ * is read on the phone's clock.
+ */
+export function instantReader(cells: readonly string[], time: LocalTime, hasHeader: boolean) {
+  const instants = cells.map((cell) => instantIn(cell) ?? 0);
+  const mostlyOn = (beat: number) =>
+    instants.filter((instant) => instant % beat < MINUTE).length * 2 > instants.length;
+  const rounding = roundingOf(cells);
+  if (rounding !== 'none')
+    return rounding === 'slight' && areDaysApart(instants) ? midnightReader(time, true) : undefined;
+  return mostlyOn(hasHeader ? DAY : ZONE_STEP) && areDaysApart(instants)
+    ? midnightReader(time, false)
+    : (instant: Instant) => dateAt(instant, time.zone);
 }

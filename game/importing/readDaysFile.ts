@@ -1,126 +1,67 @@
 import { WORDS } from '@/config/importWords';
-import type { Answers, FileReading, FileRefusal, Row } from '@/types/importing';
+import type { Answers, FileReading, Row } from '@/types/importing';
 import type { LocalTime } from '@/types/time';
-import { highest } from '@/utils/highest';
+import { asPart, forEachInSlices, type LongWork } from '@/utils/longWork';
+import { memoize } from '@/utils/memoize';
 
-import {
-  cellsOf,
-  columnsOf,
-  countCellsOf,
-  dateColumnOf,
-  stepColumnsOf,
-  timeColumnOf,
-  type Column,
-} from './columns';
-import { readCounts } from './countCells';
-import { readDates } from './dateCells';
-import { gatherDays } from './gatherDays';
-import { roundingOf } from './numberedDates';
+import { MIDNIGHT, hasClockTime, timeKeyOf } from './clockTimes';
+import { countReader } from './countCells';
+import { dateReader, type Stamp } from './dateCells';
+import { dayGatherer } from './gatherDays';
+import { layoutOf, type Layout } from './layout';
 import { splitRows } from './rows';
-import { tablesIn, type Table } from './tables';
-import { wordsOf } from './words';
+import { countCellsOf } from './stepColumns';
+import { shiftDate } from '../time/calendar';
 
 export interface TextFile {
   name: string;
   text: string;
 }
 
-const EXAMPLES = 3;
-const GLANCE_ROWS = 200;
-/** Room for decades of weight and food above the section with the steps. */
-const OTHER_SECTIONS_ROWS = 30_000;
+/** Such as "<begin>", with which Privacy Friendly Pedometer starts. */
+const NO_START = /^[<a-z >-]*$/i;
 
-const refuse = (refusal: FileRefusal): FileReading => ({ kind: 'refused', ...refusal });
+const justBefore = ({ date, time }: Stamp): Stamp =>
+  time === MIDNIGHT
+    ? { date: shiftDate(date, -1), time: '24:00' }
+    : { date, time: time && `${time}<` };
 
-function layoutOf(table: Table, fileName: string) {
-  const columns = columnsOf(table);
-  const dates = dateColumnOf(columns);
-  // A title with a comma in it passes for a header, and its first half then stands over the dates.
-  const steps = stepColumnsOf(columns, [wordsOf(fileName), table.title, dates?.words].join(' '));
-  return { table, columns, dates, times: timeColumnOf(columns), ...steps };
-}
+function* readTable(layout: Layout, time: LocalTime, answers: Answers): LongWork<FileReading> {
+  const { table, steps, dates, ends, times, devices } = layout;
+  const datedBy = (row: Row) => (ends && NO_START.test(dates.cellIn(row)) ? ends : dates);
+  const dateCells = table.rows.map((row) => datedBy(row).cellIn(row));
+  const hints = { order: answers.dateOrder, hasHeader: dates.label !== '' };
+  const stampAt = yield* asPart(0, 0.4, dateReader(dateCells, time, hints));
+  if (!stampAt.ok) return stampAt.problem;
 
-const askForColumn = (candidates: readonly Column[]): FileReading => ({
-  kind: 'question',
-  question: {
-    about: 'stepColumn',
-    choices: candidates.map(({ index, label, sample }) => ({
-      column: index,
-      label,
-      examples: sample.slice(0, EXAMPLES),
-    })),
-  },
-});
-
-function readRows(
-  rows: readonly Row[],
-  fileName: string,
-  time: LocalTime,
-  answers: Answers,
-): FileReading {
-  const layouts = tablesIn(rows).map((table) => layoutOf(table, fileName));
-  const dated = layouts.filter((layout) => layout.dates);
-  const layout = highest(
-    dated,
-    ({ table, candidates, isSure }) =>
-      Number(isSure) + Number(candidates.length > 0) + table.rows.length / rows.length,
-  );
-  if (!layout?.dates) {
-    const isTimed = layouts.some(({ times, isSure }) => times && isSure);
-    const isByPeriod = layouts.some(({ columns }) =>
-      columns.some(({ words }) => WORDS.period.test(words)),
-    );
-    return refuse({ cause: (isTimed && 'intervals') || (isByPeriod && 'periods') || 'noDates' });
-  }
-
-  const { table, columns, dates, times, candidates, isSure } = layout;
-  if (candidates.length === 0) return refuse({ cause: 'notSteps' });
-  if (WORDS.period.test(dates.words)) return refuse({ cause: 'periods' });
-  const steps =
-    isSure && candidates.length === 1
-      ? candidates[0]
-      : candidates.find(({ index }) => index === answers.stepColumn);
-  if (!steps) return askForColumn(candidates);
-
-  // Of tables that stand side by side, each has its own dates.
-  const ownDates = columns.findLast(
-    ({ index, label }) => index < steps.index && label && label === dates.label,
-  );
-  const dateCells = cellsOf(table.rows, ownDates ?? dates);
-  if (roundingOf(dateCells) === 'ruinous') return refuse({ cause: 'roundedDates' });
-  const stamps = readDates(dateCells, time, answers.dateOrder);
-  if (!stamps.ok) return { kind: 'question', question: stamps.problem };
-
-  const counts = readCounts(countCellsOf(table, steps));
-  const entries = table.rows.map(({ number, cells }, place) => {
-    const stamp = stamps.value[place];
-    return {
-      row: number,
-      stamp:
-        stamp && times && times !== dates ? { ...stamp, time: cells[times.index] ?? '' } : stamp,
-      steps: counts[place],
-    };
+  const countCells = countCellsOf(table, steps);
+  const countIn = countReader(countCells, Boolean(times) || dates.sample.some(hasClockTime));
+  const timeIn = memoize(timeKeyOf);
+  const days = dayGatherer();
+  const gathering = forEachInSlices(table.rows, (row, place) => {
+    let stamp = stampAt.value(place);
+    if (stamp && datedBy(row) === ends) stamp = justBefore(stamp);
+    if (stamp && times) stamp.time += timeIn(times.cellIn(row));
+    const device = devices?.cellIn(row) ?? '';
+    days.take({ row: row.number, stamp, device, steps: countIn(countCells[place] ?? '') });
   });
-  const sections = dated.filter((other) => other !== layout && other.table.header.length > 0);
-  return gatherDays(
-    entries,
-    sections.flatMap((other) => other.table.rows),
-  );
+  yield* asPart(0.4, 1, gathering);
+
+  for (const { rows } of layout.otherTables) {
+    if (rows[0]) days.leaveOut('otherSection', rows[0].number, rows.length);
+  }
+  return days.finish(answers, WORDS.reported.test(steps.words));
 }
 
 /** Finds the daily steps in any app's CSV, or says what it would have to know, or why it cannot. */
-export function readDaysFile(file: TextFile, time: LocalTime, answers: Answers = {}): FileReading {
-  function readFirst(most: number) {
-    const split = splitRows(file.text, most);
-    const reading = split.ok
-      ? readRows(split.value, file.name, time, answers)
-      : refuse(split.problem);
-    const isWrongKind = reading.kind === 'refused' && reading.cause !== 'noSteps';
-    return { reading, isWrongKind, isWhole: !split.ok || split.value.length < most };
-  }
-
-  // A year of minutes would take many seconds to read, so a wrong file is told by its opening.
-  const glance = readFirst(GLANCE_ROWS);
-  const look = glance.isWrongKind && !glance.isWhole ? readFirst(OTHER_SECTIONS_ROWS) : glance;
-  return (look.isWhole || look.isWrongKind ? look : readFirst(Infinity)).reading;
+export function* readDaysFile(
+  file: TextFile,
+  time: LocalTime,
+  answers: Answers = {},
+): LongWork<FileReading> {
+  const rows = yield* asPart(0, 0.4, splitRows(file.text));
+  if (!rows.ok) return { kind: 'refused', ...rows.problem };
+  const layout = layoutOf(rows.value, file.name, answers.stepColumn);
+  if (!layout.ok) return layout.problem;
+  return yield* asPart(0.45, 1, readTable(layout.value, time, answers));
 }

@@ -1,24 +1,36 @@
-import { parse } from 'papaparse';
+import { parse, type ParseResult, type Parser } from 'papaparse';
 
 import type { FileRefusal, Row } from '@/types/importing';
 import { highest } from '@/utils/highest';
+import type { LongWork } from '@/utils/longWork';
 import { fail, succeed, type Result } from '@/utils/result';
 
 import { numberIn } from './countCells';
 import { isDate } from './dateCells';
 
+/** More than a year of minutes, and few enough for a phone's memory. */
+export const MOST_ROWS = 600_000;
+const MOST_COLUMNS = 300;
+const CHUNK_LENGTH = 50_000;
+
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 8000;
 const SAMPLE_ROWS = 100;
 const LATIN_WORDS = /^[ -/:-~]*$/;
+const FIGURE = /^\d{1,13}([.,]\d+){0,2}$/;
 const PADDING_BEFORE_QUOTE = /([,;|\t\n]) +"/g;
 /** What spreadsheets put around a cell to keep it as text, and marks that cannot be seen. */
 const WRAPPING = /^'|^="|"$|[\u200b-\u200f]/g;
 
 const tidy = (cell: string) => cell && cell.replace(WRAPPING, '').trim();
 
-export const isValue = (cell: string) =>
+const isValue = (cell: string) =>
   !LATIN_WORDS.test(cell) && (isDate(cell) || numberIn(cell) !== undefined);
+
+const isFigure = (cell: string) => FIGURE.test(cell);
+
+/** Nearly every row has a plain figure, which is far quicker to tell than a date. */
+export const holdsValues = ({ cells }: Row) => cells.some(isFigure) || cells.some(isValue);
 
 /** Titles and decimal commas mislead a count of separators, so count the rows that each makes sense of. */
 function separatorOf(text: string) {
@@ -32,8 +44,28 @@ function separatorOf(text: string) {
   });
 }
 
-/** The rows that hold anything, up to so many. */
-export function splitRows(file: string, most: number): Result<Row[], FileRefusal> {
+/** Parses each chunk only when it is asked for. */
+function* chunksOf(text: string) {
+  const ready: [ParseResult<string[]>, Parser][] = [];
+  const config = {
+    delimiter: separatorOf(text.trimStart()),
+    newline: '\n' as const,
+    chunkSize: CHUNK_LENGTH,
+    chunk(chunk: ParseResult<string[]>, parser: Parser) {
+      ready.push([chunk, parser]);
+      parser.pause();
+    },
+  };
+  parse(text, config);
+  for (let next = ready.pop(); next; next = ready.pop()) {
+    const [chunk, parser] = next;
+    yield chunk;
+    parser.resume();
+  }
+}
+
+/** The rows that hold anything. */
+export function* splitRows(file: string): LongWork<Result<Row[], FileRefusal>> {
   if (/\0|^%PDF/.test(file.slice(0, SAMPLE_LENGTH))) return fail({ cause: 'notText' });
   if (/^\s*([{<]|\[\s*[[{\]"])/.test(file.slice(0, SAMPLE_LENGTH)))
     return fail({ cause: 'notCsv' });
@@ -44,19 +76,18 @@ export function splitRows(file: string, most: number): Result<Row[], FileRefusal
     .replace(PADDING_BEFORE_QUOTE, '$1"');
   const rows: Row[] = [];
   let number = 0;
-  let hasOpenQuote = false;
-  parse<string[]>(text, {
-    delimiter: separatorOf(text.trimStart()),
-    newline: '\n',
-    step({ data, errors }, parser) {
+  for (const { data, errors, meta } of chunksOf(text)) {
+    // An open quote swallows the rows after it, which would go missing unnoticed. A row that the
+    // chunk's end has cut is parsed again with the next.
+    const faulty = errors[0]?.row ?? data.length;
+    if (faulty < data.length) return fail({ cause: 'openQuote', row: number + faulty + 1 });
+    data.forEach((written) => {
       number++;
-      const cells = data.map(tidy);
+      const cells = written.slice(0, MOST_COLUMNS).map(tidy);
       if (cells.some(Boolean)) rows.push({ number, cells });
-      // An open quote swallows the rows after it, which would go missing unnoticed.
-      hasOpenQuote = errors.length > 0;
-      if (hasOpenQuote || rows.length === most) parser.abort();
-    },
-  });
-  if (hasOpenQuote) return fail({ cause: 'openQuote', row: number });
+    });
+    if (rows.length > MOST_ROWS) return fail({ cause: 'tooManyRows' });
+    yield meta.cursor / text.length;
+  }
   return rows.length > 0 ? succeed(rows) : fail({ cause: 'empty' });
 }

@@ -3,7 +3,7 @@ import type { Row } from '@/types/importing';
 import { highest } from '@/utils/highest';
 
 import { isDate } from './dateCells';
-import { isValue } from './rows';
+import { holdsValues } from './rows';
 import { wordsOf } from './words';
 
 export interface Table {
@@ -12,6 +12,8 @@ export interface Table {
   /** The words that stand above it. */
   title: string;
   rows: Row[];
+  /** Set where each row says that it measures something other than steps. */
+  isOtherMeasures?: boolean;
 }
 
 /** How far above its values a header or a title is looked for. */
@@ -50,7 +52,7 @@ export function tablesIn(rows: readonly Row[]): Table[] {
   let wordRows: Row[] = [];
 
   rows.forEach((row, index) => {
-    if (!row.cells.some(isValue)) return wordRows.push(row);
+    if (!holdsValues(row)) return wordRows.push(row);
     if (wordRows.length > 0) {
       const header = headerAmong(wordRows, table);
       if (header) {

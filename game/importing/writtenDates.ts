@@ -3,6 +3,7 @@ import type { DateOrder } from '@/types/importing';
 import type { DateKey } from '@/types/time';
 import { tidyTyping } from '@/utils/typing/typedNumber';
 
+import { splitAtTime } from './clockTimes';
 import { wordsOf } from './words';
 import { isRealDate } from '../time/calendar';
 
@@ -11,14 +12,12 @@ export interface WrittenDate {
   parts: readonly string[];
   /** Set where the spelling allows only one. */
   order?: DateOrder;
-  /** The time of day as written, without its zone. */
-  time: string;
 }
 
 const LONGEST_DATE = 80;
-const ISO = /^(\d{4})-(\d\d)-(\d\d)(?:[ T](\d\d:\d\d)[\d:.]*(?: ?[Z+-][\d:]*)?)?$/;
+const ISO = /^(\d{4})-(\d\d)-(\d\d)(?:[ T]\d\d:\d\d|$)/;
+const DIGITS = /^\d+$/;
 const COMPACT = /^((?:19|20)\d\d)([01]\d)([0-3]\d)$/;
-const TIME = /(?:^|[ t,_])(?:at )?(\d\d?:\d\d)[\d:.]* ?([ap](?=\.?m))?.*/;
 
 const PLACES: Record<DateOrder, [year: number, month: number, day: number]> = {
   dayFirst: [2, 1, 0],
@@ -37,15 +36,15 @@ function orderOf(text: string, [first = '', , last = '']: readonly string[]) {
 export function writtenDateIn(cell: string): WrittenDate | undefined {
   if (cell.length < 6 || cell.length > LONGEST_DATE) return undefined;
   const standard = ISO.exec(cell) ?? COMPACT.exec(cell);
-  if (standard) return { parts: standard.slice(1, 4), order: 'yearFirst', time: standard[4] ?? '' };
+  if (standard) return { parts: standard.slice(1, 4), order: 'yearFirst' };
+  if (DIGITS.test(cell)) return undefined;
 
-  const [text = '', clock = '', half = ''] = tidyTyping(cell).split(TIME);
-  const time = clock + half;
+  const [text] = splitAtTime(tidyTyping(cell));
   const numbers = text.match(/\d+/g) ?? [];
   if (numbers.some(({ length }) => length === 3 || length > 4)) return undefined;
   const words = /[a-z]/.test(text) ? (wordsOf(text).match(/[a-z]+/g) ?? []) : [];
   if (!words.every((word) => monthNamed(word) || DATE_FILLER.test(word))) return undefined;
-  if (numbers.length === 3) return { parts: numbers, order: orderOf(text, numbers), time };
+  if (numbers.length === 3) return { parts: numbers, order: orderOf(text, numbers) };
 
   // A weekday comes first, and "mardi" begins as "mars" does.
   const month = words.map(monthNamed).findLast(Boolean);
@@ -53,14 +52,17 @@ export function writtenDateIn(cell: string): WrittenDate | undefined {
   if (!month || !first || !last || numbers.length > 2 || /\d ?[-–] ?\d/.test(text))
     return undefined;
   const order = first.length === 4 ? 'yearFirst' : 'dayFirst';
-  return { parts: [first, String(month), last], order, time };
+  return { parts: [first, String(month), last], order };
 }
+
+export const fullYear = (year: string) =>
+  year.length === 2 ? `${year.startsWith('9') ? '19' : '20'}${year}` : year;
 
 /** Undefined if the calendar has no such date. */
 export function inOrder(written: WrittenDate, order: DateOrder): DateKey | undefined {
   const [year = '', month = '', day = ''] = PLACES[written.order ?? order].map(
     (place) => written.parts[place],
   );
-  const date = `${year.length === 2 ? '20' : ''}${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const date = `${fullYear(year)}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return isRealDate(date) ? date : undefined;
 }

@@ -48,7 +48,9 @@ export const deviceFiles: FileExchange = {
     const asset = (await getDocumentAsync()).assets?.[0];
     if (!asset) return null;
     const copy = new File(asset.uri);
-    return { name: asset.name, size: copy.size, text: () => copy.text() };
+    // On iOS, the file's own text() throws on bytes that are not Unicode.
+    const text = async () => new TextDecoder().decode(await copy.bytes());
+    return { name: asset.name, size: copy.size, text };
   },
 
   async removeTemporary() {

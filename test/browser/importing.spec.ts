@@ -45,11 +45,24 @@ test('a walker brings nine years along, looks back, and removes them', async ({ 
   await expect(app.text('Nothing recorded')).toBeVisible();
 });
 
+test('ten years by the hour show their progress, and then their first days', async ({ app }) => {
+  const { name, write } = APP_EXPORTS['QS Access, by the hour'];
+  const processor = await app.page.context().newCDPSession(app.page);
+  await processor.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  await pickExport(app, write(sampleDays(3650, '2026-05-31')), name);
+  const bar = app.page.getByRole('progressbar', { name: 'Reading the file' });
+  await expect(bar).toBeInViewport();
+  await expect(bar).toHaveAttribute('aria-valuenow', /[1-9]/);
+  await processor.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+  await expect(app.id('import-days')).toHaveText('3,650');
+  await expect(app.id('import-first-days')).toContainText('3 Jun 20166,543 steps');
+});
+
 test('an unclear file is asked about, and a wrong one is refused with its cause', async ({
   app,
 }) => {
   for (const [text, cause] of [
-    ['time,steps\n2024-03-14 10:00,60\n2024-03-14 11:00,70', 'timed intervals'],
+    ['Week of,Steps\n2024-03-04,52000', 'weekly or monthly totals'],
     ['Date,Weight\n2024-03-14,71', 'no column of steps'],
     ['0'.repeat(10_000_001), 'at most 10 MB'],
   ]) {

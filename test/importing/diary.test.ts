@@ -38,10 +38,10 @@ const FILE = {
 test('an import fills only past dates without steps, and only once it is confirmed', async () => {
   const phone = await thirdDay();
   const offer = await pick(phone, sheet(FILE));
-  expect(offer.plan).toEqual({ added: 3, counted: 1, imported: 0, notOver: 2 });
+  expect(offer.plan).toEqual({ added: 3, raised: 0, counted: 1, imported: 0, notOver: 2 });
   expect(earlier(phone).days).toBe(0);
 
-  expect(await phone.engine.imports.add(offer)).toEqual({ kind: 'added', days: 3 });
+  expect(await phone.engine.imports.add(offer)).toEqual({ kind: 'added', days: 3, raised: 0 });
   await phone.relaunch('2026-06-06 12:00');
   expect(Object.keys(FILE).map((date) => shown(phone, date).steps)).toEqual([
     30_000, 20_000, 4000, 21_000, 0, 0,
@@ -70,11 +70,11 @@ test('a second import changes nothing, and another app’s adds only its new dat
   await bringIn(phone, FILE);
   const { diary } = phone.state.walker;
   const again = await pick(phone, sheet(FILE));
-  expect(again.plan).toEqual({ added: 0, counted: 1, imported: 3, notOver: 2 });
+  expect(again.plan).toEqual({ added: 0, raised: 0, counted: 1, imported: 3, notOver: 2 });
   await phone.engine.imports.add(again);
   expect(phone.state.walker.diary).toBe(diary);
 
-  await bringIn(phone, { '2019-03-13': 500, '2019-03-14': 40_000 });
+  await bringIn(phone, { '2019-03-13': 500, '2019-03-14': 20_000 });
   expect(earlier(phone)).toEqual({ days: 4, steps: 71_500, firstDate: '2019-03-13' });
 });
 
@@ -98,7 +98,59 @@ test('backups carry imported days, but do not bring removed ones back', async ()
   await phone.restore(backup);
   await phone.relaunch();
   expect([earlier(phone).steps, phone.game.lifetime.steps]).toEqual([0, 4000]);
-  expect(await bringIn(phone, FILE)).toEqual({ kind: 'added', days: 3 });
+  expect(await bringIn(phone, FILE)).toEqual({ kind: 'added', days: 3, raised: 0 });
+});
+
+test('an earlier day keeps its largest count, in whatever order the exports come', async () => {
+  const phone = await thirdDay();
+  await bringIn(phone, { '2019-03-14': 738 });
+  expect(await bringIn(phone, { '2019-03-14': 11_834 })).toEqual({
+    kind: 'added',
+    days: 0,
+    raised: 1,
+  });
+  expect(phone.state.walker.diary.batches).toHaveLength(1);
+  await bringIn(phone, { '2019-03-13': 100, '2019-03-14': 738 });
+  await phone.relaunch();
+  expect(shown(phone, '2019-03-14').steps).toBe(11_834);
+  expect(earlier(phone)).toMatchObject({ days: 2, steps: 11_934 });
+});
+
+/** Cairnstep 1.1 noted only when imported days were removed. */
+function asRemovedByRelease11(backup, removedAt) {
+  const changed = backup.replace(
+    /"diary":\{.*?"removed":\[.*?\][^}]*\}/,
+    `"diary":${JSON.stringify({ batches: [], removedAt })}`,
+  );
+  expect(changed).not.toBe(backup);
+  return changed;
+}
+
+test.each([
+  ['this release', (backup) => backup],
+  ['1.1', asRemovedByRelease11],
+])('a removal on the old phone by %s takes out only what that phone had', async (_, asWritten) => {
+  const old = await thirdDay();
+  await bringIn(old, { '2019-03-13': 100, '2019-03-14': 2000 });
+  const withImport = await old.backUp();
+  await old.relaunch('2026-06-05 12:00');
+  await old.engine.imports.remove();
+  const withRemoval = asWritten(await old.backUp(), old.instant('2026-06-05 12:00'));
+  old.kill();
+
+  for (const [first, second] of [
+    [withImport, withRemoval],
+    [withRemoval, withImport],
+  ]) {
+    const phone = await new TestPhone('android', '2026-06-04 13:00').onboard();
+    if (first === withImport) await phone.restore(first);
+    await bringIn(phone, { '2019-03-14': 2000, '2019-03-15': 30_000 });
+    await phone.relaunch('2026-06-06 12:00');
+    for (const backup of [first, second, await phone.backUp(), first]) await phone.restore(backup);
+    await phone.relaunch();
+    expect(earlier(phone)).toEqual({ days: 2, steps: 32_000, firstDate: '2019-03-14' });
+    phone.kill();
+  }
 });
 
 test('our own CSV imports, with its earlier history', async () => {
@@ -123,7 +175,7 @@ test('a file over 10 MB is refused unread', async () => {
 
 test('one answer is kept while the next question is asked', async () => {
   const first = await pick(await thirdDay(), '03/04/2024,12,6543');
-  const offer = first.answer({ stepColumn: 2 }).answer({ dateOrder: 'monthFirst' });
+  const offer = await (await first.answer({ stepColumn: 2 })).answer({ dateOrder: 'monthFirst' });
   expect(offer.days).toEqual([{ date: '2024-03-04', steps: 6543 }]);
 });
 

@@ -1,7 +1,6 @@
 import { parse, unparse } from 'papaparse';
 
-import { readDaysFile } from '@/game/importing/readDaysFile';
-
+import { readWhole } from './readWhole';
 import { APP_EXPORTS, sampleDays } from '../fixtures/appExports';
 
 const now = Date.parse('2027-01-07T12:00Z');
@@ -74,21 +73,20 @@ describe.each(Object.entries(APP_EXPORTS))('%s', (_, { name, write }) => {
   test('gives every day, wherever it was walked and wherever it is read', () => {
     for (const walkedIn of ZONES) {
       const text = write(DAYS, walkedIn);
-      for (const zone of ZONES)
-        expect(readDaysFile({ name, text }, { now, zone }).days).toEqual(DAYS);
+      for (const zone of ZONES) expect(readWhole({ name, text }, { now, zone }).days).toEqual(DAYS);
     }
   });
 
   test('gives a single day', () => {
     const days = [{ date: '2024-03-14', steps: 6543 }];
     const text = write(days, 'Europe/Berlin');
-    expect(readDaysFile({ name, text }, { now, zone: 'America/New_York' }).days).toEqual(days);
+    expect(readWhole({ name, text }, { now, zone: 'America/New_York' }).days).toEqual(days);
   });
 
   test.each(Object.entries(RESAVES))('saved again with %s', (_, resave) => {
     const original = write(DAYS, 'Europe/Berlin');
     const text = resave(parse(original, { delimiter: original.includes(';') ? ';' : ',' }).data);
-    expect(readDaysFile({ name, text }, { now, zone: 'America/Los_Angeles' })).toMatchObject({
+    expect(readWhole({ name, text }, { now, zone: 'America/Los_Angeles' })).toMatchObject({
       days: DAYS,
     });
   });
@@ -105,7 +103,7 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Pacific/Chatham', ...ZONE
           .toExponential(digits - 1)
           .toUpperCase(),
       );
-    const read = (text) => readDaysFile({ name, text }, { now, zone });
+    const read = (text) => readWhole({ name, text }, { now, zone });
     expect(read(exact).days).toEqual(DAYS);
     expect(read(rounded(6)).days).toEqual(DAYS);
     expect(read(rounded(5)).cause).toBe('roundedDates');

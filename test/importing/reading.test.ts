@@ -1,20 +1,8 @@
 import * as fc from 'fast-check';
 
-import { readDaysFile } from '@/game/importing/readDaysFile';
-import { isRealDate } from '@/game/time/calendar';
+import { datesFrom, isRealDate } from '@/game/time/calendar';
 
-const TIME = { now: Date.parse('2027-01-07T12:00Z'), zone: 'Europe/Berlin' };
-
-/** " / " stands for a line's end. */
-const read = (text, { name = 'export.csv', ...answers } = {}) =>
-  readDaysFile({ name, text: text.replaceAll(' / ', '\n') }, TIME, answers);
-
-function stepsIn(...file) {
-  const reading = read(...file);
-  return reading.days
-    ? Object.fromEntries(reading.days.map((day) => [day.date, day.steps]))
-    : reading;
-}
+import { read, stepsIn } from './readWhole';
 
 test.each([
   '20240314',
@@ -42,6 +30,18 @@ test.each([
   ['Date,Steps / 2024-03-14,6,543 / 2024-03-15,980'],
   ['Date,Steps,Note / 2024-03-14,6,543,park / 2024-03-15,980,rain'],
   ['Date,Step Count (count) / 2024-03-14,6542.71 / 2024-03-15,980.125'],
+  ['Date,Steps / 2024-03-14,"6,543.21" / 2024-03-15,980.125'],
+  ['Date,Steps walked / 2024-03-14,"6.543,21" / 2024-03-15,"979,5"'],
+  ['Date;Steps / 2024-03-14;6 543,21 / 2024-03-15;980'],
+  ['Steps,Finish,Start / 6543,2024-03-15,2024-03-14 / 980,2024-03-16,2024-03-15'],
+  ['Schritte,Ende,Beginn / 6543,2024-03-15,2024-03-14 / 980,2024-03-16,2024-03-15'],
+  ['Steps,End date,Start / 6543,2024-03-15,2024-03-14 / 980,2024-03-16,2024-03-15'],
+  ['Year,Month,Day,Steps / 2024,3,14,6543 / 2024,3,15,980'],
+  ['Tag;Monat;Jahr;Schritte / 14;März;24;6543 / 15;März;24;980'],
+  ['Year,Month,Day,Date,Steps / 2024,3,Thu,2024-03-14,6543 / 2024,3,Fri,2024-03-15,980'],
+  ['Date,Steps (goal 10000) / 2024-03-14,6543 / 2024-03-15,980'],
+  ['Date,Step goal (10000),Steps - 10k target / 2024-03-14,1,6543 / 2024-03-15,0,980'],
+  ['Date,Type,Value / 2024-03-14,Steps,6543 / 2024-03-15,Distance,7000 / 2024-03-15,Steps,980'],
   ['My steps, by Ada / 2024-03-14,6543 / 2024-03-15,980'],
   ['Date,Step goal,Steps walked / 2024-03-14,8000,6543 / 2024-03-15,8000,980'],
   ['Date,Running steps,Total steps / 2024-03-14,43,6543 / 2024-03-15,0,980'],
@@ -49,6 +49,13 @@ test.each([
 ])('%s', (text) => {
   expect(stepsIn(text)).toEqual({ '2024-03-14': 6543, '2024-03-15': 980 });
 });
+
+test.each(['1990-01-02', '2 Jan 90', '19900102', '631238400', '631238400000', '32875'])(
+  '%s is 2 January 1990',
+  (date) => {
+    expect(stepsIn(`Date,Steps / ${date},6543`)).toEqual({ '1990-01-02': 6543 });
+  },
+);
 
 test('every row that is left out is counted under its cause', () => {
   const { days, leftOut } = read(
@@ -120,6 +127,7 @@ describe('the step column', () => {
   test.each([
     ['Päivä,Määrä,Muu / 2024-03-14,12,6543', ['Määrä', 'Muu']],
     ['Date,Ada’s steps,Bo’s steps / 2024-03-14,12,6543', ['Ada’s steps', 'Bo’s steps']],
+    ['Date,Steps (goal),Steps (Mi Band) / 2024-03-14,12,6543', ['Steps (goal)', 'Steps (Mi Band)']],
     ['2024-03-14,12,6543,4.6', ['', '']],
     ['date,calories,value / 2024-03-14,12,6543', ['value']],
   ])('is asked for in %s', (text, labels) => {
@@ -127,6 +135,18 @@ describe('the step column', () => {
     expect(choices.map(({ label }) => label)).toEqual(labels);
     expect(choices.at(-1)).toMatchObject({ column: 2, examples: ['6543'] });
     expect(stepsIn(text, { stepColumn: 2 })).toEqual({ '2024-03-14': 6543 });
+  });
+
+  test.each([
+    '2024-03-14,6543,6543 / 2024-03-15,980,7523',
+    '2024-03-15,980,7523 / 2024-03-14,6543,6543',
+  ])('is asked for beside a total that runs on: %s', (rows) => {
+    const text = `Date,Steps walked,Total steps / ${rows}`;
+    expect(read(text).question.choices.map(({ label }) => label)).toEqual([
+      'Steps walked',
+      'Total steps',
+    ]);
+    expect(stepsIn(text, { stepColumn: 1 })).toEqual({ '2024-03-14': 6543, '2024-03-15': 980 });
   });
 
   test('can be named by the file’s name or title alone', () => {
@@ -157,14 +177,12 @@ test.each([
   ['notSteps', 'Date,Payee,Amount / 2024-03-14,Baker,-3.20'],
   ['notSteps', '2024-03-14,71.4'],
   ['noSteps', 'Date,Steps / 2024-03-14,0 / 2024-03-15,'],
-  ['intervals', 'minute,steps / 2024-03-14T10:00Z,60 / 2024-03-14T10:01Z,60'],
-  ['intervals', 'date,time,steps / 2024-03-14,10:00,60 / 2024-03-14,10:01,70'],
-  ['intervals', 'Date,Hour,Steps / 2024-03-14,10,600 / 2024-03-14,11,700'],
-  ['intervals', '3/14/2024 1:00 AM,60 / 3/14/2024 1:00 PM,70'],
-  ['intervals', '1710403200000;60 / 1710406800000;70'],
-  ['intervals', 'Start time,End time,Step count / 10:00:00.000+01:00,10:15:00.000+01:00,60'],
+  ['noDates', 'Start time,End time,Step count / 10:00:00.000+01:00,10:15:00.000+01:00,60'],
   ['periods', ',Actual,Goal / 03/14/2024,9000,8000 / 03/21/2024,9100,8000 / 03/28/2024,200,8000'],
-  ['periods', 'Date,Steps / 2024-03-14,25001 / 2024-03-21,25001'],
+  ['periods', 'Date,Steps / 2024-03-14,40001 / 2024-03-21,40001'],
+  ['periods', 'Year,Month,Steps / 2024,3,210000'],
+  ['noDates', 'Month,Day,Steps / 3,14,6543'],
+  ['roundedDates', 'Time,Steps / 1.71040E+12,60 / 1.71040E+12,70 / 1.71041E+12,80'],
   ['periods', 'Date,Steps / 2024-01-01,310000 / 2024-02-01,190000 / 2024-03-01,340000'],
   ['periods', 'Week,Steps / Mar 4 - Mar 10,52000'],
   ['periods', 'Week of,Steps / 2024-03-04,52000'],
@@ -175,6 +193,11 @@ test.each([
 test.each([
   ['two days a week apart', '2024-03-14,25000 / 2024-03-21,25000', 2],
   ['a few days of several years', '2021-01-01,9000 / 2022-01-01,9000 / 2023-01-01,9000', 3],
+  [
+    'four Sunday hikes',
+    '2024-03-03,18000 / 2024-03-10,24000 / 2024-03-17,21000 / 2024-03-24,27000',
+    4,
+  ],
   ['a long trail', '2024-03-14,52000 / 2024-03-15,48000 / 2024-03-16,55000', 3],
   [
     'a flight',
@@ -185,9 +208,39 @@ test.each([
   expect(read(text).days).toHaveLength(count);
 });
 
+test('dates a week apart are asked about where a count could be a hike’s or a week’s', () => {
+  const text = '2024-03-03,31000 / 2024-03-10,28000 / 2024-03-17,33000';
+  expect(read(text).question).toEqual({ about: 'span' });
+  expect(read(text, { span: 'day' }).days).toHaveLength(3);
+  expect(read(text, { span: 'period' }).cause).toBe('periods');
+});
+
+test('a total that runs on from day to day is refused', () => {
+  const rows = datesFrom('2024-03-01', 20).map((date, day) => `${date},${(day + 1) * 8000}`);
+  expect(read(['Date,Total steps', ...rows].join(' / ')).cause).toBe('runningTotal');
+});
+
+test('a file whose counts cannot be read names the first of them', () => {
+  expect(read('Date,Steps / 2024-03-14,0 / 2024-03-15,6.5')).toMatchObject({
+    cause: 'badCounts',
+    row: 3,
+  });
+});
+
+test('quoted rows and their numbers outlast the pieces in which a long file is read', () => {
+  const rows = datesFrom('2010-01-01', 4000).map((date) => `"${date}" ,"6,543","a ""wet"" / day"`);
+  const text = ['Date,Steps,Note', ...rows].join(' / ');
+  expect(read(text).days.filter(({ steps }) => steps === 6543)).toHaveLength(4000);
+  expect(read(`${text} / 2024-03-14,1,"park`)).toMatchObject({ cause: 'openQuote', row: 4002 });
+});
+
+test('more than 600,000 rows are refused', () => {
+  expect(read('1\n'.repeat(600_001)).cause).toBe('tooManyRows');
+});
+
 test.each([
-  ['years of zeros', 'Date,Steps / ', '2020-01-01,0 / ', 31_000, ''],
-  ['another section', 'Date,Weight / ', '2020-01-01,71 / ', 29_997, 'Date,Steps / '],
+  ['years of zeros', 'Date,Steps / ', '2020-01-01,0 / ', 3000, ''],
+  ['another section', 'Date,Weight / ', '2020-01-01,71 / ', 3000, 'Date,Steps / '],
 ])('steps are found below %s', (_, header, row, rows, next) => {
   expect(stepsIn(`${header}${row.repeat(rows)}${next}2024-03-14,6543 / 2024-03-15,980`)).toEqual({
     '2024-03-14': 6543,

@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -5,6 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { deviceFiles } from '@/services/files/deviceFiles';
 
 import { plugInNew } from '../fakes/nativeModules';
+import { read } from '../importing/readWhole';
 
 // expo-file-system brings its own in-memory disk.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -39,6 +42,19 @@ test('a picked file gives its own name, its size in bytes and its text, and back
   expect([picked.name, picked.size, await picked.text()]).toEqual(['My steps.json', 4, 'Zoë']);
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await deviceFiles.pick()).toBeNull();
+});
+
+test('an iPhone gives the text of a file that is not UTF-8, as Android does', async () => {
+  // There text() is Swift's String(contentsOf:), which throws on such bytes.
+  const strictText = jest.spyOn(File.prototype, 'text').mockImplementation(async function () {
+    if (!isUtf8(this.bytesSync())) throw new Error('The text encoding can’t be determined');
+    return this.textSync();
+  });
+  offer(Uint8Array.from(Buffer.from('Día,Pasos', 'latin1')));
+  expect(await (await deviceFiles.pick()).text()).toBe('D\ufffda,Pasos');
+  offer(Uint8Array.of(0x50, 0x4b, 3, 4, 0, 0xff));
+  expect(read(await (await deviceFiles.pick()).text()).cause).toBe('notText');
+  strictText.mockRestore();
 });
 
 test('temporary files are removed, also when there are none', async () => {
