@@ -57,6 +57,8 @@ export const WORDS = {
   device: wholeLabel(
     '(data )?(device|source|tracker|gerat|quelle|dispositivo|fuente|fonte|appareil) ?(name|id|uuid)?|sid',
   ),
+  /** Columns of Samsung Health and Mi Fitness, which stamp a day with its midnight in UTC. */
+  ofUtcApps: wholeLabel('day time|sid|key'),
   /** A column that says what each row measures. */
   measureName: wholeLabel('key|(data )?type|metric|measure(ment)?'),
   period:

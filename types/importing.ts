@@ -9,6 +9,9 @@ export interface Row {
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
+export const UNIX_CLOCKS = ['phone', 'utc'] as const;
+export type UnixClock = (typeof UNIX_CLOCKS)[number];
+
 /** Whether the counts at a day's times are parts of it, or each its total so far. */
 export type TimedCounts = 'parts' | 'running';
 
@@ -16,6 +19,7 @@ export type TimedCounts = 'parts' | 'running';
 export interface Answers {
   stepColumn?: number;
   dateOrder?: DateOrder;
+  unixClock?: UnixClock;
   timedCounts?: TimedCounts;
   /** What a row stands for, where dates are a week or more apart. */
   span?: 'day' | 'period';
@@ -36,6 +40,7 @@ interface OrderQuestion {
 export type Question =
   | { about: 'stepColumn'; choices: ColumnChoice[] }
   | OrderQuestion
+  | { about: 'unixClock'; cell: string; dates: Record<UnixClock, DateKey> }
   | { about: 'timedCounts' }
   | { about: 'span' };
 

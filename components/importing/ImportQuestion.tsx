@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
-import type { Answers, Question } from '@/types/importing';
+import { UNIX_CLOCKS, type Answers, type Question } from '@/types/importing';
 import { isolate } from '@/utils/format';
 import { formatLongDate } from '@/utils/formatCalendar';
 import { translated } from '@/utils/translated';
@@ -14,11 +14,17 @@ const ORDERS = translated({
   monthFirst: msg({ message: 'Month first', comment: 'The order of a date’s parts.' }),
   yearFirst: msg({ message: 'Year first', comment: 'The order of a date’s parts.' }),
 });
+const CLOCKS = translated({
+  phone: msg({ message: 'In this phone’s time zone', comment: 'Under a date.' }),
+  utc: msg({ message: 'In UTC', comment: 'Under a date.' }),
+});
 
 const quote = (cell: string) => isolate(cell.slice(0, LONGEST_QUOTE));
 
 const nameColumn = (number: number) =>
   t({ message: `Column ${number}`, comment: 'Of a spreadsheet.' });
+
+const askWhichDate = (writtenDate: string) => t`Which date does the file mean by ${writtenDate}?`;
 
 interface Wording {
   prompt: string;
@@ -36,17 +42,24 @@ function wordingOf(question: Question): Wording {
           answer: { stepColumn: column },
         })),
       };
-    case 'dateOrder': {
-      const writtenDate = quote(question.cell);
+    case 'dateOrder':
       return {
-        prompt: t`Which date does the file mean by ${writtenDate}?`,
+        prompt: askWhichDate(quote(question.cell)),
         choices: question.choices.map(({ order, date }) => ({
           title: formatLongDate(date),
           detail: ORDERS[order],
           answer: { dateOrder: order },
         })),
       };
-    }
+    case 'unixClock':
+      return {
+        prompt: askWhichDate(quote(question.cell)),
+        choices: UNIX_CLOCKS.map((clock) => ({
+          title: formatLongDate(question.dates[clock]),
+          detail: CLOCKS[clock],
+          answer: { unixClock: clock },
+        })),
+      };
     case 'timedCounts':
       return {
         prompt: t`The counts in this file rise through each day. What does a row hold?`,

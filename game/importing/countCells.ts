@@ -5,7 +5,7 @@ export const MOST_STEPS_IN_A_DAY = 300_000;
 
 const LONGEST_NUMBER = 30;
 const DIGITS = /^\d+$/;
-const SCIENTIFIC = /^\d([.,]\d+)?e\+?\d+$/;
+const SCIENTIFIC = /^\d([.,]\d+)?e[+-]?\d+$/i;
 const PLAIN_FRACTION = /^\d+[.,](\d\d?|\d{4,})$|^(\d{4,}|0)[.,]\d+$/;
 /** Not 6.543, nor the 6.5 that a spreadsheet makes of 6.500. */
 const SURELY_DECIMAL =
@@ -30,14 +30,15 @@ const NOTHING = /^([-–—]*|#?n\/?a|null|none|nan)$/i;
  * that is no count. Apps that share a sample between two rows export parts of a step.
  */
 export function countReader(cells: readonly string[], areTimed: boolean) {
-  const isFraction = (cell: string) => PLAIN_FRACTION.test(cell) && !/[.,]0+$/.test(cell);
-  const telling = cells.find(
-    (cell) => LAST_MARK.test(cell) && (SURELY_DECIMAL.test(cell) || (areTimed && isFraction(cell))),
-  );
+  const marked = cells.filter((cell) => LAST_MARK.test(cell));
+  const fractions = marked.filter((cell) => PLAIN_FRACTION.test(cell) && !/[.,]0+$/.test(cell));
+  // A minute's count is too small to tell by itself.
+  const areFractions = areTimed && fractions.length * 2 > marked.length;
+  const telling = areFractions ? fractions[0] : marked.find((cell) => SURELY_DECIMAL.test(cell));
   const decimalMark = telling?.match(LAST_MARK)?.[0];
   return (cell: string) => {
     const count = numberIn(cell, decimalMark);
     if (count === undefined) return NOTHING.test(cell) ? 0 : undefined;
-    return decimalMark || Number.isInteger(count) ? count : undefined;
+    return decimalMark || Number.isInteger(count) || SCIENTIFIC.test(cell) ? count : undefined;
   };
 }

@@ -1,4 +1,4 @@
-import type { DateOrder, FileReading } from '@/types/importing';
+import type { Answers, DateOrder, FileReading } from '@/types/importing';
 import type { DateKey, LocalTime } from '@/types/time';
 import { forEachInSlices, type LongWork } from '@/utils/longWork';
 import { memoize } from '@/utils/memoize';
@@ -6,7 +6,14 @@ import { fail, succeed, type Result } from '@/utils/result';
 import { tidyTyping } from '@/utils/typing/typedNumber';
 
 import { splitAtTime, timeKeyOf } from './clockTimes';
-import { instantIn, instantReader, isLikely, spreadsheetDayIn, utcDateAt } from './numberedDates';
+import {
+  instantIn,
+  instantReader,
+  isLikely,
+  spreadsheetDayIn,
+  utcDateAt,
+  type Midnights,
+} from './numberedDates';
 import { inOrder, writtenDateIn, type WrittenDate } from './writtenDates';
 import { DAY } from '../time/calendar';
 
@@ -53,7 +60,8 @@ const readingsOf = (written: WrittenDate, orders: readonly DateOrder[]) =>
 export function* dateReader(
   cells: readonly string[],
   time: LocalTime,
-  { order, hasHeader }: { order?: DateOrder; hasHeader: boolean },
+  midnights: Midnights,
+  { dateOrder, unixClock }: Answers,
 ): LongWork<Result<(place: number) => Stamp | undefined, FileReading>> {
   const spellings: Spelling[] = [];
   const spellingOf = memoize((text: string) => {
@@ -73,7 +81,7 @@ export function* dateReader(
     if (!spelling && instantIn(cell)) unixCells.push(cell);
   });
 
-  const orders = order ? [order] : likelyOrders(spellings.filter((date) => !date.order));
+  const orders = dateOrder ? [dateOrder] : likelyOrders(spellings.filter((date) => !date.order));
   for (const spelling of spellings) {
     const choices = readingsOf(spelling, spelling.order ? [spelling.order] : orders);
     spelling.date = choices[0]?.date;
@@ -82,14 +90,14 @@ export function* dateReader(
       return fail({ kind: 'question', question });
     }
   }
-  const dateOfInstant = instantReader(unixCells, time, hasHeader);
-  if (!dateOfInstant) return fail({ kind: 'refused', cause: 'roundedDates' });
+  const dateOfInstant = instantReader(unixCells, time, midnights, unixClock);
+  if (!dateOfInstant.ok) return dateOfInstant;
 
   return succeed((place: number) => {
     const date = spelt[place]?.date;
     if (date) return { date, time: times[place] ?? '' };
     const instant = instantIn(cells[place] ?? '');
-    if (instant) return { date: dateOfInstant(instant), time: String(instant) };
+    if (instant) return { date: dateOfInstant.value(instant), time: String(instant) };
     const day = spreadsheetDayIn(cells[place] ?? '');
     return day ? { date: utcDateAt(day), time: day % DAY ? String(day) : '' } : undefined;
   });

@@ -10,10 +10,11 @@ import { fullYear } from './writtenDates';
 
 export function holdsDates(column: Column) {
   const { words, sample, index, label } = column;
-  const isNamed = WORDS.date.test(words) && !WORDS.steps.test(words);
-  const isTimed = WORDS.timeOfDay.test(words);
-  if (isNamed || isTimed ? sample.some(isDate) : mostly(column, isDate)) return true;
-  return (isNamed || (index === 0 && (isTimed || !label))) && mostly(column, spreadsheetDayIn);
+  const isNamed =
+    [WORDS.date, WORDS.timeOfDay, WORDS.end].some((name) => name.test(words)) &&
+    !WORDS.steps.test(words);
+  if (isNamed ? sample.some(isDate) : mostly(column, isDate)) return true;
+  return (isNamed || (index === 0 && !label)) && mostly(column, spreadsheetDayIn);
 }
 
 /** How likely a column is to say when a row's steps began. */

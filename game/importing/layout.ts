@@ -6,6 +6,7 @@ import { fail, succeed, type Result } from '@/utils/result';
 import { columnsOf, labelledAs, type Column } from './columns';
 import { dateColumnsOf, timeColumnOf } from './dateColumns';
 import { splitByMeasure } from './measures';
+import type { Midnights } from './numberedDates';
 import { NO_STEP_COLUMNS, stepColumnsOf } from './stepColumns';
 import { tablesIn, type Table } from './tables';
 import { wordsOf } from './words';
@@ -18,6 +19,7 @@ export interface Layout {
   ends?: Column;
   times?: Column;
   devices?: Column;
+  midnights: Midnights;
   otherTables: Table[];
 }
 
@@ -45,6 +47,12 @@ function survey(table: Table, fileName: string) {
   const context = [wordsOf(fileName), table.title, dates?.words].join(' ');
   const steps = table.isOtherMeasures ? NO_STEP_COLUMNS : stepColumnsOf(columns, context);
   return { table, columns, dates, ends, ...steps };
+}
+
+/** Stepsy and j4velin's Pedometer write no header. */
+function midnightsOf(columns: readonly Column[], dates: Column): Midnights {
+  if (!dates.label) return 'anywhere';
+  return labelledAs(columns, WORDS.ofUtcApps) ? 'inUtc' : 'unknown';
 }
 
 /** Fails with the question or the refusal that the walker is to see. */
@@ -88,6 +96,7 @@ export function layoutOf(
     ends,
     times: timeColumnOf(table, columns, dates),
     devices: labelledAs(columns, WORDS.device),
+    midnights: midnightsOf(columns, dates),
     otherTables: dated
       .map((section) => section.table)
       .filter((other) => other !== table && other.header.length > 0),

@@ -1,5 +1,7 @@
+import type { FileReading, UnixClock } from '@/types/importing';
 import type { DateKey, Instant, LocalTime } from '@/types/time';
 import { clamp } from '@/utils/numbers';
+import { fail, succeed, type Result } from '@/utils/result';
 
 import { median } from './cadence';
 import { numberIn } from './countCells';
@@ -23,7 +25,8 @@ export const isLikely = (instant: Instant) => instant >= FIRST && instant < LAST
 /** Milliseconds or seconds since 1970. */
 export function instantIn(cell: string): Instant | undefined {
   const number = (cell.length > 6 && numberIn(cell)) || 0;
-  return [number, number * SECOND].find(isLikely);
+  const instant = isLikely(number) ? number : number * SECOND;
+  return isLikely(instant) ? instant : undefined;
 }
 
 /** A date cell that lost its format, as in 45365. Only its column tells it from a step count. */
@@ -61,19 +64,37 @@ function areDaysApart(instants: readonly Instant[]) {
   return !gaps.some(Boolean) || median(gaps.filter(Boolean)) >= SHORTEST_DAY;
 }
 
-/**
- * Dates a column's Unix times, or is undefined if they are too rounded for that. Apps stamp a day
- * with its midnight: in UTC, or, in files with no header, wherever the walker was. Any other time
- * is read on the phone's clock.
- */
-export function instantReader(cells: readonly string[], time: LocalTime, hasHeader: boolean) {
+/** Where the app that wrote a file is known to put each day's stamp at midnight. */
+export type Midnights = 'inUtc' | 'anywhere' | 'unknown';
+
+/** Dates a column's Unix times. Those that are not such midnights are read on the phone's clock. */
+export function instantReader(
+  cells: readonly string[],
+  time: LocalTime,
+  midnights: Midnights,
+  clock?: UnixClock,
+): Result<(instant: Instant) => DateKey, FileReading> {
   const instants = cells.map((cell) => instantIn(cell) ?? 0);
-  const mostlyOn = (beat: number) =>
-    instants.filter((instant) => instant % beat < MINUTE).length * 2 > instants.length;
   const rounding = roundingOf(cells);
-  if (rounding !== 'none')
-    return rounding === 'slight' && areDaysApart(instants) ? midnightReader(time, true) : undefined;
-  return mostlyOn(hasHeader ? DAY : ZONE_STEP) && areDaysApart(instants)
-    ? midnightReader(time, false)
-    : (instant: Instant) => dateAt(instant, time.zone);
+  if (rounding !== 'none') {
+    const isLegible = rounding === 'slight' && areDaysApart(instants);
+    return isLegible
+      ? succeed(midnightReader(time, true))
+      : fail({ kind: 'refused', cause: 'roundedDates' });
+  }
+
+  const onPhone = (instant: Instant) => dateAt(instant, time.zone);
+  const beat = midnights === 'anywhere' ? ZONE_STEP : DAY;
+  const onBeat = instants.filter((instant) => instant % beat < MINUTE);
+  const [first] = onBeat;
+  if (!first || onBeat.length * 2 <= instants.length || !areDaysApart(instants))
+    return succeed(onPhone);
+  if (midnights === 'anywhere') return succeed(midnightReader(time, false));
+  if (clock || midnights === 'inUtc' || onPhone(first) === utcDateAt(first))
+    return succeed(clock === 'phone' ? onPhone : utcDateAt);
+
+  // Midnight in UTC is also 21:00 of the day before in São Paulo.
+  const dates = { phone: onPhone(first), utc: utcDateAt(first) };
+  const cell = cells[instants.indexOf(first)] ?? '';
+  return fail({ kind: 'question', question: { about: 'unixClock', cell, dates } });
 }

@@ -30,8 +30,7 @@ function* readTable(layout: Layout, time: LocalTime, answers: Answers): LongWork
   const { table, steps, dates, ends, times, devices } = layout;
   const datedBy = (row: Row) => (ends && NO_START.test(dates.cellIn(row)) ? ends : dates);
   const dateCells = table.rows.map((row) => datedBy(row).cellIn(row));
-  const hints = { order: answers.dateOrder, hasHeader: dates.label !== '' };
-  const stampAt = yield* asPart(0, 0.4, dateReader(dateCells, time, hints));
+  const stampAt = yield* asPart(0, 0.4, dateReader(dateCells, time, layout.midnights, answers));
   if (!stampAt.ok) return stampAt.problem;
 
   const countCells = countCellsOf(table, steps);

@@ -32,6 +32,9 @@ const isFigure = (cell: string) => FIGURE.test(cell);
 /** Nearly every row has a plain figure, which is far quicker to tell than a date. */
 export const holdsValues = ({ cells }: Row) => cells.some(isFigure) || cells.some(isValue);
 
+/** Anything may follow a time, so a row that is split in the wrong places can pass for a date. */
+const isDateAlone = (cell: string) => isDate(cell) && !/[;|\t]/.test(cell);
+
 /** Titles and decimal commas mislead a count of separators, so count the rows that each makes sense of. */
 function separatorOf(text: string) {
   const sample = text.slice(0, SAMPLE_LENGTH);
@@ -39,7 +42,7 @@ function separatorOf(text: string) {
     if (!sample.includes(delimiter)) return -1;
     const rows = parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE_ROWS }).data;
     const values = rows.map((cells) => cells.map(tidy).filter(isValue));
-    const datedRows = values.filter((cells) => cells.length > 1 && cells.some(isDate));
+    const datedRows = values.filter((cells) => cells.length > 1 && cells.some(isDateAlone));
     return datedRows.length + values.flat().length / (rows.flat().filter(Boolean).length + 1);
   });
 }

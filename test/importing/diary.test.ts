@@ -153,6 +153,17 @@ test.each([
   }
 });
 
+test('a day from 1990 is kept and shown', async () => {
+  const phone = await thirdDay();
+  await bringIn(phone, { '1990-01-01': 6543 });
+  await phone.restore(await phone.backUp());
+  await phone.relaunch();
+  expect(shown(phone, shownDates(phone.state).first)).toMatchObject({
+    date: '1990-01-01',
+    steps: 6543,
+  });
+});
+
 test('our own CSV imports, with its earlier history', async () => {
   const old = await thirdDay();
   await bringIn(old, FILE);

@@ -23,6 +23,9 @@ test.each([
   'Start,Steps / 45365.375,60 / 45365.5,70',
   '1710403200000;60 / 1710450000000;70',
   'Start,Steps / @ 10:00,43.4 / @ 11:00,43.3 / @ 12:00,43.300',
+  'Start;Finish;Steps / @ 10:00;@ 11:00;59,6 / @ 11:00;@ 12:00;70,4',
+  'Start,Steps / @ 10:00,5.96E+01 / @ 11:00,7.04E+01',
+  'Start;End;Steps / <begin>;45365.375;60 / 45365.375;45365.5;70',
   'Start;End;Steps / <begin>;2024-03-15 00:00;130',
   'Start,Steps / @ 13:00,60 / @ 1:00 PM,50 / @ 14:00,70 / @ 14:00:00,70',
   'Date,Time,Steps / @,,130 / @,10:00,60 / @,11:00,70',
@@ -96,3 +99,19 @@ test.each(['Europe/Berlin', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auck
     }
   },
 );
+
+test('Unix times that could be the evening here or midnight in UTC are asked about', () => {
+  const [text, zone] = ['Date,Steps / 1710460800,6543', 'America/Sao_Paulo'];
+  expect(read(text, { zone }).question.dates).toEqual({ phone: DATE, utc: '2024-03-15' });
+  expect(stepsIn(text, { zone, unixClock: 'phone' })).toEqual({ [DATE]: 6543 });
+  expect(stepsIn(text, { zone, unixClock: 'utc' })).toEqual({ '2024-03-15': 6543 });
+  expect(stepsIn(text)).toEqual({ '2024-03-15': 6543 });
+});
+
+test('one count that has lost its last zero does not turn the thousands into fractions', () => {
+  const { days, leftOut } = read(
+    sheet('Start;Steps', ['@ 9:00;1.234', '@ 10:00;2.35', '@ 11:00;1.001']),
+  );
+  expect(days).toEqual([{ date: DATE, steps: 2235 }]);
+  expect(leftOut).toEqual([{ why: 'badCount', count: 1, firstRow: 3 }]);
+});
