@@ -61,7 +61,7 @@ export function mergeBackup(walker: Walker, backup: Backup, defaults: WalkSettin
       ...mergeProgress({ ...walker, ...chosen }, backup, completions),
       earlierStepsAnswer,
     },
-    diary: joinDiaries(walker.diary, backup.diary),
+    diary: joinDiaries(walker.diary, backup.diary, walker.ledger.countingSince),
     completions,
     badges: joinAwards(walker.badges, backup.badges),
     duels: mergeDuels(duelsOf(walker), duelsOf(backup)),
