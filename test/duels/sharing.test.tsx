@@ -17,7 +17,7 @@ const iosShareSheet = (activityType, completed) => () =>
     else if (activityType === null) resolve({ action: 'dismissedAction', activityType });
   });
 
-const press = (name) => act(async () => fireEvent.press(screen.getByText(name)));
+const press = (name) => act(async () => void fireEvent.press(screen.getByText(name)));
 
 afterEach(() => jest.clearAllMocks());
 
