@@ -2,11 +2,12 @@ import type { Backup } from '@/types/backup';
 import type { Awards, Boost, Progress, WalkSettings, Walker } from '@/types/walker';
 
 import { summariseBackup } from './makeBackup';
-import { mergeDays } from './mergeDays';
+import { mergeDays, withForeignDays } from './mergeDays';
 import { mergeTimeline } from './mergeTimeline';
 import { joinAwards } from '../awards/awards';
 import { joinWinningDays } from '../awards/circuit';
 import { stepsOf } from '../counting/points';
+import { markUnread } from '../counting/readTime';
 import { joinDiaries } from '../days/diary';
 import { dayOn, withAllDays } from '../days/pastDays';
 import { mergeDuels } from '../duels/mergeDuels';
@@ -14,7 +15,7 @@ import { BOOSTS_PER_DAY } from '../rewards/boost';
 import { rebuildAwards } from '../walker/judgeDays';
 import { restoredChoices } from '../walker/restoredChoices';
 
-const FEWEST_DAYS_TO_COMPARE = 7;
+const FEWEST_SHARED_DAYS = 7;
 const MOST_LIKELY_GROWTH = 1.25;
 
 const later = <T extends string | number>(a: T | null, b: T | null) =>
@@ -34,15 +35,13 @@ function mergeProgress({ progress: held, ledger }: Walker, backup: Backup, won: 
     lastReminderAt: later(held.lastReminderAt, saved.lastReminderAt),
     lastBackupAt: later(held.lastBackupAt, Math.min(backup.savedAt, ledger.seenAt)),
     winningDays: joinWinningDays(held.winningDays, saved.winningDays, won),
-    boosts: [
-      ...saved.boosts.filter(isNewBoost).slice(-BOOSTS_PER_DAY),
-      ...held.boosts.slice(-2 * BOOSTS_PER_DAY),
-    ],
+    boosts: [...saved.boosts.filter(isNewBoost), ...held.boosts].slice(-4 * BOOSTS_PER_DAY),
   };
 }
 
 /** Adds a backup to what the phone holds. Doing it again changes no day. `defaults` are onboarding's. */
-export function mergeBackup(walker: Walker, backup: Backup, defaults: WalkSettings): Walker {
+export function mergeBackup(walker: Walker, file: Backup, defaults: WalkSettings): Walker {
+  const backup = withForeignDays(walker, file);
   const { days, ...chosen } = restoredChoices(walker, backup, defaults);
   const { createdAt } = (backup.profile.createdAt < walker.profile.createdAt ? backup : walker)
     .profile;
@@ -66,7 +65,10 @@ export function mergeBackup(walker: Walker, backup: Backup, defaults: WalkSettin
     badges: joinAwards(walker.badges, backup.badges),
     duels: mergeDuels(duelsOf(walker), duelsOf(backup)),
   };
-  return rebuildAwards(mergeTimeline(merged, backup));
+  // A new phone's first morning was taken for read, but may have been walked with the old one.
+  const from = Math.max(backup.savedAt, Date.parse(walker.profile.createdAt));
+  const morning = { from, to: profile.id === walker.profile.id ? 0 : walker.ledger.countingSince };
+  return rebuildAwards(markUnread(mergeTimeline(merged, backup), morning));
 }
 
 /** One walker's two phones agree on the days that both counted. Two walkers' add up. */
@@ -75,9 +77,6 @@ export function seemsAnotherWalkers(backup: Backup, before: Walker, merged: Walk
   const stepsIn = (walker: Walker) =>
     stepsOf(shared.flatMap(({ date }) => dayOn(walker, date) ?? []));
   const smallerSide = Math.min(stepsIn(before), stepsOf(shared));
-  return (
-    before.profile.id !== backup.profile.id &&
-    shared.length >= FEWEST_DAYS_TO_COMPARE &&
-    stepsIn(merged) > smallerSide * MOST_LIKELY_GROWTH
-  );
+  const canTell = before.profile.id !== backup.profile.id && shared.length >= FEWEST_SHARED_DAYS;
+  return canTell && stepsIn(merged) > smallerSide * MOST_LIKELY_GROWTH;
 }

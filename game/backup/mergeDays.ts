@@ -4,11 +4,12 @@ import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { countedTimeOf, ownTimeOf } from './mergeTimeline';
-import { disputedIn, slotsOver, timeAround, timeOn, type ZoneLog } from '../clock/zoneLog';
+import { disputedIn, loggedDatesOf, slotsOver, timeAround, timeOn } from '../clock/zoneLog';
 import { atLeast, hasExactHours, tallyOf, withMore } from '../counting/tally';
 import { latestCorrections } from '../days/corrections';
 import { plus } from '../days/count';
 import { hourOf, revise, settingsOf } from '../days/day';
+import { holdsDate } from '../time/calendar';
 import { holesIn, inBoth } from '../time/ranges';
 
 /** One phone's count of a day, and the time in which it was counting. */
@@ -31,20 +32,27 @@ function withUnseen(walker: Walker, side: Side, other: Side): Tally {
   return hasExactHours(other.tally) ? withMore(side.tally, all.filter(isUnseen)) : side.tally;
 }
 
+/** Marks the days that this phone would cut in another zone, as their hours cannot be compared. */
+export function withForeignDays(walker: Walker, backup: Backup): Backup {
+  const logs = [walker.timeline.zones, backup.timeline.zones] as const;
+  const shared = inBoth(ownTimeOf(walker), countedTimeOf(backup.timeline));
+  const disputed = shared.flatMap((time) => disputedIn(time, ...logs));
+  const dates = disputed.flatMap((time) => logs.map((log) => loggedDatesOf(log, time)));
+  const isForeign = ({ date }: Day) => dates.some((range) => holdsDate(range, date));
+  const days = backup.days.map((day) => (isForeign(day) ? { ...day, hasForeignHours: true } : day));
+  return { ...backup, days };
+}
+
 /** `walker` is as before the restore, and `held` its days with the settings that they now take. */
 export function mergeDays(walker: Walker, held: readonly Day[], backup: Backup): Day[] {
-  const [zones, savedZones] = [walker.timeline.zones, backup.timeline.zones];
   const [ownTime, savedTime] = [ownTimeOf(walker), countedTimeOf(backup.timeline)];
   const sharedTime = inBoth(ownTime, savedTime);
-  const disputed = sharedTime.flatMap((time) => disputedIn(time, zones, savedZones));
 
   function mergeCounts(own: Tally, saved: Tally): Tally {
-    const isDisputed = (log: ZoneLog) => inBoth(timeOn(log, own.date), disputed).length > 0;
-    const isForeign = disputed.length > 0 && [zones, savedZones].some(isDisputed);
-    if (isForeign) return atLeast(own, { ...saved, hasForeignHours: true });
-    if (holesIn(sharedTime, timeAround(own.date)).length === 0) return atLeast(own, saved);
-    const a = { tally: own, time: inBoth(timeOn(zones, own.date), ownTime) };
-    const b = { tally: saved, time: inBoth(timeOn(savedZones, own.date), savedTime) };
+    const isShared = holesIn(sharedTime, timeAround(own.date)).length === 0;
+    if (isShared || saved.hasForeignHours) return atLeast(own, saved);
+    const a = { tally: own, time: inBoth(timeOn(walker.timeline.zones, own.date), ownTime) };
+    const b = { tally: saved, time: inBoth(timeOn(backup.timeline.zones, own.date), savedTime) };
     return atLeast(withUnseen(walker, a, b), withUnseen(walker, b, a));
   }
 

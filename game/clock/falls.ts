@@ -25,9 +25,8 @@ export function noteFall(walker: Walker, from: Instant): Walker {
   const [{ falls, barred }, to, start] = [walker.timeline, walker.ledger.seenAt, startOf(walker)];
   // Had the clock been ahead, these are the true dates on which it may have been so.
   const week = datesFrom(shiftDate(walker.today.date, -6), 7);
-  const excused = week.filter(
-    (date) => date >= firstDateOf(walker) && !dayOn(walker, date)?.excuse,
-  );
+  const first = firstDateOf(walker);
+  const excused = week.filter((date) => date >= first && !dayOn(walker, date)?.excuse);
   // Until an iPhone has said which hours hold steps from before onboarding, all of them may.
   const earliest = walker.ledger.installId ? start : start - WEEK;
   const fallen = withTimeline(askAfresh(reopenUnfinishedDuels(walker)), {
@@ -71,7 +70,7 @@ export function noteStepsAhead(walker: Walker, ahead: TimeRange[], points: StepP
   if (ahead.length === 0) return walker;
   const walked = points.filter(({ steps }) => steps > 0);
   const barred = without(walker.timeline.barred, without(ahead, walked));
-  return withReadTime(withTimeline(walker, { barred }), inBoth(ahead, walked));
+  return withReadTime(withTimeline(walker, { barred }), without(inBoth(ahead, walked), barred));
 }
 
 /** Once a fall to before the start is undone, what was walked under that clock goes to today. */

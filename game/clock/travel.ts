@@ -6,7 +6,7 @@ import { sum } from '@/utils/numbers';
 import { slotsIn, zoneAt } from './zoneLog';
 import { excuseDays, reviseTime } from '../counting/readTime';
 import { DAY, HOUR, dateAt, hourAt, isNight, offsetAt } from '../time/calendar';
-import { lengthOf, overlap } from '../time/ranges';
+import { lengthOf, overlap, widened } from '../time/ranges';
 
 /** Zones this far apart, or a clock this far out, can cost a day its steps. */
 export const DISRUPTION = 3 * HOUR;
@@ -28,7 +28,8 @@ export function logMove(walker: Walker, { from, to }: TimeRange, zone: string): 
   // A phone takes its new zone on landing, so the steps just before a look are the walk off the plane.
   const move = to - earliest > HOUR ? { from: earliest, to } : null;
   const entry = { from: move ? to : Math.min(earliest, to), zone };
-  return reviseTime(walker, { zones: [...before, entry, ...after], move }, [{ from, to }]);
+  const zones = [...before, entry, ...after];
+  return reviseTime(walker, { zones, move }, [widened({ from, to }, DAY)]);
 }
 
 /** Puts the move at the hour that leaves the fewest steps at night, and of several at the latest. */
@@ -46,5 +47,5 @@ export function placeMove(walker: Walker, found: readonly StepPoint[]): Walker {
     if (nightSteps <= best.nightSteps) best = { at: slot.to, nightSteps };
   }
   const placed = zones.map(({ from, zone }) => ({ from: from === move.to ? best.at : from, zone }));
-  return reviseTime(walker, { zones: placed, move: null }, [move]);
+  return reviseTime(walker, { zones: placed, move: null }, [widened(move, DAY)]);
 }

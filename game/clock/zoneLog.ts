@@ -16,11 +16,8 @@ export const loggedDateAt = (zones: ZoneLog, instant: Instant) =>
 
 /** A range, cut wherever the zone changes. */
 function staysIn(zones: ZoneLog, range: TimeRange) {
-  const stays = zones.map(({ from, zone }, index) => ({
-    from: index === 0 ? -Infinity : from,
-    to: zones[index + 1]?.from ?? Infinity,
-    zone,
-  }));
+  const edgeOf = (index: number) => (index > 0 ? (zones[index]?.from ?? Infinity) : -Infinity);
+  const stays = zones.map(({ zone }, at) => ({ zone, from: edgeOf(at), to: edgeOf(at + 1) }));
   return within(stays, range);
 }
 
@@ -66,13 +63,8 @@ export function slotFrom({ timeline, progress }: Walker, from: Instant): Slot {
     ...cuts.map(({ at }) => at),
     ...progress.boosts.map((boost) => (boost.from > from ? boost.from : boost.to)),
   ];
-  return {
-    from,
-    to: Math.min(to, ...edges.filter((edge) => edge > from)),
-    date,
-    hour,
-    isBoosted: progress.boosts.some((boost) => holdsInstant(boost, from)),
-  };
+  const isBoosted = progress.boosts.some((boost) => holdsInstant(boost, from));
+  return { from, to: Math.min(to, ...edges.filter((edge) => edge > from)), date, hour, isBoosted };
 }
 
 /** The slots that some ranges touch. Both are oldest first. */
@@ -92,7 +84,5 @@ export function slotsOver(walker: Walker, ranges: readonly TimeRange[]): Slot[] 
 export const slotsIn = (walker: Walker, range: TimeRange) =>
   within(slotsOver(walker, [range]), range);
 
-export function wholeHoursOf({ timeline: { zones } }: Walker, { from, to }: TimeRange) {
-  const endOfHour = (instant: Instant) => clockHourAt(instant, zoneAt(zones, instant)).to;
-  return { from: endOfHour(from) - HOUR, to: endOfHour(to - 1) };
-}
+export const startOfHour = (zones: ZoneLog, instant: Instant) =>
+  clockHourAt(instant, zoneAt(zones, instant)).to - HOUR;

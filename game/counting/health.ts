@@ -9,7 +9,7 @@ import { withActiveMinutes } from './minutes';
 import { countBySlot, liesIn, stepsOf, talliesOf, trimPoints } from './points';
 import { markRead, unreadIn } from './readTime';
 import { raiseDays, totalOnly } from './tally';
-import { loggedDateAt, loggedDatesOf, timeOn, wholeHoursOf } from '../clock/zoneLog';
+import { loggedDateAt, loggedDatesOf, timeOn } from '../clock/zoneLog';
 import { changeDays, dayOn, recordsIn } from '../days/pastDays';
 import { DAY, HOUR, datesIn } from '../time/calendar';
 import { ALL_TIME, inBoth, lengthOf, overlap, widened } from '../time/ranges';
@@ -47,10 +47,7 @@ export function planHealth(walker: Walker) {
     { from: Math.min(last ?? 0, now) - ASKED_AGAIN, to: now },
     ...(isFirstToday ? unreadIn(walker, ALL_TIME) : []),
   ].map((range) => widened(range, DAY));
-  const fillable = inBoth(unzonedTime(walker), wanted).flatMap((range) => [
-    ...unreadIn(walker, range).map((gap) => wholeHoursOf(walker, gap)),
-    ...emptyTimeIn(walker, range),
-  ]);
+  const fillable = inBoth(unzonedTime(walker), wanted).flatMap((time) => emptyTimeIn(walker, time));
   // Health never forgets, so a clock set back past onboarding has to last before it is believed.
   const onboardedAt = Date.parse(walker.profile.createdAt);
   const from = now < onboardedAt && now - startOf(walker) > ASKED_AGAIN ? 0 : onboardedAt;

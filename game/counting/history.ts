@@ -8,7 +8,7 @@ import { countBySlot, talliesOf, trimPoints, type SlotCount } from './points';
 import { cutAfterLastSteps, markRead } from './readTime';
 import { raiseDays } from './tally';
 import { noteStepsAhead, timeLeftBehind } from '../clock/falls';
-import { slotsIn, wholeHoursOf } from '../clock/zoneLog';
+import { slotsIn, startOfHour } from '../clock/zoneLog';
 import { NO_COUNT } from '../days/count';
 import { DAY } from '../time/calendar';
 import { inBoth, joined, within } from '../time/ranges';
@@ -33,14 +33,14 @@ export function cutIfForgotten(walker: Walker) {
 /** The slots to ask about, each with what history said of it last time. */
 export function planHours(walker: Walker) {
   const { seenAt: now, history } = walker.ledger;
-  const { revision, answers } = walker.timeline;
+  const { revision, answers, zones } = walker.timeline;
   const isRoutine = history?.revision === revision;
   const [last, oldest] = [history?.answeredAt ?? now, now - memoryOf(walker)];
   const wanted = [
     { from: Math.max(oldest, isRoutine ? history.finishedAt - ASKED_AGAIN : 0), to: now },
     // What looks like a long absence may be a leap of the clock, and then this is not forgotten.
     { from: last - ASKED_AGAIN, to: Math.min(now, last + memoryOf(walker)) },
-  ].map((range) => ({ ...wholeHoursOf(walker, range), to: range.to }));
+  ].map(({ from, to }) => ({ from: startOfHour(zones, from), to }));
   const expected = new Map(answers.filter(([from]) => isRoutine && oldest <= from && from < last));
   const slots = joined([...inBoth(wanted, countableTime(walker)), ...timeLeftBehind(walker)])
     .flatMap((range) => slotsIn(walker, range))

@@ -9,15 +9,10 @@ import { joined } from '../time/ranges';
 
 /** About a day of wakes. A recorder that fails for this long needs the counter beside it. */
 const MOST_FAILED_HOURS = 12;
+const NO_FAILURE = { failedHours: 0, failedAt: 0 };
 
 const recorderOf = ({ recorder, readAt }: Ledger, startedAt = readAt): RecorderMemory =>
-  recorder ?? {
-    startedAt,
-    lastStepAt: startedAt,
-    failedHours: 0,
-    failedAt: 0,
-    foundSilentAt: null,
-  };
+  recorder ?? { startedAt, lastStepAt: startedAt, foundSilentAt: null, ...NO_FAILURE };
 
 export function noteFailure(walker: Walker): Walker {
   const [recorder, failedAt] = [recorderOf(walker.ledger), walker.ledger.seenAt];
@@ -38,7 +33,7 @@ export function noteAnswer(walker: Walker, points: readonly StepPoint[]): Walker
   const since = before.foundSilentAt ?? now;
   const silentSince = lastStepAt < since && since <= now ? since : now;
   const foundSilentAt = now - lastStepAt < DAY ? null : silentSince;
-  const recorder = { ...before, failedHours: 0, failedAt: 0, lastStepAt, foundSilentAt };
+  const recorder = { ...before, ...NO_FAILURE, lastStepAt, foundSilentAt };
   return withLedger(walker, { recorder, counter: null });
 }
 

@@ -122,6 +122,17 @@ describe('a restore', () => {
     expect(phone.game.streak).toBe(3);
   });
 
+  test('passes over the morning before a new iPhone was unpacked, though its earlier steps were taken', async () => {
+    const backup = await backUpAt(await walkerUntil(2));
+    const phone = new TestPhone('ios', '2026-06-03 17:00');
+    await phone.walk(500);
+    await phone.onboard();
+    await phone.engine.earlierSteps.accept();
+    await phone.restore(backup);
+    await phone.relaunch('2026-06-04 08:00');
+    expect([phone.day('2026-06-03').steps, phone.game.streak]).toEqual([500, 2]);
+  });
+
   test.each([
     ['both phones hold', '2026-06-03 08:00'],
     ['only the backup holds', '2026-06-05 08:00'],
@@ -176,6 +187,19 @@ describe('a walk counts once', () => {
     await walkAt(phone, '2026-06-01 20:00', 6000);
     await phone.relaunch('2026-06-02 08:00');
     expect(phone.stepsByDate).toEqual({ '06-01': 6000 });
+  });
+
+  test('though the old phone filed it in the zone before a flight, and Health tells of it again', async () => {
+    const old = await walkerUntil(1);
+    old.zone = 'Europe/London';
+    old.walkDays(daysOf(june(3)));
+    const backup = await backUpAt(old, '2026-06-03 12:00');
+    const phone = await new TestPhone('ios', '2026-06-02 12:00', 'Europe/London').onboard();
+    walkWithWatch(phone, '2026-06-03 10:00', 9000);
+    await phone.relaunch('2026-06-04 08:00');
+    await phone.restore(backup);
+    await turnHealthOn(phone);
+    expect(phone.stepsByDate).toEqual({ '06-01': 9000, '06-03': 9000 });
   });
 
   test('for XP too, when recorded points cross both the start of a boost and the hour', async () => {
