@@ -51,8 +51,8 @@ export class Facts {
     this.stretches.push({ first, next });
   }
 
-  sourcesOf(minute) {
-    return [...this.told.values()].filter((minutes) => minutes.has(minute)).length;
+  tellingsOf(minute) {
+    return [...this.told.values()].flatMap((minutes) => minutes.get(minute) ?? []);
   }
 
   markRead(range, isSure) {
@@ -73,15 +73,6 @@ export class Facts {
     for (const minutes of this.told.values())
       minutes.forEach((_, minute) => own?.get(minute)?.doubt === null || lacked.add(minute));
     return [...lacked];
-  }
-
-  tellingsByMinute() {
-    const byMinute = new Map();
-    for (const minutes of this.told.values())
-      minutes.forEach((telling, minute) =>
-        byMinute.set(minute, [telling].concat(byMinute.get(minute) ?? [])),
-      );
-    return byMinute;
   }
 
   get looks() {
@@ -112,7 +103,8 @@ export class Facts {
     const zones = [];
     const note = (zone, { first, next }) => {
       if (zones.includes(zone)) return;
-      const { from, to } = rangeIn(zone);
+      const { from, to: end } = rangeIn(zone);
+      const to = end + (first.margin ?? 0);
       const wasShown = first.shown < to && from < next.shown;
       const wasLived = (first.at < to && from < next.at) || (first.at <= at && at < next.at);
       if (wasShown || wasLived) zones.push(zone);
@@ -164,11 +156,11 @@ export class Facts {
     const didOverlap = saved.at > this.firstLook.at || dateOf(saved) >= dateOf(this.firstLook);
     if (isAnotherInstall && didOverlap)
       this.changes.push(datesSpanning(dateOf(this.firstLook), dateOf(saved)));
-    const [own, others] = [this.tellingsByMinute(), backup.tellingsByMinute()];
-    others.forEach((tellings, minute) => {
-      const isFiledApart = own.get(minute)?.every((telling) => !tellings.includes(telling));
-      if (isFiledApart) this.filedTwice.push(minute);
-    });
+    for (const minute of backup.lackedBy(null)) {
+      const [own, theirs] = [this, backup].map((facts) => facts.tellingsOf(minute));
+      if (own.length > 0 && !own.some((telling) => theirs.includes(telling)))
+        this.filedTwice.push(minute);
+    }
     this.add(backup);
     this.hasRestored = true;
   }

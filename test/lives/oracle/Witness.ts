@@ -5,6 +5,8 @@ import { CounterSource, HealthSource, HistorySource } from './sources';
 import { dateOf, hoursOf } from './time';
 
 const SMALLEST_FALL = 3 * HOUR;
+/** So the app's last look on screen may have been this long before the walker left. */
+const LOOKS_APART = 5 * MINUTE;
 
 /** Follows one install, and notes what the design says it learns. It never sees the app's state. */
 export class Witness {
@@ -12,6 +14,8 @@ export class Witness {
   phone;
   health;
   isHealthOn = false;
+  /** Once accepted, it counts as read until a backup shows that there was another phone. */
+  morning = null;
 
   constructor(hardware, minutes, look) {
     this.facts = new Facts(look);
@@ -39,7 +43,7 @@ export class Witness {
   /** On screen the app reads again from time to time, but the design does not say when. */
   staysUntil(look) {
     const from = this.facts.lastLook.at;
-    this.looks(look);
+    this.looks({ ...look, margin: Math.min(look.at - from, LOOKS_APART) });
     this.phone.walksOnScreen({ from, to: look.at });
     this.reads({ isOnScreen: true, doubt: 'lastMinutesOnScreen' });
     this.phone.noteRestart?.();
@@ -70,6 +74,10 @@ export class Witness {
     const leap = look.shown - last.shown;
     const sizeOf = ({ from, to }) => from.shown - to.shown;
     const fall = facts.falls.find((each) => !each.back && leap > sizeOf(each) - HOUR);
+
+    for (const each of facts.falls)
+      each.isUnclear ||=
+        !each.back && Math.abs(Math.abs(leap - sizeOf(each)) - HOUR) <= (last.margin ?? 0);
     if (fall) {
       fall.back = look;
       fall.isUndone = sizeOf(fall) >= 7 * DAY || leap < sizeOf(fall) + HOUR;
@@ -81,6 +89,8 @@ export class Witness {
   reads({ isOnScreen, doubt = null }) {
     if (this.isHealthOn) this.health.read(doubt);
     this.phone.read(doubt, isOnScreen);
+    for (const fall of this.facts.falls)
+      if (fall.back && this.phone.hasAnswered) fall.readBack ??= this.facts.lastLook;
   }
 
   readsEverything() {
@@ -99,6 +109,8 @@ export class Witness {
     const { zone } = facts.firstLook;
     facts.start = hoursOf(dateOf(facts.firstLook), zone).from;
     facts.addStretch({ at: facts.start, shown: facts.start, zone }, facts.firstLook);
+    this.morning = { from: facts.start, to: facts.firstLook.at };
+    facts.markRead(this.morning, false);
     this.readsEverything();
   }
 
@@ -117,6 +129,10 @@ export class Witness {
   }
 
   restores(backup) {
+    if (this.morning && backup.start < this.facts.start) {
+      this.facts.markUnread(this.morning, true);
+      this.morning = null;
+    }
     this.facts.restore(backup);
     this.readsEverything();
   }

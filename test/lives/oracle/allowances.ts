@@ -19,8 +19,12 @@ export const ALLOWANCES = [
   /** An hour lived twice may keep one count only: a week apart, in two installs, or where Health's records overlap. */
   'hourLivedTwice',
 
+  // Doublings that the design does not foresee.
   /** Steps that two installs both counted, each in another zone and on another date, count twice. */
   'twoCalendars',
+
+  /** Steps that went to today from before the start count again once a restore moves the start back. */
+  'movedThenRestored',
 
   // What the design leaves open.
   /** Between looks in two zones, steps may be cut in either. */

@@ -8,7 +8,12 @@ const dateOfHour = (hour) => Math.floor(hour / 24);
 
 /** A lump lies between its readings, by the clock of either. */
 export function datesOfLump({ from, to, zones }) {
-  const instants = [from.shown, to.shown, to.shown - (to.at - from.at)];
+  const instants = [
+    from.shown,
+    to.shown,
+    to.shown - (to.at - from.at),
+    from.shown + (to.at - from.at),
+  ];
   return datesSpanning(...zones.flatMap((zone) => instants.map((at) => dateAt(at, zone))));
 }
 
@@ -40,7 +45,7 @@ const placeOf = (instants, zones) => {
   return { hours, dates: hours.map(dateOfHour) };
 };
 
-/** Whether a point crosses an edge, and another source has steps near it that its own lacks. */
+/** Whether a point crosses an edge, and a lump or another source has steps near it that its own lacks. */
 function mayBeDrawnOver(point, lacked, zones, facts) {
   const crosses =
     zones.some((zone) => hourAt(point.from, zone) !== hourAt(point.to - 1, zone)) ||
@@ -49,7 +54,9 @@ function mayBeDrawnOver(point, lacked, zones, facts) {
   // After a flight west, one hour of the clock can be lived again a day later.
   const reach = facts.hasOneZone ? HOUR : DAY + 2 * HOUR;
   const isNear = ({ shown }) => point.from - reach < shown && shown < point.to + reach;
-  return lacked.some(isNear);
+  const isGuessedNear = ({ from, to }) =>
+    from.shown - reach < point.to && point.from < to.shown + reach;
+  return lacked.some(isNear) || facts.lumps.some(isGuessedNear);
 }
 
 function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, telling) {
@@ -67,16 +74,19 @@ function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, tell
     mayBeDrawnOver(point, lacked, zones, facts) &&
     placeOf([point.from, point.to - 1], zones);
   const earliest = Math.min(...(lump?.looks ?? [minute]).map(({ shown }) => shown));
-  const putRightOn = facts.falls.flatMap(({ start, back }) =>
-    back && earliest < start ? dateOf(back) : [],
+  const putRightOn = facts.falls.flatMap(({ start, back, readBack = back }) =>
+    back && earliest < start ? [back, readBack].map(dateOf) : [],
   );
   // No phone holds both times at once, if they are a week apart or in two installs.
   const error = Math.abs(minute.shown - minute.at);
   const isOfFlight = zones.length > 1 && install !== facts.firstLook.at;
   const mayCollide = error >= 7 * DAY || isOfFlight || (error > 0 && facts.hasRestored);
+  // What is drawn into another walk's hour adds nothing, so a lump takes it for new.
+  const isInALump = drawnPlace && facts.tellingsOf(minute).some((other) => other.lump);
+  const isGatheredInVain = putRightOn.length > 0 && minute.shown >= facts.start;
   const isFiledTwice = new Set(seenPlace.dates).size > 1 && facts.filedTwice.includes(minute);
-  const repeat = lump && facts.sourcesOf(minute) > 1 && repeatOf(minute, lump, lumpDates);
-  const edges = source.startsWith('recorder') ? edgesAt(minute, zones, facts) : 0;
+  const repeat = lump && facts.tellingsOf(minute).length > 1 && repeatOf(minute, lump, lumpDates);
+  const edges = point && source !== 'watch' ? edgesAt(minute, zones, facts) : 0;
 
   return (allows) => {
     const isGuessed = lump && allows.lumpIsGuessed;
@@ -86,15 +96,16 @@ function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, tell
     const dates = isGuessed ? lumpDates : place.dates;
     return {
       minute,
-      source: isApart ? `${source}, apart` : source,
+      source: isApart ? `${source}, ${error} out, ${install}` : source,
       isSure: !allows[doubt],
       isTimed: !lump,
       hours: lump || isApart || place.dates.some((date) => estimated.has(date)) ? [] : place.hours,
       dates: allows.datedBeforeStart ? dates.concat(putRightOn) : dates,
       isBoosted: isBoosted && !isGuessed && !isDrawn && !(isBoostCut && allows.boostCutByClock),
       mayBeBoosted: mayBeBoosted(isGuessed ? lump : { from: minute, to: minute }, facts),
-      mayRepeat: allows[repeat],
-      mayBeOnTwoDates: allows.twoCalendars && isFiledTwice,
+      mayRepeat: allows[repeat] || (isDrawn && isInALump),
+      mayBeOnTwoDates:
+        (allows.twoCalendars && isFiledTwice) || (allows.movedThenRestored && isGatheredInVain),
       rounding: allows.rounding ? edges : 0,
     };
   };

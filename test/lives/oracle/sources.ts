@@ -131,11 +131,12 @@ export class HistorySource extends PhoneSource {
     this.recordingSince = recordsFrom;
     this.hasAnswered = !fault;
     if (fault) return void (this.failedAt ??= isOnScreen ? now : null);
-    if (recordsFrom === Infinity && this.failedAt) {
+    if (recordsFrom === Infinity && this.failedAt && isOnScreen) {
       this.tellLump(this.failedAt, now, 'counterStandsIn');
       facts.markRead({ from: this.failedAt.shown, to: now.shown }, false);
     }
-    this.failedAt = null;
+    // A wake leaves a stopped recorder alone, as the counter does not answer in it.
+    if (isOnScreen || recordsFrom < Infinity) this.failedAt = null;
 
     const [memory, point] = kind === 'ios' ? [7 * DAY, 0] : [10 * DAY, pointGrid.length];
     const asked = this.asked(2 * DAY);
@@ -160,10 +161,9 @@ export class HistorySource extends PhoneSource {
       });
     }
 
-    const oldest = Math.max(
-      now.shown - memory,
-      Math.min(recordsFrom, recordsFrom + now.shown - now.at),
-    );
+    if (recordsFrom === Infinity) return void (this.readAt = now.shown);
+    const byAnyClock = [this.restartedAt, recordsFrom, recordsFrom + now.shown - now.at];
+    const oldest = Math.max(now.shown - memory, Math.min(...byAnyClock));
     const since = (from) => ({ from: Math.max(from, oldest), to: now.shown });
     facts.markRead(since(Math.max(this.restartedAt, Math.min(this.readAt, firstStepAt))), !doubt);
     // A step that has been forgotten since may have shown that the phone was counting.

@@ -61,24 +61,29 @@ function travel({ date, facts }) {
 
 function wrongClock({ date, facts }) {
   const falls = facts.falls.filter(
-    ({ from, to, back, isUndone }) =>
+    ({ from, to, back, isUndone, isUnclear }) =>
+      (isUnclear && dateOf(to) - 7 < date) ||
       (!isUndone && dateOf(to) - 7 < date && date <= dateOf(to)) ||
       (back && datesSpanning(dateAt(from.shown, back.zone), dateOf(back)).includes(date)),
   );
-  // A day that a backup brought afterwards was not lived under this install's clock.
+  // A fall cannot mark the days from before the start, which a backup or a lump brings later.
   return {
     must: falls.some(
-      ({ start }) => !facts.hasRestored || facts.zones.every((zone) => date >= dateAt(start, zone)),
+      ({ start, to, isUnclear }) =>
+        !isUnclear &&
+        (date === dateOf(to) || facts.zones.every((zone) => date >= dateAt(start, zone))),
     ),
     may: falls.length > 0 && 'edgeOfWrongClock',
   };
 }
 
 /** All of a lump that touches a day's waking hours, or an equal share if the day is wholly inside. */
-function partOf({ from, to }, date, waking, zone) {
+function partsOf({ from, to }, date, waking, zones) {
   if (to <= waking.from || waking.to <= from) return 0;
-  const inside = datesSpanning(dateAt(from, zone), dateAt(to, zone)).slice(1, -1);
-  return inside.includes(date) ? 1 / inside.length : 1;
+  const partOf = (first, last) => (first < date && date < last ? 1 / (last - first - 1) : 1);
+  return zones.flatMap((one) =>
+    zones.map((other) => partOf(dateAt(from, one), dateAt(to - 1, other))),
+  );
 }
 
 const timed = (claims) => claims.filter(({ isTimed }) => isTimed);
@@ -97,10 +102,8 @@ function estimated({ date, goal, lumps, claims, waking }) {
     const parts = [lump.from, lump.fromAtLatest]
       .flatMap(({ at, shown }) => [shown, lump.to.shown - (lump.to.at - at)])
       .flatMap((shown) =>
-        lump.zones.flatMap((zone) =>
-          [waking.narrowest, waking.widest].map((hours) =>
-            partOf({ from: shown, to: lump.to.shown }, date, hours, zone),
-          ),
+        [waking.narrowest, waking.widest].flatMap((hours) =>
+          partsOf({ from: shown, to: lump.to.shown }, date, hours, lump.zones),
         ),
       );
     least += Math.min(...parts) * lump.rest;
@@ -109,9 +112,12 @@ function estimated({ date, goal, lumps, claims, waking }) {
       lump.to.at - lump.fromAtLatest.at < 9 * HOUR && datesOfLump(lump).includes(date);
     most += (isOfOneNight ? 1 : Math.max(...parts)) * lump.steps;
   }
-  const leastTimed = leastOf(timed(claims.must), { longerOfTwoWalks: true });
+  // Another source's steps may have come after the lump, and be inside its share.
+  const live = timed(claims.must).filter(({ source }) =>
+    lumps.every((lump) => lump.source === source),
+  );
   return {
-    must: least > 0 && leastTimed + least >= goal,
+    must: least > 0 && leastOf(live, {}) + least >= goal,
     may: most > 0 && mostOf(timed(claims.may)) + most >= goal && 'shareOfLump',
   };
 }
