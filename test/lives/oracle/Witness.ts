@@ -1,7 +1,8 @@
 import { DAY, HOUR, MINUTE } from '@/game/time/calendar';
 
 import { Facts } from './Facts';
-import { CounterSource, HealthSource, HistorySource } from './sources';
+import { HealthSource } from './HealthSource';
+import { CounterSource, HistorySource } from './phoneSources';
 import { dateOf, hoursOf } from './time';
 
 const SMALLEST_FALL = 3 * HOUR;

@@ -1,57 +1,8 @@
 import { DAY, HOUR, MINUTE } from '@/game/time/calendar';
+import { sum } from '@/utils/numbers';
 
-import { dateAt, holds, hoursOf, wallAt, without } from './time';
-
-const stepsOf = (minutes) => minutes.reduce((total, { steps }) => total + steps, 0);
-
-/** The time of the points that a minute lies in, on a phone that records on a grid. */
-function pointAround({ shown }, { length, offset }) {
-  const edge = (instant, round) => round((instant - offset) / length) * length + offset;
-  return { from: edge(shown, Math.floor), to: edge(shown + MINUTE, Math.ceil) };
-}
-
-/** What a source can tell, going by the fakes' true state, and what the design asks of it. */
-class Source {
-  facts;
-  hardware;
-  minutes;
-  answeredAt = -Infinity;
-
-  constructor(facts, hardware, minutes) {
-    this.facts = facts;
-    this.hardware = hardware;
-    this.minutes = minutes;
-  }
-
-  get now() {
-    return this.facts.lastLook;
-  }
-
-  /** From so long before the last answer, but never from before the start. */
-  asked(reach) {
-    const { start, falls } = this.facts;
-    const fallenTo = falls.filter(({ isUndone }) => !isUndone).map(({ to }) => to.shown);
-    const from = Math.max(Math.min(start, ...fallenTo), this.answeredAt - reach);
-    return { from, to: this.now.shown };
-  }
-
-  tell(name, minute, { doubt = null, lump = null, point = null }) {
-    const { facts } = this;
-    if (minute.at >= this.now.at || Math.max(minute.at, minute.shown) < facts.start) return;
-    const boost = facts.boosts.find(
-      (each) => holds(each, minute.shown) && each.error === minute.shown - minute.at,
-    );
-    const isBoostCut = minute.shown >= boost?.cutAt;
-    facts.tell(name, minute, {
-      doubt,
-      isBoosted: !!boost,
-      isBoostCut,
-      lump,
-      point,
-      install: facts.firstLook.at,
-    });
-  }
-}
+import { Source, pointAround } from './Source';
+import { holds, wallAt } from './time';
 
 class PhoneSource extends Source {
   name;
@@ -86,7 +37,7 @@ class PhoneSource extends Source {
       to: now,
       looks,
       zones: isRelived ? facts.zones : [...new Set(looks.map(({ zone }) => zone))],
-      steps: stepsOf(untimed),
+      steps: sum(untimed.map(({ steps }) => steps)),
       doubt,
       news: new Set(news),
     };
@@ -206,84 +157,5 @@ export class CounterSource extends PhoneSource {
     facts.markRead({ from: Math.min(...starts), to: now.shown }, false);
     facts.markRead({ from: Math.max(...starts), to: now.shown }, !doubt);
     this.lastRead = [doubt ? earliest : now, now];
-  }
-}
-
-/** The minutes whose records may lie over others, as a wrong clock showed their time twice. */
-function overlappingOf(minutes) {
-  const misdated = minutes.filter(({ at, shown }) => at !== shown);
-  const pairsOf = (a) =>
-    minutes.flatMap((b) =>
-      b.at === b.shown && Math.abs(a.shown - b.shown) < 10 * MINUTE ? [a, b] : [],
-    );
-  return new Set(misdated.flatMap(pairsOf));
-}
-
-export class HealthSource extends Source {
-  overlapping = overlappingOf(this.minutes);
-
-  /** The devices whose record of a minute has reached this phone's Health. */
-  holdersOf(minute) {
-    const { phones, record } = minute;
-    const { index, synced, health } = this.hardware;
-    const holders = record.leavesWatchAt <= this.now.at ? [{ name: 'watch', point: record }] : [];
-    for (const phone of phones) {
-      const name = `phone ${phone} in Health`;
-      if (phone === index && health.holdsPhoneSteps)
-        holders.push({ name, point: pointAround(minute, health.recordGrid) });
-      if (synced.includes(phone) && record.endedAt <= this.now.at)
-        holders.push({ name, point: record });
-    }
-    return holders;
-  }
-
-  read(readingDoubt) {
-    const { health, sensors } = this.hardware;
-    const { facts, now } = this;
-    if (health.isLocked) return;
-    // The walker may leave while the app still waits for the phone.
-    const doubt = sensors.fault === 'hang' ? 'lastMinutesOnScreen' : readingDoubt;
-    const isNewDay = now.shown - this.answeredAt >= DAY;
-    const unread = without([{ from: facts.start, to: now.shown }], facts.perhapsRead);
-    // Health never forgets the steps from before onboarding, so no fall has it asked about that time.
-    const asked = without(
-      [this.asked(7 * DAY), ...(isNewDay ? unread : [])],
-      [{ from: -Infinity, to: facts.start }],
-    );
-
-    const hoursWithSteps = new Map();
-    for (const minute of this.minutes) {
-      if (minute.at >= now.at || minute.shown < health.readableFrom) continue;
-      const holders = this.holdersOf(minute);
-      if (holders.length === 0) continue;
-      const ownDoubt = doubt ?? this.doubtAbout(minute, asked);
-      for (const { name, point } of holders) this.tell(name, minute, { doubt: ownDoubt, point });
-      hoursWithSteps.set(`${Math.floor(minute.shown / (HOUR / 4))} ${ownDoubt}`, [
-        minute,
-        ownDoubt,
-      ]);
-    }
-    for (const [minute, ownDoubt] of hoursWithSteps.values()) this.proveDateOf(minute, !ownDoubt);
-    if (!doubt || this.answeredAt > -Infinity) this.answeredAt = now.shown;
-  }
-
-  doubtAbout(minute, asked) {
-    const { at, shown } = minute;
-    const { readableFrom, recordGrid } = this.hardware.health;
-    if (shown < readableFrom + recordGrid.length) return 'pointAtEdge';
-    if (this.overlapping.has(minute)) return 'hourLivedTwice';
-    if (asked.some((range) => holds(range, shown))) return null;
-    return at === shown ? 'lateInHealth' : 'filedOutOfReach';
-  }
-
-  /** Around a flight, the date surely covers only the time that it has in every zone. */
-  proveDateOf(minute, isSure) {
-    const { facts, now } = this;
-    const dates = facts.zonesAround(minute).map((zone) => dateAt(minute.shown, zone));
-    const days = dates.flatMap((date) => facts.zonesOn(date).map((zone) => hoursOf(date, zone)));
-    const [starts, ends] = [days.map(({ from }) => from), days.map(({ to }) => to)];
-    const until = (end) => Math.min(end, now.shown);
-    facts.markRead({ from: Math.min(...starts), to: until(Math.max(...ends)) }, false);
-    facts.markRead({ from: Math.max(...starts), to: until(Math.min(...ends)) }, isSure);
   }
 }
