@@ -15,3 +15,9 @@ export function widgetColours(scheme: Theme['scheme']) {
 }
 
 export type WidgetColours = ReturnType<typeof widgetColours>;
+
+/** The system switches between the two without asking the app. */
+export const inBothSchemes = <Value>(of: (scheme: Theme['scheme']) => Value) => ({
+  light: of('light'),
+  dark: of('dark'),
+});

@@ -1,4 +1,4 @@
-import { cairnShapes } from '@/components/stones/cairnLayout';
+import { cairnShapes, miniatureCairnShapes } from '@/components/stones/cairnLayout';
 import type { LandId } from '@/config/lands';
 import { levelAt, rankOf } from '@/game/climb/levels';
 import { placeAt } from '@/game/trail/places';
@@ -15,15 +15,17 @@ export interface StillScene extends Lighting {
   look: Look;
   /** The land's animal is out. */
   hasCompany?: boolean;
+  isMiniature?: boolean;
 }
 
 /** The land, cairn, animal and figure at any XP, with no React. `skyShapes` has what is behind them. */
 export function stillScene(
-  { xp, look, hasCompany, ...lighting }: StillScene,
+  { xp, look, hasCompany, isMiniature, ...lighting }: StillScene,
   layout: SceneLayout,
 ): Shape[] {
   const [level, place] = [levelAt(xp), placeAt(xp)];
   const cairn = cairnFrame(level, layout);
+  const stones = isMiniature ? miniatureCairnShapes(level) : cairnShapes(level);
   const onCairnSpot = `translate(${cairn.left} ${cairn.top}) scale(${cairn.scale})`;
   const { x, y } = footingAt(PAST_THE_LANDMARK, layout);
   const { figureScale } = layout;
@@ -33,7 +35,7 @@ export function stillScene(
   const figure = figureParts(rankOf(level).band, look).flatMap(({ drawing }) => drawing);
   return [
     ...sceneryShapes({ ...lighting, place }, layout),
-    ...cairnShapes(level).map((shape) => ({ ...shape, transform: onCairnSpot })),
+    ...stones.map((shape) => ({ ...shape, transform: onCairnSpot })),
     ...(hasCompany ? shapesOf(animal) : []),
     ...shapesOf({ drawing: figure, transform: onTrail(0) }),
   ];
@@ -43,12 +45,13 @@ export function stillScene(
 export function landColours(id: LandId, lighting: Lighting) {
   const land = artOf(id);
   const ground: string = groundOf(id, lighting.season, lighting.scheme);
-  const light = lightOn(land, lighting);
+  // With nothing standing on them, the hills need more of their own colour in the dark.
+  const light = lightOn(land, lighting, 0.3);
   const lit = (paint: SeasonalPaint) =>
     shapesOf({ drawing: paintFor([[paint, '']], land, lighting.season), light })[0]?.fill ?? ground;
   return {
     far: lit('far'),
-    middle: lit('middle'),
+    middle: lit('hills'),
     near: lit('field'),
     trail: lit('trail'),
     ground,

@@ -1,11 +1,23 @@
 import type { Shape } from './shapes';
 
+const SVG_NAMES: Record<string, string> = {
+  stopColor: 'stop-color',
+  strokeDasharray: 'stroke-dasharray',
+  strokeDashoffset: 'stroke-dashoffset',
+  strokeLinecap: 'stroke-linecap',
+  strokeLinejoin: 'stroke-linejoin',
+  strokeWidth: 'stroke-width',
+};
+
 /** An SVG element as text. Its attributes are named as react-native-svg names them. */
-export function element(name: string, attributes: object, ...children: string[]) {
-  let text = '<' + name;
-  for (const [key, value] of Object.entries(attributes)) {
-    const attribute = key.replace(/^(stroke|stop)(.+)/, (_, a, b) => `${a}-${b.toLowerCase()}`);
-    if (value !== undefined) text += ` ${attribute}="${value}"`;
+export function element<Attributes extends object>(
+  name: string,
+  attributes: Attributes,
+  ...children: string[]
+) {
+  let text = `<${name}`;
+  for (const key in attributes) {
+    if (attributes[key] !== undefined) text += ` ${SVG_NAMES[key] ?? key}="${attributes[key]}"`;
   }
   return `${text}>${children.join('')}</${name}>`;
 }

@@ -29,7 +29,7 @@ function rowsFor(count: number): number[] {
 }
 
 /** Where each of a walker's stones lies, oldest first. The newest stands upright on top. */
-function cairnLayout(count: number) {
+function cairnLayout(count: number, areTiny: boolean) {
   const rows = rowsFor(count);
   const capSize = Math.min(1.7, 0.5 + rows.length * 0.18);
   const capHeight =
@@ -46,6 +46,7 @@ function cairnLayout(count: number) {
           y: CAIRN_BOX.height - 3 - (isCap ? capHeight : 0.28 + row * ROW_STEP) * unit,
           scale: (unit * (isCap ? capSize : 1)) / STONE_BOX,
           piled: isCap ? undefined : { tilt, flattened: FLATTENED },
+          isTiny: areTiny && !isCap,
         };
       }),
     )
@@ -54,17 +55,23 @@ function cairnLayout(count: number) {
   return { stones, footprint };
 }
 
-const drawCairn = memoizeLast((count: number, first: number, last: number): Shape[] => {
-  const { stones, footprint } = cairnLayout(count);
-  const shadow = discs(`${CAIRN_BOX.width / 2},${CAIRN_BOX.height - 5},${footprint / 2},4.5`);
-  const bandsPiled = Math.ceil((count - 1) / LEVELS_PER_BAND);
-  return [
-    ...(first === 1 && last > 0 ? [{ d: shadow, fill: SHADE, opacity: 0.18 }] : []),
-    ...stoneShapes(stones.slice(first - 1, Math.min(last, count - 1)), PILE_SHADES[bandsPiled]),
-    ...stoneShapes(stones.slice(count - 1, last), CAP_SHADES),
-  ];
-});
+const drawCairn = memoizeLast(
+  (count: number, first: number, last: number, areTiny: boolean): Shape[] => {
+    const { stones, footprint } = cairnLayout(count, areTiny);
+    const shadow = discs(`${CAIRN_BOX.width / 2},${CAIRN_BOX.height - 5},${footprint / 2},4.5`);
+    const bandsPiled = Math.ceil((count - 1) / LEVELS_PER_BAND);
+    return [
+      ...(first === 1 && last > 0 ? [{ d: shadow, fill: SHADE, opacity: 0.18 }] : []),
+      ...stoneShapes(stones.slice(first - 1, Math.min(last, count - 1)), PILE_SHADES[bandsPiled]),
+      ...stoneShapes(stones.slice(count - 1, last), CAP_SHADES),
+    ];
+  },
+);
 
 /** A cairn of so many stones, or only those from `first` to `last`. */
 export const cairnShapes = (count: number, first = 1, last = count) =>
-  drawCairn(count, first, last);
+  drawCairn(count, first, last, false);
+
+/** For a widget, where a third band leaves each stone only a few points across. */
+export const miniatureCairnShapes = (count: number) =>
+  drawCairn(count, 1, count, count > 2 * LEVELS_PER_BAND);

@@ -25,6 +25,11 @@ function facet(corners: Point[], base: number, contrast = 0.3): Facet {
   return { corners, light: base - (contrast * (0.6 * x + 0.8 * y)) / (Math.hypot(x, y) || 1) };
 }
 
+export const plainFacets = (outline: Point[]): Facet[] => [
+  { corners: outline, light: 0.35 },
+  { corners: scaled(outline, 0.62), light: 0.75 },
+];
+
 /** A star is the brightest, and lies over the table. No other facets overlap. */
 export function cutFacets(outline: Point[], { rings, brilliant, table }: Finish): Facet[] {
   const facets: Facet[] = [];

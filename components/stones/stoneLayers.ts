@@ -13,7 +13,7 @@ import {
 } from '@/styles/stoneCuts';
 import { clamp } from '@/utils/numbers';
 
-import { cornerOf, cutFacets, scaled } from './facets';
+import { cornerOf, cutFacets, plainFacets, scaled } from './facets';
 
 /** A stone is drawn around the origin, in a square of this size. */
 export const STONE_BOX = 100;
@@ -26,6 +26,8 @@ export interface PlacedStone {
   scale?: number;
   /** How it lies under others in a cairn. Its tilt is in degrees. */
   piled?: { tilt: number; flattened: number };
+  /** It is too small for its cut to show. */
+  isTiny?: boolean;
 }
 
 /** A polygon of a stone. Those of one depth and colour become one path, whichever stones they are of. */
@@ -86,10 +88,11 @@ const finishOf = (level: number) =>
   level === TOP_LEVEL ? CROWNING_FINISH : (FINISHES[(level - 1) % LEVELS_PER_BAND] ?? FINISHES[0]);
 
 function partsOf(stone: PlacedStone, shades: number): Part[] {
-  const { level, isLocked, piled } = stone;
+  const { level, isLocked, piled, isTiny } = stone;
   const { band } = rankOf(level);
   const finish = piled ? { ...finishOf(level), ...PILED_CUT } : finishOf(level);
   const outline = scaled(OUTLINES[band], finish.radius);
+  const facets = isTiny ? plainFacets(outline) : cutFacets(outline, finish);
   const depth = 2 * BANDS.indexOf(band);
   function face(corners: Point[], light: number, strokeWidth: number): Part {
     const shade = Math.round(clamp(light, 0, 1) * shades) / shades;
@@ -101,7 +104,7 @@ function partsOf(stone: PlacedStone, shades: number): Part[] {
     // A dark edge keeps a stone clear of a land of its own colour.
     face(outline, 0, 4),
     // A hairline of the same colour closes the seams between facets.
-    ...cutFacets(outline, finish).map(({ corners, light }) => face(corners, light, 0.3)),
+    ...facets.map(({ corners, light }) => face(corners, light, 0.3)),
     ...(isLocked ? [] : glintParts(outline, finish)),
   ];
 }

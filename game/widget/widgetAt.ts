@@ -2,7 +2,7 @@ import type { DateKey, LocalTime } from '@/types/time';
 import type { WidgetFacts, WidgetFigures } from '@/types/widget';
 
 import { levelAt } from '../climb/levels';
-import { dateAt, startOfDate } from '../time/calendar';
+import { dateAt, offsetAt, startOfDate } from '../time/calendar';
 
 /** A date of which the app knows nothing starts from 0, with no streak. */
 export function widgetOn(
@@ -17,5 +17,12 @@ export function widgetOn(
 /** What a widget shows at any instant. */
 export function widgetAt(facts: WidgetFacts, { now, zone }: LocalTime): WidgetFigures {
   const date = dateAt(now, zone);
-  return { ...widgetOn(facts, date), countedAt: Math.max(facts.readAt, startOfDate(date, zone)) };
+  const figures = widgetOn(facts, date);
+  // A flight that the app has not seen may put steps on a day that had ended.
+  const hasFlown = offsetAt(now, zone) !== offsetAt(now, facts.zone);
+  return {
+    ...figures,
+    streak: hasFlown ? null : figures.streak,
+    countedAt: Math.max(facts.readAt, startOfDate(date, zone)),
+  };
 }

@@ -17,12 +17,13 @@ export interface Entry {
 
 function counted(page: DayPage, day: TimeRange, time: LocalTime, pedometer: ExtensionPedometer) {
   const shift = offsetAt(time.now, time.zone) - offsetAt(time.now, page.zone);
+  const shown = shift === 0 ? page : { ...page, streak: undefined };
   const from = Math.max(day.from, day.from + shift, page.countsFrom);
   const to = Math.min(time.now, day.to + shift);
   const steps = from < to ? pedometer.countSteps({ from, to }) : null;
   return steps !== null && steps >= page.steps
-    ? { ...page, steps, countedAt: Math.max(page.countedAt, to) }
-    : { ...page, countedAt: Math.max(page.countedAt, day.from) };
+    ? { ...shown, steps, countedAt: Math.max(page.countedAt, to) }
+    : { ...shown, countedAt: Math.max(page.countedAt, day.from) };
 }
 
 export function entriesFromNow(pages: Page[], time: LocalTime, pedometer: ExtensionPedometer) {

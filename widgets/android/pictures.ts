@@ -72,10 +72,10 @@ export function scenePicture(
   const top = size.height - layout.height;
   const horizon = (top + layout.height * 0.6) / size.height;
   const { sky, light } = HOURS[scheme][phase];
-  const season = seasonOn(date, phoneRegion());
+  const lighting = { season: seasonOn(date, phoneRegion()), scheme, daylight: light };
   const shapes = [
     ...horizonShapes({ scheme, phase, finished: 0 }, layout),
-    ...stillScene({ xp, look, hasCompany: isMet, season, scheme, daylight: light }, layout),
+    ...stillScene({ xp, look, hasCompany: isMet, isMiniature: true, ...lighting }, layout),
   ];
   return svgOf(
     frameOf(size),

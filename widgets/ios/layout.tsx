@@ -101,7 +101,7 @@ export function layout(page: Page, environment: WidgetEnvironment) {
         modifiers={[
           frame({ width: size, height: size }),
           accessibilityElement('ignore'),
-          accessibilityLabel(day.spoken.replace('{steps}', stepsOf(day))),
+          accessibilityLabel((day.streak ?? day).spoken.replace('{steps}', stepsOf(day))),
         ]}
       >
         {isInColour ? lap(1, colours.groove) : lap(1, colours.ink, 0.25)}
@@ -149,11 +149,20 @@ export function layout(page: Page, environment: WidgetEnvironment) {
         <Image
           systemName="flame.fill"
           size={12}
-          color={day.streak.days > 0 ? colours.flame : colours.quiet}
+          color={isInColour && day.streak.days > 0 ? colours.flame : colours.quiet}
         />
         <Text modifiers={type(13, 'bold')}>{day.streak[length]}</Text>
       </HStack>
     );
+
+  const walker = (size: number) => (
+    <Image
+      systemName="figure.walk"
+      size={size}
+      color={isInColour ? colours.green : colours.ink}
+      modifiers={[accessibilityHidden(true)]}
+    />
+  );
 
   const dial = (day: DayPage, hasStreak: boolean) => (
     <VStack spacing={5} modifiers={[padding({ horizontal: 13, top: 5 })]}>
@@ -178,22 +187,36 @@ export function layout(page: Page, environment: WidgetEnvironment) {
       />
     );
     return (
-      <ZStack modifiers={[fill('bottom'), background(downwards(paints.sky)), clipped()]}>
+      <ZStack
+        alignment="bottom"
+        modifiers={[fill('bottom'), background(downwards(paints.sky)), clipped()]}
+      >
         {hill(paints.far, 230, 55, 76)}
         {hill(paints.middle, 270, -65, 61)}
         {hill(paints.near, 420, 45, 42)}
         {hill(paints.trail, 560, -30, 22)}
         {hill(paints.ground, 560, -36, 13)}
+        {day.stones.map((stone, index) => (
+          <Ellipse
+            key={index}
+            modifiers={[
+              foregroundStyle(downwards(stone)),
+              frame({ width: 50 - 7 * index, height: 18 - 1.3 * index }),
+              rotationEffect(index % 2 ? 5 : -3),
+              offset({ x: 42 + (index % 2) * 2, y: -24 - index * (13.5 - index / 2) }),
+            ]}
+          />
+        ))}
       </ZStack>
     );
   }
 
   function showDay(day: DayPage) {
-    if (family === 'accessoryCircular') return ring(day, 58, [steps(day, 14), time(day, 8)]);
+    if (family === 'accessoryCircular') return ring(day, 64, [steps(day, 15), time(day, 9)]);
     if (family === 'accessoryRectangular') {
       return (
         <HStack spacing={8} modifiers={[fill('leading')]}>
-          {ring(day, 50, streak(day, 'short'))}
+          {ring(day, 50, streak(day, 'short') ?? walker(18))}
           <VStack spacing={0} alignment="leading">
             <VStack spacing={0} alignment="leading" modifiers={[accessibilityHidden(true)]}>
               {steps(day, 20)}
@@ -206,7 +229,7 @@ export function layout(page: Page, environment: WidgetEnvironment) {
     }
     if (family === 'systemSmall') return dial(day, !!day.streak);
     return (
-      <HStack spacing={0}>
+      <HStack spacing={0} modifiers={[fill('center')]}>
         <ZStack modifiers={[frame({ width: 144 })]}>{dial(day, false)}</ZStack>
         <ZStack modifiers={[fill('center')]}>
           {isInColour && land(day)}
@@ -227,16 +250,10 @@ export function layout(page: Page, environment: WidgetEnvironment) {
     const isRound = family === 'accessoryCircular';
     const isOnLockScreen = isRound || family === 'accessoryRectangular';
     return (
-      <ZStack>
+      <ZStack modifiers={[fill('center')]}>
         {isRound && <AccessoryWidgetBackground />}
         <VStack spacing={isRound ? 1 : 10} modifiers={[padding({ all: isOnLockScreen ? 6 : 14 })]}>
-          {family !== 'accessoryRectangular' && (
-            <Image
-              systemName="figure.walk"
-              size={isRound ? 18 : 36}
-              color={isInColour ? colours.green : colours.ink}
-            />
-          )}
+          {family !== 'accessoryRectangular' && walker(isRound ? 18 : 36)}
           <Text modifiers={isRound ? type(10, 'bold') : type(14, 'bold', 3)}>
             {isRound ? shown.briefNotice : shown.notice}
           </Text>

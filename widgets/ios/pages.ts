@@ -1,14 +1,16 @@
 import { LEAST_GAP } from '@/components/home/ringShape';
 import { landColours } from '@/components/scene/stillScene';
-import { rankOf } from '@/game/climb/levels';
+import { BANDS, LEVELS_PER_BAND } from '@/config/ranks';
+import { levelAt, rankOf } from '@/game/climb/levels';
 import { EVERY_DATE, datesFrom } from '@/game/time/calendar';
 import { placeAt } from '@/game/trail/places';
 import { seasonOn } from '@/game/trail/seasons';
 import { widgetOn } from '@/game/widget/widgetAt';
 import { phoneRegion } from '@/services/region';
+import { BAND_STYLES } from '@/styles/bands';
 import { HOURS } from '@/styles/skies';
 import type { Theme } from '@/styles/theme';
-import { widgetColours, type WidgetColours } from '@/styles/widgets';
+import { inBothSchemes, widgetColours, type WidgetColours } from '@/styles/widgets';
 import type { DateKey } from '@/types/time';
 import type { WidgetContent, WidgetFacts, WidgetFigures, WidgetNotice } from '@/types/widget';
 import { formatDays, formatNumber, formatWeekday } from '@/utils/format';
@@ -39,13 +41,16 @@ export interface DayPage
     Pick<WidgetFacts, 'zone' | 'countsFrom'> {
   ofGoal: string;
   rank: string;
-  streak?: { days: number; short: string; long: string };
+  /** The extension takes it out after a flight. Its `spoken` is the whole label. */
+  streak?: { days: number; short: string; long: string; spoken: string };
   /** With "{steps}" in place of the figure. */
   spoken: string;
   numberLocale: string;
   /** From Sunday. */
   weekdays: string[];
   leastGap: number;
+  /** A gradient for each band that the walker has reached, from the ground up. */
+  stones: string[][];
   land: BySchemes<ReturnType<typeof landColours> & { sky: string[] }>;
 }
 
@@ -53,15 +58,10 @@ export type Page = NoticePage | DayPage;
 
 const A_SUNDAY = '2023-01-01';
 
-const bySchemes = <Value>(of: (scheme: Theme['scheme']) => Value) => ({
-  light: of('light'),
-  dark: of('dark'),
-});
-
 const noticePage = (notice: WidgetNotice): NoticePage => ({
   page: 'denied',
   link: HOME_LINK,
-  colours: bySchemes(widgetColours),
+  colours: inBothSchemes(widgetColours),
   notice: NOTICES[notice],
   briefNotice: describeBriefNotice(),
 });
@@ -79,7 +79,10 @@ export function pagesOf(content: WidgetContent, today: DateKey): Page[] {
     numberLocale: new Intl.NumberFormat().resolvedOptions().locale,
     weekdays: datesFrom(A_SUNDAY, 7).map((date) => formatWeekday(date)),
     leastGap: LEAST_GAP,
-    land: bySchemes((scheme) => {
+    stones: BANDS.slice(0, Math.ceil(levelAt(content.xp) / LEVELS_PER_BAND)).map(
+      (band) => BAND_STYLES[band].bar,
+    ),
+    land: inBothSchemes((scheme) => {
       const { sky, light } = HOURS[scheme].day;
       const lighting = { season, scheme, daylight: light };
       return { sky: [...sky], ...landColours(placeAt(content.xp).land, lighting) };
@@ -98,8 +101,15 @@ export function pagesOf(content: WidgetContent, today: DateKey): Page[] {
       countedAt,
       ofGoal: describeGoal(goal),
       rank: rankOf(figures.level).rankName,
-      spoken: speakDay(figures, '{steps}'),
-      ...(days !== null && { streak: { days, short: formatNumber(days), long: formatDays(days) } }),
+      spoken: speakDay({ ...figures, streak: null }, '{steps}'),
+      ...(days !== null && {
+        streak: {
+          days,
+          short: formatNumber(days),
+          long: formatDays(days),
+          spoken: speakDay(figures, '{steps}'),
+        },
+      }),
     };
   };
 

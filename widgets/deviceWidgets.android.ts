@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { TurboModuleRegistry } from 'react-native';
 import {
   registerWidgetTaskHandler,
@@ -7,19 +8,17 @@ import {
 } from 'react-native-android-widget';
 
 import type { Widgets } from '@/services/widgets';
+import { inBothSchemes } from '@/styles/widgets';
 
 import { StepsWidget } from './android/StepsWidget';
 import names from './names.json';
 
 const androidWidgets: Widgets = {
   async show(content, time) {
-    function renderWidget({ width, height }: WidgetInfo) {
-      const props = { content, time, width, height };
-      return {
-        light: <StepsWidget {...props} scheme="light" />,
-        dark: <StepsWidget {...props} scheme="dark" />,
-      };
-    }
+    const renderWidget = ({ width, height }: WidgetInfo) =>
+      inBothSchemes((scheme) =>
+        createElement(StepsWidget, { content, time, width, height, scheme }),
+      );
     await Promise.all(
       Object.values(names.android).map((widgetName) =>
         requestWidgetUpdate({ widgetName, renderWidget }),
