@@ -64,6 +64,12 @@ test('the pictures in Android’s list of widgets', async ({ app, page }, { proj
     .id('widgets')
     .getByText(/[a-z]/)
     .or(page.getByLabel('Update now'))
+    .or(
+      app
+        .id('widgets')
+        .getByText(/days?$/)
+        .locator('..'),
+    )
     .evaluateAll((all) => all.forEach((each) => (each.style.display = 'none')));
   for (const [index, size] of ['wide', 'small'].entries()) {
     await page

@@ -71,7 +71,7 @@ const LONE_WORDS = [
 module.exports = [
   {
     files: ['*/**/*.{ts,tsx}'],
-    ignores: ['test/**', 'dev/**', 'components/importing/**'],
+    ignores: ['test/**', 'dev/**'],
     plugins: { lingui },
     rules: {
       'lingui/t-call-in-function': 'error',

@@ -30,6 +30,23 @@ test('each phone gets only its own Health library, and neither the QR library’
   expect(bundledPackages().filter((folder) => folder.endsWith('/css-tree'))).toEqual([]);
 });
 
+test('each phone’s bundle has its own widgets alone', () => {
+  const partsOf = (platform) => {
+    const pattern =
+      /widgets\/(android|ios)|deviceWidgets[.\w]+|android-widget|expo-widgets|@expo\/ui/;
+    return [
+      ...new Set(bundledSources(platform).flatMap((path) => pattern.exec(path)?.[0] ?? [])),
+    ].sort();
+  };
+  expect(partsOf('android')).toEqual([
+    'android-widget',
+    'deviceWidgets.android.ts',
+    'widgets/android',
+  ]);
+  expect(partsOf('ios')).toEqual(['deviceWidgets.ios.ts', 'expo-widgets', 'widgets/ios']);
+  expect(partsOf('web')).toEqual(['deviceWidgets.ts']);
+});
+
 test('About lists every package that ships (`npm run licences` updates it)', () => {
   const listed = licences.flatMap(({ works }) => works.map((work) => work.split('\n')[0]));
   const shipped = bundledPackages().map((folder) => folder.split('node_modules/').at(-1));

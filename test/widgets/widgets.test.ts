@@ -139,6 +139,18 @@ describe.each(WITH_HISTORY)('%s', (kind) => {
       expect(await phone.tapWidget()).toEqual({ widget: 700, home: 700 });
     });
 
+    test('west, with a night walk that becomes yesterday’s, shows no lost streak', async () => {
+      const phone = await afterEvening();
+      await phone.relaunch('2026-06-03 01:30');
+      await phone.leave();
+      expect(phone.widget.streak).toBe(0);
+      await phone.walk(9000);
+      phone.zone = 'America/Los_Angeles';
+      await phone.updateWidget('2026-06-03 00:30');
+      expect(phone.widget.streak).toBe(kind === 'ios' ? null : 2);
+      expect(phone.host.read().spoken).not.toContain('0 days');
+    });
+
     test('west into yesterday shows that day again, and the later one when it comes', async () => {
       const phone = await afterEvening(5000);
       await phone.waitUntil('2026-06-02 06:00');
@@ -293,7 +305,7 @@ describe.each(WITH_HISTORY)('%s', (kind) => {
         }
       },
     );
-    await fc.assert(lives, { numRuns: Number(process.env.LIVES ?? 15), seed: 1 });
+    await fc.assert(lives, { numRuns: Number(process.env.WIDGET_LIVES ?? 15), seed: 1 });
   });
 });
 

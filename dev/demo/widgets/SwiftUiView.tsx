@@ -37,7 +37,7 @@ function boxOf({ type, props }: SwiftView, has: Record<string, any>): CSSPropert
     gap: props.spacing,
     justifyContent: place,
     justifyItems: 'center',
-    alignItems: type === 'ZStack' ? place : (PLACES[props.alignment] ?? 'center'),
+    alignItems: PLACES[props.alignment] ?? 'center',
     width: frame.width ?? full,
     height: frame.height ?? full,
     minWidth: 0,
