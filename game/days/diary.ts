@@ -94,7 +94,7 @@ export function addToDiary(walker: Walker, source: DiarySource, days: readonly D
  * Either side's removals take out only the batches that it had. Those by 1.1 name none, so they
  * stand for all from before them, except what this phone has imported since `installedAt`.
  */
-export function joinDiaries(own: Diary, restored: Diary, installedAt: Instant = 0): Diary {
+export function joinDiaries(own: Diary, restored: Diary, installedAt: Instant): Diary {
   const [here, there] = [byKey(own), byKey(restored)];
   const marks = [...(own.removed ?? []), ...(restored.removed ?? [])];
   const removed = new Map(marks.map((mark) => [keyOf(mark), mark]));
