@@ -38,6 +38,7 @@ for (const { name, license, text } of [
   ...bundledPackages().map(packageIn),
   font('Karantina'),
   font('Space Mono'),
+  { name: 'Ionicons', license: 'MIT', text: read('assets/fonts/Ionicons-LICENSE.txt') },
 ]) {
   const entry = licences.get(license) ?? { name: license, works: [], text: '' };
   const start = Math.max(0, text.search(TERMS_START));
