@@ -1,4 +1,4 @@
-import type { DateKey, LocalTime, TimeRange } from '@/types/time';
+import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { noteAdvance, noteFall } from './falls';
@@ -10,7 +10,7 @@ import { withSettings } from '../days/day';
 import { daysOf, pastDaysOf, withOpenDate } from '../days/pastDays';
 import { rewindBoosts } from '../rewards/boost';
 import { dateAt } from '../time/calendar';
-import { holdsInstant } from '../time/ranges';
+import { holdsInstant, joined } from '../time/ranges';
 
 /** Makes the date that the phone shows the open one, be it later or earlier. */
 function openDate(before: Walker, date: DateKey): Walker {
@@ -28,14 +28,17 @@ function openDate(before: Walker, date: DateKey): Walker {
   return noteUnreadTime({ ...walker, today }, { first: before.today.date, last: date });
 }
 
-/** Time that a wrong clock has `read` before keeps the zone by which its steps were filed. */
-function followZone(walker: Walker, read: TimeRange[], last: LocalTime, time: LocalTime): Walker {
-  const [{ zones }, { now, zone }] = [walker.timeline, time];
+/** Time that a wrong clock has shown `before` keeps the zone by which its steps were filed. */
+function followZone(walker: Walker, before: Walker, time: LocalTime): Walker {
+  const [{ zones, read }, { now, zone }] = [before.timeline, time];
+  const last = { now: before.ledger.seenAt, zone: before.ledger.zone };
   const excused = last.zone === zone ? walker : excuseTravel(walker, last, time);
-  if (zoneAt(zones, now) === zone || read.some((range) => holdsInstant(range, now))) return excused;
-  const from = Math.max(last.now, read.findLast(({ to }) => to <= now)?.to ?? 0);
+  if (zoneAt(zones, now) === zone) return excused;
+  const filed = joined([...read, { from: before.ledger.readAt, to: last.now }]);
+  if (filed.some((range) => holdsInstant(range, now))) return excused;
+  const from = Math.max(last.now, filed.findLast(({ to }) => to <= now)?.to ?? 0);
   const moved = logMove(excused, { from, to: now }, zone);
-  return withTimeline(moved, { zones: spliceZones(zones, read, moved.timeline.zones) });
+  return withTimeline(moved, { zones: spliceZones(zones, filed, moved.timeline.zones) });
 }
 
 /** Brings the walker to what the clock shows, forward or back. It reads no steps, so it never waits. */
@@ -51,5 +54,5 @@ export function followClock(before: Walker, time: LocalTime): Walker {
   if (date !== walker.today.date) walker = openDate(walker, date);
   if (now <= last.now - DISRUPTION) walker = noteFall(walker, last.now);
   else if (walker.timeline.falls.length > 0) walker = noteAdvance(walker, last.now);
-  return followZone(walker, before.timeline.read, last, time);
+  return followZone(walker, before, time);
 }

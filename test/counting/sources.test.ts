@@ -202,6 +202,16 @@ describe('a walk counts once', () => {
     expect(phone.stepsByDate).toEqual({ '06-01': 9000, '06-03': 9000 });
   });
 
+  test('though only the live sensor had it when both the zone and the year changed', async () => {
+    const phone = await walkerUntil(1);
+    await phone.walk(300);
+    phone.kill();
+    phone.zone = 'America/New_York';
+    phone.setClock('2025-06-01 18:00');
+    await phone.open();
+    expect(phone.game.lifetime.steps).toBe(9300);
+  });
+
   test('for XP too, when recorded points cross both the start of a boost and the hour', async () => {
     const phone = await new TestPhone('android').onboard();
     const from = phone.instant('2026-06-01 10:42');
