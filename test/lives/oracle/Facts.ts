@@ -147,11 +147,8 @@ export class Facts {
 
   restore(backup) {
     const saved = backup.lastLook;
-    const isCovered = this.stretches.some(
-      ({ first, next }) => first.at <= saved.at && saved.at <= next.at,
-    );
     const later = this.looks.filter(({ at }) => at > saved.at);
-    if (!isCovered) this.addStretch(saved, later.reduce(earlier));
+    if (saved.at < this.firstLook.at) this.addStretch(saved, later.reduce(earlier));
     const isAnotherInstall = backup.firstLook !== this.firstLook;
     const didOverlap = saved.at > this.firstLook.at || dateOf(saved) >= dateOf(this.firstLook);
     if (isAnotherInstall && didOverlap)

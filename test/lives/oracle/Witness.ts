@@ -130,6 +130,7 @@ export class Witness {
   }
 
   restores(backup) {
+    this.phone.noteRestart?.();
     if (this.morning && backup.start < this.facts.start) {
       this.facts.markUnread(this.morning, true);
       this.morning = null;

@@ -81,13 +81,14 @@ export class HistorySource extends PhoneSource {
     const { facts, now, recordsFrom } = this;
     this.recordingSince = recordsFrom;
     this.hasAnswered = !fault;
-    if (fault) return void (this.failedAt ??= isOnScreen ? now : null);
-    if (recordsFrom === Infinity && this.failedAt && isOnScreen) {
+    const isStopped = recordsFrom === Infinity;
+    if (isStopped && this.failedAt && isOnScreen) {
       this.tellLump(this.failedAt, now, 'counterStandsIn');
       facts.markRead({ from: this.failedAt.shown, to: now.shown }, false);
     }
+    if (fault) return void (this.failedAt ??= isOnScreen ? now : null);
     // A wake leaves a stopped recorder alone, as the counter does not answer in it.
-    if (isOnScreen || recordsFrom < Infinity) this.failedAt = null;
+    if (isOnScreen || !isStopped) this.failedAt = null;
 
     const [memory, point] = kind === 'ios' ? [7 * DAY, 0] : [10 * DAY, pointGrid.length];
     const asked = this.asked(2 * DAY);
@@ -112,7 +113,7 @@ export class HistorySource extends PhoneSource {
       });
     }
 
-    if (recordsFrom === Infinity) return void (this.readAt = now.shown);
+    if (isStopped) return void (this.readAt = now.shown);
     const byAnyClock = [this.restartedAt, recordsFrom, recordsFrom + now.shown - now.at];
     const oldest = Math.max(now.shown - memory, Math.min(...byAnyClock));
     const since = (from) => ({ from: Math.max(from, oldest), to: now.shown });
@@ -130,10 +131,12 @@ export class HistorySource extends PhoneSource {
   noteRestart() {
     const { recordingSince, recordsFrom, now } = this;
     if (recordingSince === recordsFrom) return;
+    this.recordingSince = recordsFrom;
+    const startedAt = Math.min(recordingSince, this.restartedAt);
     this.restartedAt = now.shown;
     if (recordingSince === Infinity) return;
     const lastStep = this.minutes.findLast(({ at }) => at < now.at - HOUR);
-    const from = Math.max(Math.min(lastStep?.at ?? 0, lastStep?.shown ?? 0), recordingSince);
+    const from = Math.max(Math.min(lastStep?.at ?? 0, lastStep?.shown ?? 0), startedAt);
     this.facts.markUnread({ from, to: now.shown }, false);
   }
 }
@@ -150,7 +153,9 @@ export class CounterSource extends PhoneSource {
     const [earliest, latest] = this.lastRead;
     const hasRebooted = boot.count > 1 && boot.at - clockError > latest.at;
     const booted = { at: boot.at - clockError, shown: boot.at, zone: latest.zone };
-    const [from, fromAtLatest] = hasRebooted ? [booted, booted] : [earliest, latest];
+    const [from, fromAtLatest] = hasRebooted
+      ? [booted, { ...booted, shown: Math.max(booted.shown, latest.shown) }]
+      : [earliest, latest];
 
     this.tellLump(from, fromAtLatest);
     const starts = [from.shown, now.shown - (now.at - from.at)];
