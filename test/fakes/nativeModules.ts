@@ -103,6 +103,8 @@ export function installNativeModules() {
     forwarding(() => ({ __esModule: true, ...native.notifications.module })),
   );
   installHealth();
+  // A test that wants widgets loads that phone's adapter by its own name.
+  jest.doMock('@/widgets/deviceWidgets', () => jest.requireActual('@/widgets/noWidgets'));
   NativeModules.RNCAsyncStorage = {
     multiGet: (keys, done) =>
       answer(Promise.all(keys.map(async (key) => [key, await native.storage.get(key)])), done),

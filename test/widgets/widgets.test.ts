@@ -16,8 +16,6 @@ jest.mock('react-native-reanimated', () => mockScreenPart());
 jest.mock('react-native-svg', () => mockScreenPart());
 jest.mock('@react-navigation/native', () => mockScreenPart());
 jest.mock('@/hooks/common/useEngine', () => mockScreenPart());
-// Each phone's adapter is loaded by its own name.
-jest.mock('@/widgets/deviceWidgets', () => ({}));
 
 const NOT_SET_UP = 'Open Cairnstep to start counting';
 const NO_ACCESS = 'Open Cairnstep to allow motion access';

@@ -11,8 +11,10 @@ import { describeGoal, speakCountedAt, speakRefresh } from '../words';
 
 const FOOT = 32;
 const MARGIN = 13;
-/** With less width than this, the streak and the time leave no room for the arrow. */
-const ROOMY = 150;
+
+/** About how wide the streak and the time are with their icons. Text cannot be measured here. */
+const footWidth = (streak: string, time: string) =>
+  2 * MARGIN + 40 + 7.3 * streak.length + 6 * time.length;
 
 interface DialProps extends Size {
   figures: WidgetFigures;
@@ -27,9 +29,10 @@ export function Dial({ figures, countedAt, colours, hasStreak, width, height }: 
   const square = { width: ring, height: ring };
   const steps = formatNumber(figures.steps);
   const streak = hasStreak ? figures.streak : null;
-  const isTight = streak !== null && width < ROOMY;
-  const timeWidth = streak === null ? width : width - TOUCH + (isTight ? 6 : 0);
-  const margin = isTight ? 9 : MARGIN;
+  const scale =
+    streak === null ? 1 : Math.min(1, width / footWidth(formatNumber(streak), countedAt));
+  const timeWidth = streak === null ? width : width - TOUCH * scale;
+  const margin = MARGIN * scale;
   return (
     <OverlapWidget style={{ width, height }}>
       <OverlapWidget
@@ -66,7 +69,7 @@ export function Dial({ figures, countedAt, colours, hasStreak, width, height }: 
             justifyContent: 'center',
           }}
         >
-          <Streak days={streak} format={formatNumber} size={isTight ? 10 : 13} colours={colours} />
+          <Streak days={streak} format={formatNumber} size={13 * scale} colours={colours} />
         </FlexWidget>
       )}
       <FlexWidget
@@ -84,17 +87,15 @@ export function Dial({ figures, countedAt, colours, hasStreak, width, height }: 
           justifyContent: streak === null ? 'center' : 'flex-end',
         }}
       >
-        {!isTight && (
-          <SvgWidget
-            svg={refreshPicture(colours.quiet)}
-            style={{ width: 11, height: 11, marginRight: 3 }}
-          />
-        )}
+        <SvgWidget
+          svg={refreshPicture(colours.quiet)}
+          style={{ width: 11 * scale, height: 11 * scale, marginRight: 3 * scale }}
+        />
         <TextWidget
           text={countedAt}
           maxLines={1}
           allowFontScaling={false}
-          style={{ fontSize: isTight ? 9 : 11, color: colours.quiet }}
+          style={{ fontSize: 11 * scale, color: colours.quiet }}
         />
       </FlexWidget>
     </OverlapWidget>

@@ -15,6 +15,7 @@ import { phoneState } from '../demoPhone';
 
 const WIDE = { width: 338, height: 158 };
 const SMALL = { width: 158, height: 158 };
+const SMALLEST = { width: 110, height: 110 };
 const FAMILIES = {
   systemMedium: WIDE,
   accessoryCircular: { width: 72, height: 72 },
@@ -58,7 +59,7 @@ export function Widgets() {
         {model === 'iphone' ? (
           <IosWidgets scheme={scheme} />
         ) : (
-          [WIDE, SMALL].map((size) => (
+          [WIDE, SMALL, SMALLEST].map((size) => (
             <AndroidView
               key={size.width}
               widget={<StepsWidget {...size} content={widget} time={phoneTime()} scheme={scheme} />}
