@@ -96,7 +96,7 @@ export function DayNotes({ day: { outcome, unread, source, record } }: DayNotesP
         <Banner
           tint="card"
           icon="play-skip-forward"
-          title={t`Passed over`}
+          title={t({ message: 'Passed over', context: 'one day' })}
           text={joinSentences([
             PASS_OVERS[passOver],
             t`A streak goes on across up to seven such days in a row.`,

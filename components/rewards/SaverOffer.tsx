@@ -27,7 +27,11 @@ export function SaverOffer(banner: SaverOfferProps) {
 
   const days = formatDays(streak);
   const button = {
-    label: t({ message: 'Keep it', comment: 'Plays an ad that keeps the streak. Very short.' }),
+    label: t({
+      message: 'Keep it',
+      context: 'streak',
+      comment: 'Plays an ad that keeps the streak. Very short.',
+    }),
     onPress: rewards.saveStreak,
     testID: 'saver-button',
   };
