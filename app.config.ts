@@ -4,6 +4,7 @@ import {
   withEntitlementsPlist,
   withGradleProperties,
   withInfoPlist,
+  withXcodeProject,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
@@ -121,4 +122,13 @@ const withRoomForHistory: ConfigPlugin = (base) =>
     return config;
   });
 
-export default (): ExpoConfig => withoutPush(withoutBackgroundFetch(withRoomForHistory(app)));
+// Unless it is asked for a source map, Xcode's script leaves Hermes's debug tables in the bytecode.
+const withoutDebugTables: ConfigPlugin = (base) =>
+  withXcodeProject(base, (config) => {
+    const outsideTheApp = '"$(DERIVED_FILE_DIR)/main.jsbundle.map"';
+    config.modResults.addBuildProperty('SOURCEMAP_FILE', outsideTheApp, 'Release');
+    return config;
+  });
+
+export default (): ExpoConfig =>
+  withoutPush(withoutBackgroundFetch(withoutDebugTables(withRoomForHistory(app))));

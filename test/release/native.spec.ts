@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
-import { autolinking, nativeConfig } from './nativeProject';
+import { autolinking, nativeConfig, prebuild } from './nativeProject';
 
 const schedulerSource = (path) => readFileSync(`node_modules/expo-background-task/${path}`, 'utf8');
 
@@ -34,6 +34,23 @@ for (const platform of ['android', 'apple']) {
     expect(configuration.buildFromSource).toContain('expo-background-task');
   });
 }
+
+test('the runtime of a wake is not destroyed under an app that is opening', () => {
+  const kotlin = readFileSync(
+    'node_modules/expo-modules-core/android/src/main/java/expo/modules/adapters/react/apploader/RNHeadlessAppLoader.kt',
+    'utf8',
+  );
+  expect(kotlin).toMatch(/BEFORE_CREATE && !isOpening\) \{\s+reactHost\.destroy/);
+});
+
+test('an iOS release writes a source map outside the app, which strips its debug tables', () => {
+  const folder = prebuild(test.info().outputPath());
+  const project = readFileSync(`${folder}/ios/Cairnstep.xcodeproj/project.pbxproj`, 'utf8');
+  const [, settings] = /(INFOPLIST_FILE = Cairnstep\/[^}]*)\};\s+name = Release;/.exec(project);
+  expect(settings).toContain('SOURCEMAP_FILE = "$(DERIVED_FILE_DIR)/main.jsbundle.map";');
+  const script = readFileSync('node_modules/react-native/scripts/react-native-xcode.sh', 'utf8');
+  expect(script).toMatch(/-z "\$SOURCEMAP_FILE" \]\]; then\s+EMIT_SOURCEMAP=true/);
+});
 
 test('Android’s storage has room for 20 MB', () => {
   expect(nativeConfig()._internal.modResults.android.gradleProperties).toContainEqual({
