@@ -43,7 +43,7 @@ const PLATFORM = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/', 'locales/compiled/'] },
+  { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/', '*/compiled/'] },
   expoConfig,
   textRules,
   {

@@ -1,9 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const { compileCatalogs } = require('./locales/build/catalogs');
+const { pickValibot } = require('./plugins/pickValibot');
 
 // Every bundle starts here, also those that Gradle and Xcode ask for.
 compileCatalogs();
+pickValibot();
 
 const config = getDefaultConfig(__dirname);
 
@@ -23,6 +25,7 @@ const standIns = {
 }[process.env.CAIRNSTEP_PHONE];
 
 const swaps = {
+  valibot: '@/repositories/compiled/valibot',
   ...standIns,
   ...(process.env.CAIRNSTEP_WIDGETS === 'off' && {
     '@/widgets/deviceWidgets': '@/widgets/noWidgets',

@@ -1,12 +1,13 @@
 import { i18n } from '@lingui/core';
 
-import { messages as de } from './compiled/de';
-import { messages as en } from './compiled/en';
-import { messages as es } from './compiled/es';
-import { messages as fr } from './compiled/fr';
-import { messages as ja } from './compiled/ja';
-import { messages as ko } from './compiled/ko';
-import { messages as pt } from './compiled/pt';
+import { list as de } from './compiled/de';
+import { list as en } from './compiled/en';
+import { list as es } from './compiled/es';
+import { list as fr } from './compiled/fr';
+import { list as ids } from './compiled/ids';
+import { list as ja } from './compiled/ja';
+import { list as ko } from './compiled/ko';
+import { list as pt } from './compiled/pt';
 
 import './fullStops';
 import './pluralRules';
@@ -45,7 +46,11 @@ export function chooseLanguage(locales: readonly string[]) {
   const listed = locales.map((locale) => locale.split('-')[0]).find(isLanguage);
   const language = listed ?? 'en';
   choice = { language, isFallback: !listed, key };
-  i18n.loadAndActivate({ locale: language, messages: CATALOGS[language]() });
+  const messages = CATALOGS[language]().map((message, place) => [
+    ids[place],
+    typeof message === 'string' ? [message] : message,
+  ]);
+  i18n.loadAndActivate({ locale: language, messages: Object.fromEntries(messages) });
 }
 
 /** Returns the way to stop listening. */

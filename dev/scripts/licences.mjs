@@ -33,7 +33,8 @@ const licences = new Map();
 for (const { name, license, text } of [
   packageIn('.'),
   starData,
-  // Its rules reach the bundles by way of locales/compiled/.
+  // These reach the bundles by way of the compiled/ folders.
+  packageIn('node_modules/valibot'),
   packageIn('node_modules/make-plural'),
   ...bundledPackages().map(packageIn),
   font('Karantina'),

@@ -46,16 +46,26 @@ const translationsOf = (texts) =>
 /** Expo's `locales` setting. */
 const iosLocalesOf = (texts) => mapValues(translationsOf(texts), (ios) => ({ ios }));
 
-function compileCatalog(language, template) {
-  const { createCompilationErrorMessage, createCompiledCatalog } = require('@lingui/cli/api');
-  const messages = Object.entries({ ...template, ...readCatalog(language) }).map(
-    ([id, { translation, message }]) => [id, translation || message || id],
-  );
-  const { source, errors } = createCompiledCatalog(language, Object.fromEntries(messages), {
-    namespace: 'ts',
+const escape = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** Hermes gives a string two bytes a character unless all of it is ASCII, so few others are escaped. */
+function writeCompiled(name, type, list) {
+  const json = JSON.stringify(list);
+  const ascii = json.replace(/[^ -~]/g, escape);
+  const text = JSON.stringify(ascii.length < 2 * json.length ? ascii : json);
+  const source = `export const list: ${type}[] = JSON.parse(${text});\n`;
+  writeFileSync(inLocales(`compiled/${name}.ts`), source);
+}
+
+/** A catalog is the list of its messages, in the order of the ids that all languages share. */
+function compileCatalog(language, english) {
+  const { compileMessageOrThrow } = require('@lingui/message-utils/compileMessage');
+  const catalog = readCatalog(language);
+  const messages = Object.entries(english).map(([id, { message }]) => {
+    const tokens = compileMessageOrThrow(catalog[id]?.translation || message || id);
+    return tokens.length === 1 && typeof tokens[0] === 'string' ? tokens[0] : tokens;
   });
-  if (errors.length > 0) throw new Error(createCompilationErrorMessage(language, errors));
-  writeFileSync(inLocales(`compiled/${language}.ts`), source);
+  writeCompiled(language, "import('@lingui/core').Messages[string]", messages);
 }
 
 /** Metro would bundle the rules of all of make-plural's two hundred languages. */
@@ -76,8 +86,9 @@ function compileCatalogs() {
   const sources = [...LANGUAGES.map(pathOf), TEMPLATE, inLocales('languages.json')];
   if (sources.every((source) => changedAt(source) < changedAt(PLURALS))) return;
   mkdirSync(dirname(PLURALS), { recursive: true });
-  const template = readTemplate();
-  for (const language of LANGUAGES) compileCatalog(language, template);
+  const english = { ...readTemplate(), ...readCatalog('en') };
+  writeCompiled('ids', 'string', Object.keys(english));
+  for (const language of LANGUAGES) compileCatalog(language, english);
   pickPlurals();
 }
 

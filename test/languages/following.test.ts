@@ -3,11 +3,11 @@ import * as localization from 'expo-localization';
 
 import { useFollowPhoneLanguage } from '@/hooks/common/useLanguage';
 import { activateLanguage } from '@/locales/activate';
-import { messages } from '@/locales/compiled/de';
+import { list } from '@/locales/compiled/de';
 
 import { TestPhone, settle } from '../support/TestPhone';
 
-for (const id of Object.keys(messages)) messages[id] = ['Auf Deutsch'];
+list.fill('Auf Deutsch');
 
 function setLanguage(languageCode) {
   const locales = [{ languageCode, regionCode: 'US' }];

@@ -7,12 +7,12 @@ import { test } from '../browser/inLanguage';
 
 test.use(SMALL_PHONE);
 
-/** Runs in the page. A compiled catalog is one text to parse, and each has the stars' names. */
+/** Runs in the page. A compiled catalog is one text to parse, and each names the app. */
 function countCatalogs() {
   const { parse } = JSON;
   window.catalogs = 0;
   JSON.parse = (text, reviver) => {
-    if (String(text).includes('"Vega":')) window.catalogs += 1;
+    if (String(text).startsWith('[') && String(text).includes('Cairnstep')) window.catalogs += 1;
     return parse(text, reviver);
   };
 }
