@@ -5,6 +5,7 @@ import glyphs from '@/assets/fonts/Ionicons-Subset.json';
 import { useTheme } from '@/hooks/common/useTheme';
 import { FONTS } from '@/styles/typography';
 import { isMirrored } from '@/utils/isMirrored';
+import { succeeds } from '@/utils/result';
 
 import type { Tone } from './AppText';
 
@@ -12,6 +13,8 @@ import type { Tone } from './AppText';
 export type IconName = keyof typeof glyphs;
 
 const Ionicons = createIconSet(glyphs, 'ionicons', FONTS.ionicons);
+// An icon that is mounted before its font is there has to be drawn twice.
+void succeeds(Ionicons.loadFont());
 
 const POINTS_ALONG_A_ROW = /-(back|forward)/;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useMeasure } from '@/hooks/common/useMeasure';
+import { useSpill } from '@/hooks/common/useMeasure';
 
 interface ShrinkToFitProps {
   width: number;
@@ -11,7 +11,7 @@ interface ShrinkToFitProps {
 
 /** Centres text in a shape that cannot grow, and scales it down when it would spill out. */
 export function ShrinkToFit({ width, height, children }: ShrinkToFitProps) {
-  const [natural, onLayout, ref] = useMeasure();
+  const [natural, onLayout, ref] = useSpill({ width, height });
   const scale = natural ? Math.min(1, width / natural.width, height / natural.height) : 1;
   return (
     <View style={[styles.centre, styles.frame, { width, height }]}>

@@ -4,6 +4,7 @@ import { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/common/useTheme';
+import { useIsGoalMet } from '@/hooks/home/useHome';
 import { useGlidingFigure, type LiveFigure } from '@/hooks/home/useLiveFigure';
 import { roundTo } from '@/utils/numbers';
 
@@ -27,12 +28,32 @@ const laps: LiveFigure = ({ day }) => {
   return day.steps < day.dailyGoal ? Math.min(0.999, part) : part;
 };
 
-interface RingArcProps {
-  size: number;
-  isWon: boolean;
+function Halo() {
+  const { lemon } = useTheme();
+  return (
+    useIsGoalMet() && (
+      <Circle r={RING.r} strokeWidth={11.6} fill="none" stroke={lemon} opacity={0.9} />
+    )
+  );
 }
 
-export const RingArc = memo(function RingArc({ size, isWon }: RingArcProps) {
+function Medal() {
+  const theme = useTheme();
+  if (!useIsGoalMet()) return null;
+  return (
+    <>
+      <Path d={SPARKLES} fill={theme.gold} />
+      <Circle {...MEDAL} fill={theme.gold} stroke={theme.lemon} testID="goal-medal" />
+      <Path {...MEDAL_TICK} stroke={theme.onFill} strokeLinecap="round" strokeLinejoin="round" />
+    </>
+  );
+}
+
+interface RingArcProps {
+  size: number;
+}
+
+export const RingArc = memo(function RingArc({ size }: RingArcProps) {
   const theme = useTheme();
   const id = useId();
   const shown = useGlidingFigure(laps);
@@ -56,24 +77,11 @@ export const RingArc = memo(function RingArc({ size, isWon }: RingArcProps) {
       </Defs>
       <Circle r={RING.r} fill={theme.ringFace} />
       <Circle {...RING} fill="none" stroke={theme.groove} />
-      {isWon && (
-        <Circle r={RING.r} strokeWidth={11.6} fill="none" stroke={theme.lemon} opacity={0.9} />
-      )}
+      <Halo />
       <AnimatedCircle {...ARC} stroke={`url(#${id})`} animatedProps={firstLap} />
       <AnimatedCircle {...ARC} stroke={theme.gold} animatedProps={secondLap} />
       <AnimatedCircle {...ARC} stroke={theme.pink} animatedProps={laterLap} />
-      {isWon && (
-        <>
-          <Path d={SPARKLES} fill={theme.gold} />
-          <Circle {...MEDAL} fill={theme.gold} stroke={theme.lemon} testID="goal-medal" />
-          <Path
-            {...MEDAL_TICK}
-            stroke={theme.onFill}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </>
-      )}
+      <Medal />
     </Svg>
   );
 });

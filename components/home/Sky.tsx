@@ -5,6 +5,15 @@ import { Layer } from '@/components/scene/Layer';
 import { skySideShapes } from '@/components/scene/skyShapes';
 import { useSkyView } from '@/hooks/scene/useScene';
 import { SKY_SIDE } from '@/styles/scene/weather';
+import type { SkyView } from '@/styles/skies';
+
+const Sides = memo(function Sides(sky: SkyView) {
+  return skySideShapes(sky).map((shapes, side) => (
+    <View key={side} style={styles.side}>
+      <Layer viewBox={`0 0 ${SKY_SIDE.width} ${SKY_SIDE.height}`} shapes={shapes} />
+    </View>
+  ));
+});
 
 interface SkyProps {
   ringSize: number;
@@ -14,11 +23,7 @@ interface SkyProps {
 export const Sky = memo(function Sky({ ringSize }: SkyProps) {
   return (
     <View style={[styles.sky, { height: ringSize, gap: ringSize - 12 }]}>
-      {skySideShapes(useSkyView()).map((shapes, side) => (
-        <View key={side} style={styles.side}>
-          <Layer viewBox={`0 0 ${SKY_SIDE.width} ${SKY_SIDE.height}`} shapes={shapes} />
-        </View>
-      ))}
+      <Sides {...useSkyView()} />
     </View>
   );
 });

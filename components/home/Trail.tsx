@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/common/Touchable';
@@ -18,21 +18,20 @@ import { rankOf } from '@/game/climb/levels';
 import type { Size } from '@/hooks/common/useMeasure';
 import { useTrailWalk } from '@/hooks/home/useTrailWalk';
 import { describeScene } from '@/hooks/scene/sceneWords';
-import { useSeason, useTrailPosition } from '@/hooks/scene/useScene';
+import { useSeason, type TrailPosition } from '@/hooks/scene/useScene';
 import { HOURS, type SkyView } from '@/styles/skies';
 
 import { Horizon } from './Horizon';
 import { WalkerSheet } from './WalkerSheet';
 
 interface TrailProps extends Size {
+  position: TrailPosition;
   sky: SkyView;
 }
 
 /** The walker on their way from the cairn to the next stone or star. */
-export const Trail = memo(function Trail({ sky, width, height }: TrailProps) {
+export const Trail = memo(function Trail({ position, sky, width, height }: TrailProps) {
   const { navigate } = useNavigation();
-  // New art is drawn in slices, so that it never holds up a frame of the celebration that it comes with.
-  const position = useDeferredValue(useTrailPosition());
   const season = useSeason();
   const { along, paces } = useTrailWalk();
   const [isDressing, setIsDressing] = useState(false);

@@ -9,7 +9,6 @@ const SMALLEST_COUNTED_RISE = 6;
 /** A figure that runs up to `target`. A rise that comes while nobody is looking waits for them. */
 export function useCountUp(target: number, { from = target, duration = 600 } = {}) {
   const isStill = useReducedMotion() || duration === 0;
-  const inForeground = useAppState((state) => state.inForeground);
   const [shown, setShown] = useState(from);
   const [lastTarget, setLastTarget] = useState(target);
   if (target !== lastTarget) {
@@ -24,7 +23,7 @@ export function useCountUp(target: number, { from = target, duration = 600 } = {
     latest.current = shown;
   });
 
-  const isCounting = shown < target && inForeground;
+  const isCounting = useAppState(({ inForeground }) => inForeground && shown < target);
   useEffect(() => {
     if (!isCounting) return;
     const start = latest.current;

@@ -8,21 +8,28 @@ export interface Size {
   height: number;
 }
 
-const isSameSize = (a: Size, b: Size) =>
-  Math.abs(a.width - b.width) < 1 && Math.abs(a.height - b.height) < 1;
+const isSameSize = (a: Size | null, b: Size | null) =>
+  a && b ? Math.abs(a.width - b.width) < 1 && Math.abs(a.height - b.height) < 1 : a === b;
 
 /**
- * A view's size, null until it is laid out, and the `onLayout` that finds it a frame later. A view
- * that also takes the `ref` has its size in time for its first frame.
+ * A view's size while that spills out of `room`, and otherwise null, so that a view that fits is not
+ * redrawn for being measured. `onLayout` finds it a frame late, and `ref` in time for the first.
  */
-export function useMeasure() {
+export function useSpill(room: Size) {
   const [size, setSize] = useState<Size | null>(null);
+  const noted = useRef(size);
   const ref = useRef<View>(null);
-  const noteSize = useCallback(({ width, height }: Size) => {
-    const found = { width, height };
-    // A browser gives a covered screen no size at all.
-    if (width > 0) setSize((held) => (held && isSameSize(held, found) ? held : found));
-  }, []);
+  const noteSize = useCallback(
+    ({ width, height }: Size) => {
+      const found = width > room.width || height > room.height ? { width, height } : null;
+      // A browser gives a covered screen no size at all.
+      if (width > 0 && !isSameSize(found, noted.current)) {
+        noted.current = found;
+        setSize(found);
+      }
+    },
+    [room.width, room.height],
+  );
 
   useLayoutEffect(() => {
     const view = ref.current;
@@ -35,3 +42,6 @@ export function useMeasure() {
   const onLayout = (event: LayoutChangeEvent) => noteSize(event.nativeEvent.layout);
   return [size, onLayout, ref] as const;
 }
+
+/** A view's size, null until it is laid out. */
+export const useMeasure = () => useSpill({ width: 0, height: 0 });

@@ -21,12 +21,14 @@ export function useHour() {
   return { phase, ...HOURS[useTheme().scheme][phase] };
 }
 
-export const useGoal = () =>
-  useAppState((state) => ({
-    goal: state.walker.today.dailyGoal,
-    metWords: state.walker.today.goalMet ? describeGoalMet(state.walker.today) : null,
-    isCheering: currentNotice(state)?.kind === 'goal',
-  }));
+export const useGoal = () => useAppState(({ walker }) => walker.today.dailyGoal);
+
+export const useIsGoalMet = () => useAppState(({ walker }) => walker.today.goalMet);
+
+export const useGoalMetWords = () =>
+  useAppState(({ walker: { today } }) => (today.goalMet ? describeGoalMet(today) : null));
+
+export const useIsCheering = () => useAppState((state) => currentNotice(state)?.kind === 'goal');
 
 export const useTodayInWords = () => describeToday(useAppState(({ walker }) => walker.today));
 

@@ -1,3 +1,5 @@
+import { useDeferredValue, useMemo } from 'react';
+
 import { constellationsAt } from '@/game/sky/nightSky';
 import { nextStopAt, placeAt, waymarksReachedAt } from '@/game/trail/places';
 import { seasonOn } from '@/game/trail/seasons';
@@ -37,7 +39,9 @@ export function useSeason(date?: DateKey) {
 export function useSkyView(): SkyView {
   const { phase } = useHour();
   const { scheme } = useTheme();
-  return useAppState(({ game }) => ({ phase, scheme, finished: constellationsAt(game.stars) }));
+  // A constellation joins the sky behind its celebration, so that can wait.
+  const finished = useDeferredValue(useAppState(({ game }) => constellationsAt(game.stars)));
+  return useMemo(() => ({ phase, scheme, finished }), [phase, scheme, finished]);
 }
 
 /** The colour that runs on below today's scene. */
