@@ -3,6 +3,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
@@ -12,8 +13,9 @@ import { TapShield } from '@/components/common/TapShield';
 import { NoticeHost } from '@/components/notices/NoticeHost';
 import { EngineContext } from '@/hooks/common/useEngine';
 import { useFollowPhoneLanguage } from '@/hooks/common/useLanguage';
-import { useTheme } from '@/hooks/common/useTheme';
 import type { Engine } from '@/stores/engine';
+import { DARK, LIGHT } from '@/styles/theme';
+import { ThemeContext } from '@/styles/themeContext';
 import { FONTS } from '@/styles/typography';
 
 interface AppShellProps {
@@ -22,7 +24,8 @@ interface AppShellProps {
 }
 
 export function AppShell({ engine, children }: AppShellProps) {
-  const { page } = useTheme();
+  const theme = useColorScheme() === 'dark' ? DARK : LIGHT;
+  const { page } = theme;
   const [hasFonts, fontError] = useFonts(FONTS);
   const phase = useStore(engine.store, (state) => state.phase);
   const isReady = phase !== 'loading' && (hasFonts || fontError !== null);
@@ -41,12 +44,14 @@ export function AppShell({ engine, children }: AppShellProps) {
       {/* Home sets no text in the bundled fonts, so it is drawn under the splash while they load. */}
       {(isReady || phase === 'walking') && (
         <EngineContext value={engine}>
-          {children}
-          <InLanguage>
-            <NoticeHost />
-            {isReady && <CelebrationHost />}
-          </InLanguage>
-          <TapShield />
+          <ThemeContext value={theme}>
+            {children}
+            <InLanguage>
+              <NoticeHost />
+              {isReady && <CelebrationHost />}
+            </InLanguage>
+            <TapShield />
+          </ThemeContext>
         </EngineContext>
       )}
     </GestureHandlerRootView>

@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 
 import { StarField } from '@/components/scene/StarField';
-import { FixedTheme } from '@/styles/fixedTheme';
 import { NIGHT } from '@/styles/skies';
 import { DARK } from '@/styles/theme';
+import { ThemeContext } from '@/styles/themeContext';
 
 import { CelebrationFrame, type CelebrationFrameProps } from './CelebrationFrame';
 
@@ -20,7 +20,7 @@ export function NightFrame({
   ...frame
 }: NightFrameProps) {
   return (
-    <FixedTheme value={DARK}>
+    <ThemeContext value={DARK}>
       <StatusBar style="light" />
       <CelebrationFrame
         {...frame}
@@ -35,6 +35,6 @@ export function NightFrame({
         <StarField />
         {children}
       </CelebrationFrame>
-    </FixedTheme>
+    </ThemeContext>
   );
 }

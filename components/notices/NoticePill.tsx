@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useEngine } from '@/hooks/common/useEngine';
 import { useSizeForHeight } from '@/hooks/common/useSizeForHeight';
 import type { ShownNotice } from '@/hooks/notices/useNotice';
-import { FixedTheme } from '@/styles/fixedTheme';
 import { DARK, SHADOW } from '@/styles/theme';
+import { ThemeContext } from '@/styles/themeContext';
 
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -27,7 +27,7 @@ export function NoticePill({ kind, title, detail }: ShownNotice) {
   const { celebrations } = useEngine();
   const fit = useSizeForHeight();
   return (
-    <FixedTheme value={DARK}>
+    <ThemeContext value={DARK}>
       <Reveal duration={220} offset={0} style={[styles.pill, { minHeight: fit(44, 52) }]}>
         <IconDisc {...DISCS[kind]} size={fit(28, 36)} />
         <View role="status" style={styles.words} testID="notice">
@@ -54,7 +54,7 @@ export function NoticePill({ kind, title, detail }: ShownNotice) {
           <Icon name="close" tone="quiet" />
         </Touchable>
       </Reveal>
-    </FixedTheme>
+    </ThemeContext>
   );
 }
 

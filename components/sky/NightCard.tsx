@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, type ViewProps } from 'react-native';
 
-import { FixedTheme } from '@/styles/fixedTheme';
 import { NIGHT } from '@/styles/skies';
 import { DARK, RADIUS } from '@/styles/theme';
+import { ThemeContext } from '@/styles/themeContext';
 
 /** A patch of night on a page, in either theme. */
 export function NightCard({ style, children }: ViewProps) {
@@ -14,7 +14,7 @@ export function NightCard({ style, children }: ViewProps) {
       end={[0.5, 1.3]}
       style={[styles.card, style]}
     >
-      <FixedTheme value={DARK}>{children}</FixedTheme>
+      <ThemeContext value={DARK}>{children}</ThemeContext>
     </LinearGradient>
   );
 }

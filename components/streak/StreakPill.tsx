@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -26,9 +26,12 @@ function speakStreak(days: number, isWon: boolean) {
   return t`Streak: ${length}. Today is won, which makes it ${count} tonight`;
 }
 
-/** The streak counts finished days, so a goal met today shows as what it will be tonight. */
-export function StreakPill() {
-  const { days, isWon } = useStreak();
+interface PillProps {
+  days: number;
+  isWon: boolean;
+}
+
+const Pill = memo(function Pill({ days, isWon }: PillProps) {
   const backgroundColor = useTheme().glass;
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -54,6 +57,14 @@ export function StreakPill() {
       {isOpen && <StreakSheet onClose={() => setIsOpen(false)} />}
     </>
   );
+});
+
+/** The streak counts finished days, so a goal met today shows as what it will be tonight. */
+export function StreakPill() {
+  const { days, isWon } = useStreak();
+  // The step that wins the day has much else to redraw, so this follows it.
+  const wasWon = useDeferredValue(isWon);
+  return <Pill days={days} isWon={isWon && wasWon} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, useMemo, type ContextType } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { shallow, useShallow } from 'zustand/shallow';
 
 import type { Engine } from '@/stores/engine';
 import type { AppState, AppStore } from '@/stores/state';
+import { memoizeLast } from '@/utils/memoizeLast';
 
 export const EngineContext = createContext<Engine | null>(null);
 
@@ -14,6 +15,9 @@ export function useEngine(): Engine {
   return engine;
 }
 
+/** A sync sets many a field to what it already was. */
+const isSame = memoizeLast(shallow<AppState>);
+
 /** The store as a screen hears it: silent while another covers it, and once as it is uncovered. */
 function heardFrom(screen: ContextType<typeof NavigationContext>, store: AppStore): AppStore {
   if (!screen) return store;
@@ -21,7 +25,10 @@ function heardFrom(screen: ContextType<typeof NavigationContext>, store: AppStor
     ...store,
     subscribe(listener) {
       const tell = () => screen.isFocused() && listener(store.getState(), store.getState());
-      const stops = [store.subscribe(tell), screen.addListener('focus', tell)];
+      const stops = [
+        store.subscribe((state, before) => isSame(state, before) || tell()),
+        screen.addListener('focus', tell),
+      ];
       return () => stops.forEach((stop) => stop());
     },
   };

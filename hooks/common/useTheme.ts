@@ -1,10 +1,5 @@
 import { useContext } from 'react';
-import { useColorScheme } from 'react-native';
 
-import { FixedTheme } from '@/styles/fixedTheme';
-import { DARK, LIGHT } from '@/styles/theme';
+import { ThemeContext } from '@/styles/themeContext';
 
-export function useTheme() {
-  const system = useColorScheme() === 'dark' ? DARK : LIGHT;
-  return useContext(FixedTheme) ?? system;
-}
+export const useTheme = () => useContext(ThemeContext);
