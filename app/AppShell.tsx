@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useReducer, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -28,11 +28,16 @@ export function AppShell({ engine, children }: AppShellProps) {
   const { page } = theme;
   const [hasFonts, fontError] = useFonts(FONTS);
   const phase = useStore(engine.store, (state) => state.phase);
+  const [isLaunched, noteLaunch] = useReducer(() => true, false);
   const isReady = phase !== 'loading' && (hasFonts || fontError !== null);
 
   useFollowPhoneLanguage(engine);
-  // The phone is asked before the first frame, so that a quick answer's cards are part of it.
-  useLayoutEffect(() => engine.launch(), [engine]);
+  // The phone is asked before the first frame, so that a quick answer's cards are part of it. Screens
+  // that a layout effect brings are listening to the store by the time that the answer comes.
+  useLayoutEffect(() => {
+    noteLaunch();
+    return engine.launch();
+  }, [engine]);
   useEffect(() => void setBackgroundColorAsync(page), [page]);
   useEffect(() => {
     if (isReady) hideSplash();
@@ -42,7 +47,7 @@ export function AppShell({ engine, children }: AppShellProps) {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
       <StatusBar style="auto" />
       {/* Home sets no text in the bundled fonts, so it is drawn under the splash while they load. */}
-      {(isReady || phase === 'walking') && (
+      {isLaunched && (isReady || phase === 'walking') && (
         <EngineContext value={engine}>
           <ThemeContext value={theme}>
             {children}
