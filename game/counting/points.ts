@@ -50,7 +50,7 @@ function lackingIn(walker: Walker, slot: Slot, alike: readonly Share[] = []) {
   };
   const since = (from = -Infinity) => stepsOf(within(alike, { from, to: after?.at ?? Infinity }));
   const said = Math.max(since(), atItsRate(before) + since(before?.at));
-  return Math.max(0, atItsRate(after ?? dayOn(walker, slot.date)) - said);
+  return atItsRate(after ?? dayOn(walker, slot.date)) - said;
 }
 
 /**
@@ -72,15 +72,23 @@ export function countBySlot(walker: Walker, points: readonly StepPoint[]) {
   for (const { share, steps } of crossing.flat()) share.steps += steps;
 
   const byKind = groupBy(shares, kindOf);
-  for (const parts of crossing) {
-    for (const part of parts) {
-      for (const { share } of parts.filter((other) => other !== part)) {
-        const steps = Math.min(part.steps, lackingIn(walker, share, byKind.get(kindOf(share))));
-        part.steps -= steps;
-        part.share.steps -= steps;
-        share.steps += steps;
-      }
-    }
+  const lacking = (share: Share) => lackingIn(walker, share, byKind.get(kindOf(share)));
+  const edges = crossing.flatMap((parts) => parts.map((_, at) => parts.slice(at)).slice(0, -1));
+  const edgeAfter = new Map(edges.map((edge) => [edge[0]?.share, edge]));
+  // A slot also makes room by passing on its part of the next point.
+  function roomIn(share: Share): number {
+    const [own, next] = edgeAfter.get(share) ?? [];
+    return Math.max(
+      0,
+      lacking(share) + (own && next ? Math.min(own.steps, roomIn(next.share)) : 0),
+    );
+  }
+  for (const [early, late] of edges) {
+    if (!early || !late) continue;
+    const spared = lacking(early.share) < 0 ? Math.min(early.steps, roomIn(late.share)) : 0;
+    const steps = Math.max(-spared, Math.min(late.steps, lacking(early.share)));
+    early.share.steps += steps;
+    late.share.steps -= steps;
   }
   return shares.map((share) => ({ ...share, count: countOfSteps(share.steps, share.isBoosted) }));
 }

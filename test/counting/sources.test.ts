@@ -212,6 +212,21 @@ describe('a walk counts once', () => {
     expect(phone.game.lifetime.steps).toBe(9300);
   });
 
+  test('though a watch’s records hold pauses at both edges of an hour', async () => {
+    const phone = await turnHealthOn(await new TestPhone().onboard());
+    await walkAt(phone, '2026-06-01 09:51', 900);
+    await walkAt(phone, '2026-06-01 10:55', 500);
+    for (const [time, steps] of [
+      ['09:51', 900],
+      ['10:55', 500],
+    ]) {
+      const from = phone.instant(`2026-06-01 ${time}`);
+      phone.health.add('watch', steps, from, from + 10 * MINUTE);
+    }
+    await phone.relaunch('2026-06-01 12:00');
+    expect(phone.hours()).toEqual({ 9: 900, 10: 500 });
+  });
+
   test('for XP too, when recorded points cross both the start of a boost and the hour', async () => {
     const phone = await new TestPhone('android').onboard();
     const from = phone.instant('2026-06-01 10:42');
