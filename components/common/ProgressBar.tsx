@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -7,6 +6,8 @@ import { useGlide } from '@/hooks/common/useGlide';
 import { useTheme } from '@/hooks/common/useTheme';
 import { RADIUS } from '@/styles/theme';
 import { clamp } from '@/utils/numbers';
+
+import { BarGradient } from './BarGradient';
 
 interface FillProps {
   /** The percent that is drawn. */
@@ -19,12 +20,7 @@ export const Fill = memo(function Fill({ filled, colors }: FillProps) {
   const fillStyle = useAnimatedStyle(() => ({ width: `${filled.get()}%` }));
   return (
     <Animated.View style={[styles.bar, fillStyle]}>
-      <LinearGradient
-        colors={colors ?? [mint, green]}
-        start={[0, 0]}
-        end={[1, 0]}
-        style={StyleSheet.absoluteFill}
-      />
+      <BarGradient colors={colors ?? [mint, green]} />
     </Animated.View>
   );
 });
