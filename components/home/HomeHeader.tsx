@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -25,6 +25,7 @@ function HeaderLink({ label, icon, onPress }: HeaderLinkProps) {
 
 export function HomeHeader() {
   const { navigate } = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const fit = useSizeForHeight();
   return (
     <View
@@ -33,7 +34,7 @@ export function HomeHeader() {
         { paddingTop: fit(4, 12), paddingBottom: fit(8, 12), paddingHorizontal: fit(10, 16) },
       ]}
     >
-      <View style={styles.streak}>
+      <View style={[styles.streak, { flexBasis: 105 * fontScale }]}>
         <StreakPill />
       </View>
       <View style={styles.links}>
@@ -48,7 +49,7 @@ export function HomeHeader() {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   // The pill has the width that the links leave, so that new words in it never wrap the row.
-  streak: { flexGrow: 1, flexBasis: 105, alignItems: 'flex-start' },
+  streak: { flexGrow: 1, alignItems: 'flex-start' },
   links: {
     marginStart: 'auto',
     flexDirection: 'row',
