@@ -5,7 +5,7 @@ import type { Walker } from '@/types/walker';
 
 import { excuseTravel, logMove } from '../clock/travel';
 import { loggedDateAt, spliceZones, zoneAt } from '../clock/zoneLog';
-import { askAfresh, withLedger, withTimeline } from '../counting/ledger';
+import { askAfresh, startOf, withLedger, withTimeline } from '../counting/ledger';
 import { excuseDays, withCut, withReadTime } from '../counting/readTime';
 import { DAY } from '../time/calendar';
 import { joined, within, without } from '../time/ranges';
@@ -46,6 +46,9 @@ export function mergeTimeline(walker: Walker, backup: Backup): Walker {
   const everything = { from: Date.parse(walker.profile.createdAt), to: ledger.seenAt };
   const ownFrom = ownTime[0]?.from ?? 0;
   const between = savedAt < ownFrom ? [{ until: ownFrom, cause: 'betweenPhones' } as const] : [];
+  // A backup's falls move the start back, over time that may hold steps from before onboarding.
+  const standing = saved.falls.filter(({ isUndone }) => !isUndone);
+  const beforeStart = standing.map((fall) => ({ from: fall.to, to: startOf(walker) }));
   const joint = withTimeline(askAfresh(walker), {
     installs: joined([...own.installs, ...saved.installs]),
     unzoned: joined([
@@ -53,7 +56,7 @@ export function mergeTimeline(walker: Walker, backup: Backup): Walker {
       ...without(saved.unzoned, without(ownTime, own.unzoned)),
     ]),
     lapses: [...saved.lapses.filter(({ until }) => until < ownFrom), ...between, ...own.lapses],
-    barred: without(own.barred, [everything]),
+    barred: joined([...without(own.barred, [everything]), ...beforeStart]),
     toldUntil: Math.max(own.toldUntil, saved.toldUntil),
     falls: [...new Map([...saved.falls, ...own.falls].map((fall) => [fall.from, fall])).values()],
   });

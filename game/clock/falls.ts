@@ -57,6 +57,10 @@ export function noteAdvance(walker: Walker, lastSeenAt: Instant): Walker {
   return excuseDays(withTimeline(askAfresh(noted), { falls: ended }), astray, 'clock');
 }
 
+/** Whether the clock was seen to fall, or to come back from a fall, between an instant and now. */
+export const hasJumpedSince = ({ timeline: { falls }, ledger }: Walker, since: Instant) =>
+  falls.map(({ to, backAt }) => backAt ?? to).some((at) => since < at && at <= ledger.seenAt);
+
 /** Where the clock was before a recent fall. Steps may have been filed there since the last look. */
 export function timeLeftBehind(walker: Walker): TimeRange[] {
   const around = walker.timeline.falls

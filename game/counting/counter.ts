@@ -8,6 +8,7 @@ import { withActiveMinutes } from './minutes';
 import { stepsOf } from './points';
 import { explainUnread, markRead } from './readTime';
 import { raiseDay, withMore } from './tally';
+import { hasJumpedSince } from '../clock/falls';
 import { placeMove } from '../clock/travel';
 import { slotsIn } from '../clock/zoneLog';
 import { countOfSteps } from '../days/count';
@@ -86,7 +87,8 @@ export function takeCounter(before: Walker, reading: CounterReading): Walker {
   const lump = { from, to: now, steps: reading.steps - (hasRestarted ? 0 : last.steps) };
 
   // After a change of the clock, the steps that others saw are filed under another time.
-  const wasClockSet = !hasRestarted && Math.abs(now - elapsed - last.answeredAt) > MINUTE;
+  const isClockOff = !hasRestarted && Math.abs(now - elapsed - last.answeredAt) > MINUTE;
+  const wasClockSet = isClockOff || hasJumpedSince(walker, last.answeredAt);
   const mostSeen = wasClockSet ? Infinity : filedUntil <= from ? 0 : heldDuring(walker, lump);
   const rest = lump.steps - Math.min(last.stepsAhead, mostSeen);
   const isNew = rest > 0 && isPossible(rest, elapsed);

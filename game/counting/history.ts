@@ -61,8 +61,8 @@ const countsOf = (walker: Walker, points: readonly StepPoint[]) =>
 export function takeHours(before: Walker, { askedAt, slots }: Plan, points: StepPoint[]): Walker {
   const ahead = within(slots, { from: askedAt, to: Infinity });
   const walker = noteStepsAhead(before, ahead, points);
-  const firstStepAt = points.find(({ steps }) => steps > 0)?.from ?? Infinity;
-  const countingFrom = Math.min(walker.ledger.history?.answeredAt ?? Infinity, firstStepAt);
+  const firstStepBy = points.find(({ steps }) => steps > 0)?.to ?? Infinity;
+  const countingFrom = Math.min(walker.ledger.history?.answeredAt ?? Infinity, firstStepBy);
   const { startedAt = 0 } = walker.ledger.recorder ?? {};
   const heldFrom = Math.max(askedAt - memoryOf(walker), startedAt <= askedAt ? startedAt : 0);
   const proven = within(slots, { from: Math.max(countingFrom, heldFrom), to: askedAt });

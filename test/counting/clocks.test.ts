@@ -1,6 +1,7 @@
 import { brokenInvariants } from '@/game/counting/invariants';
 import { DAY, HOUR, MINUTE, datesFrom } from '@/game/time/calendar';
 
+import { createMemoryStorage } from '../standins/memoryStorage';
 import { EVERY_PHONE, TestPhone, WITH_HISTORY } from '../support/TestPhone';
 import { threeDayStreak, walkAt, walkNightly } from '../support/walkers';
 
@@ -287,4 +288,38 @@ test('in a relived hour, a batch that the counter has given is not counted live 
   await phone.engine.motion.readAgain();
   phone.sensors.deliver();
   expect(phone.today.steps).toBe(5050);
+});
+
+test.each([
+  ['a month ahead', 30 * DAY],
+  ['two days behind', -2 * DAY],
+])('live steps under a clock %s count once, though the counter fails then', async (_, error) => {
+  const phone = await fiveDays('android-no-recorder');
+  phone.kill();
+  await phone.waitUntil('2026-06-06 10:00');
+  phone.sensors.fault = 'fail';
+  await openAfterSetting(phone, error);
+  await phone.walk(400);
+  expect(phone.game.lifetime.steps).toBe(45_400);
+  phone.sensors.fault = null;
+  await openAfterSetting(phone, -error);
+  expect(phone.game.lifetime.steps).toBe(45_400);
+});
+
+test('a backup that knows of a fall brings in no step from before onboarding', async () => {
+  const phone = new TestPhone('ios', '2026-06-01 07:00');
+  await phone.walk(4000);
+  await phone.waitUntil('2026-06-01 09:00');
+  await phone.onboard();
+  await openAfterSetting(phone, -DAY);
+  phone.kill();
+  phone.setClock(DAY);
+  await walkNightly(phone, ['2026-06-02']);
+  const backup = await phone.backUp();
+
+  phone.kill();
+  phone.storage = createMemoryStorage();
+  await phone.relaunch('2026-06-03 12:00');
+  await phone.restore(backup);
+  expect(phone.stepsByDate).toEqual({ '06-02': 9000 });
 });

@@ -122,6 +122,15 @@ describe('a restore', () => {
     expect(phone.game.streak).toBe(3);
   });
 
+  test('does not take the hour of a new iPhone’s first step for read', async () => {
+    const backup = await backUpAt(await walkerUntil(2));
+    const phone = new TestPhone('ios', '2026-06-03 06:45');
+    await phone.walk(5000);
+    await phone.relaunch('2026-06-04 08:00');
+    await phone.restore(backup);
+    expect([passOverOf(phone.day('2026-06-03')), phone.game.streak]).toEqual(['unread', 2]);
+  });
+
   test('passes over the morning before a new iPhone was unpacked, though its earlier steps were taken', async () => {
     const backup = await backUpAt(await walkerUntil(2));
     const phone = new TestPhone('ios', '2026-06-03 17:00');
@@ -295,6 +304,19 @@ describe('days that the app did not see', () => {
     await phone.relaunch('2026-06-10 08:45');
     expect(unreadOf(phone, june(1, 10))).toEqual(june(3));
     expect([passOverOf(phone.day('2026-06-03')), phone.game.streak]).toEqual(['unread', 8]);
+  });
+
+  test('a half-forgotten hour lacks only what history held back, and Health has that', async () => {
+    const phone = await new TestPhone().onboard();
+    phone.kill();
+    phone.sensors.lag = 8 * MINUTE;
+    const from = phone.instant('2026-06-01 18:40');
+    phone.sensors.walks.push({ from, to: from + 40 * MINUTE, steps: 4000 });
+    await phone.relaunch('2026-06-01 19:02');
+    await phone.relaunch('2026-06-08 18:54');
+    expect(phone.hours('2026-06-01')).toEqual({ 18: 1400, 19: 2000 });
+    await turnHealthOn(phone);
+    expect(phone.hours('2026-06-01')).toEqual({ 18: 2000, 19: 2000 });
   });
 
   test('are passed over after twelve days without an opening on Android', async () => {
