@@ -4,7 +4,7 @@ import { ALLOWANCES, granting } from './allowances';
 import { claimsOf } from './claims';
 import { wrongCounts } from './steps';
 import { doubtfulVerdicts, wrongStreaks } from './streak';
-import { dateOf, nameOf } from './time';
+import { dateAt, dateOf, nameOf } from './time';
 
 /** Leaves out, by halves, every one of some allowances that can be done without. */
 function fewestOf(names, passesWith) {
@@ -14,6 +14,13 @@ function fewestOf(names, passesWith) {
   const [front, back] = [names.slice(0, middle), names.slice(middle)];
   const ofFront = fewestOf(front, (some) => passesWith([...some, ...back]));
   return [...ofFront, ...fewestOf(back, (some) => passesWith([...ofFront, ...some]))];
+}
+
+/** The date that steps now go to, at the earliest, if a wrong clock has logged this time before. */
+function earliestLoggedDate(facts) {
+  const { shown, zone } = facts.lastLook;
+  const zones = facts.isRelived({ from: shown, to: shown + 1 }) ? facts.zones : [zone];
+  return Math.min(...zones.map((each) => dateAt(shown, each)));
 }
 
 /** Holds what the app shows against the facts, and keeps note of the allowances that it takes. */
@@ -32,15 +39,17 @@ export class Audit {
     const today = dateOf(facts.lastLook);
     const claims = claimsOf(facts);
     const verdicts = doubtfulVerdicts(app, facts, claims(granting(ALLOWANCES)), this.goal);
-    const plainlyWrong = [
-      app.today === nameOf(today) ? [] : `Today: ${app.today}, not ${nameOf(today)}`,
-      // A day that waits for the phone's answer cannot end a streak yet.
-      phone.hasAnswered ? wrongStreaks(app, today, this.goal) : [],
-    ].flat();
+    const wrongToday =
+      app.today === nameOf(today) ? [] : [`Today: ${app.today}, not ${nameOf(today)}`];
+    // A day that waits for the phone's answer cannot end a streak yet, nor one that still takes steps.
+    const [byPhone, byLog] = [today, earliestLoggedDate(facts)].map((waitsFrom) =>
+      phone.hasAnswered ? wrongStreaks(app, today, this.goal, waitsFrom) : [],
+    );
 
     return (allowances) => {
       const allows = granting(allowances);
-      return plainlyWrong.concat(
+      return wrongToday.concat(
+        allows.loggedZone && byLog.length === 0 ? [] : byPhone,
         wrongCounts(claims(allows), app, allows),
         verdicts.flatMap(({ problem, unless }) =>
           unless.some((name) => allows[name]) ? [] : problem,

@@ -1,6 +1,6 @@
 import { DAY } from '@/game/time/calendar';
 
-import { dateOf, datesSpanning, hoursOf, union, without } from './time';
+import { dateOf, datesSpanning, holds, hoursOf, union, without } from './time';
 import { LONGEST_WRONG_CLOCK } from '../draw';
 
 const earlier = (a, b) => (b.at < a.at ? b : a);
@@ -19,6 +19,10 @@ export class Facts {
   told = new Map();
   /** The minutes that two installs filed, each by its own calendar. */
   filedTwice = [];
+  /** The minutes that another install filed while this one kept its own calendar. */
+  filedBeside = [];
+  /** The minutes that were filed before a backup told of their boost. */
+  filedUnboosted = [];
   surelyRead = [];
   perhapsRead = [];
   /** Each two looks that followed one another: `{ first, next }`. */
@@ -41,6 +45,11 @@ export class Facts {
     const isBetter =
       !before || (!telling.doubt && (before.doubt || (telling.isBoosted && !before.isBoosted)));
     if (isBetter) this.told.get(source).set(minute, telling);
+  }
+
+  castDoubt(source, minute, doubt) {
+    const telling = this.told.get(source)?.get(minute);
+    if (telling?.doubt === null) this.told.get(source).set(minute, { ...telling, doubt });
   }
 
   isSurelyTold(minute, sources = [...this.told.keys()]) {
@@ -73,6 +82,11 @@ export class Facts {
     for (const minutes of this.told.values())
       minutes.forEach((_, minute) => own?.get(minute)?.doubt === null || lacked.add(minute));
     return [...lacked];
+  }
+
+  noteFiled(minute) {
+    if (this.filedBeside.includes(minute) && !this.filedTwice.includes(minute))
+      this.filedTwice.push(minute);
   }
 
   get looks() {
@@ -139,7 +153,8 @@ export class Facts {
       for (const [minute, telling] of minutes) this.tell(source, minute, telling);
     for (const list of ['surelyRead', 'perhapsRead'])
       this[list] = union([...this[list], ...other[list]]);
-    for (const list of ['stretches', 'boosts', 'lumps', 'changes', 'filedTwice'])
+    const filings = ['filedTwice', 'filedBeside', 'filedUnboosted'];
+    for (const list of ['stretches', 'boosts', 'lumps', 'changes', ...filings])
       this[list] = joined(this[list], other[list]);
     const isNew = (fall) => !this.falls.some(({ to }) => to === fall.to);
     this.falls.push(...other.falls.filter(isNew).map((fall) => ({ ...fall })));
@@ -157,7 +172,10 @@ export class Facts {
       const [own, theirs] = [this, backup].map((facts) => facts.tellingsOf(minute));
       if (own.length > 0 && !own.some((telling) => theirs.includes(telling)))
         this.filedTwice.push(minute);
+      else if (isAnotherInstall && minute.at >= this.firstLook.at) this.filedBeside.push(minute);
     }
+    for (const boost of backup.boosts.filter((each) => !this.boosts.includes(each)))
+      this.filedUnboosted.push(...this.lackedBy(null).filter(({ shown }) => holds(boost, shown)));
     this.add(backup);
     this.hasRestored = true;
   }

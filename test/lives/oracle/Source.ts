@@ -40,6 +40,7 @@ export class Source {
       (each) => holds(each, minute.shown) && each.error === minute.shown - minute.at,
     );
     const isBoostCut = minute.shown >= boost?.cutAt;
+    facts.noteFiled(minute);
     facts.tell(name, minute, {
       doubt,
       isBoosted: !!boost,

@@ -10,7 +10,7 @@ export const ALLOWANCES = [
   'lumpIsGuessed',
   /** Steps of a lump across midnight may count twice if another source tells of them afterwards. */
   'toldAfterLump',
-  /** So may those of a lump whose readings were taken under different clocks, whenever it tells. */
+  /** So may those of a lump whose readings or steps were under different clocks, whenever it tells. */
   'lumpBetweenClocks',
   /** Steps in a zone that the app never saw are cut in one that it did see. */
   'unseenZone',
@@ -18,6 +18,10 @@ export const ALLOWANCES = [
   'filedOutOfReach',
   /** An hour lived twice may keep one count only: a week apart, in two installs, or where Health's records overlap. */
   'hourLivedTwice',
+  /** Steps that history held back may be missing, if it forgets some of their hour before it is next read. */
+  'heldBackTooLong',
+  /** Live steps just before a restart may be taken out of the next lump, if others were filed first. */
+  'liveBeforeRestart',
 
   // Doublings that the design does not foresee.
   /** Steps that two installs both counted, each in another zone and on another date, count twice. */
@@ -37,7 +41,7 @@ export const ALLOWANCES = [
   'boostCutByClock',
   /** A point across the edge of what a source can give may be missing. */
   'pointAtEdge',
-  /** A point across an edge may go over it, to steps there that only another source has. */
+  /** A point across an edge may go over it, to steps there that only another source has, or that lack their boost. */
   'pointDrawnOverEdge',
   /** When the recorder has failed and then stopped, the counter may or may not stand in. */
   'counterStandsIn',

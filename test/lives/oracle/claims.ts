@@ -21,7 +21,10 @@ export function datesOfLump({ from, to, zones }) {
 function repeatOf(minute, { from, fromAtLatest, to, looks, news }, dates) {
   const isTakenForTimed = to.at - fromAtLatest.at <= LONGEST_TIMED_LUMP;
   if (news.has(minute) && (dates.length > 1 || isTakenForTimed)) return 'toldAfterLump';
-  return looks.some(({ at, shown }) => shown - at !== from.shown - from.at) && 'lumpBetweenClocks';
+  const isOtherClock = ({ at, shown }) => shown - at !== from.shown - from.at;
+  const isFiledOutside = minute.shown < fromAtLatest.shown || minute.shown >= to.shown;
+  const isAstray = isOtherClock(minute) && isFiledOutside;
+  return (isAstray || looks.some(isOtherClock)) && 'lumpBetweenClocks';
 }
 
 const mayBeBoosted = ({ from, to }, { boosts }) =>
@@ -56,7 +59,9 @@ function mayBeDrawnOver(point, lacked, zones, facts) {
   const isNear = ({ shown }) => point.from - reach < shown && shown < point.to + reach;
   const isGuessedNear = ({ from, to }) =>
     from.shown - reach < point.to && point.from < to.shown + reach;
-  return lacked.some(isNear) || facts.lumps.some(isGuessedNear);
+  return (
+    lacked.some(isNear) || facts.filedUnboosted.some(isNear) || facts.lumps.some(isGuessedNear)
+  );
 }
 
 function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, telling) {

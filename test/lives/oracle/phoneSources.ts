@@ -2,7 +2,13 @@ import { DAY, HOUR, MINUTE } from '@/game/time/calendar';
 import { sum } from '@/utils/numbers';
 
 import { Source, pointAround } from './Source';
-import { holds, wallAt } from './time';
+import { holds, hourAt, wallAt } from './time';
+
+const isSameHour = (one, other, zones) =>
+  zones.some((zone) => hourAt(one.shown, zone) === hourAt(other.shown, zone));
+
+const endOfHour = ({ shown }, zones) =>
+  Math.max(...zones.map((zone) => shown + HOUR - (wallAt(shown, zone) % HOUR)));
 
 class PhoneSource extends Source {
   name;
@@ -94,21 +100,23 @@ export class HistorySource extends PhoneSource {
     const asked = this.asked(2 * DAY);
     asked.from = Math.max(asked.from, now.shown - memory);
 
-    let firstStepAt = Infinity;
+    let firstStep = null;
+    let lastForgotten = null;
     for (const minute of this.minutes) {
       const untilForgotten = Math.max(minute.at, minute.shown) + memory - now.at;
       const sinceRecorded = now.at - lag - (minute.at + MINUTE);
       if (minute.at + MINUTE <= recordsFrom || sinceRecorded < 0) continue;
+      if (untilForgotten < point) lastForgotten = minute;
       if (untilForgotten + MINUTE <= -point) continue;
       const isAtEdge = sinceRecorded < point || untilForgotten < point || minute.at < recordsFrom;
       // An iPhone cannot tell what is filed just before the start from what was walked before it.
       const isBarred =
         kind === 'ios' && holds({ from: facts.start - 7 * DAY, to: facts.start }, minute.shown);
       const isAsked = holds(asked, minute.shown) && !isBarred;
-      if (isAsked) firstStepAt = Math.min(firstStepAt, minute.shown);
+      if (isAsked && minute.shown < (firstStep?.shown ?? Infinity)) firstStep = minute;
       const ownDoubt = isAtEdge ? 'pointAtEdge' : isAsked ? null : 'filedOutOfReach';
       this.tell(this.name, minute, {
-        doubt: doubt ?? ownDoubt,
+        doubt: doubt ?? ownDoubt ?? this.doubtIfHeldBack(minute, lastForgotten),
         point: point && pointAround(minute, pointGrid),
       });
     }
@@ -117,7 +125,8 @@ export class HistorySource extends PhoneSource {
     const byAnyClock = [this.restartedAt, recordsFrom, recordsFrom + now.shown - now.at];
     const oldest = Math.max(now.shown - memory, Math.min(...byAnyClock));
     const since = (from) => ({ from: Math.max(from, oldest), to: now.shown });
-    facts.markRead(since(Math.max(this.restartedAt, Math.min(this.readAt, firstStepAt))), !doubt);
+    const firstStepBy = firstStep ? this.endOfPoint(firstStep) : Infinity;
+    facts.markRead(since(Math.max(this.restartedAt, Math.min(this.readAt, firstStepBy))), !doubt);
     // A step that has been forgotten since may have shown that the phone was counting.
     facts.markRead(
       since(Math.min(facts.firstLook.shown, this.minutes[0]?.shown ?? Infinity)),
@@ -127,15 +136,32 @@ export class HistorySource extends PhoneSource {
     if (!doubt || this.answeredAt > -Infinity) this.answeredAt = now.shown;
   }
 
+  /** An iPhone is asked by the hour. */
+  endOfPoint(minute) {
+    const { kind, pointGrid } = this.hardware.sensors;
+    if (kind === 'ios') return endOfHour(minute, this.facts.zonesAround(minute));
+    return pointAround(minute, pointGrid).to;
+  }
+
+  /** For a minute that the last reading lacked, in an hour whose earlier steps this one lacks. */
+  doubtIfHeldBack(minute, lastForgotten) {
+    const { facts, name, readAt } = this;
+    if (!lastForgotten || minute.shown >= readAt || facts.isSurelyTold(minute, [name])) return null;
+    return isSameHour(minute, lastForgotten, facts.zonesAround(minute)) ? 'heldBackTooLong' : null;
+  }
+
   /** A recorder that was running is only restarted for its silence, which is then unread. */
   noteRestart() {
     const { recordingSince, recordsFrom, now } = this;
     if (recordingSince === recordsFrom) return;
     this.recordingSince = recordsFrom;
-    const startedAt = Math.min(recordingSince, this.restartedAt);
+    const fallenTo = this.facts.falls.flatMap(({ to }) => (to.at > recordingSince ? to.shown : []));
+    const startedAt = Math.min(recordingSince, this.restartedAt, ...fallenTo);
     this.restartedAt = now.shown;
     if (recordingSince === Infinity) return;
-    const lastStep = this.minutes.findLast(({ at }) => at < now.at - HOUR);
+    // Steps that a wrong clock filed in the future break no silence.
+    const isPast = ({ at, shown }) => at < now.at - HOUR && shown < now.shown;
+    const lastStep = this.minutes.findLast(isPast);
     const from = Math.max(Math.min(lastStep?.at ?? 0, lastStep?.shown ?? 0), startedAt);
     this.facts.markUnread({ from, to: now.shown }, false);
   }
@@ -157,10 +183,21 @@ export class CounterSource extends PhoneSource {
       ? [booted, { ...booted, shown: Math.max(booted.shown, latest.shown) }]
       : [earliest, latest];
 
+    if (hasRebooted) this.doubtLiveSteps(earliest, booted);
     this.tellLump(from, fromAtLatest);
     const starts = [from.shown, now.shown - (now.at - from.at)];
     facts.markRead({ from: Math.min(...starts), to: now.shown }, false);
     facts.markRead({ from: Math.max(...starts), to: now.shown }, !doubt);
     this.lastRead = [doubt ? earliest : now, now];
+  }
+
+  /** Once steps from after a restart are filed, the live ones in its hour may be of either side. */
+  doubtLiveSteps(lastRead, booted) {
+    const { facts, name } = this;
+    if (!facts.lackedBy(null).some(({ at }) => at >= booted.at)) return;
+    const unchecked = { from: lastRead.at, to: booted.at };
+    for (const minute of this.minutes.filter(({ at }) => holds(unchecked, at)))
+      if (isSameHour(minute, booted, facts.zonesAround(minute)))
+        facts.castDoubt(name, minute, 'liveBeforeRestart');
   }
 }

@@ -125,7 +125,7 @@ function estimated({ date, goal, lumps, claims, waking }) {
 const RULES = [unread, changeOfPhones, travel, wrongClock, estimated];
 
 /** Each finished date, with the streak that stands after it. A date without a record is missed. */
-function daysUntil(today, days, goal) {
+function daysUntil(today, days, goal, waitsFrom = today) {
   let [run, passedOver] = [0, 0];
   const first = Math.min(today, ...days.keys());
   return datesSpanning(first, today)
@@ -135,7 +135,7 @@ function daysUntil(today, days, goal) {
       const isAtStake = run > 0 && passedOver < MOST_PASSED_OVER;
       passedOver = passOver ? passedOver + 1 : 0;
       if (steps >= goal) run++;
-      else if (!passOver || passedOver > MOST_PASSED_OVER) run = 0;
+      else if (date < waitsFrom && (!passOver || passedOver > MOST_PASSED_OVER)) run = 0;
       return { date, steps, passOver, run, needsVerdict: isAtStake || days.has(date) };
     });
 }
@@ -161,8 +161,9 @@ export function doubtfulVerdicts({ days }, facts, claims, goal) {
   });
 }
 
-export function wrongStreaks({ days, streak, lifetime }, today, goal) {
-  const runs = [0, ...daysUntil(today, days, goal).map(({ run }) => run)];
+/** No date from `waitsFrom` on ends a streak yet. */
+export function wrongStreaks({ days, streak, lifetime }, today, goal, waitsFrom) {
+  const runs = [0, ...daysUntil(today, days, goal, waitsFrom).map(({ run }) => run)];
   const differs = (what, shown, due) => (shown === due ? [] : `${what}: ${shown}, not ${due}`);
   return [
     differs('Streak', streak, runs.at(-1)),
