@@ -157,7 +157,10 @@ export const formatWeekdayInitial = dateFormat({ weekday: 'narrow' });
 export const formatDate = (date: DateKey, today?: DateKey) =>
   today && yearOf(date) === yearOfToday(today) ? dayAndMonth(date) : fullDate(date);
 
-export const formatDateRange = ({ first, last }: DateRange, today?: DateKey) =>
-  first === last
-    ? formatDate(first, today)
+/** A year that both dates share is given once, at the end where the phone's dates have theirs. */
+export function formatDateRange({ first, last }: DateRange, today?: DateKey) {
+  if (first === last) return formatDate(first, today);
+  return fullDate(first).startsWith(yearOf(first))
+    ? `${formatDate(first, today)} – ${formatDate(last, first)}`
     : `${formatDate(first, last)} – ${formatDate(last, today)}`;
+}

@@ -13,7 +13,7 @@ import { chooseLanguage, languageChoice } from '@/locales/language';
 import LANGUAGES from '@/locales/languages.json';
 import { displayFaceFor } from '@/styles/typography';
 import { DUEL_LENGTHS } from '@/types/duel';
-import { formatDate, formatNumber, isolate } from '@/utils/format';
+import { formatDate, formatDateRange, formatNumber, isolate } from '@/utils/format';
 import { indices } from '@/utils/numbers';
 import { readQuantity, showQuantity, unitSymbol } from '@/utils/typing/quantity';
 
@@ -30,6 +30,15 @@ test.each([
 ])('a phone that lists %j gets %s', (locales, language) => {
   chooseLanguage(locales);
   expect([languageChoice().language, i18n.locale]).toEqual([language, language]);
+});
+
+test.each([
+  ['en-US', 'Dec 21 – Dec 30, 2026'],
+  ['ja-JP', '2026年12月21日 – 12月30日'],
+  ['ko-KR', '2026년 12월 21일 – 12월 30일'],
+])('a range of dates in %s gives its year where a date has it', (locale, shown) => {
+  chooseLanguage([locale]);
+  expect(formatDateRange({ first: '2026-12-21', last: '2026-12-30' })).toBe(shown);
 });
 
 test('German on an American phone names months in German, and keeps the region’s numbers', () => {
