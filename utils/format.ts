@@ -147,7 +147,7 @@ export const formatTargetDistance = (cm: number, units: Units) =>
 const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
 const fullDate = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
 const yearOf = dateFormat({ year: 'numeric' });
-const yearOfToday = memoizeLast((today: DateKey) => yearOf(today));
+const yearOfToday = perLocale(() => memoizeLast((today: DateKey) => yearOf(today)));
 
 export const formatDay = dateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
 export const formatWeekday = dateFormat({ weekday: 'short' });
@@ -155,7 +155,7 @@ export const formatWeekdayInitial = dateFormat({ weekday: 'narrow' });
 
 /** The year is left out when it is that of `today`, in the calendar that the phone shows. */
 export const formatDate = (date: DateKey, today?: DateKey) =>
-  today && yearOf(date) === yearOfToday(today) ? dayAndMonth(date) : fullDate(date);
+  today && yearOf(date) === yearOfToday()(today) ? dayAndMonth(date) : fullDate(date);
 
 /** A year that both dates share is given once, at the end where the phone's dates have theirs. */
 export function formatDateRange({ first, last }: DateRange, today?: DateKey) {

@@ -41,6 +41,12 @@ test.each([
   expect(formatDateRange({ first: '2026-12-21', last: '2026-12-30' })).toBe(shown);
 });
 
+test('this year’s dates still leave out the year after a change of language', () => {
+  expect(formatDate('2026-10-04', '2026-10-05')).toBe('Oct 4');
+  chooseLanguage(['ja-JP']);
+  expect(formatDate('2026-10-04', '2026-10-05')).toBe('10月4日');
+});
+
 test('German on an American phone names months in German, and keeps the region’s numbers', () => {
   expect(formatDate('2026-10-04')).toBe('Oct 4, 2026');
   chooseLanguage(['de-US']);
@@ -136,7 +142,8 @@ describe.each(LANGUAGES)('in %s', (language) => {
   });
 
   test('no message ends a sentence twice', () => {
-    const values = new Proxy({}, { get: () => '4. Okt.' });
+    // A Spanish ordinal puts a full stop after its number, which is never a date.
+    const values = new Proxy({}, { get: (_, name) => (name === 'number' ? '4' : '4. Okt.') });
     const texts = Object.keys(readCatalog(language)).map((id) => i18n._(id, values));
     expect(texts.filter((text) => text.endsWith('4. Okt.')).length).toBeGreaterThan(10);
     expect(texts.filter((text) => text.includes('..'))).toEqual([]);
