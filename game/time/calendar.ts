@@ -1,6 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatISO } from 'date-fns/formatISO';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 import type { DateKey, DateRange, Instant } from '@/types/time';
@@ -18,13 +15,13 @@ export const MOST_DATES_APART = 2;
 
 export const EVERY_DATE: DateRange = { first: '0000-01-01', last: '9999-12-31' };
 
-const keyOf = (date: Date): DateKey => formatISO(date, { representation: 'date' });
-const noonOf = (date: DateKey) => new Date(`${date}T12:00:00`);
+// A date parses as midnight in UTC, where every day is as long as the next.
+const keyOf = (midnight: Instant): DateKey => new Date(midnight).toISOString().slice(0, 10);
 
-export const shiftDate = (date: DateKey, days: number) => keyOf(addDays(noonOf(date), days));
+export const shiftDate = (date: DateKey, days: number) => keyOf(Date.parse(date) + days * DAY);
 
 export const daysBetween = (earlier: DateKey, later: DateKey) =>
-  differenceInCalendarDays(noonOf(later), noonOf(earlier));
+  (Date.parse(later) - Date.parse(earlier)) / DAY;
 
 export const datesFrom = (first: DateKey, count: number) =>
   indices(count).map((offset) => shiftDate(first, offset));
@@ -32,9 +29,7 @@ export const datesFrom = (first: DateKey, count: number) =>
 export const datesIn = ({ first, last }: DateRange) =>
   datesFrom(first, daysBetween(first, last) + 1);
 
-/** Much cheaper than `daysBetween`, for rules that run on every day or every step. */
-export const isNextDate = (date: DateKey, next: DateKey) =>
-  Date.parse(next) - Date.parse(date) === DAY;
+export const isNextDate = (date: DateKey, next: DateKey) => daysBetween(date, next) === 1;
 
 export const monthOf = (date: DateKey) => date.slice(0, 7);
 
@@ -81,7 +76,7 @@ export const offsetAt = (instant: Instant, zone: string) =>
 /** What a zone's clocks show, as milliseconds since they showed 1970. */
 export const wallTimeAt = (instant: Instant, zone: string) => instant + offsetAt(instant, zone);
 
-const keyOfDay = memoizeLast((day: number) => new Date(day * DAY).toISOString().slice(0, 10));
+const keyOfDay = memoizeLast((day: number) => keyOf(day * DAY));
 
 /** The date and the hour that a zone's clocks show, and when that hour ends. */
 export function clockHourAt(instant: Instant, zone: string) {
