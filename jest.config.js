@@ -12,6 +12,9 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // A global is slow to reach in Jest's sandbox, and the rules use this one most.
+  sandboxInjectedGlobals: ['Math'],
+  maxWorkers: '100%',
   testTimeout: 120_000,
   // Workers, unlike this process, start with the locale above.
   workerIdleMemoryLimit: '2GB',

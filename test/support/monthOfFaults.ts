@@ -15,14 +15,11 @@ function endingOf(phone) {
   };
 }
 
-export function testAMonthOn(kind) {
-  test.each([
-    ['kill', 'write'],
-    ['failure', 'write'],
-    ['failure', 'read'],
-  ])(
-    'a month of every feature ends the same with a %s at any %s',
-    async (fault, call) => {
+/** Each phone and fault has a test file of its own, so that these long runs go side by side. */
+export function testAMonth(kind, fault, calls) {
+  test.each(calls)(
+    `a month of every feature ends the same with a ${fault} at any %s`,
+    async (call) => {
       const backup = await oldPhonesBackup();
       const clean = await liveAMonth(kind, backup);
       const expected = endingOf(clean);

@@ -1,0 +1,3 @@
+import { testAMonth } from '../../support/monthOfFaults';
+
+testAMonth('android', 'kill', ['write']);

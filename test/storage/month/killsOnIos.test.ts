@@ -1,0 +1,3 @@
+import { testAMonth } from '../../support/monthOfFaults';
+
+testAMonth('ios', 'kill', ['write']);
