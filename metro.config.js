@@ -1,6 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const { compileCatalogs } = require('./locales/build/catalogs');
+const { version } = require('./package.json');
 const { pickValibot } = require('./plugins/pickValibot');
 
 // Every bundle starts here, also those that Gradle and Xcode ask for.
@@ -8,6 +9,9 @@ compileCatalogs();
 pickValibot();
 
 const config = getDefaultConfig(__dirname);
+
+// The web build has the version inlined in expo-constants, whose cached form would keep the last one.
+config.cacheVersion = version;
 
 // The web build serves Lottie's player itself, so that nothing is fetched from a CDN.
 config.resolver.assetExts.push('wasm');
