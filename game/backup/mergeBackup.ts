@@ -67,7 +67,9 @@ export function mergeBackup(walker: Walker, file: Backup, defaults: WalkSettings
   };
   // A new phone's first morning was taken for read, but may have been walked with the old one.
   const from = Math.max(backup.savedAt, Date.parse(walker.profile.createdAt));
-  const morning = { from, to: profile.id === walker.profile.id ? 0 : walker.ledger.countingSince };
+  const to = walker.ledger.countingSince;
+  const knewOldPhone = walker.timeline.installs.some((install) => install.from < to);
+  const morning = { from, to: knewOldPhone || profile.id === walker.profile.id ? 0 : to };
   return rebuildAwards(markUnread(mergeTimeline(merged, backup), morning));
 }
 

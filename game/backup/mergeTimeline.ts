@@ -19,14 +19,19 @@ export const ownTimeOf = ({ timeline, ledger }: Walker) =>
 
 /** The backup's zones hold wherever this phone has filed no steps, up to the time when it next did. */
 function mergeZones(walker: Walker, { timeline: saved, savedAt }: Backup, ownTime: TimeRange[]) {
-  const resumedAt = Math.max(savedAt, ownTime.find(({ to }) => to > savedAt)?.from ?? savedAt);
-  const taken = without([{ from: 0, to: resumedAt }], ownTime);
-  const { zones } = walker.timeline;
+  const { zones, installs } = walker.timeline;
+  const nextIn = (time: TimeRange[]) => {
+    const now = Math.max(savedAt, time.find(({ to }) => to > savedAt)?.from ?? savedAt);
+    return { now, zone: zoneAt(zones, now) };
+  };
+  const resumed = nextIn(ownTime);
+  const look = nextIn(joined([...installs, { from: walker.ledger.countingSince, to: Infinity }]));
+  const taken = without([{ from: 0, to: resumed.now }], ownTime);
   const merged = withTimeline(walker, { zones: spliceZones(saved.zones, taken, zones) });
   const last = { now: savedAt, zone: zoneAt(saved.zones, savedAt) };
-  const next = { now: resumedAt, zone: zoneAt(zones, resumedAt) };
-  if (resumedAt === savedAt || last.zone === next.zone) return merged;
-  return logMove(excuseTravel(merged, last, next), { from: savedAt, to: resumedAt }, next.zone);
+  const excused = look.now > savedAt ? excuseTravel(merged, last, look) : merged;
+  if (resumed.now === savedAt || last.zone === resumed.zone) return excused;
+  return logMove(excused, { from: savedAt, to: resumed.now }, resumed.zone);
 }
 
 /** While two installs count, a walk can be with the phone whose steps never reach the other. */

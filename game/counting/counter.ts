@@ -87,8 +87,8 @@ export function takeCounter(before: Walker, reading: CounterReading): Walker {
   const lump = { from, to: now, steps: reading.steps - (hasRestarted ? 0 : last.steps) };
 
   // After a change of the clock, the steps that others saw are filed under another time.
-  const isClockOff = !hasRestarted && Math.abs(now - elapsed - last.answeredAt) > MINUTE;
-  const wasClockSet = isClockOff || hasJumpedSince(walker, last.answeredAt);
+  const isClockOff = Math.abs(now - elapsed - last.answeredAt) > MINUTE;
+  const wasClockSet = !hasRestarted && (isClockOff || hasJumpedSince(walker, last.answeredAt));
   const mostSeen = wasClockSet ? Infinity : filedUntil <= from ? 0 : heldDuring(walker, lump);
   const rest = lump.steps - Math.min(last.stepsAhead, mostSeen);
   const isNew = rest > 0 && isPossible(rest, elapsed);

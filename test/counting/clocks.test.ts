@@ -323,3 +323,17 @@ test('a backup that knows of a fall brings in no step from before onboarding', a
   await phone.restore(backup);
   expect(phone.stepsByDate).toEqual({ '06-02': 9000 });
 });
+
+test('an old fall lets no step from before a restart cancel the counter’s', async () => {
+  const phone = await fiveDays('android-no-recorder');
+  await phone.engine.health.turnOn();
+  await openAfterSetting(phone, DAY);
+  await openAfterSetting(phone, -DAY);
+  phone.walkDays({ '2026-06-08': 700 });
+  const from = phone.instant('2026-06-06 10:00');
+  phone.health.add('watch', 1300, from, from + 10 * MINUTE);
+  await phone.waitUntil('2026-06-07 03:00');
+  phone.reboot();
+  await phone.relaunch('2026-06-08 20:00');
+  expect(phone.game.lifetime.steps).toBe(47_000);
+});

@@ -122,6 +122,26 @@ describe('a restore', () => {
     expect(phone.game.streak).toBe(3);
   });
 
+  test('of a second, older backup leaves read what the first had read', async () => {
+    const older = await backUpAt(await walkerUntil(1));
+    const newer = await backUpAt(await walkerUntil(4));
+    const phone = await new TestPhone('android', '2026-06-04 22:10').onboard();
+    await phone.restore(newer);
+    await phone.restore(older);
+    expect(unreadOf(phone, june(1, 4))).toEqual([]);
+  });
+
+  test('passes over the day of a flight, though the earlier steps were taken on landing', async () => {
+    const phone = await walkerUntil(2);
+    const backup = await backUpAt(phone, '2026-06-03 20:00');
+    Object.assign(phone, { zone: 'Pacific/Auckland', storage: createMemoryStorage() });
+    await walkAt(phone, '2026-06-04 22:00', 500);
+    await phone.onboard();
+    await phone.engine.earlierSteps.accept();
+    await phone.restore(backup);
+    expect([passOverOf(phone.day('2026-06-03')), phone.game.streak]).toEqual(['travel', 2]);
+  });
+
   test('does not take the hour of a new iPhone’s first step for read', async () => {
     const backup = await backUpAt(await walkerUntil(2));
     const phone = new TestPhone('ios', '2026-06-03 06:45');

@@ -44,7 +44,7 @@ export class Facts {
     const before = this.told.get(source).get(minute);
     const isBetter =
       !before || (!telling.doubt && (before.doubt || (telling.isBoosted && !before.isBoosted)));
-    if (isBetter) this.told.get(source).set(minute, telling);
+    if (isBetter || (before.doubt && telling.lump)) this.told.get(source).set(minute, telling);
   }
 
   castDoubt(source, minute, doubt) {

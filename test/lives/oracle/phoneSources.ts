@@ -34,7 +34,7 @@ class PhoneSource extends Source {
     const looks = [from, ...facts.looks.filter(({ at }) => at >= from.at)];
     const isRelived = facts.isRelived({
       from: Math.min(from.shown, now.shown),
-      to: Math.max(from.shown, now.shown),
+      to: Math.max(from.shown, now.shown) + 1,
     });
     const lump = {
       source: this.name,
