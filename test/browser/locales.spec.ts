@@ -46,3 +46,15 @@ test('on a mirrored page, Back stands on the right and points to it', async ({ a
   const arrow = app.button('Back').locator('[aria-hidden]');
   await expect(arrow).toHaveCSS('transform', 'matrix(-1, 0, 0, 1, 0, 0)');
 });
+
+test.describe('in Germany', () => {
+  test.use({ locale: 'de-DE' });
+  test('numbers and dates follow the locale', async ({ app }) => {
+    await app.onboard({ goal: '5000' });
+    await app.walkToNextLevel(2500);
+    await app.open('/levels');
+    await expect(app.id('total-xp')).toHaveText('2.500 XP');
+    await expect(app.id('today-distance')).toHaveText('1,8 km');
+    await expect(app.id('rank-2')).toContainText('1. Juni');
+  });
+});

@@ -29,12 +29,23 @@ for (const fault of ['read', 'write']) {
     await app.id('settings-save').click();
     await expectRefusal(app);
     await expect(app.id('weight-input')).toHaveValue('81');
-
-    await app.open('/levels');
-    await app.id('boost-button').click();
-    await expectRefusal(app);
   });
 }
+
+test('a boost is refused while storage cannot write, and not offered while it cannot read', async ({
+  app,
+}) => {
+  await app.onboard();
+  await app.phone('failStorage', 'write');
+  await app.open('/levels');
+  await app.id('boost-button').click();
+  await expectRefusal(app);
+
+  await app.phone('failStorage', 'read');
+  await app.open('/levels');
+  await expect(app.text('couldn’t be read')).toBeVisible();
+  await expect(app.id('boost-button')).toBeHidden();
+});
 
 test('a result is not shown until its total is stored', async ({ app }) => {
   await app.onboard();

@@ -73,17 +73,6 @@ test.describe('in the United States', () => {
   });
 });
 
-test.describe('in Germany', () => {
-  test.use({ locale: 'de-DE' });
-  test('numbers and dates follow the locale', async ({ app }) => {
-    await app.walkToNextLevel(2500);
-    await app.open('/levels');
-    await expect(app.id('total-xp')).toHaveText('2.500 XP');
-    await expect(app.id('today-distance')).toHaveText('1,8 km');
-    await expect(app.id('rank-2')).toContainText('1. Juni');
-  });
-});
-
 test.describe('on a small phone', () => {
   test.use({ viewport: { width: 320, height: 480 } });
 
