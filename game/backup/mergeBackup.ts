@@ -11,7 +11,7 @@ import { markUnread } from '../counting/readTime';
 import { joinDiaries } from '../days/diary';
 import { dayOn, withAllDays } from '../days/pastDays';
 import { mergeDuels } from '../duels/mergeDuels';
-import { BOOSTS_PER_DAY } from '../rewards/boost';
+import { BOOSTS_KEPT } from '../rewards/boost';
 import { rebuildAwards } from '../walker/judgeDays';
 import { restoredChoices } from '../walker/restoredChoices';
 
@@ -35,7 +35,7 @@ function mergeProgress({ progress: held, ledger }: Walker, backup: Backup, won: 
     lastReminderAt: later(held.lastReminderAt, saved.lastReminderAt),
     lastBackupAt: later(held.lastBackupAt, Math.min(backup.savedAt, ledger.seenAt)),
     winningDays: joinWinningDays(held.winningDays, saved.winningDays, won),
-    boosts: [...saved.boosts.filter(isNewBoost), ...held.boosts].slice(-4 * BOOSTS_PER_DAY),
+    boosts: [...saved.boosts.filter(isNewBoost), ...held.boosts].slice(-BOOSTS_KEPT),
   };
 }
 

@@ -9,7 +9,7 @@ export const BOOST_MINUTES = 60;
 export const BOOSTS_PER_DAY = 2;
 
 /** Enough that a clock moved over several dates and back finds each date's boosts still used. */
-const BOOSTS_KEPT = 4 * BOOSTS_PER_DAY;
+export const BOOSTS_KEPT = 4 * BOOSTS_PER_DAY;
 
 export function boostsLeft({ progress, today }: Walker) {
   const used = progress.boosts.filter((boost) => boost.date === today.date).length;
