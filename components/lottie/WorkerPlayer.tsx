@@ -1,20 +1,25 @@
-import { DotLottieWorkerReact, setWasmUrl } from '@lottiefiles/dotlottie-react';
-import wasm from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
+import { DotLottieWorker } from '@lottiefiles/dotlottie-web';
+import wasm from '@lottiefiles/dotlottie-web/dotlottie-player.wasm';
 import { Asset } from 'expo-asset';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { LottiePlayerProps } from './LottiePlayer';
 import { ANIMATIONS } from './animations';
 
 // Left to itself, the player fetches this file from a CDN.
-setWasmUrl(new URL(Asset.fromModule(wasm).uri, location.href).href);
+DotLottieWorker.setWasmUrl(Asset.fromModule(wasm).uri);
 
 /** Plays off the main thread, where starting up would cost the celebration several frames. */
 export default function WorkerPlayer({ kind, onFinish }: LottiePlayerProps) {
-  return (
-    <DotLottieWorkerReact
-      data={JSON.stringify(ANIMATIONS[kind])}
-      autoplay
-      dotLottieRefCallback={(player) => player?.addEventListener('complete', onFinish)}
-    />
-  );
+  const canvasRef = useRef<HTMLCanvasElement>(null);
+  const finish = useEffectEvent(onFinish);
+  useEffect(() => {
+    const canvas = canvasRef.current;
+    if (!canvas) return undefined;
+    const data = JSON.stringify(ANIMATIONS[kind]);
+    const player = new DotLottieWorker({ canvas, data, autoplay: true });
+    player.addEventListener('complete', () => finish());
+    return () => void player.destroy();
+  }, [kind]);
+  return <canvas key={kind} ref={canvasRef} style={{ width: '100%', height: '100%' }} />;
 }
