@@ -1,17 +1,15 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as haptics from 'expo-haptics';
 import { Modal } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AppShell } from '@/app/AppShell';
 import * as pace from '@/game/climb/pace';
-import { Screens } from '@/navigation/Screens';
 import { createPhone } from '@/services/phone';
 import { createEngine } from '@/stores/engine';
 
 import { systemSheet } from '../fakes/FakeModal';
 import { plugIn } from '../fakes/nativeModules';
 import { EVERY_PHONE, TestPhone, runTimers } from '../support/TestPhone';
+import { renderApp } from '../support/renderApp';
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -27,13 +25,7 @@ async function press(element) {
 
 /** The whole app on every shipped adapter. Only the native modules are fakes. */
 async function launch() {
-  render(
-    <SafeAreaProvider initialMetrics={METRICS}>
-      <AppShell engine={createEngine(createPhone())}>
-        <Screens />
-      </AppShell>
-    </SafeAreaProvider>,
-  );
+  renderApp(createEngine(createPhone()), METRICS);
   await wait();
   await wait();
 }

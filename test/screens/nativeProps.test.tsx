@@ -1,15 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { I18nManager, Linking } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AppShell } from '@/app/AppShell';
 import { withFinishedDuels } from '@/dev/samples/sampleDuels';
 import { sampleWalker } from '@/dev/samples/sampleWalker';
-import { Screens } from '@/navigation/Screens';
 import { LINKING } from '@/navigation/routes';
 import { storedValuesOf } from '@/repositories/collections';
 
 import { TestPhone, runTimers } from '../support/TestPhone';
+import { renderApp } from '../support/renderApp';
 
 const NO_INSETS = { frame: {}, insets: { top: 0, bottom: 0, left: 0, right: 0 } };
 const wait = () => act(() => runTimers(1000));
@@ -21,13 +19,7 @@ async function open(path) {
   for (const [key, text] of storedValuesOf(withFinishedDuels({ ...walker, profile }, 1)))
     await phone.storage.set(key, text);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`cairnstep://${path}`);
-  render(
-    <SafeAreaProvider initialMetrics={NO_INSETS}>
-      <AppShell engine={phone.createEngine()}>
-        <Screens />
-      </AppShell>
-    </SafeAreaProvider>,
-  );
+  renderApp(phone.createEngine(), NO_INSETS);
   for (let turn = 0; turn < 3; turn++) await wait();
 }
 

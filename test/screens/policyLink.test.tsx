@@ -1,11 +1,8 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-
-import { AppShell } from '@/app/AppShell';
-import { Screens } from '@/navigation/Screens';
 
 import { TestPhone, runTimers } from '../support/TestPhone';
+import { renderApp } from '../support/renderApp';
 
 const POLICY_LINK = 'cairnstep://settings/about';
 const METRICS = {
@@ -30,13 +27,7 @@ test.each([
       () =>
         new Promise((resolve) => setTimeout(resolve, 500, app === 'closed' ? POLICY_LINK : null)),
     );
-    render(
-      <SafeAreaProvider initialMetrics={METRICS}>
-        <AppShell engine={phone.createEngine()}>
-          <Screens />
-        </AppShell>
-      </SafeAreaProvider>,
-    );
+    renderApp(phone.createEngine(), METRICS);
     await wait();
     await wait();
     if (app === 'open') act(() => Linking.addEventListener.mock.lastCall[1]({ url: POLICY_LINK }));

@@ -1,12 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AppShell } from '@/app/AppShell';
-import { Screens } from '@/navigation/Screens';
 import { HOME_LINK } from '@/widgets/links';
 
 import { TestPhone, runTimers } from '../support/TestPhone';
+import { renderApp } from '../support/renderApp';
 
 const wait = () => act(() => runTimers(1000));
 
@@ -14,15 +12,7 @@ test('a widget’s link goes back to the one Home, from a Settings that offers n
   const phone = await new TestPhone().onboard();
   phone.kill();
   const frame = { x: 0, y: 0, width: 390, height: 844 };
-  render(
-    <SafeAreaProvider
-      initialMetrics={{ frame, insets: { top: 47, bottom: 34, left: 0, right: 0 } }}
-    >
-      <AppShell engine={phone.createEngine()}>
-        <Screens />
-      </AppShell>
-    </SafeAreaProvider>,
-  );
+  renderApp(phone.createEngine(), { frame, insets: { top: 47, bottom: 34, left: 0, right: 0 } });
   await wait();
   await wait();
   fireEvent.press(screen.getByText('Settings'));
