@@ -54,3 +54,7 @@ export function cutsAt(at: Instant, zone: string, spans: readonly OldSpan[], day
     return { ...totalOnly(date), counted, at };
   });
 }
+
+/** Both formats stored 0 days for a phone that keeps no history. */
+export const historyFrom = (days: number, answeredAt: Instant) =>
+  days > 0 ? { days, answeredAt, finishedAt: 0, revision: 0 } : null;

@@ -5,7 +5,7 @@ import { blankDay, settingsOf } from '@/game/days/day';
 import { firstDateOf, recordsIn } from '@/game/days/pastDays';
 import { visitOf } from '@/game/news/absence';
 import { withoutNews } from '@/game/news/notices';
-import { EVERY_DATE, dateAt, endOfDate, shiftDate, startOfDate } from '@/game/time/calendar';
+import { EVERY_DATE, dateAt, shiftDate, startOfDate, wholeOf } from '@/game/time/calendar';
 import { gameStateOf } from '@/game/walker/gameState';
 import { rebuildAwards } from '@/game/walker/judgeDays';
 import { withProgress } from '@/game/walker/walker';
@@ -25,8 +25,7 @@ function timelineFromDays(walker: Walker) {
   const gaps = recordsIn(walker, EVERY_DATE)
     .filter(({ unreadSeconds }) => unreadSeconds > 0)
     .map(({ date }): KnownGap => ({
-      from: startOfDate(date, zone),
-      to: endOfDate(date, zone),
+      ...wholeOf(date, zone),
       cause: 'forgotten',
       isTold: true,
     }));

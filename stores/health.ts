@@ -58,7 +58,7 @@ export function createHealth({ health }: Phone, records: Records, counting: Coun
 
     /** Closes Home's card, which tells of unread days and offers Health. */
     dismissOffer() {
-      store.setState({ healthOutcome: null });
+      dismissOutcome();
       return records.updateAndSave(withGapsTold);
     },
   };

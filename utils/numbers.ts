@@ -22,3 +22,7 @@ export function apportion(total: number, weights: readonly number[]): number[] {
     return share;
   });
 }
+
+/** The upper one of two, and 0 of none. */
+export const median = (values: readonly number[]) =>
+  Float64Array.from(values).sort()[Math.floor(values.length / 2)] ?? 0;

@@ -1,4 +1,5 @@
 import type { DatedSteps } from '@/types/diary';
+import { median } from '@/utils/numbers';
 
 import { daysBetween } from '../time/calendar';
 
@@ -9,9 +10,6 @@ const LIKELY_A_WEEK = 40_000;
 const LIKELY_MANY_DAYS = 100_000;
 /** A pattern that holds for so many rows is no accident. */
 const LONG_RUN = 8;
-
-export const median = (values: readonly number[]) =>
-  Float64Array.from(values).sort()[Math.floor(values.length / 2)] ?? 0;
 
 /**
  * What each count stands for. Takes one for each date, in order. A walker's own sheet may list

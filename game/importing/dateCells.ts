@@ -11,11 +11,10 @@ import {
   instantReader,
   isLikely,
   spreadsheetDayIn,
-  utcDateAt,
   type Midnights,
 } from './numberedDates';
 import { inOrder, writtenDateIn, type WrittenDate } from './writtenDates';
-import { DAY } from '../time/calendar';
+import { DAY, utcDateAt } from '../time/calendar';
 
 export interface Stamp {
   date: DateKey;

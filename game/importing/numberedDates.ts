@@ -1,11 +1,10 @@
 import type { FileReading, UnixClock } from '@/types/importing';
 import type { DateKey, Instant, LocalTime } from '@/types/time';
-import { clamp } from '@/utils/numbers';
+import { clamp, median } from '@/utils/numbers';
 import { fail, succeed, type Result } from '@/utils/result';
 
-import { median } from './cadence';
 import { numberIn } from './countCells';
-import { DAY, HOUR, MINUTE, SECOND, dateAt, startOfDate } from '../time/calendar';
+import { DAY, HOUR, MINUTE, SECOND, dateAt, startOfDate, utcDateAt } from '../time/calendar';
 
 /** An earlier date comes from a clock that was never set. */
 const FIRST = Date.UTC(1990, 0);
@@ -33,9 +32,6 @@ export function instantIn(cell: string): Instant | undefined {
 export function spreadsheetDayIn(cell: string): Instant | undefined {
   return [SPREADSHEET_DAY_ZERO + Math.round((numberIn(cell) ?? 0) * DAY)].find(isLikely);
 }
-
-export const utcDateAt = (instant: Instant): DateKey =>
-  new Date(instant).toISOString().slice(0, 10);
 
 const digitsKept = (cell: string) => /^\d[.,](\d+)e/i.exec(cell)?.[1]?.length ?? 0;
 

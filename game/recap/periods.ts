@@ -2,15 +2,13 @@ import type { Period } from '@/types/recap';
 import type { DateKey, DateRange } from '@/types/time';
 import { indices } from '@/utils/numbers';
 
-import { daysBetween, shiftDate } from '../time/calendar';
+import { daysBetween, shiftDate, utcDateAt } from '../time/calendar';
 
 const twoDigits = (number: number) => String(number).padStart(2, '0');
 
 /** The last date of the month that is so many after a date's or a month's own. */
 const endOfMonth = (key: string, monthsOn = 0): DateKey =>
-  new Date(Date.UTC(Number(yearOf(key)), Number(key.slice(5, 7)) + monthsOn, 0))
-    .toISOString()
-    .slice(0, 10);
+  utcDateAt(Date.UTC(Number(yearOf(key)), Number(key.slice(5, 7)) + monthsOn, 0));
 
 export const yearOf = (dateOrMonth: string): Period => dateOrMonth.slice(0, 4);
 

@@ -15,10 +15,11 @@ export const MOST_DATES_APART = 2;
 
 export const EVERY_DATE: DateRange = { first: '0000-01-01', last: '9999-12-31' };
 
-// A date parses as midnight in UTC, where every day is as long as the next.
-const keyOf = (midnight: Instant): DateKey => new Date(midnight).toISOString().slice(0, 10);
+export const utcDateAt = (instant: Instant): DateKey =>
+  new Date(instant).toISOString().slice(0, 10);
 
-export const shiftDate = (date: DateKey, days: number) => keyOf(Date.parse(date) + days * DAY);
+// A date parses as midnight in UTC, where every day is as long as the next.
+export const shiftDate = (date: DateKey, days: number) => utcDateAt(Date.parse(date) + days * DAY);
 
 export const daysBetween = (earlier: DateKey, later: DateKey) =>
   (Date.parse(later) - Date.parse(earlier)) / DAY;
@@ -76,7 +77,7 @@ export const offsetAt = (instant: Instant, zone: string) =>
 /** What a zone's clocks show, as milliseconds since they showed 1970. */
 export const wallTimeAt = (instant: Instant, zone: string) => instant + offsetAt(instant, zone);
 
-const keyOfDay = memoizeLast((day: number) => keyOf(day * DAY));
+const keyOfDay = memoizeLast((day: number) => utcDateAt(day * DAY));
 
 /** The date and the hour that a zone's clocks show, and when that hour ends. */
 export function clockHourAt(instant: Instant, zone: string) {

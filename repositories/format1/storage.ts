@@ -14,7 +14,7 @@ import { soundFields } from '../collection';
 import { decodeUnchanged } from '../collections';
 import { dayFigures, dayFrom } from '../dayFigures';
 import type { Envelope } from '../envelope';
-import { BOOSTED, cutsAt, startOfLog } from '../oldSpans';
+import { BOOSTED, cutsAt, startOfLog, historyFrom } from '../oldSpans';
 import { count, dateKey, instant, timeRange } from '../schemas';
 import { unzonedTimeline, type KnownGap } from '../unzonedTimeline';
 
@@ -120,10 +120,7 @@ function migrateLedger(old: OldLedger, { days, start, gaps }: Counted, zone: str
       ...newLedger({ now, zone }),
       countingSince: old.countingSince,
       readAt,
-      history:
-        old.historyDays > 0
-          ? { days: old.historyDays, answeredAt: readAt, finishedAt: 0, revision: 0 }
-          : null,
+      history: historyFrom(old.historyDays, readAt),
     },
     timeline: {
       ...unzonedTimeline({ time: { from: start, to: readAt }, gaps, loggedFrom, zone }),

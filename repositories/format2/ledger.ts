@@ -11,7 +11,7 @@ import type { DateKey, Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { counterReading } from '../ledger';
-import { BOOSTED, cutsAt, startOfLog } from '../oldSpans';
+import { BOOSTED, cutsAt, startOfLog, historyFrom } from '../oldSpans';
 import { count, dateKey, instant, timeRange, zone } from '../schemas';
 import { unzonedTimeline, type KnownGap } from '../unzonedTimeline';
 
@@ -139,10 +139,7 @@ export function migrateLedger(old: OldLedger, counted: Counted): Partial<Walker>
     ledger: {
       ...newLedger({ now: seenAt, zone: old.zone }),
       ...{ countingSince, installId, readAt, lostAccess },
-      history:
-        old.historyDays > 0
-          ? { days: old.historyDays, answeredAt: readAt, finishedAt: 0, revision: 0 }
-          : null,
+      history: historyFrom(old.historyDays, readAt),
       counter: old.counter && { ...old.counter, answeredAt: readAt, stepsAhead: 0 },
     },
     timeline: { ...timelineOf(old, counted), falls },
