@@ -10,7 +10,7 @@ import { duelsCollection } from './duels';
 import { seal, type Envelope } from './envelope';
 import { profileCollection } from './profile';
 import { progressCollection } from './progress';
-import { timelineCollection } from './timeline';
+import { MOST_ZONES, timelineCollection } from './timeline';
 import { todayCollection } from './today';
 
 /** From one format to the next, these differ only by fields that have defaults. */
@@ -65,6 +65,7 @@ const LONGEST_VALUE = 1_600_000;
 const MOST_IN_ALL = 8_000_000;
 
 export function fitsInStorage(walker: Walker) {
+  if (walker.timeline.zones.length > MOST_ZONES) return false;
   const lengths = storedValuesOf(walker).map(([, text]) => text.length);
   return Math.max(...lengths) <= LONGEST_VALUE && sum(lengths) <= MOST_IN_ALL;
 }

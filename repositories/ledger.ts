@@ -4,6 +4,17 @@ import { count, instant, zone } from './schemas';
 
 export const counterReading = { steps: count, bootCount: v.number(), sinceBootMs: v.number() };
 
+const counterMemory = v.pipe(
+  v.object({
+    ...counterReading,
+    answeredAt: instant,
+    earliestAt: v.optional(v.number()),
+    liveSteps: v.optional(count, 0),
+    stepsAhead: count,
+  }),
+  v.transform((counter) => ({ ...counter, earliestAt: counter.earliestAt ?? counter.answeredAt })),
+);
+
 const instantIfAny = v.nullable(instant);
 
 export const ledgerSchema = v.object({
@@ -26,7 +37,7 @@ export const ledgerSchema = v.object({
       foundSilentAt: instantIfAny,
     }),
   ),
-  counter: v.nullable(v.object({ ...counterReading, answeredAt: instant, stepsAhead: count })),
+  counter: v.nullable(counterMemory),
   health: v.nullable(
     v.object({ answeredAt: instantIfAny, revision: v.nullable(count), addedAt: instantIfAny }),
   ),

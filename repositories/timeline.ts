@@ -8,7 +8,7 @@ import { packedHours } from './looseDay';
 import { packHours } from './packedDays';
 import { count, dateKey, instant, shortList, timeRange, zone } from './schemas';
 
-const MOST_ZONES = 10_000;
+export const MOST_ZONES = 10_000;
 
 const rise = (instants: number[]) =>
   instants.every((at, index) => at > (instants[index - 1] ?? -1));

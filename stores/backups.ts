@@ -1,7 +1,7 @@
-import { makeBackup, stillUnread } from '@/game/backup/makeBackup';
+import { makeBackup } from '@/game/backup/makeBackup';
 import { mergeBackup, seemsAnotherWalkers } from '@/game/backup/mergeBackup';
 import { followClock } from '@/game/clock/followClock';
-import { datesOfGaps } from '@/game/counting/gaps';
+import { datesOfGaps, stillUnread } from '@/game/counting/gaps';
 import { stepsOf } from '@/game/counting/points';
 import { allDays } from '@/game/days/pastDays';
 import { withoutNews } from '@/game/news/notices';

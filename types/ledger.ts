@@ -17,14 +17,23 @@ export interface Slot extends TimeRange, DayHour {
   isBoosted: boolean;
 }
 
-/** The hardware's own count, on an Android phone. */
-export interface CounterReading {
-  /** Since the phone last started. Some phones pause the count while no app listens. */
-  steps: number;
+/** An Android phone's present run, from when it was last switched on. */
+export interface Boot {
   /** How often the phone has started. Always 0 on one that does not say. */
   bootCount: number;
   /** Includes sleep, and no change of the clock moves it. */
   sinceBootMs: number;
+}
+
+export interface Device extends Boot {
+  /** Random, and left behind when the app's data is carried to another phone. */
+  installId: string;
+}
+
+/** The hardware's own count, on an Android phone. */
+export interface CounterReading extends Boot {
+  /** Since the phone last started. Some phones pause the count while no app listens. */
+  steps: number;
 }
 
 export interface HistoryMemory {
@@ -50,7 +59,11 @@ export interface RecorderMemory {
 
 export interface CounterMemory extends CounterReading {
   answeredAt: Instant;
-  /** What other sources have added to the days since. Its next reading holds those steps too. */
+  /** The same moment by the slowest clock that the phone has had since. */
+  earliestAt: Instant;
+  /** What the live sensor has counted since. The next reading holds those steps too. */
+  liveSteps: number;
+  /** What other sources have added to the hours since. The next reading may hold those. */
   stepsAhead: number;
 }
 

@@ -52,7 +52,7 @@ export interface SavedTimeline {
   zones: ZoneEntry[];
   /** The time that some source is known to have covered. */
   read: TimeRange[];
-  /** The time that releases without a zone log counted. Its steps cannot be matched hour by hour. */
+  /** Time whose steps are not where the log puts them: an earlier release's, or gathered into a day. */
   unzoned: TimeRange[];
   /** The time in which other installs were counting. */
   installs: TimeRange[];

@@ -3,7 +3,6 @@ import type { DateKey } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { levelAt, starsAt } from '../climb/levels';
-import { gapsIn } from '../counting/gaps';
 import { revise } from '../days/day';
 import { allDays } from '../days/pastDays';
 import { totalsOfDays } from '../days/totals';
@@ -11,10 +10,6 @@ import { DAY } from '../time/calendar';
 import { joined } from '../time/ranges';
 
 const MENTION_AFTER = 30 * DAY;
-
-/** The time that the phone still holds, and that a backup made now would lack. */
-export const stillUnread = (walker: Walker) =>
-  gapsIn(walker, { from: walker.ledger.readAt, to: Infinity });
 
 export function makeBackup(walker: Walker): Backup {
   const { profile, progress, completions, badges, duels, diary } = walker;

@@ -1,8 +1,9 @@
 import type { Backup } from '@/types/backup';
+import type { Instant } from '@/types/time';
 import type { Awards, Boost, Progress, WalkSettings, Walker } from '@/types/walker';
 
 import { summariseBackup } from './makeBackup';
-import { mergeDays, withForeignDays } from './mergeDays';
+import { inOneCalendar, mergeDays } from './mergeDays';
 import { mergeTimeline } from './mergeTimeline';
 import { joinAwards } from '../awards/awards';
 import { joinWinningDays } from '../awards/circuit';
@@ -21,10 +22,9 @@ const MOST_LIKELY_GROWTH = 1.25;
 const later = <T extends string | number>(a: T | null, b: T | null) =>
   a === null || (b !== null && b > a) ? b : a;
 
-function mergeProgress({ progress: held, ledger }: Walker, backup: Backup, won: Awards): Progress {
+function mergeProgress(held: Progress, backup: Backup, won: Awards, now: Instant): Progress {
   const saved = backup.progress;
-  const isNewBoost = ({ from }: Boost) =>
-    from <= ledger.seenAt && !held.boosts.some((boost) => boost.from === from);
+  const isNew = ({ from }: Boost) => from <= now && held.boosts.every((own) => own.from !== from);
   return {
     ...held,
     celebratedLevel: Math.max(held.celebratedLevel, summariseBackup(backup).level),
@@ -33,44 +33,39 @@ function mergeProgress({ progress: held, ledger }: Walker, backup: Backup, won: 
     goalSuggestedOn: later(held.goalSuggestedOn, saved.goalSuggestedOn),
     lastSaverUsedDate: later(held.lastSaverUsedDate, saved.lastSaverUsedDate),
     lastReminderAt: later(held.lastReminderAt, saved.lastReminderAt),
-    lastBackupAt: later(held.lastBackupAt, Math.min(backup.savedAt, ledger.seenAt)),
+    lastBackupAt: later(held.lastBackupAt, Math.min(backup.savedAt, now)),
     winningDays: joinWinningDays(held.winningDays, saved.winningDays, won),
-    boosts: [...saved.boosts.filter(isNewBoost), ...held.boosts].slice(-BOOSTS_KEPT),
+    boosts: [...saved.boosts.filter(isNew), ...held.boosts].slice(-BOOSTS_KEPT),
   };
 }
 
 /** Adds a backup to what the phone holds. Doing it again changes no day. `defaults` are onboarding's. */
-export function mergeBackup(walker: Walker, file: Backup, defaults: WalkSettings): Walker {
-  const backup = withForeignDays(walker, file);
-  const { days, ...chosen } = restoredChoices(walker, backup, defaults);
-  const { createdAt } = (backup.profile.createdAt < walker.profile.createdAt ? backup : walker)
-    .profile;
-  const profile = { ...chosen.profile, id: backup.profile.id, createdAt };
+export function mergeBackup(held: Walker, file: Backup, defaults: WalkSettings): Walker {
+  const [walker, backup] = inOneCalendar(held, file);
+  const { countingSince, seenAt } = walker.ledger;
+  const { days, profile, progress } = restoredChoices(walker, backup, defaults);
+  const elder = backup.profile.createdAt < profile.createdAt ? backup : walker;
+  const { createdAt } = elder.profile;
   // The steps from before a later start are now inside the walker's own time.
-  const hasStart = (side: Walker | Backup) => side.profile.createdAt === profile.createdAt;
-  const duelsOf = (side: Walker | Backup) =>
-    hasStart(side) ? side.duels : side.duels.map((duel) => ({ ...duel, earlierSteps: 0 }));
+  const duelsOf = ({ duels, profile: { createdAt: start } }: Walker | Backup) =>
+    start === createdAt ? duels : duels.map((duel) => ({ ...duel, earlierSteps: 0 }));
   const savedAnswer = backup.progress.earlierStepsAnswer ?? 'declined';
-  const earlierStepsAnswer = hasStart(walker) ? walker.progress.earlierStepsAnswer : savedAnswer;
+  const earlierStepsAnswer = elder === walker ? progress.earlierStepsAnswer : savedAnswer;
   const completions = joinAwards(walker.completions, backup.completions);
   const merged: Walker = {
     ...withAllDays(walker, mergeDays(walker, days, backup)),
-    profile,
-    progress: {
-      ...mergeProgress({ ...walker, ...chosen }, backup, completions),
-      earlierStepsAnswer,
-    },
-    diary: joinDiaries(walker.diary, backup.diary, walker.ledger.countingSince),
+    profile: { ...profile, id: backup.profile.id, createdAt },
+    progress: { ...mergeProgress(progress, backup, completions, seenAt), earlierStepsAnswer },
+    diary: joinDiaries(walker.diary, backup.diary, countingSince),
     completions,
     badges: joinAwards(walker.badges, backup.badges),
     duels: mergeDuels(duelsOf(walker), duelsOf(backup)),
   };
   // A new phone's first morning was taken for read, but may have been walked with the old one.
-  const from = Math.max(backup.savedAt, Date.parse(walker.profile.createdAt));
-  const to = walker.ledger.countingSince;
-  const knewOldPhone = walker.timeline.installs.some((install) => install.from < to);
-  const morning = { from, to: knewOldPhone || profile.id === walker.profile.id ? 0 : to };
-  return rebuildAwards(markUnread(mergeTimeline(merged, backup), morning));
+  const from = Math.max(backup.savedAt, Date.parse(profile.createdAt));
+  const knewOldPhone = walker.timeline.installs.some((install) => install.from < countingSince);
+  const to = knewOldPhone || backup.profile.id === profile.id ? from : countingSince;
+  return rebuildAwards(markUnread(mergeTimeline(merged, backup), { from, to }));
 }
 
 /** One walker's two phones agree on the days that both counted. Two walkers' add up. */

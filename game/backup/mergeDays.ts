@@ -1,59 +1,89 @@
 import type { Backup } from '@/types/backup';
 import type { Day, Tally } from '@/types/day';
+import type { DayHour } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { countedTimeOf, ownTimeOf } from './mergeTimeline';
-import { disputedIn, loggedDatesOf, slotsOver, timeAround, timeOn } from '../clock/zoneLog';
-import { atLeast, hasExactHours, tallyOf, withMore } from '../counting/tally';
+import { disputedIn, slotsIn, slotsOver, spliceZones, timeAround, timeOn } from '../clock/zoneLog';
+import { withTimeline } from '../counting/ledger';
+import { atLeast, hasExactHours, tallyOf, withMore, type HourCount } from '../counting/tally';
 import { latestCorrections } from '../days/corrections';
 import { plus } from '../days/count';
-import { hourOf, revise, settingsOf } from '../days/day';
-import { holdsDate } from '../time/calendar';
-import { holesIn, inBoth } from '../time/ranges';
+import { blankDay, hourOf, revise, settingsOf, withoutHour } from '../days/day';
+import { firmest } from '../days/passOver';
+import { dayOn } from '../days/pastDays';
+import { HOUR, hourOfDay } from '../time/calendar';
+import { holesIn, inBoth, joined, widened, without } from '../time/ranges';
 
-/** One phone's count of a day, and the time in which it was counting. */
-type Side = { tally: Tally; time: TimeRange[] };
+/** One phone's count of a day, and the hours in which it was counting. */
+type Side = { tally: Tally; hours: Set<number> };
 
-/** One side's count, and on top of it those of the other's steps that it cannot have seen. */
-function withUnseen(walker: Walker, side: Side, other: Side): Tally {
-  const hoursOf = (time: TimeRange[]) => new Set(slotsOver(walker, time).map(({ hour }) => hour));
-  const [own, others, shared] = [side.time, other.time, inBoth(side.time, other.time)].map(hoursOf);
+/** One side's count, and on top of it the other's outside the hours in which both counted at once. */
+function withUnseen({ tally, hours }: Side, other: Side, shared: Set<number>): Tally {
+  if (hours.size === 0 || other.hours.size === 0) return tally;
   const all = other.tally.hours.map((count, hour) => ({ hour, count }));
-  if (!own?.size || !others?.size) return side.tally;
-  if (shared?.size === 0) {
-    const loose = hasExactHours(side.tally) ? other.tally : side.tally;
-    const counted = plus(side.tally.counted, other.tally.counted);
-    return { ...tallyOf(loose), hours: withMore(side.tally, all).hours, counted };
+  if (shared.size === 0) {
+    const counted = plus(tally.counted, other.tally.counted);
+    const loose = hasExactHours(tally) ? other.tally : tally;
+    return { ...tallyOf(loose), hours: withMore(tally, all).hours, counted };
   }
   // Steps outside a side's own time were filed by a wrong clock, and could be any.
-  const isUnseen = ({ hour }: { hour: number }) =>
-    others.has(hour) && !shared?.has(hour) && (own.has(hour) || !hourOf(side.tally, hour).steps);
-  return hasExactHours(other.tally) ? withMore(side.tally, all.filter(isUnseen)) : side.tally;
+  const isUnseen = ({ hour }: HourCount) =>
+    other.hours.has(hour) && !shared.has(hour) && (hours.has(hour) || !hourOf(tally, hour).steps);
+  return hasExactHours(other.tally) ? withMore(tally, all.filter(isUnseen)) : tally;
 }
 
-/** Marks the days that this phone would cut in another zone, as their hours cannot be compared. */
-export function withForeignDays(walker: Walker, backup: Backup): Backup {
-  const logs = [walker.timeline.zones, backup.timeline.zones] as const;
-  const shared = inBoth(ownTimeOf(walker), countedTimeOf(backup.timeline));
-  const disputed = shared.flatMap((time) => disputedIn(time, ...logs));
-  const dates = disputed.flatMap((time) => logs.map((log) => loggedDatesOf(log, time)));
-  const isForeign = ({ date }: Day) => dates.some((range) => holdsDate(range, date));
-  const days = backup.days.map((day) => (isForeign(day) ? { ...day, hasForeignHours: true } : day));
-  return { ...backup, days };
+/**
+ * Two installs can put one flight at different times, and so one walk on different dates. A backup's
+ * hour keeps its zone if this phone has no steps from then. If it has, only totals are compared.
+ */
+export function inOneCalendar(walker: Walker, backup: Backup): [Walker, Backup] {
+  const { zones: own, unzoned } = walker.timeline;
+  const saved = backup.timeline;
+  const logged = without(countedTimeOf(saved), [...unzoned, ...saved.unzoned]);
+  // The hour of a source's first step is filed, though it is not read.
+  const filed = ownTimeOf(walker, walker.ledger.seenAt).map((time) => widened(time, HOUR));
+  const disputed = inBoth(filed, logged).flatMap((time) => disputedIn(time, own, saved.zones));
+  const heldIn = ({ date, hour }: DayHour) => hourOf(dayOn(walker, date), hour);
+  const days = new Map(backup.days.map((day) => [day.date, day]));
+  const kept: TimeRange[] = [];
+  const given: TimeRange[] = [];
+  for (const there of slotsOver(withTimeline(walker, saved), disputed)) {
+    const day = days.get(there.date);
+    const count = hourOf(day, there.hour);
+    if (!day || count.steps === 0) continue;
+    const times = inBoth(timeOn(saved.zones, day.date, hourOfDay(there.hour)), logged);
+    const here = slotsIn(walker, there).find((slot) => heldIn(slot).steps > 0);
+    (here ? given : kept).push(...times);
+    if (!here) continue;
+    // After a flight west an hour comes twice, and may hold another walk too.
+    const moved = times.length > 1 && heldIn(here).steps < count.steps ? heldIn(here) : count;
+    days.set(day.date, withoutHour(day, there.hour, moved));
+    const target = days.get(here.date) ?? blankDay(here.date, day);
+    days.set(here.date, revise(target, { counted: plus(target.counted, moved) }));
+  }
+  const timeline = { ...saved, zones: spliceZones(own, joined(given), saved.zones) };
+  const zones = spliceZones(saved.zones, joined(kept), own);
+  return [withTimeline(walker, { zones }), { ...backup, days: [...days.values()], timeline }];
 }
 
 /** `walker` is as before the restore, and `held` its days with the settings that they now take. */
 export function mergeDays(walker: Walker, held: readonly Day[], backup: Backup): Day[] {
-  const [ownTime, savedTime] = [ownTimeOf(walker), countedTimeOf(backup.timeline)];
+  const ownTime = ownTimeOf(walker);
+  const savedTime = countedTimeOf(backup.timeline);
   const sharedTime = inBoth(ownTime, savedTime);
+  const hoursOf = (time: TimeRange[]) => new Set(slotsOver(walker, time).map(({ hour }) => hour));
 
   function mergeCounts(own: Tally, saved: Tally): Tally {
     const isShared = holesIn(sharedTime, timeAround(own.date)).length === 0;
     if (isShared || saved.hasForeignHours) return atLeast(own, saved);
-    const a = { tally: own, time: inBoth(timeOn(walker.timeline.zones, own.date), ownTime) };
-    const b = { tally: saved, time: inBoth(timeOn(backup.timeline.zones, own.date), savedTime) };
-    return atLeast(withUnseen(walker, a, b), withUnseen(walker, b, a));
+    const here = inBoth(timeOn(walker.timeline.zones, own.date), ownTime);
+    const there = inBoth(timeOn(backup.timeline.zones, own.date), savedTime);
+    const a = { tally: own, hours: hoursOf(here) };
+    const b = { tally: saved, hours: hoursOf(there) };
+    const shared = hoursOf(inBoth(here, there));
+    return atLeast(withUnseen(a, b, shared), withUnseen(b, a, shared));
   }
 
   function mergeDay(own: Day, saved: Day): Day {
@@ -63,7 +93,7 @@ export function mergeDays(walker: Walker, held: readonly Day[], backup: Backup):
       ...tallyOf(mergeCounts(own, saved)),
       goalMet: own.goalMet || saved.goalMet,
       savedByStreakSaver: own.savedByStreakSaver || saved.savedByStreakSaver,
-      excuse: saved.excuse === 'earlierRelease' ? saved.excuse : (own.excuse ?? saved.excuse),
+      excuse: firmest(own.excuse, saved.excuse),
       stepsGuessedAway: Math.max(own.stepsGuessedAway, saved.stepsGuessedAway),
       hasHealthSteps: own.hasHealthSteps || saved.hasHealthSteps,
       corrections: latestCorrections([...own.corrections, ...saved.corrections]),

@@ -7,36 +7,38 @@ import { excuseTravel, logMove } from '../clock/travel';
 import { loggedDateAt, spliceZones, zoneAt } from '../clock/zoneLog';
 import { askAfresh, startOf, withLedger, withTimeline } from '../counting/ledger';
 import { excuseDays, withCut, withReadTime } from '../counting/readTime';
-import { DAY } from '../time/calendar';
-import { joined, within, without } from '../time/ranges';
+import { DAY, HOUR } from '../time/calendar';
+import { holesIn, joined, widened, within, without } from '../time/ranges';
 
 /** The time that a backup's steps can be from. */
 export const countedTimeOf = ({ read, installs }: SavedTimeline) => joined([...read, ...installs]);
 
 /** The same for this phone. */
-export const ownTimeOf = ({ timeline, ledger }: Walker) =>
-  joined([...countedTimeOf(timeline), { from: ledger.countingSince, to: Infinity }]);
+export const ownTimeOf = ({ timeline, ledger }: Walker, until = Infinity) =>
+  joined([...countedTimeOf(timeline), { from: ledger.countingSince, to: until }]);
 
 /** The backup's zones hold wherever this phone has filed no steps, up to the time when it next did. */
-function mergeZones(walker: Walker, { timeline: saved, savedAt }: Backup, ownTime: TimeRange[]) {
+function mergeZones(walker: Walker, { timeline: saved, savedAt }: Backup): Walker {
   const { zones, installs } = walker.timeline;
   const nextIn = (time: TimeRange[]) => {
     const now = Math.max(savedAt, time.find(({ to }) => to > savedAt)?.from ?? savedAt);
     return { now, zone: zoneAt(zones, now) };
   };
-  const resumed = nextIn(ownTime);
+  const resumed = nextIn(ownTimeOf(walker));
   const look = nextIn(joined([...installs, { from: walker.ledger.countingSince, to: Infinity }]));
-  const taken = without([{ from: 0, to: resumed.now }], ownTime);
+  const filed = ownTimeOf(walker, walker.ledger.seenAt);
+  const taken = without([{ from: 0, to: resumed.now }, ...saved.read], filed);
   const merged = withTimeline(walker, { zones: spliceZones(saved.zones, taken, zones) });
   const last = { now: savedAt, zone: zoneAt(saved.zones, savedAt) };
   const excused = look.now > savedAt ? excuseTravel(merged, last, look) : merged;
-  if (resumed.now === savedAt || last.zone === resumed.zone) return excused;
-  return logMove(excused, { from: savedAt, to: resumed.now }, resumed.zone);
+  const between = holesIn(saved.read, { from: savedAt, to: resumed.now }).at(-1);
+  return between && last.zone !== resumed.zone ? logMove(excused, between, resumed.zone) : excused;
 }
 
 /** While two installs count, a walk can be with the phone whose steps never reach the other. */
 function excuseChangeOfPhones(walker: Walker, backup: Backup): Walker {
-  const [{ countingSince }, { zones }] = [walker.ledger, walker.timeline];
+  const { countingSince } = walker.ledger;
+  const { zones } = walker.timeline;
   const first = loggedDateAt(zones, Math.max(countingSince, backup.countingSince));
   const last = loggedDateAt(zones, backup.savedAt);
   if (countingSince === backup.countingSince || first > last) return walker;
@@ -54,19 +56,16 @@ export function mergeTimeline(walker: Walker, backup: Backup): Walker {
   // A backup's falls move the start back, over time that may hold steps from before onboarding.
   const standing = saved.falls.filter(({ isUndone }) => !isUndone);
   const beforeStart = standing.map((fall) => ({ from: fall.to, to: startOf(walker) }));
-  const joint = withTimeline(askAfresh(walker), {
+  const joint = withTimeline(askAfresh(mergeZones(walker, backup)), {
     installs: joined([...own.installs, ...saved.installs]),
-    unzoned: joined([
-      ...without(own.unzoned, without(countedTimeOf(saved), saved.unzoned)),
-      ...without(saved.unzoned, without(ownTime, own.unzoned)),
-    ]),
+    unzoned: joined([...own.unzoned, ...without(saved.unzoned, ownTime)]),
     lapses: [...saved.lapses.filter(({ until }) => until < ownFrom), ...between, ...own.lapses],
     barred: joined([...without(own.barred, [everything]), ...beforeStart]),
     toldUntil: Math.max(own.toldUntil, saved.toldUntil),
     falls: [...new Map([...saved.falls, ...own.falls].map((fall) => [fall.from, fall])).values()],
   });
   const savedRead = without(saved.read, [{ from: ledger.seenAt, to: savedAt }]);
-  const merged = withReadTime(mergeZones(joint, backup, ownTime), savedRead, [everything]);
+  const merged = withReadTime(joint, savedRead, [everything]);
 
   const lastDate = loggedDateAt(merged.timeline.zones, savedAt);
   const lastDay = backup.days.findLast(({ date }) => date === lastDate);

@@ -3,7 +3,7 @@ import type { Instant, TimeRange } from '@/types/time';
 import type { Fall } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
 
-import { loggedDateAt } from './zoneLog';
+import { loggedDateAt, timeOn } from './zoneLog';
 import { withAwardsFrom } from '../awards/awards';
 import { askAfresh, memoryOf, startOf, withTimeline } from '../counting/ledger';
 import { excuseDays, markUnread, noteUnreadTime, withReadTime } from '../counting/readTime';
@@ -12,7 +12,7 @@ import { totalOf } from '../days/count';
 import { revise } from '../days/day';
 import { allDays, changeDays, dayOn, firstDateOf, withAllDays } from '../days/pastDays';
 import { reopenUnfinishedDuels } from '../duels/duel';
-import { DAY, HOUR, dateAt, datesFrom, shiftDate } from '../time/calendar';
+import { DAY, HOUR, dateAt, datesFrom, hourOfDay, shiftDate } from '../time/calendar';
 import { inBoth, joined, widened, within, without } from '../time/ranges';
 
 const WEEK = 7 * DAY;
@@ -22,7 +22,9 @@ const UNDONE_WITHIN = 30 * DAY;
 
 /** The clock went back by hours or more, to what it shows now. No day is moved. */
 export function noteFall(walker: Walker, from: Instant): Walker {
-  const [{ falls, barred }, to, start] = [walker.timeline, walker.ledger.seenAt, startOf(walker)];
+  const { falls, barred } = walker.timeline;
+  const to = walker.ledger.seenAt;
+  const start = startOf(walker);
   // Had the clock been ahead, these are the true dates on which it may have been so.
   const week = datesFrom(shiftDate(walker.today.date, -6), 7);
   const first = firstDateOf(walker);
@@ -39,7 +41,8 @@ export function noteFall(walker: Walker, from: Instant): Walker {
 
 /** The clock went on from `lastSeenAt`, perhaps by a leap that puts an earlier fall right. */
 export function noteAdvance(walker: Walker, lastSeenAt: Instant): Walker {
-  const [{ falls }, { seenAt: now, zone }] = [walker.timeline, walker.ledger];
+  const { falls } = walker.timeline;
+  const { seenAt: now, zone } = walker.ledger;
   const excessOver = ({ from, to }: Fall) => now - lastSeenAt - (from - to);
   const isOpen = ({ to, backAt }: Fall) => backAt === null && lastSeenAt - to < UNDONE_WITHIN;
   const fall = falls.find((each) => isOpen(each) && excessOver(each) > -HOUR);
@@ -47,7 +50,8 @@ export function noteAdvance(walker: Walker, lastSeenAt: Instant): Walker {
 
   let noted = walker;
   if (isUndone) {
-    noted = changeDays(walker, fall.excused, { excuse: null });
+    const excused = fall.excused.filter((date) => dayOn(walker, date)?.excuse === 'clock');
+    noted = changeDays(walker, excused, { excuse: null });
   } else if (falls.some(({ from }) => from > lastSeenAt)) {
     noted = markUnread(walker, { from: lastSeenAt, to: Math.min(now, lastSeenAt + UNDONE_WITHIN) });
   }
@@ -56,10 +60,6 @@ export function noteAdvance(walker: Walker, lastSeenAt: Instant): Walker {
   const astray = [dateAt(fall.from, zone), walker.today.date];
   return excuseDays(withTimeline(askAfresh(noted), { falls: ended }), astray, 'clock');
 }
-
-/** Whether the clock was seen to fall, or to come back from a fall, between an instant and now. */
-export const hasJumpedSince = ({ timeline: { falls }, ledger }: Walker, since: Instant) =>
-  falls.map(({ to, backAt }) => backAt ?? to).some((at) => since < at && at <= ledger.seenAt);
 
 /** Where the clock was before a recent fall. Steps may have been filed there since the last look. */
 export function timeLeftBehind(walker: Walker): TimeRange[] {
@@ -79,15 +79,20 @@ export function noteStepsAhead(walker: Walker, ahead: TimeRange[], points: StepP
 
 /** Once a fall to before the start is undone, what was walked under that clock goes to today. */
 export function gatherMisdatedSteps(walker: Walker, fallenStart: Instant): Walker {
-  const [{ zones, unzoned }, start] = [walker.timeline, startOf(walker)];
+  const { zones, unzoned } = walker.timeline;
+  const start = startOf(walker);
   if (start === fallenStart) return walker;
 
-  const first = loggedDateAt(zones, start - (unzoned.length > 0 ? DAY : 0));
-  const days = allDays(walker);
-  const count = totalOf(days.filter(({ date }) => date < first).map(({ counted }) => counted));
+  const first = loggedDateAt(zones, start - (unzoned.some(({ to }) => to > start) ? DAY : 0));
+  const misdated = allDays(walker).filter(({ date }) => date < first);
+  const count = totalOf(misdated.map(({ counted }) => counted));
   // No source has these steps under today's date, so they go where it is least likely to have any.
   const today = revise(walker.today, withMore(walker.today, [{ hour: 3, count }]));
-  const kept = days.filter(({ date }) => date >= first);
-  const gathered = withAwardsFrom(withAllDays(walker, [...kept, today]), first);
-  return noteUnreadTime(gathered, { first, last: first });
+  const gathered = withAllDays(walker, [...allDays(walker).slice(misdated.length), today]);
+  // A restore may move the start back over their hours, which must then not be read again.
+  const emptied = misdated.flatMap(({ date, hours }) =>
+    hours.flatMap(({ steps }, hour) => (steps > 0 ? timeOn(zones, date, hourOfDay(hour)) : [])),
+  );
+  const closed = withTimeline(gathered, { unzoned: joined([...unzoned, ...emptied]) });
+  return noteUnreadTime(withAwardsFrom(closed, first), { first, last: first });
 }

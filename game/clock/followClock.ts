@@ -1,3 +1,4 @@
+import type { Day } from '@/types/day';
 import type { DateKey, LocalTime } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
@@ -16,11 +17,8 @@ import { holdsInstant, joined } from '../time/ranges';
 function openDate(before: Walker, date: DateKey): Walker {
   const walker = withOpenDate(before, date);
   if (date < before.today.date) {
-    const later = daysOf(walker.laterDays);
-    const inUse = later.findLastIndex(
-      (day) => day.xpEarned || day.savedByStreakSaver || day.excuse,
-    );
-    return { ...walker, laterDays: pastDaysOf(later.slice(0, inUse + 1)) };
+    const isInUse = (day: Day) => day.xpEarned > 0 || day.savedByStreakSaver || day.excuse;
+    return { ...walker, laterDays: pastDaysOf(daysOf(walker.laterDays).filter(isInUse)) };
   }
   // A day that a wrong clock passes again keeps the settings that it was lived with.
   const isRelived = walker.today.steps > 0 && walker.ledger.seenAt < walker.ledger.filedUntil;
@@ -28,16 +26,14 @@ function openDate(before: Walker, date: DateKey): Walker {
   return noteUnreadTime({ ...walker, today }, { first: before.today.date, last: date });
 }
 
-/** Time that a wrong clock has shown `before` keeps the zone by which its steps were filed. */
-function followZone(walker: Walker, before: Walker, time: LocalTime): Walker {
-  const [{ zones, read }, { now, zone }] = [before.timeline, time];
-  const last = { now: before.ledger.seenAt, zone: before.ledger.zone };
-  const excused = last.zone === zone ? walker : excuseTravel(walker, last, time);
-  if (zoneAt(zones, now) === zone) return excused;
-  const filed = joined([...read, { from: before.ledger.readAt, to: last.now }]);
-  if (filed.some((range) => holdsInstant(range, now))) return excused;
-  const from = Math.max(last.now, filed.findLast(({ to }) => to <= now)?.to ?? 0);
-  const moved = logMove(excused, { from, to: now }, zone);
+/** Time that a wrong clock has shown before keeps the zone by which its steps were filed. */
+function followZone(walker: Walker, { timeline: { zones, read }, ledger }: Walker): Walker {
+  const { seenAt: now, zone } = walker.ledger;
+  if (zoneAt(zones, now) === zone) return walker;
+  const filed = joined([...read, { from: ledger.readAt, to: ledger.seenAt }]);
+  if (filed.some((range) => holdsInstant(range, now))) return walker;
+  const from = Math.max(ledger.seenAt, filed.findLast(({ to }) => to <= now)?.to ?? 0);
+  const moved = logMove(walker, { from, to: now }, zone);
   return withTimeline(moved, { zones: spliceZones(zones, filed, moved.timeline.zones) });
 }
 
@@ -54,5 +50,6 @@ export function followClock(before: Walker, time: LocalTime): Walker {
   if (date !== walker.today.date) walker = openDate(walker, date);
   if (now <= last.now - DISRUPTION) walker = noteFall(walker, last.now);
   else if (walker.timeline.falls.length > 0) walker = noteAdvance(walker, last.now);
-  return followZone(walker, before, time);
+  if (zone !== last.zone) walker = excuseTravel(walker, last, time);
+  return followZone(walker, before);
 }

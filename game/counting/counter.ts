@@ -1,4 +1,5 @@
-import type { CounterReading, StepPoint } from '@/types/ledger';
+import type { Boot, CounterMemory, CounterReading, StepPoint } from '@/types/ledger';
+import type { DateKey, Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { groupBy } from '@/utils/groupBy';
 import { apportion, sum } from '@/utils/numbers';
@@ -8,13 +9,12 @@ import { withActiveMinutes } from './minutes';
 import { stepsOf } from './points';
 import { explainUnread, markRead } from './readTime';
 import { raiseDay, withMore } from './tally';
-import { hasJumpedSince } from '../clock/falls';
 import { placeMove } from '../clock/travel';
-import { slotsIn } from '../clock/zoneLog';
+import { slotsIn, slotsOver, timeOn } from '../clock/zoneLog';
 import { countOfSteps } from '../days/count';
 import { changeDays, dayOrBlank } from '../days/pastDays';
 import { DAY, MINUTE, isNight } from '../time/calendar';
-import { lengthOf } from '../time/ranges';
+import { lengthOf, within } from '../time/ranges';
 
 /** Steps known to within this are as good as timed. */
 const LONGEST_TIMED_LUMP = 15 * MINUTE;
@@ -28,14 +28,10 @@ export const LARGEST_BATCH = 360;
 export const isPossible = (steps: number, duration: number, heldBack = LARGEST_BATCH) =>
   steps <= (Math.max(0, duration) * FASTEST_STEPS_PER_MINUTE) / MINUTE + heldBack;
 
-function slotsOf(walker: Walker, { from, to }: StepPoint) {
-  const earliest = Math.max(from, startOf(walker), to - LONGEST_LUMP);
-  return slotsIn(walker, { from: Math.min(earliest, to - 1), to });
-}
-
 /** Adds steps whose time is not known, spread over the waking hours in which they may have been. */
 export function spreadLump(walker: Walker, lump: StepPoint): Walker {
-  const all = slotsOf(walker, lump);
+  const earliest = Math.max(lump.from, startOf(walker), lump.to - LONGEST_LUMP);
+  const all = slotsIn(walker, { from: Math.min(earliest, lump.to - 1), to: lump.to });
   const waking = all.filter(({ hour }) => !isNight(hour));
   const fitsWaking = waking.length > 0 && isPossible(lump.steps, sum(waking.map(lengthOf)));
   const slots = fitsWaking ? waking : all;
@@ -59,47 +55,64 @@ export function spreadLump(walker: Walker, lump: StepPoint): Walker {
   return spread;
 }
 
-/** The most of the days' steps that can be from a lump's time: all but those in its dates' other hours. */
-function heldDuring(walker: Walker, lump: StepPoint) {
-  const byDate = [...groupBy(slotsOf(walker, lump), ({ date }) => date)].map(([date, slots]) => {
-    const { counted, hours } = dayOrBlank(walker, date);
-    return counted.steps - stepsOf(hours.filter((_, at) => !slots.some(({ hour }) => hour === at)));
-  });
-  return sum(byDate);
+/** The reading from which the counter's steps are measured. */
+export function counterAt(reading: CounterReading, at: Instant, liveSteps = 0): CounterMemory {
+  return { ...reading, answeredAt: at, earliestAt: at, liveSteps, stepsAhead: 0 };
 }
 
-/** The reading from which the counter's steps are measured. */
-export const beginCounter = (walker: Walker, reading: CounterReading, stepsAhead = 0) =>
-  withLedger(walker, { counter: { ...reading, answeredAt: walker.ledger.seenAt, stepsAhead } });
+export function addToCounter(
+  walker: Walker,
+  name: 'liveSteps' | 'stepsAhead',
+  steps: number,
+): Walker {
+  const { counter } = walker.ledger;
+  if (!counter) return walker;
+  return withLedger(walker, { counter: { ...counter, [name]: counter[name] + steps } });
+}
+
+/** Comes before any source is read, so that steps from before a restart never cover those after it. */
+export function noteBoot(walker: Walker, { bootCount, sinceBootMs }: Boot): Walker {
+  const { counter: last, seenAt } = walker.ledger;
+  if (!last) return walker;
+  const bootedAt = seenAt - sinceBootMs;
+  if (bootCount === last.bootCount && sinceBootMs >= last.sinceBootMs) {
+    const earliestAt = Math.min(last.earliestAt, bootedAt + last.sinceBootMs);
+    return withLedger(walker, { counter: { ...last, earliestAt } });
+  }
+  const counter = counterAt({ steps: 0, bootCount, sinceBootMs: 0 }, bootedAt);
+  return withLedger(explainUnread(walker, bootedAt, 'restarted'), { counter });
+}
+
+/** What a day has gained may be in the next reading too, as far as the hours since the last hold it. */
+export function noteGain(before: Walker, walker: Walker, date: DateKey): Walker {
+  const { counter, seenAt } = walker.ledger;
+  if (!counter || walker === before) return walker;
+  const since = { from: counter.earliestAt, to: seenAt + 1 };
+  const slots = slotsOver(walker, within(timeOn(walker.timeline.zones, date), since));
+  const { counted, hours } = dayOrBlank(walker, date);
+  const otherHours = hours.filter((_, at) => !slots.some(({ hour }) => hour === at));
+  const older = Math.max(dayOrBlank(before, date).counted.steps, stepsOf(otherHours));
+  return slots.length > 0 ? addToCounter(walker, 'stepsAhead', counted.steps - older) : walker;
+}
 
 /** What it has gained first covers what other sources saw in that time, and only the rest is new. */
 export function takeCounter(before: Walker, reading: CounterReading): Walker {
+  const { counter: last, seenAt: now } = before.ledger;
+  if (!last) return withLedger(before, { counter: counterAt(reading, now) });
   const walker = placeMove(before, []);
-  const { counter: last, seenAt: now, filedUntil } = walker.ledger;
-  if (!last) return beginCounter(walker, reading);
 
-  const hasRestarted =
-    reading.bootCount !== last.bootCount ||
-    reading.sinceBootMs < last.sinceBootMs ||
-    reading.steps < last.steps - LARGEST_BATCH;
-  const elapsed = reading.sinceBootMs - (hasRestarted ? 0 : last.sinceBootMs);
+  const wasReset = reading.steps < last.steps - LARGEST_BATCH;
+  const elapsed = reading.sinceBootMs - (wasReset ? 0 : last.sinceBootMs);
   const from = last.answeredAt <= now ? Math.max(now - elapsed, last.answeredAt) : now - elapsed;
-  const lump = { from, to: now, steps: reading.steps - (hasRestarted ? 0 : last.steps) };
-
-  // After a change of the clock, the steps that others saw are filed under another time.
-  const isClockOff = Math.abs(now - elapsed - last.answeredAt) > MINUTE;
-  const wasClockSet = !hasRestarted && (isClockOff || hasJumpedSince(walker, last.answeredAt));
-  const mostSeen = wasClockSet ? Infinity : filedUntil <= from ? 0 : heldDuring(walker, lump);
-  const rest = lump.steps - Math.min(last.stepsAhead, mostSeen);
-  const isNew = rest > 0 && isPossible(rest, elapsed);
-  const spread = isNew ? spreadLump(walker, { ...lump, steps: rest }) : walker;
+  const unseen = reading.steps - (wasReset ? 0 : last.steps + last.liveSteps);
+  const lump = { from, to: now, steps: unseen - last.stepsAhead };
+  const isNew = lump.steps > 0 && isPossible(lump.steps, elapsed);
 
   // A clock that leapt by days passed no time that could be read.
-  const isBroken = hasRestarted || from - last.answeredAt > DAY;
+  const isBroken = wasReset || from - last.answeredAt > DAY;
   const covered = { from: isBroken ? from : Math.min(from, last.answeredAt), to: now };
-  const read = markRead(spread, [covered]);
-  // The live sensor may be a few steps ahead. More than that is another device's walk.
-  const stepsAhead = rest < 0 && -rest <= LARGEST_BATCH && !hasRestarted ? -rest : 0;
-  const explained = hasRestarted ? explainUnread(read, from, 'restarted') : read;
-  return beginCounter(explained, reading, stepsAhead);
+  const read = markRead(isNew ? spreadLump(walker, lump) : walker, [covered]);
+  // A reading takes a moment, in which the live sensor can get a few steps ahead of it.
+  const counter = counterAt(reading, now, unseen < -LARGEST_BATCH ? 0 : Math.max(0, -unseen));
+  return withLedger(wasReset ? explainUnread(read, from, 'restarted') : read, { counter });
 }

@@ -16,7 +16,8 @@ import { withProfile, withProgress } from '../walker/walker';
 
 /** The days that the phone still holds from their midnight on, the last of them up to the start. */
 export function planEarlierSteps(walker: Walker) {
-  const [oldest, start] = [walker.ledger.seenAt - memoryOf(walker), startOf(walker)];
+  const oldest = walker.ledger.seenAt - memoryOf(walker);
+  const start = startOf(walker);
   if (start <= oldest || start > walker.ledger.seenAt) return [];
   const zone = zoneAt(walker.timeline.zones, start);
   const dates = datesIn({ first: dateAt(oldest, zone), last: dateAt(start, zone) });

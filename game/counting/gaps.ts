@@ -7,8 +7,9 @@ import { unreadIn } from './readTime';
 import { loggedDatesOf } from '../clock/zoneLog';
 import { passOverOf } from '../days/passOver';
 import { recordsIn } from '../days/pastDays';
-import { DAY, HOUR, daysBetween, laterDate } from '../time/calendar';
-import { lengthOf } from '../time/ranges';
+import { DAY, HOUR, utcDateAt } from '../time/calendar';
+import { joined, lengthOf } from '../time/ranges';
+import { withProgress } from '../walker/walker';
 
 /** The unread time in a range that is worth telling of: an hour or more, or enough to save a streak. */
 export function gapsIn(walker: Walker, range: TimeRange): Gap[] {
@@ -26,30 +27,25 @@ export function gapsIn(walker: Walker, range: TimeRange): Gap[] {
 export const lostTime = (walker: Walker, from = -Infinity) =>
   gapsIn(walker, { from, to: walker.ledger.readAt });
 
+/** The time that the phone still holds, and that a backup made now would lack. */
+export const stillUnread = (walker: Walker) =>
+  gapsIn(walker, { from: walker.ledger.readAt, to: Infinity });
+
 /** Less than a day between two phones is no news, and a phone's restarts are news only once. */
-export function untoldGaps(walker: Walker) {
-  return lostTime(walker, walker.timeline.toldUntil).filter(({ cause, ...time }) =>
-    cause === 'restarted'
-      ? !walker.progress.wereRestartsExplained
-      : cause !== 'betweenPhones' || lengthOf(time) >= DAY,
-  );
-}
+export const untoldGaps = (walker: Walker) =>
+  lostTime(walker, walker.timeline.toldUntil)
+    .filter((gap) => gap.cause !== 'betweenPhones' || lengthOf(gap) >= DAY)
+    .filter((gap) => gap.cause !== 'restarted' || !walker.progress.wereRestartsExplained);
 
 export function withGapsTold(walker: Walker): Walker {
-  const { progress, ledger } = walker;
-  const wereRestartsExplained =
-    progress.wereRestartsExplained || untoldGaps(walker).some(({ cause }) => cause === 'restarted');
-  const told = withTimeline(walker, { toldUntil: ledger.readAt });
-  return { ...told, progress: { ...progress, wereRestartsExplained, isHealthNewsDue: false } };
+  const tellsOfRestart = untoldGaps(walker).some(({ cause }) => cause === 'restarted');
+  const wereRestartsExplained = walker.progress.wereRestartsExplained || tellsOfRestart;
+  const told = withTimeline(walker, { toldUntil: walker.ledger.readAt });
+  return withProgress(told, { wereRestartsExplained, isHealthNewsDue: false });
 }
 
 /** The dates that the gaps touch, as few ranges as may be. */
 export function datesOfGaps(gaps: readonly DateRange[]): DateRange[] {
-  const ranges: DateRange[] = [];
-  for (const { first, last } of gaps) {
-    const before = ranges.at(-1);
-    if (before && daysBetween(before.last, first) <= 1) before.last = laterDate(before.last, last);
-    else ranges.push({ first, last });
-  }
-  return ranges;
+  const time = gaps.map((gap) => ({ from: Date.parse(gap.first), to: Date.parse(gap.last) + DAY }));
+  return joined(time).map(({ from, to }) => ({ first: utcDateAt(from), last: utcDateAt(to - 1) }));
 }

@@ -12,7 +12,7 @@ import { raiseDays, totalOnly } from './tally';
 import { loggedDateAt, loggedDatesOf, timeOn } from '../clock/zoneLog';
 import { changeDays, dayOn, recordsIn } from '../days/pastDays';
 import { DAY, HOUR, datesIn } from '../time/calendar';
-import { ALL_TIME, inBoth, lengthOf, overlap, widened } from '../time/ranges';
+import { ALL_TIME, inBoth, lengthOf, widened } from '../time/ranges';
 import { rebuildAwards } from '../walker/judgeDays';
 import { withProgress } from '../walker/walker';
 
@@ -56,25 +56,11 @@ export function planHealth(walker: Walker) {
   return { askedAt: now, revision, allowed, ranges };
 }
 
-/** Of a source's records that overlap, each moment counts for the one that began first. */
-function withoutOverlaps(records: readonly StepPoint[]): StepPoint[] {
-  const taken = { from: -Infinity, to: -Infinity };
-  return [...records]
-    .sort((a, b) => a.from - b.from || b.to - a.to || b.steps - a.steps)
-    .map((record) => {
-      const share = record.from < taken.to ? 1 - overlap(record, taken) / lengthOf(record) : 1;
-      taken.to = Math.max(taken.to, record.to);
-      return share === 1 ? record : { ...record, steps: Math.round(record.steps * share) };
-    });
-}
-
 /** What one device or app says of each day. A record of over an hour adds only to its day's total. */
 export function talliesOfSource(walker: Walker, { allowed }: Plan, records: StepPoint[]) {
   const isTimed = (record: StepPoint) => lengthOf(record) <= HOUR;
-  const usable = withoutOverlaps(records).filter(
-    (record) => isTimed(record) || allowed.some((range) => liesIn(record, range)),
-  );
-  const points = trimPoints(usable, allowed);
+  const isUsable = (each: StepPoint) => isTimed(each) || allowed.some((time) => liesIn(each, time));
+  const points = trimPoints(records.filter(isUsable), allowed);
   const timed = points.filter(isTimed);
   const whole = timed.length < points.length ? countBySlot(walker, points) : [];
   const byDate = groupBy(whole, ({ date }) => date);

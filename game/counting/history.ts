@@ -35,7 +35,8 @@ export function planHours(walker: Walker) {
   const { seenAt: now, history } = walker.ledger;
   const { revision, answers, zones } = walker.timeline;
   const isRoutine = history?.revision === revision;
-  const [last, oldest] = [history?.answeredAt ?? now, now - memoryOf(walker)];
+  const last = history?.answeredAt ?? now;
+  const oldest = now - memoryOf(walker);
   const wanted = [
     { from: Math.max(oldest, isRoutine ? history.finishedAt - ASKED_AGAIN : 0), to: now },
     // What looks like a long absence may be a leap of the clock, and then this is not forgotten.
@@ -72,7 +73,8 @@ export function takeHours(before: Walker, { askedAt, slots }: Plan, points: Step
 
 /** For each day, newest first, the slots of the hours whose active minutes may have changed. */
 export function planMinutes(walker: Walker, points: readonly StepPoint[]): SlotCount[][] {
-  const [known, slots] = [new Map(walker.timeline.answers), countsOf(walker, points)];
+  const known = new Map(walker.timeline.answers);
+  const slots = countsOf(walker, points);
   const changed = slots.filter(({ from, count }) => count.steps !== (known.get(from) ?? 0));
   const wanted = slots.filter((a) => changed.some((b) => a.hour === b.hour && a.date === b.date));
   return [...groupBy(wanted, ({ date }) => date).values()].reverse();

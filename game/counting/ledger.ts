@@ -2,7 +2,6 @@ import type { Ledger } from '@/types/ledger';
 import type { Instant, LocalTime, TimeRange } from '@/types/time';
 import type { Timeline } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
-import { memoizeLast } from '@/utils/memoizeLast';
 
 import { loggedDateAt } from '../clock/zoneLog';
 import { DAY, earlierDate } from '../time/calendar';
@@ -77,9 +76,6 @@ export function countableTime(walker: Walker): TimeRange[] {
   return without([{ from: startOf(walker), to: Infinity }], closed);
 }
 
-// Every live step asks.
-const dateOfLastReading = memoizeLast(loggedDateAt);
-
 /** The first date that still waits to be read: the open one, unless a closed one does. */
 export const firstWaitingDate = ({ ledger, timeline, today }: Walker) =>
-  earlierDate(today.date, dateOfLastReading(timeline.zones, ledger.readAt));
+  earlierDate(today.date, loggedDateAt(timeline.zones, ledger.readAt));

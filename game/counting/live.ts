@@ -3,7 +3,7 @@ import type { Slot, StepPoint } from '@/types/ledger';
 import type { Instant } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { LARGEST_BATCH, isPossible, spreadLump } from './counter';
+import { LARGEST_BATCH, addToCounter, isPossible, spreadLump } from './counter';
 import { hasSecondSource } from './ledger';
 import { ACTIVE_MINUTE_STEPS, countActive, minuteOf, minutesOf } from './minutes';
 import { stepsOf } from './points';
@@ -45,6 +45,7 @@ export function beginLive(walker: Walker): LiveCount {
 
 /** If not, its next value could hold steps of another slot, or some that another source has given. */
 export function isInStep({ slot, said }: LiveCount, walker: Walker) {
+  if (!hasSecondSource(walker.ledger)) return true;
   const { to, hour, isBoosted } = slotFrom(walker, walker.ledger.seenAt);
   const isSameSlot = to === slot.to && hour === slot.hour && isBoosted === slot.isBoosted;
   return isSameSlot && dayOrBlank(walker, slot.date).counted.steps === said.counted.steps;
@@ -60,13 +61,14 @@ function takeBatch(walker: Walker, live: LiveCount, steps: number) {
   const said = withMore(live.said, [{ hour, count: countOfSteps(steps, isBoosted, active) }]);
   const minute = atInstant(now, minutes.get(minuteOf(now - 1)) ?? 0);
   const next = { ...live, said, value: live.value + steps, changedAt: now, minute };
-  return { walker: raiseDay(walker, said), live: next };
+  return { walker: addToCounter(raiseDay(walker, said), 'liveSteps', steps), live: next };
 }
 
 /** Takes the sensor's next value. Null if it needs a new subscription and a second source's word. */
 export function takeLive(walker: Walker, live: LiveCount, value: number) {
   const now = walker.ledger.seenAt;
-  const [steps, duration] = [value - live.value, now - live.changedAt];
+  const steps = value - live.value;
+  const duration = now - live.changedAt;
   if (hasSecondSource(walker.ledger)) {
     const isBelieved = isInStep(live, walker) && isPlausible(steps, duration);
     return isBelieved ? takeBatch(walker, live, steps) : null;

@@ -9,8 +9,8 @@ export const ACTIVE_MINUTE_STEPS = 60;
 /** Minutes of the clock are counted from 1970. */
 export const minuteOf = (instant: Instant) => Math.floor(instant / MINUTE);
 
-export const countActive = (stepsByMinute: Iterable<number>) =>
-  [...stepsByMinute].filter((steps) => steps >= ACTIVE_MINUTE_STEPS).length;
+const isActive = (steps: number) => steps >= ACTIVE_MINUTE_STEPS;
+export const countActive = (byMinute: Iterable<number>) => [...byMinute].filter(isActive).length;
 
 /** Steps by minute. Each point's steps fall evenly over its time. */
 export function minutesOf(points: readonly StepPoint[]) {
@@ -28,13 +28,12 @@ export function minutesOf(points: readonly StepPoint[]) {
 
 /** Gives the slots their active minutes, from the points of a few minutes each that they lie over. */
 export function withActiveMinutes<Part extends SlotCount>(slots: Part[], points: StepPoint[]) {
-  const timed = slots.map((slot) => ({ ...slot, count: { ...slot.count } }));
-  let place = 0;
-  minutesOf(points).forEach((steps, minute) => {
-    if (steps < ACTIVE_MINUTE_STEPS) return;
-    while ((timed[place]?.to ?? Infinity) <= minute * MINUTE) place++;
-    const count = timed[place]?.count;
-    if (count) count.activeMinutes++;
+  const active: Instant[] = [];
+  minutesOf(points).forEach((steps, minute) => isActive(steps) && active.push(minute * MINUTE));
+  let given = 0;
+  return slots.map((slot) => {
+    const before = given;
+    while ((active[given] ?? Infinity) < slot.to) given++;
+    return { ...slot, count: { ...slot.count, activeMinutes: given - before } };
   });
-  return timed;
 }

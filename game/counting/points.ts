@@ -3,7 +3,7 @@ import type { Slot, StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { groupBy } from '@/utils/groupBy';
-import { apportion, sum } from '@/utils/numbers';
+import { apportion, clamp, sum } from '@/utils/numbers';
 
 import { totalOnly, withMore, type HourCount } from './tally';
 import { slotsOver } from '../clock/zoneLog';
@@ -32,9 +32,17 @@ export const trimPoints = (points: readonly StepPoint[], allowed: readonly TimeR
 
 type Share = Slot & { steps: number };
 
-function splitByTime(point: StepPoint, touched: readonly Share[]) {
+/** The end of a slot that a point crosses, and the point's steps on either side of it. */
+type Edge = { next: Share; before: number; after: number };
+
+function splitByTime(point: StepPoint, touched: readonly Share[], edgeAfter: Map<Share, Edge>) {
   const byTime = apportion(point.steps, within(touched, point).map(lengthOf));
-  return touched.map((share, index) => ({ share, steps: byTime[index] ?? 0 }));
+  touched.forEach((share, index) => {
+    const [before = 0, after = 0] = byTime.slice(index, index + 2);
+    const next = touched[index + 1];
+    share.steps += before;
+    if (next) edgeAfter.set(share, { next, before, after });
+  });
 }
 
 const kindOf = ({ date, hour, isBoosted }: Slot) => `${date} ${hour} ${isBoosted}`;
@@ -59,7 +67,7 @@ function lackingIn(walker: Walker, slot: Slot, alike: readonly Share[] = []) {
  */
 export function countBySlot(walker: Walker, points: readonly StepPoint[]) {
   const shares = slotsOver(walker, points).map((slot): Share => ({ ...slot, steps: 0 }));
-  const crossing: { share: Share; steps: number }[][] = [];
+  const edgeAfter = new Map<Share, Edge>();
   let first = 0;
   for (const point of points) {
     while ((shares[first]?.to ?? Infinity) <= point.from) first++;
@@ -67,28 +75,22 @@ export function countBySlot(walker: Walker, points: readonly StepPoint[]) {
     while ((shares[end]?.from ?? Infinity) < point.to) end++;
     const share = shares[first];
     if (share && end === first + 1) share.steps += point.steps;
-    else crossing.push(splitByTime(point, shares.slice(first, end)));
+    else splitByTime(point, shares.slice(first, end), edgeAfter);
   }
-  for (const { share, steps } of crossing.flat()) share.steps += steps;
 
   const byKind = groupBy(shares, kindOf);
   const lacking = (share: Share) => lackingIn(walker, share, byKind.get(kindOf(share)));
-  const edges = crossing.flatMap((parts) => parts.map((_, at) => parts.slice(at)).slice(0, -1));
-  const edgeAfter = new Map(edges.map((edge) => [edge[0]?.share, edge]));
-  // A slot also makes room by passing on its part of the next point.
-  function roomIn(share: Share): number {
-    const [own, next] = edgeAfter.get(share) ?? [];
-    return Math.max(
-      0,
-      lacking(share) + (own && next ? Math.min(own.steps, roomIn(next.share)) : 0),
-    );
+  // What a slot can take (1) or spare (−1), if the slots after it do the same.
+  function slackIn(share: Share, way: 1 | -1): number {
+    const edge = edgeAfter.get(share);
+    const onward = edge ? Math.min(way > 0 ? edge.before : edge.after, slackIn(edge.next, way)) : 0;
+    return Math.max(0, way * lacking(share) + onward);
   }
-  for (const [early, late] of edges) {
-    if (!early || !late) continue;
-    const spared = lacking(early.share) < 0 ? Math.min(early.steps, roomIn(late.share)) : 0;
-    const steps = Math.max(-spared, Math.min(late.steps, lacking(early.share)));
-    early.share.steps += steps;
-    late.share.steps -= steps;
+  for (const [share, { next, before, after }] of edgeAfter) {
+    const wanted = clamp(lacking(share), -before, after);
+    const steps = wanted && clamp(wanted, -slackIn(next, 1), slackIn(next, -1));
+    share.steps += steps;
+    next.steps -= steps;
   }
   return shares.map((share) => ({ ...share, count: countOfSteps(share.steps, share.isBoosted) }));
 }

@@ -7,7 +7,7 @@ import { sum } from '@/utils/numbers';
 import { startOf, withLedger, withTimeline } from './ledger';
 import { tallyOf } from './tally';
 import { loggedDateAt, loggedDatesOf, timeAround, timeOn } from '../clock/zoneLog';
-import { MOST_DAYS_PASSED_OVER } from '../days/passOver';
+import { MOST_DAYS_PASSED_OVER, firmest } from '../days/passOver';
 import { changeDays, dayOn, firstDateOf, recordsIn } from '../days/pastDays';
 import { datesIn, earlierDate, laterDate, shiftDate, wakingHoursOf } from '../time/calendar';
 import { holesIn, joined, lengthOf, without } from '../time/ranges';
@@ -55,7 +55,8 @@ export function excuseDays(walker: Walker, dates: readonly DateKey[], excuse: Ex
   const last = dates.reduce(laterDate);
   const limits = [firstDateOf(walker), shiftDate(last, -MOST_DAYS_EXCUSED)];
   const range = { first: limits.reduce(laterDate, dates.reduce(earlierDate)), last };
-  const blamed = datesIn(range).filter((date) => !dayOn(walker, date)?.excuse);
+  const isFirmer = (held: Excuse | null = null) => firmest(held, excuse) !== held;
+  const blamed = datesIn(range).filter((date) => isFirmer(dayOn(walker, date)?.excuse));
   return noteUnreadTime(changeDays(walker, blamed, { excuse }), range);
 }
 

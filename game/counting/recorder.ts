@@ -15,7 +15,8 @@ const recorderOf = ({ recorder, readAt }: Ledger, startedAt = readAt): RecorderM
   recorder ?? { startedAt, lastStepAt: startedAt, foundSilentAt: null, ...NO_FAILURE };
 
 export function noteFailure(walker: Walker): Walker {
-  const [recorder, failedAt] = [recorderOf(walker.ledger), walker.ledger.seenAt];
+  const recorder = recorderOf(walker.ledger);
+  const failedAt = walker.ledger.seenAt;
   if (Math.abs(failedAt - recorder.failedAt) < HOUR) return walker;
   const failedHours = recorder.failedHours + 1;
   return withLedger(walker, { recorder: { ...recorder, failedHours, failedAt } });
@@ -26,7 +27,8 @@ export const isTrusted = ({ history, recorder }: Ledger) =>
 
 /** A recorder that answers needs no counter. */
 export function noteAnswer(walker: Walker, points: readonly StepPoint[]): Walker {
-  const [before, now] = [recorderOf(walker.ledger), walker.ledger.seenAt];
+  const before = recorderOf(walker.ledger);
+  const now = walker.ledger.seenAt;
   const latest = points.findLast(({ from }) => from < now)?.to ?? 0;
   const lastStepAt = Math.min(now, Math.max(before.lastStepAt, latest));
   // A clock that leapt finds silence too, so that starts the wait again.

@@ -3,9 +3,9 @@ import type { DateKey } from '@/types/time';
 import type { Walker } from '@/types/walker';
 import { groupBy } from '@/utils/groupBy';
 
+import { noteGain } from './counter';
 import { withLedger } from './ledger';
 import { noteUnreadTime } from './readTime';
-import { loggedDatesOf } from '../clock/zoneLog';
 import { NO_COUNT, countOfSteps, larger, plus, totalOf } from '../days/count';
 import { NO_HOURS, hasHours, revise } from '../days/day';
 import { changeDay, dayOrBlank } from '../days/pastDays';
@@ -66,18 +66,11 @@ export function raiseDay(walker: Walker, said: Tally): Walker {
   const changed = changeDay(walker, said.date, (day) => revise(day, tally));
   const isFirst = held.isClosed && held.steps === 0;
   const raised = isFirst ? noteUnreadTime(changed, { first: said.date, last: said.date }) : changed;
-
-  const { counter, seenAt, filedUntil } = walker.ledger;
-  const sinceRead = { from: Math.min(counter?.answeredAt ?? seenAt, seenAt), to: seenAt + 1 };
-  const isAhead = counter && said.date >= loggedDatesOf(walker.timeline.zones, sinceRead).first;
-  const gain = tally.counted.steps - held.counted.steps;
-  return withLedger(raised, {
-    filedUntil: Math.max(filedUntil, seenAt),
-    counter: isAhead ? { ...counter, stepsAhead: counter.stepsAhead + gain } : counter,
-  });
+  const { filedUntil, seenAt } = walker.ledger;
+  return withLedger(raised, { filedUntil: Math.max(filedUntil, seenAt) });
 }
 
 export const raiseDays = (walker: Walker, tallies: readonly Tally[]) =>
   [...groupBy(tallies, ({ date }) => date).values()]
     .map((ofDate) => ofDate.reduce(atLeast))
-    .reduce(raiseDay, walker);
+    .reduce((next, said) => noteGain(next, raiseDay(next, said), said.date), walker);

@@ -1,8 +1,16 @@
 import type { Count } from '@/types/day';
+import { clamp } from '@/utils/numbers';
 
 export const NO_COUNT: Count = { steps: 0, bonusXp: 0, activeMinutes: 0 };
 
 export const plus = (a: Count, b: Count): Count => (b === NO_COUNT ? a : totalOf([a, b]));
+
+/** `b` has no more steps than `a`. */
+export function minus(a: Count, b: Count): Count {
+  const steps = a.steps - b.steps;
+  const activeMinutes = Math.max(0, a.activeMinutes - b.activeMinutes);
+  return { steps, bonusXp: clamp(a.bonusXp - b.bonusXp, 0, steps), activeMinutes };
+}
 
 /** Figure by figure. It is `a` itself unless `b` has more of something. */
 export const larger = (a: Count, b: Count): Count =>

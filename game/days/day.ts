@@ -3,7 +3,7 @@ import type { Count, Day, DayRecord, DaySettings, Tally } from '@/types/day';
 import type { DateKey } from '@/types/time';
 import { indices } from '@/utils/numbers';
 
-import { NO_COUNT, totalOf } from './count';
+import { NO_COUNT, larger, minus, totalOf } from './count';
 
 const KCAL_PER_KG_KM = 0.5;
 
@@ -70,6 +70,13 @@ export const hasHours = (day: Tally) => totalOf(day.hours).steps === day.counted
 /** A day that has met its starting goal stays met, however high the goal is raised. */
 export const withSettings = (day: Day, settings: DaySettings) =>
   revise(day, { ...settingsOf(settings), goalMet: day.goalMet && day.steps >= day.startingGoal });
+
+/** Of the hour's steps, those that are not `gone` stay in the day's total. */
+export function withoutHour(day: Day, hour: number, gone: Count): Day {
+  const hours = day.hours.map((count, at) => (at === hour ? NO_COUNT : count));
+  const counted = larger(minus(day.counted, gone), totalOf(hours));
+  return withSettings(revise(day, { hours, counted }), day);
+}
 
 export const distanceCmOf = (day: DayRecord) => day.steps * day.strideCm;
 

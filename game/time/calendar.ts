@@ -109,6 +109,11 @@ export const wholeOf = (date: DateKey, zone: string) => ({
   to: endOfDate(date, zone),
 });
 
+export const hourOfDay = (hour: number) => (date: DateKey, zone: string) => {
+  const from = instantOf(date, `${String(hour).padStart(2, '0')}:00`, zone);
+  return { from, to: from + HOUR };
+};
+
 export const isNight = (hour: number) => hour < 6 || hour >= 22;
 
 export const wakingHoursOf = (date: DateKey, zone: string) => ({

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { DISRUPTION } from '@/game/clock/travel';
+import { counterAt } from '@/game/counting/counter';
 import { newLedger } from '@/game/counting/ledger';
 import { blankDay } from '@/game/days/day';
 import { pastDaysOf } from '@/game/days/pastDays';
@@ -140,7 +141,7 @@ export function migrateLedger(old: OldLedger, counted: Counted): Partial<Walker>
       ...newLedger({ now: seenAt, zone: old.zone }),
       ...{ countingSince, installId, readAt, lostAccess },
       history: historyFrom(old.historyDays, readAt),
-      counter: old.counter && { ...old.counter, answeredAt: readAt, stepsAhead: 0 },
+      counter: old.counter && counterAt(old.counter, readAt),
     },
     timeline: { ...timelineOf(old, counted), falls },
   };

@@ -21,7 +21,7 @@ export interface Health {
   openSettings(): Promise<void>;
   /**
    * One list for each device or app: every record that touches the range, unclipped, oldest first,
-   * in whole steps. Records may overlap, may span a day, and may end in the future.
+   * in whole steps. Records may span a day or end in the future. Any that overlap share no step.
    */
   readRecords(range: TimeRange): Promise<StepPoint[][]>;
   /**

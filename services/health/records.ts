@@ -1,5 +1,5 @@
 import { MOST_STEPS_IN_A_DAY } from '@/game/importing/countCells';
-import { inOrder, overlap } from '@/game/time/ranges';
+import { overlap } from '@/game/time/ranges';
 import type { StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 import { groupBy } from '@/utils/groupBy';
@@ -9,12 +9,19 @@ export interface HealthRecord extends StepPoint {
   source: string;
 }
 
-/** Rounding the running total, and not each record, loses no step. */
-function inWholeSteps(records: readonly StepPoint[]) {
+/**
+ * Of records that overlap, each moment counts for the one that began first. Rounding the running
+ * total, and not each record, loses no step.
+ */
+function eachStepOnce(records: readonly StepPoint[]) {
+  const taken = { from: -Infinity, to: -Infinity };
   let total = 0;
-  return records.flatMap(({ from, to, steps: exact }) => {
+  return records.flatMap((record) => {
+    const { from, to } = record;
+    const exact = record.steps * (from < taken.to ? 1 - overlap(record, taken) / (to - from) : 1);
     const steps = Math.round(total + exact) - Math.round(total);
     total += exact;
+    taken.to = Math.max(taken.to, to);
     return steps > 0 ? { from, to, steps } : [];
   });
 }
@@ -25,7 +32,8 @@ export function listsBySource(records: readonly HealthRecord[], range: TimeRange
     .filter(({ from, to, steps }) => from <= to && steps > 0 && steps <= MOST_STEPS_IN_A_DAY)
     .map((record) => (record.from < record.to ? record : { ...record, to: record.from + 1 }))
     .filter((record) => overlap(record, range) > 0);
-  return [...groupBy(inOrder(sound), ({ source }) => source).values()]
-    .map(inWholeSteps)
+  return [...groupBy(sound, ({ source }) => source).values()]
+    .map((list) => list.sort((a, b) => a.from - b.from || b.to - a.to || b.steps - a.steps))
+    .map(eachStepOnce)
     .filter((list) => list.length > 0);
 }

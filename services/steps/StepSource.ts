@@ -1,4 +1,4 @@
-import type { CounterReading, MotionAccess, StepPoint } from '@/types/ledger';
+import type { CounterReading, Device, MotionAccess, StepPoint } from '@/types/ledger';
 import type { Instant, TimeRange } from '@/types/time';
 
 /** The steps that the phone recorded by itself. A read that fails rejects: it is never a zero. */
@@ -6,7 +6,7 @@ export interface StepHistory {
   /** How many days back the phone remembers. */
   days: number;
   /**
-   * The points in consecutive ranges, oldest first. A point may cross from one into the next. Each
+   * The points in some ranges, oldest first. A point may cross an end of one, or lie between two. Each
    * range comes with the count that is expected of it, which spares queries where nothing changed.
    */
   readRanges(ranges: readonly StepPoint[]): Promise<StepPoint[]>;
@@ -38,8 +38,8 @@ export interface StepSource {
   recorder?: Recorder;
   /** Rejects if the sensor stays silent. */
   readCounter?(): Promise<CounterReading>;
-  /** Changes when the app's data is carried to another phone. */
-  installId?(): Promise<string>;
+  /** Needs no sensor, so it answers in a wake too. */
+  readDevice?(): Promise<Device>;
 }
 
 /** The history of a phone that records by itself, from before the app was installed too. */

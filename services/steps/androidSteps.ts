@@ -52,6 +52,6 @@ export function androidSteps(module: StepRecorder): Partial<StepSource> {
       if (!reading || !(reading.steps >= 0)) throw new Error('The step counter gave no count');
       return { ...reading, steps: Math.round(reading.steps) };
     },
-    installId: () => module.installId(),
+    readDevice: () => module.readDevice(),
   };
 }

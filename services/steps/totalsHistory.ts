@@ -1,7 +1,7 @@
 import { ACTIVE_MINUTE_STEPS } from '@/game/counting/minutes';
 import { stepsOf } from '@/game/counting/points';
 import { MINUTE } from '@/game/time/calendar';
-import { rangeOf } from '@/game/time/ranges';
+import { joined, rangeOf, within } from '@/game/time/ranges';
 import type { StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 
@@ -29,12 +29,12 @@ export function totalsHistory(
     steps: await countSteps({ from, to }),
   });
 
-  async function readRanges(ranges: readonly StepPoint[]): Promise<StepPoint[]> {
+  async function readRun(ranges: readonly StepPoint[]): Promise<StepPoint[]> {
     if (ranges.length <= FEW_RANGES) return Promise.all(ranges.map(query));
     if ((await countSteps(rangeOf(ranges))) === stepsOf(ranges)) return [...ranges];
     const middle = Math.floor(ranges.length / 2);
     const halves = [ranges.slice(0, middle), ranges.slice(middle)];
-    return (await Promise.all(halves.map(readRanges))).flat();
+    return (await Promise.all(halves.map(readRun))).flat();
   }
 
   async function bisect(point: StepPoint, signal: AbortSignal): Promise<StepPoint[]> {
@@ -51,7 +51,8 @@ export function totalsHistory(
 
   return {
     days,
-    readRanges,
+    readRanges: async (ranges) =>
+      (await Promise.all(joined(ranges).map((run) => readRun(within(ranges, run))))).flat(),
     readMinutes: async (range, signal) => bisect(await query(range), signal),
   };
 }

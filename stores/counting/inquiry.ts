@@ -11,11 +11,7 @@ export const MINUTES_LIMIT = 60 * SECOND;
 export const createInquiry = (records: Records, signal: AbortSignal) => ({
   records,
   signal,
-  async ask<T>(question: Promise<T>, limit = ANSWER_LIMIT) {
-    const answer = await withDeadline(question, limit, signal);
-    if (signal.aborted) throw new Error('The reading was called off');
-    return answer;
-  },
+  ask: <T>(question: Promise<T>, limit = ANSWER_LIMIT) => withDeadline(question, limit, signal),
 });
 
 export type Inquiry = ReturnType<typeof createInquiry>;

@@ -16,9 +16,8 @@ export function createLiveSteps(source: StepSource, records: Records, confirm: (
 
   function subscribe() {
     stop();
-    const own: typeof subscription = {
-      count: beginLive(followClock(records.walker(), records.time())),
-    };
+    const count = beginLive(followClock(records.walker(), records.time()));
+    const own: typeof subscription = { count };
     subscription = own;
     own.end = source.subscribe((total) => {
       const value = Math.max(0, Math.round(total));
@@ -40,10 +39,7 @@ export function createLiveSteps(source: StepSource, records: Records, confirm: (
     follow() {
       const { phase, access, inForeground, walker } = records.store.getState();
       if (phase !== 'walking' || access !== 'granted') return stop();
-      if (!inForeground) return;
-      const isBehind = (count: LiveCount) =>
-        hasSecondSource(walker.ledger) && !isInStep(count, walker);
-      if (!subscription || isBehind(subscription.count)) subscribe();
+      if (inForeground && !(subscription && isInStep(subscription.count, walker))) subscribe();
     },
 
     pause() {

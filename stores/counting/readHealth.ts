@@ -6,8 +6,7 @@ import type { Tally } from '@/types/day';
 
 import type { Inquiry } from './inquiry';
 
-/** Each question takes in two days of the next, so that every day comes whole in one of them. */
-const [STRIDE, REACH] = [28 * DAY, 30 * DAY];
+const REACH = 30 * DAY;
 
 /** Health may be alone in holding the days of a flight, so it has its say before any are filed. */
 export async function placeMoveByHealth(health: Health, { records, ask }: Inquiry) {
@@ -21,7 +20,8 @@ export async function readHealth(health: Health, { records, ask }: Inquiry) {
   const plan = planHealth(records.walker());
   const tallies: Tally[] = [];
   for (const range of plan.ranges) {
-    for (let { from } = range; from < range.to; from += STRIDE) {
+    // Each question takes in two days of the next, so that every day comes whole in one of them.
+    for (let { from } = range; from < range.to; from += REACH - 2 * DAY) {
       const sources = await ask(health.readRecords({ from, to: Math.min(range.to, from + REACH) }));
       if (sources.length > 0) records.updateInMemory((walker) => placeMove(walker, sources.flat()));
       tallies.push(...sources.flatMap((each) => talliesOfSource(records.walker(), plan, each)));

@@ -3,7 +3,7 @@ import { slotsIn } from '@/game/clock/zoneLog';
 import { earlierStepsOf, planEarlierSteps } from '@/game/counting/earlierSteps';
 import * as rules from '@/game/counting/history';
 import { raiseDays, totalOnly } from '@/game/counting/tally';
-import { joined, rangeOf, within } from '@/game/time/ranges';
+import { rangeOf } from '@/game/time/ranges';
 import type { StepHistory } from '@/services/steps/StepSource';
 import { countInside } from '@/services/steps/counts';
 import type { DateKey, TimeRange } from '@/types/time';
@@ -26,11 +26,7 @@ export async function readHistory(history: StepHistory, { records, ask, signal }
   const totals = await ask(totalsOf(history, plan.waitingDays));
   records.updateInMemory((walker) => raiseDays(walker, totals));
 
-  const runs = joined(plan.slots).map((run) => history.readRanges(within(plan.slots, run)));
-  // A recorder's point can reach from one run into the next, and must be taken only once.
-  const points = (await ask(Promise.all(runs))).flatMap((ofRun, index, all) =>
-    ofRun.filter(({ from }) => from > (all[index - 1]?.at(-1)?.from ?? -Infinity)),
-  );
+  const points = await ask(history.readRanges(plan.slots));
   records.updateInMemory((walker) => rules.takeHours(walker, plan, points));
 
   async function readActiveMinutes() {

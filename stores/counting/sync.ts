@@ -1,3 +1,4 @@
+import { noteBoot } from '@/game/counting/counter';
 import { cutIfForgotten, withHistory } from '@/game/counting/history';
 import { noteInstall } from '@/game/counting/recorder';
 import { noteLostAccess, settle } from '@/game/counting/settle';
@@ -7,8 +8,8 @@ import { builtInHistoryOf } from '@/services/steps/StepSource';
 import { oneAtATime } from '@/utils/oneAtATime';
 import { succeeds } from '@/utils/result';
 
-import { androidReader } from './androidReader';
 import { createInquiry, type Inquiry } from './inquiry';
+import { readRecorder, readWithoutRecorder } from './readAndroid';
 import { placeMoveByHealth, readHealth } from './readHealth';
 import { readEarlierSteps, readHistory } from './readHistory';
 import type { Records } from '../records';
@@ -19,35 +20,37 @@ export function createSync({ steps, health }: Phone, records: Records, hold: () 
   let controller = new AbortController();
 
   async function checkAccess({ ask }: Inquiry) {
-    const installId = steps.installId && (await ask(steps.installId()));
-    if (installId) updateInMemory((walker) => noteInstall(walker, installId));
+    const device = steps.readDevice && (await ask(steps.readDevice()));
+    if (device) updateInMemory((walker) => noteBoot(noteInstall(walker, device.installId), device));
     const access = await ask(steps.access());
     store.setState({ access });
     if (access !== 'granted') updateInMemory(noteLostAccess);
     const healthAccess = await ask(health.access()).catch(() => store.getState().healthAccess);
     store.setState({ healthAccess });
-    return [access === 'granted', healthAccess === 'asked' && !!records.walker().ledger.health];
+    return { hasMotion: access === 'granted', mayReadHealth: healthAccess === 'asked' };
   }
 
   async function readEverySource(inquiry: Inquiry) {
-    const [builtIn, android] = [builtInHistoryOf(steps), androidReader(steps, inquiry)];
+    const builtIn = builtInHistoryOf(steps);
     if (builtIn) updateInMemory((walker) => withHistory(walker, { days: builtIn.days }));
-    const [hasMotion, hasHealth] = await checkAccess(inquiry);
+    const { hasMotion, mayReadHealth } = await checkAccess(inquiry);
+    const hasHealth = mayReadHealth && !!records.walker().ledger.health;
 
     if (hasHealth) await succeeds(placeMoveByHealth(health, inquiry));
-    const readOwn = () => (builtIn ? readHistory(builtIn, inquiry) : android.readRecorder());
+    const readOwn = () => (builtIn ? readHistory(builtIn, inquiry) : readRecorder(steps, inquiry));
     const reading = hasMotion ? await readOwn().catch(() => undefined) : undefined;
     if (hasHealth) await succeeds(readHealth(health, inquiry));
     // The counter comes last, since it knows the least about when its steps were taken.
     const isAnswered =
-      !!reading || (hasMotion && !builtIn && (await android.readWithoutRecorder()));
+      !!reading || (hasMotion && !builtIn && (await readWithoutRecorder(steps, inquiry)));
     const canOffer = builtIn && reading && store.getState().inForeground;
     if (canOffer) await succeeds(readEarlierSteps(builtIn, inquiry));
     return { hasMotion, isAnswered, reading };
   }
 
   async function run() {
-    const [{ signal }, time] = [controller, records.time()];
+    const { signal } = controller;
+    const time = records.time();
     if (signal.aborted || !records.isWalking()) return false;
     store.setState({ time });
     updateInMemory(cutIfForgotten);

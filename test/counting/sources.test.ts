@@ -1,10 +1,12 @@
 import { passOverOf } from '@/game/days/passOver';
-import { HOUR, MINUTE, datesFrom, shiftDate, startOfDate } from '@/game/time/calendar';
+import { DAY, HOUR, MINUTE, datesFrom, shiftDate, startOfDate } from '@/game/time/calendar';
+import { countingNewsOf } from '@/stores/countingNews';
 import { groupBy } from '@/utils/groupBy';
 import { indices, sum } from '@/utils/numbers';
 
 import backupOf10 from '../fixtures/format-1/backup.json';
 import firstDayOf10 from '../fixtures/format-1/first-day.json';
+import backupOf11 from '../fixtures/format-2/backup.json';
 import { createMemoryStorage } from '../standins/memoryStorage';
 import { EVERY_PHONE, TestPhone, WITH_HISTORY, settle } from '../support/TestPhone';
 import { walkAt, walkNightly } from '../support/walkers';
@@ -142,6 +144,18 @@ describe('a restore', () => {
     expect([passOverOf(phone.day('2026-06-03')), phone.game.streak]).toEqual(['travel', 2]);
   });
 
+  test('still passes over the day of the change once a fall of the clock on it is undone', async () => {
+    const old = await walkerUntil(3);
+    await old.relaunch('2026-06-05 08:00');
+    old.kill();
+    old.setClock(-DAY);
+    const backup = await backUpAt(old);
+    const phone = await new TestPhone('ios', '2026-06-04 08:05').onboard();
+    await phone.restore(backup);
+    await phone.relaunch('2026-06-05 08:30');
+    expect([passOverOf(phone.day('2026-06-04')), phone.game.streak]).toEqual(['newPhone', 3]);
+  });
+
   test('does not take the hour of a new iPhone’s first step for read', async () => {
     const backup = await backUpAt(await walkerUntil(2));
     const phone = new TestPhone('ios', '2026-06-03 06:45');
@@ -229,6 +243,52 @@ describe('a walk counts once', () => {
     await phone.restore(backup);
     await turnHealthOn(phone);
     expect(phone.stepsByDate).toEqual({ '06-01': 9000, '06-03': 9000 });
+  });
+
+  test.each([
+    ['both phones were carried', true, { '06-01': 9000, '06-04': 1800 }],
+    ['Health tells the new one of it later', false, { '06-01': 9000, '06-03': 1800 }],
+  ])('though two phones put a flight on either side of it, and %s', async (_, isCarried, days) => {
+    const old = await walkerUntil(1, 'android');
+    old.zone = 'Pacific/Auckland';
+    await walkAt(old, '2026-06-04 00:20', 1800);
+    const backup = await backUpAt(old, '2026-06-05 03:00');
+    expect(old.stepsByDate).toEqual({ '06-01': 9000, '06-03': 1800 });
+
+    const phone = await new TestPhone('android', '2026-06-03 11:00', old.zone).onboard();
+    if (isCarried) await walkAt(phone, '2026-06-04 00:20', 1800);
+    walkWithWatch(phone, '2026-06-04 00:00', 1800);
+    await phone.relaunch('2026-06-05 04:00');
+    await phone.restore(backup);
+    await turnHealthOn(phone);
+    await phone.restore(backup);
+    expect(phone.stepsByDate).toEqual(days);
+  });
+
+  test('though a backup of 1.1 is restored in one zone and then in another', async () => {
+    const phone = new TestPhone('ios', '2026-07-01 12:00');
+    await phone.open();
+    await phone.restore(JSON.stringify(backupOf11));
+    const once = phone.days.map(({ steps, hours }) => ({ steps, hours }));
+    phone.zone = 'Pacific/Honolulu';
+    await phone.relaunch('2026-07-01 12:00');
+    await phone.restore(JSON.stringify(backupOf11));
+    expect(phone.days).toMatchObject(once);
+  });
+
+  test('though it went to today from before the start, and a restore moves the start back', async () => {
+    const backup = await backUpAt(await walkerUntil(1));
+    const phone = await new TestPhone('ios', '2026-06-10 08:00').onboard();
+    await phone.relaunch('2026-06-11 12:00');
+    for (const error of [-3 * DAY, 3 * DAY]) {
+      phone.kill();
+      phone.setClock(error);
+      await phone.open();
+      if (error < 0) await phone.walk(300);
+    }
+    await phone.restore(backup);
+    await turnHealthOn(phone);
+    expect(phone.stepsByDate).toEqual({ '06-01': 9000, '06-11': 300 });
   });
 
   test('though only the live sensor had it when both the zone and the year changed', async () => {
@@ -447,6 +507,55 @@ describe('without a recorder', () => {
     expect(await phone.engine.duels.freeze(duel)).toBe('frozen');
     expect(phone.state.walker.duels[0].mySteps).toBe(27_000);
   });
+
+  test('Home tells of the first restart that lost steps, and of no later one', async () => {
+    const phone = await new TestPhone('android-no-recorder').onboard();
+    const cards = [];
+    for (const date of june(2, 4)) {
+      phone.kill();
+      await phone.waitUntil(`${date} 07:00`);
+      phone.reboot();
+      await phone.relaunch(`${date} 08:00`);
+      cards.push(countingNewsOf(phone.state));
+      await phone.engine.health.dismissOffer();
+    }
+    expect(cards).toEqual(['unread', null, null]);
+  });
+
+  test('live steps from before a restart cover none of those after it', async () => {
+    const phone = await turnHealthOn(await new TestPhone('android-no-recorder').onboard());
+    await phone.walk(200);
+    phone.reboot();
+    walkWithWatch(phone, '2026-06-01 10:00', 600);
+    await walkAt(phone, '2026-06-01 10:00', 900);
+    await phone.relaunch('2026-06-01 12:00');
+    expect(phone.today.steps).toBe(1100);
+  });
+
+  test('a short walk that only a watch saw covers none of the phone’s later steps', async () => {
+    const phone = await turnHealthOn(await new TestPhone('android-no-recorder').onboard());
+    walkWithWatch(phone, '2026-06-01 09:00', 300);
+    await phone.relaunch('2026-06-01 10:00');
+    await phone.walk(100);
+    await walkAt(phone, '2026-06-01 11:00', 500);
+    walkWithWatch(phone, '2026-06-01 11:00', 60);
+    await phone.relaunch('2026-06-01 12:00');
+    expect(phone.today.steps).toBe(900);
+  });
+
+  test.each([false, true])(
+    'Health’s steps cover the counter’s under a clock set back unseen (restart: %s)',
+    async (restarts) => {
+      const phone = await turnHealthOn(await walkerUntil(3, 'android-no-recorder'));
+      phone.kill();
+      if (restarts) phone.reboot();
+      phone.setClock('2026-06-02 12:00');
+      walkWithWatch(phone, '2026-06-02 14:00', 9600);
+      await walkAt(phone, '2026-06-02 14:00', 9600);
+      await phone.relaunch('2026-06-04 08:00');
+      expect(phone.game.lifetime.steps).toBe(3 * 9000 + 9600);
+    },
+  );
 
   test('a restart is noticed though the count and the time since boot have both grown', async () => {
     const phone = new TestPhone('android-no-recorder');

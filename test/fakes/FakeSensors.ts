@@ -170,12 +170,15 @@ export class FakeSensors {
     readCounter: async () => {
       const isFaulty = this.fault && this.playServices === 'missing';
       if (isFaulty || !this.inForeground || this.permission.status !== 'granted') return null;
-      this.boot.at ??= Date.now() - DAY;
-      const { count, at, steps } = this.boot;
-      return { steps: this.walked - steps, bootCount: count, sinceBootMs: Date.now() - at };
+      return { ...this.readBoot(), steps: this.walked - this.boot.steps };
     },
-    installId: async () => this.installId,
+    readDevice: async () => ({ ...this.readBoot(), installId: this.installId }),
   };
+
+  readBoot() {
+    this.boot.at ??= Date.now() - DAY;
+    return { bootCount: this.boot.count, sinceBootMs: Date.now() - this.boot.at };
+  }
 
   pointsOf(walk) {
     const recorded = { from: this.recordingSince - (walk.drift ?? 0), to: walk.to };

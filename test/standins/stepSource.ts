@@ -23,7 +23,7 @@ const iphoneParts = (state: PhoneStore, clock: Clock): Partial<StepSource> => ({
   ),
   recorder: undefined,
   readCounter: undefined,
-  installId: undefined,
+  readDevice: undefined,
 });
 
 /** The shipped adapter, over a stand-in for its Kotlin module. */
@@ -53,7 +53,11 @@ const androidParts = (state: PhoneStore, clock: Clock) =>
       const { steps, bootCount, sinceBootMs } = counter;
       return { steps, bootCount, sinceBootMs };
     },
-    installId: async () => 'simulated',
+    async readDevice() {
+      const { counter, walks } = state.getState();
+      const { bootCount, sinceBootMs } = countUpTo(clock.now(), counter, walks);
+      return { installId: 'simulated', bootCount, sinceBootMs };
+    },
   });
 
 export function createStepStandIn(state: PhoneStore, clock: Clock) {

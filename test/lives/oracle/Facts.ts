@@ -15,12 +15,10 @@ export class Facts {
   firstLook;
   lastLook;
   hasRestored = false;
+  /** A recorder that had been running was started again. */
+  hasLostPoints = false;
   /** For each source, the minutes that it told of, and how. */
   told = new Map();
-  /** The minutes that two installs filed, each by its own calendar. */
-  filedTwice = [];
-  /** The minutes that another install filed while this one kept its own calendar. */
-  filedBeside = [];
   /** The minutes that were filed before a backup told of their boost. */
   filedUnboosted = [];
   surelyRead = [];
@@ -84,11 +82,6 @@ export class Facts {
     return [...lacked];
   }
 
-  noteFiled(minute) {
-    if (this.filedBeside.includes(minute) && !this.filedTwice.includes(minute))
-      this.filedTwice.push(minute);
-  }
-
   get looks() {
     return this.stretches.flatMap(({ first, next }) => [first, next]);
   }
@@ -130,8 +123,7 @@ export class Facts {
     return zones.length > 0 ? zones : [this.looks.reduce(earlier).zone];
   }
 
-  zonesAround({ at, shown }) {
-    const range = { from: shown, to: shown + 1 };
+  zonesAround({ at, shown }, range = { from: shown, to: shown + 1 }) {
     return this.isRelived(range) ? this.zones : this.zonesDuring(() => range, at);
   }
 
@@ -153,8 +145,7 @@ export class Facts {
       for (const [minute, telling] of minutes) this.tell(source, minute, telling);
     for (const list of ['surelyRead', 'perhapsRead'])
       this[list] = union([...this[list], ...other[list]]);
-    const filings = ['filedTwice', 'filedBeside', 'filedUnboosted'];
-    for (const list of ['stretches', 'boosts', 'lumps', 'changes', ...filings])
+    for (const list of ['stretches', 'boosts', 'lumps', 'changes', 'filedUnboosted'])
       this[list] = joined(this[list], other[list]);
     const isNew = (fall) => !this.falls.some(({ to }) => to === fall.to);
     this.falls.push(...other.falls.filter(isNew).map((fall) => ({ ...fall })));
@@ -168,12 +159,6 @@ export class Facts {
     const didOverlap = saved.at > this.firstLook.at || dateOf(saved) >= dateOf(this.firstLook);
     if (isAnotherInstall && didOverlap)
       this.changes.push(datesSpanning(dateOf(this.firstLook), dateOf(saved)));
-    for (const minute of backup.lackedBy(null)) {
-      const [own, theirs] = [this, backup].map((facts) => facts.tellingsOf(minute));
-      if (own.length > 0 && !own.some((telling) => theirs.includes(telling)))
-        this.filedTwice.push(minute);
-      else if (isAnotherInstall && minute.at >= this.firstLook.at) this.filedBeside.push(minute);
-    }
     for (const boost of backup.boosts.filter((each) => !this.boosts.includes(each)))
       this.filedUnboosted.push(...this.lackedBy(null).filter(({ shown }) => holds(boost, shown)));
     this.add(backup);

@@ -51,7 +51,8 @@ export class HealthSource extends Source {
       const holders = this.holdersOf(minute);
       if (holders.length === 0) continue;
       const ownDoubt = doubt ?? this.doubtAbout(minute, asked);
-      for (const { name, point } of holders) this.tell(name, minute, { doubt: ownDoubt, point });
+      for (const { name, point } of holders)
+        this.tell(name, minute, { doubt: ownDoubt, point, limit: health.readableFrom });
       hoursWithSteps.set(`${Math.floor(minute.shown / (HOUR / 4))} ${ownDoubt}`, [
         minute,
         ownDoubt,
@@ -78,6 +79,10 @@ export class HealthSource extends Source {
     const [starts, ends] = [days.map(({ from }) => from), days.map(({ to }) => to)];
     const until = (end) => Math.min(end, now.shown);
     facts.markRead({ from: Math.min(...starts), to: until(Math.max(...ends)) }, false);
-    facts.markRead({ from: Math.max(...starts), to: until(Math.min(...ends)) }, isSure);
+    const mayBeGathered = facts.falls.some(({ start, back }) => back && minute.shown < start);
+    facts.markRead(
+      { from: Math.max(...starts), to: until(Math.min(...ends)) },
+      isSure && !mayBeGathered,
+    );
   }
 }

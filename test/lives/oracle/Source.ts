@@ -33,20 +33,20 @@ export class Source {
     return { from, to: this.now.shown };
   }
 
-  tell(name, minute, { doubt = null, lump = null, point = null }) {
+  tell(name, minute, { doubt = null, lump = null, point = null, limit = -Infinity }) {
     const { facts } = this;
     if (minute.at >= this.now.at || Math.max(minute.at, minute.shown) < facts.start) return;
     const boost = facts.boosts.find(
       (each) => holds(each, minute.shown) && each.error === minute.shown - minute.at,
     );
     const isBoostCut = minute.shown >= boost?.cutAt;
-    facts.noteFiled(minute);
     facts.tell(name, minute, {
       doubt,
       isBoosted: !!boost,
       isBoostCut,
       lump,
       point,
+      limit,
       install: facts.firstLook.at,
     });
   }

@@ -78,7 +78,9 @@ export class Witness {
 
     for (const each of facts.falls)
       each.isUnclear ||=
-        !each.back && Math.abs(Math.abs(leap - sizeOf(each)) - HOUR) <= (last.margin ?? 0);
+        !each.back &&
+        Math.abs(Math.abs(leap - sizeOf(each)) - HOUR) <=
+          Math.max(last.margin ?? 0, each.from.margin ?? 0);
     if (fall) {
       fall.back = look;
       fall.isUndone = sizeOf(fall) >= 7 * DAY || leap < sizeOf(fall) + HOUR;

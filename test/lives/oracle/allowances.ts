@@ -11,7 +11,7 @@ export const ALLOWANCES = [
   /** Steps of a lump across midnight may count twice if another source tells of them afterwards. */
   'toldAfterLump',
   /** So may those of a lump whose readings or steps were under different clocks, whenever it tells. */
-  'lumpBetweenClocks',
+  'lumpUnderUnseenClock',
   /** Steps in a zone that the app never saw are cut in one that it did see. */
   'unseenZone',
   /** Steps that a wrong clock filed where the app has no cause to ask may be missing. */
@@ -20,15 +20,6 @@ export const ALLOWANCES = [
   'hourLivedTwice',
   /** Steps that history held back may be missing, if it forgets some of their hour before it is next read. */
   'heldBackTooLong',
-  /** Live steps just before a restart may be taken out of the next lump, if others were filed first. */
-  'liveBeforeRestart',
-
-  // Doublings that the design does not foresee.
-  /** Steps that two installs both counted, each in another zone and on another date, count twice. */
-  'twoCalendars',
-
-  /** Steps that went to today from before the start count again once a restore moves the start back. */
-  'movedThenRestored',
 
   // What the design leaves open.
   /** Between looks in two zones, steps may be cut in either. */

@@ -18,13 +18,11 @@ export function datesOfLump({ from, to, zones }) {
 }
 
 /** The allowance by which a lump's minute may count again when another source tells of it. */
-function repeatOf(minute, { from, fromAtLatest, to, looks, news }, dates) {
+function repeatOf(minute, { fromAtLatest, to, looks, news }, dates) {
   const isTakenForTimed = to.at - fromAtLatest.at <= LONGEST_TIMED_LUMP;
   if (news.has(minute) && (dates.length > 1 || isTakenForTimed)) return 'toldAfterLump';
-  const isOtherClock = ({ at, shown }) => shown - at !== from.shown - from.at;
-  const isFiledOutside = minute.shown < fromAtLatest.shown || minute.shown >= to.shown;
-  const isAstray = isOtherClock(minute) && isFiledOutside;
-  return (isAstray || looks.some(isOtherClock)) && 'lumpBetweenClocks';
+  const isItsClock = ({ at, shown }) => shown - at === minute.shown - minute.at;
+  return !looks.some(isItsClock) && 'lumpUnderUnseenClock';
 }
 
 const mayBeBoosted = ({ from, to }, { boosts }) =>
@@ -48,24 +46,29 @@ const placeOf = (instants, zones) => {
   return { hours, dates: hours.map(dateOfHour) };
 };
 
-/** Whether a point crosses an edge, and a lump or another source has steps near it that its own lacks. */
-function mayBeDrawnOver(point, lacked, zones, facts) {
+/** All of a point's time, if it crosses an edge and another source has steps near it that its own lacks. */
+function placeIfDrawn(point, minute, ownZones, lacked, facts) {
+  const isInside = (instant) => point.from < instant && instant < point.to;
   const crosses =
-    zones.some((zone) => hourAt(point.from, zone) !== hourAt(point.to - 1, zone)) ||
-    facts.boosts.some(({ from, to }) => [from, to].some((at) => point.from < at && at < point.to));
-  if (!crosses) return false;
+    ownZones.some((zone) => hourAt(point.from, zone) !== hourAt(point.to - 1, zone)) ||
+    facts.boosts.some(({ from, to }) => [from, to].some(isInside)) ||
+    (facts.zones.length > 1 &&
+      facts.stretches.some(
+        ({ first, next }) => first.zone !== next.zone && [first.shown, next.shown].some(isInside),
+      ));
+  if (!crosses) return null;
   // After a flight west, one hour of the clock can be lived again a day later.
-  const reach = facts.hasOneZone ? HOUR : DAY + 2 * HOUR;
+  const reach = facts.zones.length === 1 ? HOUR : DAY + 2 * HOUR;
   const isNear = ({ shown }) => point.from - reach < shown && shown < point.to + reach;
   const isGuessedNear = ({ from, to }) =>
     from.shown - reach < point.to && point.from < to.shown + reach;
-  return (
-    lacked.some(isNear) || facts.filedUnboosted.some(isNear) || facts.lumps.some(isGuessedNear)
-  );
+  const isDrawn =
+    lacked.some(isNear) || facts.filedUnboosted.some(isNear) || facts.lumps.some(isGuessedNear);
+  return isDrawn ? placeOf([point.from, point.to - 1], facts.zonesAround(minute, point)) : null;
 }
 
 function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, telling) {
-  const { doubt, isBoosted, isBoostCut, lump, point, install } = telling;
+  const { doubt, isBoosted, isBoostCut, lump, point, limit, install } = telling;
   const lumpDates = datesByLump.get(lump);
   const zones = facts.zonesAround(minute);
   const byFlight = zones.includes(minute.zone) ? 'hourOfFlight' : 'unseenZone';
@@ -74,23 +77,26 @@ function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, tell
     : byFlight;
   const truePlace = placeOf([minute.shown], [minute.zone]);
   const seenPlace = placeOf([minute.shown], zones);
-  const drawnPlace =
-    point &&
-    mayBeDrawnOver(point, lacked, zones, facts) &&
-    placeOf([point.from, point.to - 1], zones);
+  const drawnPlace = point && placeIfDrawn(point, minute, zones, lacked, facts);
   const earliest = Math.min(...(lump?.looks ?? [minute]).map(({ shown }) => shown));
   const putRightOn = facts.falls.flatMap(({ start, back, readBack = back }) =>
     back && earliest < start ? [back, readBack].map(dateOf) : [],
   );
-  // No phone holds both times at once, if they are a week apart or in two installs.
+  // No phone holds both times at once, if they are a week apart, or in two installs or recordings.
   const error = Math.abs(minute.shown - minute.at);
   const isOfFlight = zones.length > 1 && install !== facts.firstLook.at;
-  const mayCollide = error >= 7 * DAY || isOfFlight || (error > 0 && facts.hasRestored);
+  const mayCollide =
+    error >= 7 * DAY || isOfFlight || (error > 0 && (facts.hasRestored || facts.hasLostPoints));
   // What is drawn into another walk's hour adds nothing, so a lump takes it for new.
   const isInALump = drawnPlace && facts.tellingsOf(minute).some((other) => other.lump);
-  const isGatheredInVain = putRightOn.length > 0 && minute.shown >= facts.start;
-  const isFiledTwice = new Set(seenPlace.dates).size > 1 && facts.filedTwice.includes(minute);
   const repeat = lump && facts.tellingsOf(minute).length > 1 && repeatOf(minute, lump, lumpDates);
+  // A guess that another source's total takes the place of is spread again with the next lump.
+  const guesses =
+    lump &&
+    facts.lumps.filter(
+      (each) =>
+        each === lump || (facts.told.size > 1 && datesByLump.get(each).includes(dateOf(lump.to))),
+    );
   const edges = point && source !== 'watch' ? edgesAt(minute, zones, facts) : 0;
 
   return (allows) => {
@@ -99,18 +105,21 @@ function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, tell
     const isDrawn = drawnPlace && allows.pointDrawnOverEdge;
     const place = isDrawn ? drawnPlace : allows[otherZone] ? seenPlace : truePlace;
     const dates = isGuessed ? lumpDates : place.dates;
+    const isByTotal = place.dates.some((date) => estimated.has(date));
+    // Health under two limits gives two totals, each of a part of the day.
+    const teller = isByTotal && limit > -Infinity ? `${source} from ${limit}` : source;
     return {
       minute,
-      source: isApart ? `${source}, ${error} out, ${install}` : source,
+      source: isApart ? `${source}, ${error} out, ${install}` : teller,
       isSure: !allows[doubt],
       isTimed: !lump,
-      hours: lump || isApart || place.dates.some((date) => estimated.has(date)) ? [] : place.hours,
+      hours: lump || isApart || isByTotal ? [] : place.hours,
       dates: allows.datedBeforeStart ? dates.concat(putRightOn) : dates,
       isBoosted: isBoosted && !isGuessed && !isDrawn && !(isBoostCut && allows.boostCutByClock),
-      mayBeBoosted: mayBeBoosted(isGuessed ? lump : { from: minute, to: minute }, facts),
+      mayBeBoosted: (isGuessed ? guesses : [{ from: minute, to: minute }]).some((time) =>
+        mayBeBoosted(time, facts),
+      ),
       mayRepeat: allows[repeat] || (isDrawn && isInALump),
-      mayBeOnTwoDates:
-        (allows.twoCalendars && isFiledTwice) || (allows.movedThenRestored && isGatheredInVain),
       rounding: allows.rounding ? edges : 0,
     };
   };

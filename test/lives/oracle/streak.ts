@@ -49,13 +49,23 @@ function travel({ date, facts }) {
       Math.abs(offsetAt(next.shown, first.zone) - offsetAt(next.shown, next.zone)) >= FAR &&
       datesSpanning(dateOf(first), dateOf(next)).includes(date),
   );
+  // A backup's zone is its log's, which in time that a wrong clock has shown need not be the phone's.
+  const mayKeepAnOldZone =
+    facts.hasRestored &&
+    facts.zones.length > 1 &&
+    facts.stretches.some(
+      ({ first, next }) =>
+        dateOf(first) - 1 <= date &&
+        date <= dateOf(next) + 1 &&
+        facts.isRelived({ from: first.shown, to: next.shown }),
+    );
   return {
     must: flights.some(
       ({ first, next }) =>
         first.shown - first.at === next.shown - next.at &&
         !(facts.hasRestored && facts.isRelived({ from: first.shown, to: next.shown })),
     ),
-    may: flights.length > 0 && 'edgeOfWrongClock',
+    may: (flights.length > 0 || mayKeepAnOldZone) && 'edgeOfWrongClock',
   };
 }
 
