@@ -35,7 +35,8 @@ export const unpackHours = (text: string | undefined) =>
 function packMarks(day: DayRecord) {
   const flags = DAY_FLAGS.reduce((bits, name, bit) => (day[name] ? bits | (1 << bit) : bits), 0);
   const excuse = day.excuse ? EXCUSES.indexOf(day.excuse) + 1 : 0;
-  return `${flags}:${excuse}:${day.unreadSeconds}:${day.stepsGuessedAway}`.replace(/(:0)+$/, '');
+  const marks = [flags, excuse, day.unreadSeconds, day.stepsGuessedAway];
+  return marks.slice(0, Math.max(0, marks.findLastIndex(Boolean)) + 1).join(':');
 }
 
 function unpackMarks(text: string | undefined) {

@@ -1,8 +1,9 @@
-/** Keeps every result for as long as the function itself is kept, so make one for each job. */
-export function memoize<Key, Value>(compute: (key: Key) => Value) {
-  const known = new Map<Key, Value>();
-  return (key: Key) => {
-    if (!known.has(key)) known.set(key, compute(key));
-    return known.get(key) as Value;
+/** Remembers every result of a pure function, so it is only for those with few possible arguments. */
+export function memoize<Key, Result>(compute: (key: Key) => Result) {
+  const results = new Map<Key, Result>();
+  return (key: Key): Result => {
+    let result = results.get(key);
+    if (result === undefined) results.set(key, (result = compute(key)));
+    return result;
   };
 }

@@ -5,7 +5,7 @@ import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { countedTimeOf, ownTimeOf } from './mergeTimeline';
-import { disputedIn, slotsIn, slotsOver, spliceZones, timeAround, timeOn } from '../clock/zoneLog';
+import { disputedIn, slotsOver, spliceZones, timeAround, timeOn } from '../clock/zoneLog';
 import { withTimeline } from '../counting/ledger';
 import { atLeast, hasExactHours, tallyOf, withMore, type HourCount } from '../counting/tally';
 import { latestCorrections } from '../days/corrections';
@@ -54,7 +54,7 @@ export function inOneCalendar(walker: Walker, backup: Backup): [Walker, Backup] 
     const count = hourOf(day, there.hour);
     if (!day || count.steps === 0) continue;
     const times = inBoth(timeOn(saved.zones, day.date, hourOfDay(there.hour)), logged);
-    const here = slotsIn(walker, there).find((slot) => heldIn(slot).steps > 0);
+    const here = slotsOver(walker, inBoth(times, disputed)).find((slot) => heldIn(slot).steps > 0);
     (here ? given : kept).push(...times);
     if (!here) continue;
     // After a flight west an hour comes twice, and may hold another walk too.

@@ -4,7 +4,7 @@ import type { ZoneEntry } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
 
 import { DAY, HOUR, clockHourAt, dateAt, offsetAt, wholeOf } from '../time/calendar';
-import { holdsInstant, inOrder, joined, widened, within, without } from '../time/ranges';
+import { inOrder, joined, widened, within, without } from '../time/ranges';
 
 export type ZoneLog = readonly ZoneEntry[];
 
@@ -57,14 +57,13 @@ export const timeOn = (zones: ZoneLog, date: DateKey, partOf = wholeOf) =>
 /** From an instant until the hour, the zone or the XP rate changes, or a cut comes. */
 export function slotFrom({ timeline, progress }: Walker, from: Instant): Slot {
   const { zones, cuts } = timeline;
-  const { date, hour, to } = clockHourAt(from, zoneAt(zones, from));
-  const edges = [
-    zones[zones.findLastIndex((entry) => entry.from <= from) + 1]?.from ?? to,
-    ...cuts.map(({ at }) => at),
-    ...progress.boosts.map((boost) => (boost.from > from ? boost.from : boost.to)),
-  ];
-  const isBoosted = progress.boosts.some((boost) => holdsInstant(boost, from));
-  return { from, to: Math.min(to, ...edges.filter((edge) => edge > from)), date, hour, isBoosted };
+  const { date, hour, to: endOfHour } = clockHourAt(from, zoneAt(zones, from));
+  const nextZone = zones[zones.findLastIndex((entry) => entry.from <= from) + 1];
+  const nextCut = cuts.find(({ at }) => at > from);
+  let to = Math.min(endOfHour, nextZone?.from ?? Infinity, nextCut?.at ?? Infinity);
+  const boosts = progress.boosts.filter((boost) => boost.to > from);
+  for (const boost of boosts) to = Math.min(to, boost.from > from ? boost.from : boost.to);
+  return { from, to, date, hour, isBoosted: boosts.some((boost) => boost.from <= from) };
 }
 
 /** The slots that some ranges touch. Both are oldest first. */

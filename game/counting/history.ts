@@ -60,15 +60,15 @@ const countsOf = (walker: Walker, points: readonly StepPoint[]) =>
 
 /** A new iPhone answers 0 for the time before it was unpacked, so only its first step proves more. */
 export function takeHours(before: Walker, { askedAt, slots }: Plan, points: StepPoint[]): Walker {
-  const ahead = within(slots, { from: askedAt, to: Infinity });
-  const walker = noteStepsAhead(before, ahead, points);
+  const walker = noteStepsAhead(before, within(slots, { from: askedAt, to: Infinity }), points);
   const firstStepBy = points.find(({ steps }) => steps > 0)?.to ?? Infinity;
   const countingFrom = Math.min(walker.ledger.history?.answeredAt ?? Infinity, firstStepBy);
   const { startedAt = 0 } = walker.ledger.recorder ?? {};
   const heldFrom = Math.max(askedAt - memoryOf(walker), startedAt <= askedAt ? startedAt : 0);
   const proven = within(slots, { from: Math.max(countingFrom, heldFrom), to: askedAt });
+  const recordedEarlier = within(points, { from: 0, to: startedAt });
   const raised = raiseDays(walker, talliesOf(walker, countsOf(walker, points)));
-  return withHistory(markRead(raised, proven), { answeredAt: askedAt });
+  return withHistory(markRead(raised, [...proven, ...recordedEarlier]), { answeredAt: askedAt });
 }
 
 /** For each day, newest first, the slots of the hours whose active minutes may have changed. */

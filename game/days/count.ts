@@ -14,7 +14,7 @@ export function minus(a: Count, b: Count): Count {
 
 /** Figure by figure. It is `a` itself unless `b` has more of something. */
 export const larger = (a: Count, b: Count): Count =>
-  a.steps >= b.steps && a.bonusXp >= b.bonusXp && a.activeMinutes >= b.activeMinutes
+  a === b || (a.steps >= b.steps && a.bonusXp >= b.bonusXp && a.activeMinutes >= b.activeMinutes)
     ? a
     : {
         steps: Math.max(a.steps, b.steps),
@@ -23,13 +23,13 @@ export const larger = (a: Count, b: Count): Count =>
       };
 
 export function totalOf(counts: readonly Count[]): Count {
-  const total = { ...NO_COUNT };
-  for (const count of counts) {
-    total.steps += count.steps;
-    total.bonusXp += count.bonusXp;
-    total.activeMinutes += count.activeMinutes;
-  }
-  return total;
+  let { steps, bonusXp, activeMinutes } = NO_COUNT;
+  counts.forEach((count) => {
+    steps += count.steps;
+    bonusXp += count.bonusXp;
+    activeMinutes += count.activeMinutes;
+  });
+  return { steps, bonusXp, activeMinutes };
 }
 
 /** A boost doubles a step's XP. */

@@ -27,7 +27,7 @@ export function marksOn(today: DateKey, marks: string[]) {
   const hasEndedEarly =
     marks.includes(month) && daysBetween(today, rangeOf(month).last) >= MOST_DATES_APART;
   const kept = hasEndedEarly ? marks.filter((mark) => mark !== month) : marks;
-  return markInForce(kept, today) ? kept : withMark(kept, monthBefore(today));
+  return kept.some((mark) => mark <= month) ? kept : withMark(kept, monthBefore(today));
 }
 
 /** The latest month or year to have ended since the mark, of those that have a recap. */

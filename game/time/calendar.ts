@@ -1,7 +1,7 @@
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 import type { DateKey, DateRange, Instant } from '@/types/time';
-import { memoizeLast } from '@/utils/memoizeLast';
+import { memoize } from '@/utils/memoize';
 import { indices } from '@/utils/numbers';
 
 export const SECOND = 1000;
@@ -15,14 +15,17 @@ export const MOST_DATES_APART = 2;
 
 export const EVERY_DATE: DateRange = { first: '0000-01-01', last: '9999-12-31' };
 
-export const utcDateAt = (instant: Instant): DateKey =>
-  new Date(instant).toISOString().slice(0, 10);
+// Reading and writing a date are slow, and the same few are asked for again and again. One parses
+// as midnight in UTC, where every day is as long as the next.
+const dayOfKey = memoize((date: DateKey) => Date.parse(date) / DAY);
+const keyOfDay = memoize((day: number): DateKey => new Date(day * DAY).toISOString().slice(0, 10));
 
-// A date parses as midnight in UTC, where every day is as long as the next.
-export const shiftDate = (date: DateKey, days: number) => utcDateAt(Date.parse(date) + days * DAY);
+export const utcDateAt = (instant: Instant) => keyOfDay(Math.floor(instant / DAY));
+
+export const shiftDate = (date: DateKey, days: number) => keyOfDay(dayOfKey(date) + days);
 
 export const daysBetween = (earlier: DateKey, later: DateKey) =>
-  (Date.parse(later) - Date.parse(earlier)) / DAY;
+  dayOfKey(later) - dayOfKey(earlier);
 
 export const datesFrom = (first: DateKey, count: number) =>
   indices(count).map((offset) => shiftDate(first, offset));
@@ -56,28 +59,20 @@ function lookUpOffset(instant: Instant, zone: string) {
 }
 
 // Look-ups are slow, and on nearly every day one offset holds throughout.
-const midnightOffsets = new Map<string, number>();
-
-function offsetAtMidnight(day: number, zone: string) {
-  const key = `${day} ${zone}`;
-  const offset = midnightOffsets.get(key) ?? lookUpOffset(day * DAY, zone);
-  midnightOffsets.set(key, offset);
-  return offset;
-}
-
-const offsetAllDay = memoizeLast((day: number, zone: string) => {
-  const offset = offsetAtMidnight(day, zone);
-  return offset === offsetAtMidnight(day + 1, zone) ? offset : undefined;
-});
+const midnightOffsetsIn = memoize((zone: string) =>
+  memoize((day: number) => lookUpOffset(day * DAY, zone)),
+);
 
 /** How far a zone's clocks are ahead of UTC. */
-export const offsetAt = (instant: Instant, zone: string) =>
-  offsetAllDay(Math.floor(instant / DAY), zone) ?? lookUpOffset(instant - (instant % MINUTE), zone);
+export function offsetAt(instant: Instant, zone: string) {
+  const offsetOn = midnightOffsetsIn(zone);
+  const day = Math.floor(instant / DAY);
+  const offset = offsetOn(day);
+  return offset === offsetOn(day + 1) ? offset : lookUpOffset(instant - (instant % MINUTE), zone);
+}
 
 /** What a zone's clocks show, as milliseconds since they showed 1970. */
 export const wallTimeAt = (instant: Instant, zone: string) => instant + offsetAt(instant, zone);
-
-const keyOfDay = memoizeLast((day: number) => utcDateAt(day * DAY));
 
 /** The date and the hour that a zone's clocks show, and when that hour ends. */
 export function clockHourAt(instant: Instant, zone: string) {

@@ -16,13 +16,13 @@ export interface HealthRecord extends StepPoint {
 function eachStepOnce(records: readonly StepPoint[]) {
   const taken = { from: -Infinity, to: -Infinity };
   let total = 0;
-  return records.flatMap((record) => {
+  return records.map((record) => {
     const { from, to } = record;
     const exact = record.steps * (from < taken.to ? 1 - overlap(record, taken) / (to - from) : 1);
     const steps = Math.round(total + exact) - Math.round(total);
     total += exact;
     taken.to = Math.max(taken.to, to);
-    return steps > 0 ? { from, to, steps } : [];
+    return { from, to, steps };
   });
 }
 
@@ -34,6 +34,6 @@ export function listsBySource(records: readonly HealthRecord[], range: TimeRange
     .filter((record) => overlap(record, range) > 0);
   return [...groupBy(sound, ({ source }) => source).values()]
     .map((list) => list.sort((a, b) => a.from - b.from || b.to - a.to || b.steps - a.steps))
-    .map(eachStepOnce)
+    .map((list) => eachStepOnce(list).filter(({ steps }) => steps > 0))
     .filter((list) => list.length > 0);
 }

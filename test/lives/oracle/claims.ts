@@ -18,9 +18,9 @@ export function datesOfLump({ from, to, zones }) {
 }
 
 /** The allowance by which a lump's minute may count again when another source tells of it. */
-function repeatOf(minute, { fromAtLatest, to, looks, news }, dates) {
+function repeatOf(minute, { fromAtLatest, to, looks }, dates, isRetold) {
   const isTakenForTimed = to.at - fromAtLatest.at <= LONGEST_TIMED_LUMP;
-  if (news.has(minute) && (dates.length > 1 || isTakenForTimed)) return 'toldAfterLump';
+  if (isRetold && (dates.length > 1 || isTakenForTimed)) return 'toldAfterLump';
   const isItsClock = ({ at, shown }) => shown - at === minute.shown - minute.at;
   return !looks.some(isItsClock) && 'lumpUnderUnseenClock';
 }
@@ -67,7 +67,7 @@ function placeIfDrawn(point, minute, ownZones, lacked, facts) {
   return isDrawn ? placeOf([point.from, point.to - 1], facts.zonesAround(minute, point)) : null;
 }
 
-function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, telling) {
+function claimOf(facts, { source, lacked, datesByLump, estimated, retold }, minute, telling) {
   const { doubt, isBoosted, isBoostCut, lump, point, limit, install } = telling;
   const lumpDates = datesByLump.get(lump);
   const zones = facts.zonesAround(minute);
@@ -89,7 +89,10 @@ function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, tell
     error >= 7 * DAY || isOfFlight || (error > 0 && (facts.hasRestored || facts.hasLostPoints));
   // What is drawn into another walk's hour adds nothing, so a lump takes it for new.
   const isInALump = drawnPlace && facts.tellingsOf(minute).some((other) => other.lump);
-  const repeat = lump && facts.tellingsOf(minute).length > 1 && repeatOf(minute, lump, lumpDates);
+  const repeat =
+    lump &&
+    facts.tellingsOf(minute).length > 1 &&
+    repeatOf(minute, lump, lumpDates, retold.includes(lump));
   // A guess that another source's total takes the place of is spread again with the next lump.
   const guesses =
     lump &&
@@ -106,8 +109,9 @@ function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, tell
     const place = isDrawn ? drawnPlace : allows[otherZone] ? seenPlace : truePlace;
     const dates = isGuessed ? lumpDates : place.dates;
     const isByTotal = place.dates.some((date) => estimated.has(date));
-    // Health under two limits gives two totals, each of a part of the day.
-    const teller = isByTotal && limit > -Infinity ? `${source} from ${limit}` : source;
+    // Health under two limits gives two counts, each of a part of the day or hour.
+    const teller =
+      (isByTotal || facts.hasRestored) && limit > -Infinity ? `${source} from ${limit}` : source;
     return {
       minute,
       source: isApart ? `${source}, ${error} out, ${install}` : teller,
@@ -132,9 +136,12 @@ function claimOf(facts, { source, lacked, datesByLump, estimated }, minute, tell
 export function claimsOf(facts) {
   const datesByLump = new Map(facts.lumps.map((lump) => [lump, datesOfLump(lump)]));
   const estimated = new Set([...datesByLump.values()].flat());
+  const retold = facts.lumps.filter(({ news }) =>
+    news.some((minute) => facts.tellingsOf(minute).length > 1),
+  );
   const claims = [];
   facts.told.forEach((minutes, source) => {
-    const teller = { source, lacked: facts.lackedBy(source), datesByLump, estimated };
+    const teller = { source, lacked: facts.lackedBy(source), datesByLump, estimated, retold };
     minutes.forEach((telling, minute) => claims.push(claimOf(facts, teller, minute, telling)));
   });
   return (allows) => claims.map((claim) => claim(allows));

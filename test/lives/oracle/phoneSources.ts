@@ -45,7 +45,7 @@ class PhoneSource extends Source {
       zones: isRelived ? facts.zones : [...new Set(looks.map(({ zone }) => zone))],
       steps: sum(untimed.map(({ steps }) => steps)),
       doubt,
-      news: new Set(news),
+      news,
     };
     facts.lumps.push(lump);
     for (const minute of untimed) this.tell(this.name, minute, { doubt, lump });
