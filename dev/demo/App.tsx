@@ -1,14 +1,16 @@
+import { lazy, Suspense } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { AppProps } from '@/app/App';
 import { AppShell } from '@/app/AppShell';
 
-import { Panel } from './Panel';
 import { PhoneFrame } from './PhoneFrame';
 import { useRunningApp } from './demoActions';
 import { hasPanel } from './demoPhone';
 
 import './demo.css';
+
+const Panel = lazy(async () => ({ default: (await import('./Panel')).Panel }));
 
 /** The app on the simulated phone. Metro puts this in place of app/App for the demo. */
 export function App({ children }: AppProps) {
@@ -18,7 +20,9 @@ export function App({ children }: AppProps) {
   return (
     <div className="desk">
       <PhoneFrame>{app}</PhoneFrame>
-      <Panel />
+      <Suspense>
+        <Panel />
+      </Suspense>
     </div>
   );
 }

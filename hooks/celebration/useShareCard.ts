@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import type { View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 
 import { useEngine } from '../common/useEngine';
 
@@ -12,6 +11,8 @@ export function useShareCard(subject: string) {
 
   async function capture() {
     try {
+      // In a browser this library is 200 KB, which a launch should not wait for.
+      const { captureRef } = await import('react-native-view-shot');
       await new Promise(requestAnimationFrame);
       const content = await captureRef(cardRef, { format: 'png', result: 'base64' });
       const name = `cairnstep-${subject}.png`;
