@@ -20,7 +20,7 @@ export default defineConfig({
   outputDir: `${__dirname}/test-results`,
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: '100%',
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -8,7 +8,8 @@ const onPath = (name) =>
 function findChromium() {
   return [
     process.env.CHROMIUM_PATH ?? '',
-    ...['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath),
+    // The headless shell opens a page in far less time than the whole browser.
+    ...['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath),
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
     require('@playwright/test').chromium.executablePath(),
   ].find((path) => existsSync(path));
@@ -17,7 +18,7 @@ function findChromium() {
 function installChromium() {
   const canUseApt = process.getuid?.() === 0 && existsSync('/etc/debian_version');
   const command = canUseApt
-    ? 'apt-get update -qq && DEBIAN_FRONTEND=noninteractive apt-get install -y -qq chromium fonts-roboto'
+    ? 'apt-get update -qq && DEBIAN_FRONTEND=noninteractive apt-get install -y -qq chromium-headless-shell fonts-roboto'
     : 'npx playwright install chromium';
   execSync(command, { stdio: 'inherit' });
 }

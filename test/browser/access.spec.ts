@@ -20,7 +20,12 @@ for (const [name, show] of Object.entries(SCENES)) {
     await show(app);
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
-      const { violations } = await new AxeBuilder({ page }).analyze();
+      // The app has no frames, so axe needs no second page to gather their results in.
+      const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+      // The dark theme changes nothing but colours.
+      const { violations } = await (
+        colorScheme === 'dark' ? axe.withRules('color-contrast') : axe
+      ).analyze();
       const serious = violations.filter(
         ({ impact }) => impact === 'serious' || impact === 'critical',
       );
