@@ -2,9 +2,10 @@ import { plural, t } from '@lingui/core/macro';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { NotificationsDenied } from '@/components/common/NotificationsDenied';
 import { StorageRefusal } from '@/components/common/StorageRefusal';
 import { DAYS_BETWEEN_REMINDERS } from '@/game/reminders/plan';
-import { useAppState, useEngine } from '@/hooks/common/useEngine';
+import { useAppState } from '@/hooks/common/useEngine';
 import type { ReminderOffer } from '@/hooks/home/useReminderOffer';
 import { formatNumber } from '@/utils/format';
 import { formatTime } from '@/utils/formatTime';
@@ -27,7 +28,6 @@ interface ReminderCardProps {
 }
 
 export function ReminderCard({ offer: { accept, outcome, close } }: ReminderCardProps) {
-  const { openSettings } = useEngine();
   const { isOn, isAllowed, time } = useAppState(({ walker: { profile }, notifications }) => ({
     isOn: profile.remindersOn,
     isAllowed: notifications === 'granted',
@@ -57,13 +57,6 @@ export function ReminderCard({ offer: { accept, outcome, close } }: ReminderCard
       text={describeTime(time)}
     />
   ) : (
-    <Banner
-      {...card}
-      icon="notifications-off"
-      title={t`Notifications are denied`}
-      text={t`No reminder can be sent until you allow them for Cairnstep.`}
-    >
-      <Button label={t`Open settings`} compact onPress={openSettings} />
-    </Banner>
+    <NotificationsDenied {...card} />
   );
 }

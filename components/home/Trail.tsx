@@ -15,11 +15,11 @@ import { WalkerFigure } from '@/components/scene/WalkerFigure';
 import { sceneLayout } from '@/components/scene/sceneLayout';
 import { TOP_LEVEL } from '@/config/ranks';
 import { rankOf } from '@/game/climb/levels';
-import type { Size } from '@/hooks/common/useMeasure';
 import { useTrailWalk } from '@/hooks/home/useTrailWalk';
 import { describeScene } from '@/hooks/scene/sceneWords';
 import { useSeason, type TrailPosition } from '@/hooks/scene/useScene';
 import { HOURS, type SkyView } from '@/styles/skies';
+import type { Size } from '@/types/size';
 
 import { Horizon } from './Horizon';
 import { WalkerSheet } from './WalkerSheet';

@@ -1,5 +1,5 @@
-import type { Size } from '@/hooks/common/useMeasure';
 import type { RecapShow } from '@/hooks/recap/useRecap';
+import type { Size } from '@/types/size';
 
 /** What a month's trail and a year's wheel are drawn from. */
 export interface ArtProps extends RecapShow, Size {

@@ -1,6 +1,6 @@
 import type { Recap } from '@/game/recap/recap';
 import type { Point } from '@/game/sky/constellations';
-import type { Size } from '@/hooks/common/useMeasure';
+import type { Size } from '@/types/size';
 import { indices } from '@/utils/numbers';
 
 import { sharesOf } from './shares';

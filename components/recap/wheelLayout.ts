@@ -1,9 +1,9 @@
 import { wasGoalUsual, type Recap } from '@/game/recap/recap';
 import type { Point } from '@/game/sky/constellations';
 import { seasonOn } from '@/game/trail/seasons';
-import type { Size } from '@/hooks/common/useMeasure';
 import { SEASON_LOOKS } from '@/styles/recaps';
 import type { Mark } from '@/styles/scene/drawing';
+import type { Size } from '@/types/size';
 
 import { sharesOf } from './shares';
 

@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Banner } from '@/components/common/Banner';
-import { Button } from '@/components/common/Button';
 import { Feedback } from '@/components/common/Feedback';
+import { NotificationsDenied } from '@/components/common/NotificationsDenied';
 import { Section } from '@/components/common/Section';
 import { StorageRefusal } from '@/components/common/StorageRefusal';
 import { SwitchRow } from '@/components/common/SwitchRow';
@@ -26,7 +25,7 @@ const TIMES = indices(24).flatMap((hour) =>
 
 export function ReminderSettings() {
   const theme = useTheme();
-  const { reminders, openSettings } = useEngine();
+  const { reminders } = useEngine();
   const { isOn, time, isBlocked, hasFailed } = useAppState(
     ({ walker: { profile }, notifications, remindersFailed }) => ({
       isOn: profile.remindersOn,
@@ -53,15 +52,7 @@ export function ReminderSettings() {
           onChange={(value) => report(reminders.setOn(value))}
           testID="reminders-switch"
         />
-        {isBlocked && (
-          <Banner
-            icon="notifications-off"
-            title={t`Notifications are denied`}
-            text={t`No reminder can be sent until you allow them for Cairnstep.`}
-          >
-            <Button label={t`Open settings`} compact onPress={openSettings} />
-          </Banner>
-        )}
+        {isBlocked && <NotificationsDenied />}
         {isOn && (
           <>
             <AppText variant="strong">{t`Reminder time`}</AppText>

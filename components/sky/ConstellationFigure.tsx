@@ -1,8 +1,8 @@
 import { memo } from 'react';
 
 import type { Constellation } from '@/game/sky/constellations';
-import type { Size } from '@/hooks/common/useMeasure';
 import type { SkyTone } from '@/styles/nightSky';
+import type { Size } from '@/types/size';
 
 import { StarChart } from './StarChart';
 import { placeChart } from './chartLayout';

@@ -6,10 +6,10 @@ import { Reveal } from '@/components/common/Reveal';
 import type { Constellation } from '@/game/sky/constellations';
 import type { Staging } from '@/hooks/celebration/useShow';
 import { useGlide } from '@/hooks/common/useGlide';
-import type { Size } from '@/hooks/common/useMeasure';
 import { describeStars } from '@/hooks/sky/skyWords';
 import { SKY_GLOW } from '@/styles/nightSky';
 import { RADIUS } from '@/styles/theme';
+import type { Size } from '@/types/size';
 
 import { StarChart } from './StarChart';
 import { StarLabels } from './StarLabels';

@@ -6,9 +6,9 @@ import { BurstAt } from '@/components/celebration/BurstAt';
 import { Rays } from '@/components/celebration/Rays';
 import { Layer } from '@/components/scene/Layer';
 import { useGlide } from '@/hooks/common/useGlide';
-import type { Size } from '@/hooks/common/useMeasure';
 import type { StarShow } from '@/hooks/sky/useStarCelebration';
 import { NEW_STAR, STARLIGHT } from '@/styles/nightSky';
+import type { Size } from '@/types/size';
 
 import { StarChart } from './StarChart';
 import { StarLighting } from './StarLighting';

@@ -1,5 +1,5 @@
 import { chartOf, type Constellation, type Point, type Star } from '@/game/sky/constellations';
-import type { Size } from '@/hooks/common/useMeasure';
+import type { Size } from '@/types/size';
 import { clamp, roundTo } from '@/utils/numbers';
 
 export interface PlacedStar extends Point {

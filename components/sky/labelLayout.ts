@@ -1,5 +1,5 @@
 import type { Point } from '@/game/sky/constellations';
-import type { Size } from '@/hooks/common/useMeasure';
+import type { Size } from '@/types/size';
 import { clamp, sum } from '@/utils/numbers';
 
 import { HALO, type PlacedChart, type PlacedLink, type PlacedStar } from './chartLayout';

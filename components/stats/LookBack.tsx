@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro';
 
-import { RecapButton } from '@/components/recap/RecapButton';
+import { Button } from '@/components/common/Button';
+import { isYear } from '@/game/recap/periods';
 import { hasRecap } from '@/game/recap/recap';
 import type { PeriodTotal } from '@/game/stats/shownDays';
-import { useAppState } from '@/hooks/common/useEngine';
+import { useAppState, useEngine } from '@/hooks/common/useEngine';
 import type { Period } from '@/types/recap';
 
 import { Footnote } from './Footnote';
@@ -15,14 +16,25 @@ interface LookBackProps {
   onOpen?: () => void;
 }
 
+/** Opens a month's or a year's celebration again. Nothing shows for one that has none. */
 export function LookBack({ period, total, onOpen }: LookBackProps) {
-  const isLower = useAppState(
-    ({ walker }) => total.earlierSteps > 0 && hasRecap(walker.pastDays, period, walker.today.date),
-  );
+  const { celebrations } = useEngine();
+  const isThere = useAppState(({ walker }) => hasRecap(walker.pastDays, period, walker.today.date));
+  if (!isThere) return null;
+  const year = period;
   return (
     <>
-      <RecapButton period={period} onOpen={onOpen} />
-      {isLower && (
+      <Button
+        label={isYear(period) ? t`Look back on ${year}` : t`Look back on this month`}
+        icon="play-circle"
+        kind="second"
+        compact
+        onPress={() => {
+          onOpen?.();
+          celebrations.showAgain({ kind: 'recap', period });
+        }}
+      />
+      {total.earlierSteps > 0 && (
         <Footnote>
           {t({
             message: 'Looking back leaves out earlier history.',

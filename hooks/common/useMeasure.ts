@@ -1,12 +1,9 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 
-import { beforePaint } from './beforePaint';
+import type { Size } from '@/types/size';
 
-export interface Size {
-  width: number;
-  height: number;
-}
+import { beforePaint } from './beforePaint';
 
 const isSameSize = (a: Size | null, b: Size | null) =>
   a && b ? Math.abs(a.width - b.width) < 1 && Math.abs(a.height - b.height) < 1 : a === b;

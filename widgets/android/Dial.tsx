@@ -2,11 +2,12 @@ import { FlexWidget, OverlapWidget, SvgWidget, TextWidget } from 'react-native-a
 
 import { TOUCH } from '@/styles/theme';
 import type { WidgetColours } from '@/styles/widgets';
+import type { Size } from '@/types/size';
 import type { WidgetFigures } from '@/types/widget';
 import { formatList, formatNumber } from '@/utils/format';
 
 import { Streak } from './Streak';
-import { refreshPicture, ringPicture, type Size } from './pictures';
+import { refreshPicture, ringPicture } from './pictures';
 import { describeGoal, speakCountedAt, speakRefresh } from '../words';
 
 const FOOT = 32;

@@ -2,8 +2,9 @@ import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 
 import { cairnWidth } from '@/components/stones/cairnLayout';
 import type { WidgetColours } from '@/styles/widgets';
+import type { Size } from '@/types/size';
 
-import { cairnPicture, type Size } from './pictures';
+import { cairnPicture } from './pictures';
 
 interface NoticeProps extends Size {
   text: string;

@@ -3,11 +3,12 @@ import { FlexWidget, OverlapWidget, SvgWidget, TextWidget } from 'react-native-a
 import { rankOf } from '@/game/climb/levels';
 import type { SkyView } from '@/styles/skies';
 import type { WidgetColours } from '@/styles/widgets';
+import type { Size } from '@/types/size';
 import type { WidgetFigures } from '@/types/widget';
 import { formatDays } from '@/utils/format';
 
 import { Streak } from './Streak';
-import { scenePicture, type Size } from './pictures';
+import { scenePicture } from './pictures';
 
 const MARGIN = 12;
 

@@ -6,6 +6,7 @@ import { skyPhaseAt } from '@/game/time/skyPhase';
 import { widgetAt } from '@/game/widget/widgetAt';
 import { RADIUS, type Theme } from '@/styles/theme';
 import { widgetColours } from '@/styles/widgets';
+import type { Size } from '@/types/size';
 import type { Instant, LocalTime } from '@/types/time';
 import type { WidgetContent, WidgetFacts, WidgetNotice } from '@/types/widget';
 import { formatList, formatNumber, formatWeekday } from '@/utils/format';
@@ -14,7 +15,6 @@ import { formatTime } from '@/utils/formatTime';
 import { Dial } from './Dial';
 import { Notice } from './Notice';
 import { Scene } from './Scene';
-import type { Size } from './pictures';
 import { HOME_LINK } from '../links';
 import { NOTICES, speakDay } from '../words';
 

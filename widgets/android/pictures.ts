@@ -16,12 +16,8 @@ import { seasonOn } from '@/game/trail/seasons';
 import { phoneRegion } from '@/services/region';
 import { HOURS, type SkyView } from '@/styles/skies';
 import type { WidgetColours } from '@/styles/widgets';
+import type { Size } from '@/types/size';
 import type { WidgetDay, WidgetFigures } from '@/types/widget';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 const frameOf = (size: Size) => ({ ...size, viewBox: `0 0 ${size.width} ${size.height}` });
 const ICON = frameOf({ width: 24, height: 24 });
