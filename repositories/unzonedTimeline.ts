@@ -1,5 +1,5 @@
 import { newTimeline } from '@/game/counting/ledger';
-import { HOUR, clockHourAt } from '@/game/time/calendar';
+import { clockHourAt } from '@/game/time/calendar';
 import { inOrder, joined, without } from '@/game/time/ranges';
 import type { Instant, TimeRange } from '@/types/time';
 import type { LapseCause, Timeline, ZoneEntry } from '@/types/timeline';
@@ -26,7 +26,7 @@ function inWholeHours(gap: Required<KnownGap>) {
   if (before !== after) return gap;
   return {
     ...gap,
-    from: clockHourAt(gap.from, before).to - HOUR,
+    from: clockHourAt(gap.from, before).from,
     to: clockHourAt(gap.to - 1, after).to,
   };
 }

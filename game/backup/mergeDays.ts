@@ -5,7 +5,7 @@ import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
 import { countedTimeOf, ownTimeOf } from './mergeTimeline';
-import { disputedIn, slotsOver, spliceZones, timeAround, timeOn } from '../clock/zoneLog';
+import { asFiled, disputedIn, slotsOver, spliceZones, timeAround, timeOn } from '../clock/zoneLog';
 import { withTimeline } from '../counting/ledger';
 import { atLeast, hasExactHours, tallyOf, withMore, type HourCount } from '../counting/tally';
 import { latestCorrections } from '../days/corrections';
@@ -13,8 +13,8 @@ import { plus } from '../days/count';
 import { blankDay, hourOf, revise, settingsOf, withoutHour } from '../days/day';
 import { firmest } from '../days/passOver';
 import { dayOn } from '../days/pastDays';
-import { HOUR, hourOfDay } from '../time/calendar';
-import { holesIn, inBoth, joined, widened, without } from '../time/ranges';
+import { hourOfDay } from '../time/calendar';
+import { holesIn, inBoth, joined, without } from '../time/ranges';
 
 /** One phone's count of a day, and the hours in which it was counting. */
 type Side = { tally: Tally; hours: Set<number> };
@@ -42,13 +42,12 @@ export function inOneCalendar(walker: Walker, backup: Backup): [Walker, Backup] 
   const { zones: own, unzoned } = walker.timeline;
   const saved = backup.timeline;
   const logged = without(countedTimeOf(saved), [...unzoned, ...saved.unzoned]);
-  // The hour of a source's first step is filed, though it is not read.
-  const filed = ownTimeOf(walker, walker.ledger.seenAt).map((time) => widened(time, HOUR));
+  const filed = ownTimeOf(walker, walker.ledger.seenAt).map(asFiled);
   const disputed = inBoth(filed, logged).flatMap((time) => disputedIn(time, own, saved.zones));
   const heldIn = ({ date, hour }: DayHour) => hourOf(dayOn(walker, date), hour);
   const days = new Map(backup.days.map((day) => [day.date, day]));
-  const kept: TimeRange[] = [];
-  const given: TimeRange[] = [];
+  const kept = inBoth(without(unzoned, saved.unzoned), countedTimeOf(saved));
+  const given = inBoth(saved.unzoned, filed);
   for (const there of slotsOver(withTimeline(walker, saved), disputed)) {
     const day = days.get(there.date);
     const count = hourOf(day, there.hour);

@@ -7,8 +7,8 @@ import { excuseTravel, logMove } from '../clock/travel';
 import { loggedDateAt, spliceZones, zoneAt } from '../clock/zoneLog';
 import { askAfresh, startOf, withLedger, withTimeline } from '../counting/ledger';
 import { excuseDays, withCut, withReadTime } from '../counting/readTime';
-import { DAY, HOUR } from '../time/calendar';
-import { holesIn, joined, widened, within, without } from '../time/ranges';
+import { DAY } from '../time/calendar';
+import { holesIn, joined, within, without } from '../time/ranges';
 
 /** The time that a backup's steps can be from. */
 export const countedTimeOf = ({ read, installs }: SavedTimeline) => joined([...read, ...installs]);

@@ -3,14 +3,14 @@ import type { Instant, TimeRange } from '@/types/time';
 import type { Fall } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
 
-import { loggedDateAt, timeOn } from './zoneLog';
+import { loggedDatesOf, timeOn } from './zoneLog';
 import { withAwardsFrom } from '../awards/awards';
 import { askAfresh, memoryOf, startOf, withTimeline } from '../counting/ledger';
 import { excuseDays, markUnread, noteUnreadTime, withReadTime } from '../counting/readTime';
 import { withMore } from '../counting/tally';
 import { totalOf } from '../days/count';
 import { revise } from '../days/day';
-import { allDays, changeDays, dayOn, firstDateOf, withAllDays } from '../days/pastDays';
+import { allDays, changeDays, dayOn, withAllDays } from '../days/pastDays';
 import { reopenUnfinishedDuels } from '../duels/duel';
 import { DAY, HOUR, dateAt, datesFrom, hourOfDay, shiftDate } from '../time/calendar';
 import { inBoth, joined, widened, within, without } from '../time/ranges';
@@ -27,8 +27,7 @@ export function noteFall(walker: Walker, from: Instant): Walker {
   const start = startOf(walker);
   // Had the clock been ahead, these are the true dates on which it may have been so.
   const week = datesFrom(shiftDate(walker.today.date, -6), 7);
-  const first = firstDateOf(walker);
-  const excused = week.filter((date) => date >= first && !dayOn(walker, date)?.excuse);
+  const excused = week.filter((date) => !dayOn(walker, date)?.excuse);
   // Until an iPhone has said which hours hold steps from before onboarding, all of them may.
   const earliest = walker.ledger.installId ? start : start - WEEK;
   const fallen = withTimeline(askAfresh(reopenUnfinishedDuels(walker)), {
@@ -83,7 +82,8 @@ export function gatherMisdatedSteps(walker: Walker, fallenStart: Instant): Walke
   const start = startOf(walker);
   if (start === fallenStart) return walker;
 
-  const first = loggedDateAt(zones, start - (unzoned.some(({ to }) => to > start) ? DAY : 0));
+  const from = unzoned.some(({ to }) => to > start) ? start - DAY : start;
+  const { first } = loggedDatesOf(zones, { from, to: start + DAY });
   const misdated = allDays(walker).filter(({ date }) => date < first);
   const count = totalOf(misdated.map(({ counted }) => counted));
   // No source has these steps under today's date, so they go where it is least likely to have any.

@@ -4,7 +4,7 @@ import type { Walker } from '@/types/walker';
 
 import { noteAdvance, noteFall } from './falls';
 import { DISRUPTION, excuseTravel, logMove } from './travel';
-import { spliceZones, zoneAt } from './zoneLog';
+import { asFiled, spliceZones, zoneAt } from './zoneLog';
 import { withLedger, withTimeline } from '../counting/ledger';
 import { noteUnreadTime } from '../counting/readTime';
 import { withSettings } from '../days/day';
@@ -30,7 +30,7 @@ function openDate(before: Walker, date: DateKey): Walker {
 function followZone(walker: Walker, { timeline: { zones, read }, ledger }: Walker): Walker {
   const { seenAt: now, zone } = walker.ledger;
   if (zoneAt(zones, now) === zone) return walker;
-  const filed = joined([...read, { from: ledger.readAt, to: ledger.seenAt }]);
+  const filed = joined([...read.map(asFiled), { from: ledger.readAt, to: ledger.seenAt }]);
   if (filed.some((range) => holdsInstant(range, now))) return walker;
   const from = Math.max(ledger.seenAt, filed.findLast(({ to }) => to <= now)?.to ?? 0);
   const moved = logMove(walker, { from, to: now }, zone);

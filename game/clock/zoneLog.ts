@@ -29,6 +29,9 @@ export function spliceZones(one: ZoneLog, taken: readonly TimeRange[], other: Zo
     .map(({ from, zone }) => ({ from, zone }));
 }
 
+/** The steps of the hour before some read time may be filed too, as a source's first proves nothing. */
+export const asFiled = ({ from, to }: TimeRange) => ({ from: from - HOUR, to });
+
 /** The time in a range for which two logs name zones whose clocks differ. */
 export const disputedIn = (range: TimeRange, one: ZoneLog, other: ZoneLog) =>
   staysIn(one, range)
@@ -82,6 +85,3 @@ export function slotsOver(walker: Walker, ranges: readonly TimeRange[]): Slot[] 
 
 export const slotsIn = (walker: Walker, range: TimeRange) =>
   within(slotsOver(walker, [range]), range);
-
-export const startOfHour = (zones: ZoneLog, instant: Instant) =>
-  clockHourAt(instant, zoneAt(zones, instant)).to - HOUR;

@@ -5,7 +5,7 @@ import type { Walker } from '@/types/walker';
 import { askAfresh, memoryOf, startOf } from './ledger';
 import { markRead } from './readTime';
 import { raiseDay, totalOnly } from './tally';
-import { loggedDateAt, zoneAt } from '../clock/zoneLog';
+import { zoneAt } from '../clock/zoneLog';
 import { addToDiary } from '../days/diary';
 import { dayOrBlank } from '../days/pastDays';
 import { withoutMorning } from '../duels/myTotal';
@@ -17,18 +17,18 @@ import { withProfile, withProgress } from '../walker/walker';
 /** The days that the phone still holds from their midnight on, the last of them up to the start. */
 export function planEarlierSteps(walker: Walker) {
   const oldest = walker.ledger.seenAt - memoryOf(walker);
-  const start = startOf(walker);
+  const { date: last, zone, to: start } = morningOf(walker);
   if (start <= oldest || start > walker.ledger.seenAt) return [];
-  const zone = zoneAt(walker.timeline.zones, start);
-  const dates = datesIn({ first: dateAt(oldest, zone), last: dateAt(start, zone) });
+  const dates = datesIn({ first: dateAt(oldest, zone), last });
   const days = dates.map((date) => ({ date, ...wholeOf(date, zone) }));
   return within(days, { from: 0, to: start }).filter(({ from }) => from >= oldest);
 }
 
 function morningOf(walker: Walker) {
   const to = startOf(walker);
-  const date = loggedDateAt(walker.timeline.zones, to);
-  return { date, from: startOfDate(date, zoneAt(walker.timeline.zones, to)), to };
+  const zone = zoneAt(walker.timeline.zones, to);
+  const date = dateAt(to, zone);
+  return { date, zone, from: startOfDate(date, zone), to };
 }
 
 export function earlierStepsOf(walker: Walker, totals: readonly Tally[]): EarlierSteps | null {
@@ -40,10 +40,10 @@ export function earlierStepsOf(walker: Walker, totals: readonly Tally[]): Earlie
 /** The start moves back to its midnight, and the days before it go to the diary. */
 export function acceptEarlierSteps(walker: Walker, { morning, days }: EarlierSteps): Walker {
   if (walker.progress.earlierStepsAnswer === 'accepted') return walker;
-  const { date, ...time } = morningOf(walker);
-  const started = withProfile(walker, { createdAt: new Date(time.from).toISOString() });
+  const { date, from, to } = morningOf(walker);
+  const started = withProfile(walker, { createdAt: new Date(from).toISOString() });
   const whole = totalOnly(date, dayOrBlank(walker, date).counted.steps + morning);
-  const counted = askAfresh(markRead(raiseDay(started, whole), [time]));
+  const counted = askAfresh(markRead(raiseDay(started, whole), [{ from, to }]));
   const accepted = addToDiary(withoutMorning(counted, date, morning), 'phone', days);
   return rebuildAwards(withProgress(accepted, { earlierStepsAnswer: 'accepted' }), date);
 }

@@ -8,9 +8,9 @@ import { countBySlot, talliesOf, trimPoints, type SlotCount } from './points';
 import { cutAfterLastSteps, markRead } from './readTime';
 import { raiseDays } from './tally';
 import { noteStepsAhead, timeLeftBehind } from '../clock/falls';
-import { slotsIn, startOfHour } from '../clock/zoneLog';
+import { slotsIn, zoneAt } from '../clock/zoneLog';
 import { NO_COUNT } from '../days/count';
-import { DAY } from '../time/calendar';
+import { DAY, clockHourAt } from '../time/calendar';
 import { inBoth, joined, within } from '../time/ranges';
 
 /** History lags, so this much of what it has answered for is asked again. */
@@ -23,10 +23,10 @@ const NO_ANSWER = { days: 0, answeredAt: null, finishedAt: 0, revision: 0 };
 export const withHistory = (walker: Walker, changes: Partial<HistoryMemory>) =>
   withLedger(walker, { history: { ...NO_ANSWER, ...walker.ledger.history, ...changes } });
 
-/** After a week away, the phone may hold the end of the day last read, and not its beginning. */
+/** A counter never holds the beginning of the day last read, and after a week away history may not. */
 export function cutIfForgotten(walker: Walker) {
-  const { history, filedUntil, seenAt } = walker.ledger;
-  const isAtTheEdge = history && seenAt - filedUntil > memoryOf(walker) - ASKED_AGAIN;
+  const { history, health, filedUntil, seenAt } = walker.ledger;
+  const isAtTheEdge = history ? seenAt - filedUntil > memoryOf(walker) - ASKED_AGAIN : !!health;
   return isAtTheEdge ? cutAfterLastSteps(walker) : walker;
 }
 
@@ -41,7 +41,7 @@ export function planHours(walker: Walker) {
     { from: Math.max(oldest, isRoutine ? history.finishedAt - ASKED_AGAIN : 0), to: now },
     // What looks like a long absence may be a leap of the clock, and then this is not forgotten.
     { from: last - ASKED_AGAIN, to: Math.min(now, last + memoryOf(walker)) },
-  ].map(({ from, to }) => ({ from: startOfHour(zones, from), to }));
+  ].map(({ from, to }) => ({ from: clockHourAt(from, zoneAt(zones, from)).from, to }));
   const expected = new Map(answers.filter(([from]) => isRoutine && oldest <= from && from < last));
   const slots = joined([...inBoth(wanted, countableTime(walker)), ...timeLeftBehind(walker)])
     .flatMap((range) => slotsIn(walker, range))

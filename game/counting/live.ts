@@ -75,10 +75,8 @@ export function takeLive(walker: Walker, live: LiveCount, value: number) {
   }
 
   // With nothing to check them against, all steps that are possible count.
-  if (steps > 0 && steps <= LARGEST_BATCH) {
-    const { slot, said } = beginLive(walker);
-    return takeBatch(walker, { ...live, slot, said }, steps);
-  }
+  const { slot, said } = beginLive(walker);
+  if (steps > 0 && steps <= LARGEST_BATCH) return takeBatch(walker, { ...live, slot, said }, steps);
   const lump = { from: live.changedAt, to: now, steps };
   const spread = steps > 0 && isPossible(steps, duration) ? spreadLump(walker, lump) : walker;
   return { walker: spread, live: { ...live, value, changedAt: now } };

@@ -87,8 +87,10 @@ export function countBySlot(walker: Walker, points: readonly StepPoint[]) {
     return Math.max(0, way * lacking(share) + onward);
   }
   for (const [share, { next, before, after }] of edgeAfter) {
-    const wanted = clamp(lacking(share), -before, after);
-    const steps = wanted && clamp(wanted, -slackIn(next, 1), slackIn(next, -1));
+    const wanted = clamp(lacking(share), -Math.min(before, share.steps), after);
+    // An estimated cut may hold all of a point, in hours that cannot show it.
+    const isHeld = walker.timeline.cuts.some((cut) => cut.isEstimated && cut.at === share.to);
+    const steps = isHeld ? after : wanted && clamp(wanted, -slackIn(next, 1), slackIn(next, -1));
     share.steps += steps;
     next.steps -= steps;
   }

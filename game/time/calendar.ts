@@ -74,12 +74,13 @@ export function offsetAt(instant: Instant, zone: string) {
 /** What a zone's clocks show, as milliseconds since they showed 1970. */
 export const wallTimeAt = (instant: Instant, zone: string) => instant + offsetAt(instant, zone);
 
-/** The date and the hour that a zone's clocks show, and when that hour ends. */
+/** The date and the hour that a zone's clocks show, and that hour's time. */
 export function clockHourAt(instant: Instant, zone: string) {
   const offset = offsetAt(instant, zone);
   const hours = Math.floor((instant + offset) / HOUR);
   const day = Math.floor(hours / 24);
-  return { date: keyOfDay(day), hour: hours - day * 24, to: (hours + 1) * HOUR - offset };
+  const from = hours * HOUR - offset;
+  return { date: keyOfDay(day), hour: hours - day * 24, from, to: from + HOUR };
 }
 
 export const dateAt = (instant: Instant, zone: string): DateKey => clockHourAt(instant, zone).date;

@@ -276,6 +276,16 @@ describe('a walk counts once', () => {
     expect(phone.days).toMatchObject(once);
   });
 
+  test('though a phone on 1.1 counted it too, and its backup is restored after a flight', async () => {
+    const phone = await new TestPhone('ios', '2026-06-30 21:00').onboard();
+    await walkAt(phone, '2026-06-30 22:02', 200);
+    await phone.relaunch('2026-07-01 08:00');
+    phone.zone = 'Asia/Tokyo';
+    await phone.relaunch('2026-07-02 12:00');
+    await phone.restore(JSON.stringify(backupOf11));
+    expect(phone.day('2026-06-30').steps).toBe(12_200);
+  });
+
   test('though it went to today from before the start, and a restore moves the start back', async () => {
     const backup = await backUpAt(await walkerUntil(1));
     const phone = await new TestPhone('ios', '2026-06-10 08:00').onboard();
@@ -289,6 +299,22 @@ describe('a walk counts once', () => {
     await phone.restore(backup);
     await turnHealthOn(phone);
     expect(phone.stepsByDate).toEqual({ '06-01': 9000, '06-11': 300 });
+  });
+
+  test('though it was a new iPhone’s first, and the year is set back after a flight', async () => {
+    const backup = await backUpAt(await walkerUntil(1));
+    const phone = new TestPhone('ios', '2026-06-02 09:00');
+    await walkAt(phone, '2026-06-02 10:00', 900);
+    await phone.relaunch('2026-06-02 18:00');
+    await phone.restore(backup);
+    phone.zone = 'America/New_York';
+    await phone.relaunch('2026-06-03 12:00');
+    for (const error of [-365 * DAY, 365 * DAY]) {
+      phone.kill();
+      phone.setClock(error);
+      await phone.open();
+    }
+    expect(phone.stepsByDate).toEqual({ '06-01': 9000, '06-02': 900 });
   });
 
   test('though only the live sensor had it when both the zone and the year changed', async () => {
@@ -530,6 +556,24 @@ describe('without a recorder', () => {
     await walkAt(phone, '2026-06-01 10:00', 900);
     await phone.relaunch('2026-06-01 12:00');
     expect(phone.today.steps).toBe(1100);
+  });
+
+  test('a late walk that Health has stays on its date, though the day was estimated before it', async () => {
+    const phone = await turnHealthOn(await walkerUntil(1, 'android-no-recorder'));
+    walkWithWatch(phone, '2026-06-01 22:30', 3000);
+    await walkAt(phone, '2026-06-01 22:30', 3000);
+    await phone.relaunch('2026-06-02 12:00');
+    expect(phone.stepsByDate).toEqual({ '06-01': 12_000 });
+  });
+
+  test('a record of a whole hour adds nothing to an estimate that was made in it', async () => {
+    const phone = await turnHealthOn(await new TestPhone('android-no-recorder').onboard());
+    await walkAt(phone, '2026-06-01 21:00', 2000);
+    await phone.relaunch('2026-06-01 21:30');
+    const from = phone.instant('2026-06-01 21:00');
+    phone.health.add('watch', 2000, from, from + HOUR);
+    for (const time of ['08:00', '09:00']) await phone.relaunch(`2026-06-02 ${time}`);
+    expect(phone.stepsByDate).toEqual({ '06-01': 2000 });
   });
 
   test('a short walk that only a watch saw covers none of the phone’s later steps', async () => {

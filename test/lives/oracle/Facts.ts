@@ -41,13 +41,10 @@ export class Facts {
     if (!this.told.has(source)) this.told.set(source, new Map());
     const before = this.told.get(source).get(minute);
     const isBetter =
-      !before || (!telling.doubt && (before.doubt || (telling.isBoosted && !before.isBoosted)));
+      !before || (!telling.doubt && (before.doubt || (telling.boost && !before.boost)));
     if (isBetter || (before.doubt && telling.lump)) this.told.get(source).set(minute, telling);
-  }
-
-  castDoubt(source, minute, doubt) {
-    const telling = this.told.get(source)?.get(minute);
-    if (telling?.doubt === null) this.told.get(source).set(minute, { ...telling, doubt });
+    else if (telling.point && !before.point)
+      this.told.get(source).set(minute, { ...before, point: telling.point });
   }
 
   isSurelyTold(minute, sources = [...this.told.keys()]) {
@@ -151,6 +148,11 @@ export class Facts {
     this.falls.push(...other.falls.filter(isNew).map((fall) => ({ ...fall })));
   }
 
+  filedWithout(boosts) {
+    const unknown = boosts.filter((boost) => !this.boosts.includes(boost));
+    return this.lackedBy(null).filter(({ shown }) => unknown.some((boost) => holds(boost, shown)));
+  }
+
   restore(backup) {
     const saved = backup.lastLook;
     const later = this.looks.filter(({ at }) => at > saved.at);
@@ -159,8 +161,10 @@ export class Facts {
     const didOverlap = saved.at > this.firstLook.at || dateOf(saved) >= dateOf(this.firstLook);
     if (isAnotherInstall && didOverlap)
       this.changes.push(datesSpanning(dateOf(this.firstLook), dateOf(saved)));
-    for (const boost of backup.boosts.filter((each) => !this.boosts.includes(each)))
-      this.filedUnboosted.push(...this.lackedBy(null).filter(({ shown }) => holds(boost, shown)));
+    this.filedUnboosted.push(
+      ...this.filedWithout(backup.boosts),
+      ...backup.filedWithout(this.boosts),
+    );
     this.add(backup);
     this.hasRestored = true;
   }

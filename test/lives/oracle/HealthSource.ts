@@ -52,7 +52,11 @@ export class HealthSource extends Source {
       if (holders.length === 0) continue;
       const ownDoubt = doubt ?? this.doubtAbout(minute, asked);
       for (const { name, point } of holders)
-        this.tell(name, minute, { doubt: ownDoubt, point, limit: health.readableFrom });
+        this.tell(name, minute, {
+          doubt: ownDoubt,
+          point,
+          isLimited: health.readableFrom > -Infinity,
+        });
       hoursWithSteps.set(`${Math.floor(minute.shown / (HOUR / 4))} ${ownDoubt}`, [
         minute,
         ownDoubt,

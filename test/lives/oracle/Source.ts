@@ -33,7 +33,7 @@ export class Source {
     return { from, to: this.now.shown };
   }
 
-  tell(name, minute, { doubt = null, lump = null, point = null, limit = -Infinity }) {
+  tell(name, minute, { doubt = null, lump = null, point = null, isLimited = false }) {
     const { facts } = this;
     if (minute.at >= this.now.at || Math.max(minute.at, minute.shown) < facts.start) return;
     const boost = facts.boosts.find(
@@ -42,11 +42,12 @@ export class Source {
     const isBoostCut = minute.shown >= boost?.cutAt;
     facts.tell(name, minute, {
       doubt,
-      isBoosted: !!boost,
+      boost,
       isBoostCut,
       lump,
       point,
-      limit,
+      isLimited,
+      toldAt: this.now.at,
       install: facts.firstLook.at,
     });
   }

@@ -58,7 +58,7 @@ function placeIfDrawn(point, minute, ownZones, lacked, facts) {
       ));
   if (!crosses) return null;
   // After a flight west, one hour of the clock can be lived again a day later.
-  const reach = facts.zones.length === 1 ? HOUR : DAY + 2 * HOUR;
+  const reach = (facts.zones.length === 1 ? 0 : DAY) + 3 * HOUR;
   const isNear = ({ shown }) => point.from - reach < shown && shown < point.to + reach;
   const isGuessedNear = ({ from, to }) =>
     from.shown - reach < point.to && point.from < to.shown + reach;
@@ -68,13 +68,19 @@ function placeIfDrawn(point, minute, ownZones, lacked, facts) {
 }
 
 function claimOf(facts, { source, lacked, datesByLump, estimated, retold }, minute, telling) {
-  const { doubt, isBoosted, isBoostCut, lump, point, limit, install } = telling;
+  const { doubt, boost, lump, point, isLimited, toldAt, install } = telling;
+  // Once a fall has ended a boost, only a second one over the same hour can cost it what it earned.
+  const isBoostCut =
+    telling.isBoostCut ||
+    (boost &&
+      facts.boosts.some(
+        ({ from, error }) => error !== boost.error && Math.abs(from - minute.shown) < 2 * HOUR,
+      ));
   const lumpDates = datesByLump.get(lump);
   const zones = facts.zonesAround(minute);
   const byFlight = zones.includes(minute.zone) ? 'hourOfFlight' : 'unseenZone';
-  const otherZone = facts.isRelived({ from: minute.shown, to: minute.shown + 1 })
-    ? 'loggedZone'
-    : byFlight;
+  const isRelived = facts.isRelived({ from: minute.shown, to: minute.shown + 1 });
+  const otherZone = isRelived ? 'loggedZone' : byFlight;
   const truePlace = placeOf([minute.shown], [minute.zone]);
   const seenPlace = placeOf([minute.shown], zones);
   const drawnPlace = point && placeIfDrawn(point, minute, zones, lacked, facts);
@@ -82,17 +88,18 @@ function claimOf(facts, { source, lacked, datesByLump, estimated, retold }, minu
   const putRightOn = facts.falls.flatMap(({ start, back, readBack = back }) =>
     back && earliest < start ? [back, readBack].map(dateOf) : [],
   );
-  // No phone holds both times at once, if they are a week apart, or in two installs or recordings.
+  // No reading has both times if they are a week apart, in two installs or recordings, or one is ahead.
   const error = Math.abs(minute.shown - minute.at);
   const isOfFlight = zones.length > 1 && install !== facts.firstLook.at;
   const mayCollide =
-    error >= 7 * DAY || isOfFlight || (error > 0 && (facts.hasRestored || facts.hasLostPoints));
+    error >= 7 * DAY ||
+    (error > 0 && error < HOUR) ||
+    isOfFlight ||
+    ((error > 0 || isRelived) && (facts.hasRestored || facts.hasLostPoints));
   // What is drawn into another walk's hour adds nothing, so a lump takes it for new.
   const isInALump = drawnPlace && facts.tellingsOf(minute).some((other) => other.lump);
-  const repeat =
-    lump &&
-    facts.tellingsOf(minute).length > 1 &&
-    repeatOf(minute, lump, lumpDates, retold.includes(lump));
+  const isToldTwice = lump && facts.tellingsOf(minute).length > 1;
+  const repeat = isToldTwice && repeatOf(minute, lump, lumpDates, retold.includes(lump));
   // A guess that another source's total takes the place of is spread again with the next lump.
   const guesses =
     lump &&
@@ -107,19 +114,19 @@ function claimOf(facts, { source, lacked, datesByLump, estimated, retold }, minu
     const isApart = mayCollide && allows.hourLivedTwice;
     const isDrawn = drawnPlace && allows.pointDrawnOverEdge;
     const place = isDrawn ? drawnPlace : allows[otherZone] ? seenPlace : truePlace;
-    const dates = isGuessed ? lumpDates : place.dates;
+    const dates = isGuessed ? lumpDates.concat(isToldTwice ? place.dates : []) : place.dates;
     const isByTotal = place.dates.some((date) => estimated.has(date));
-    // Health under two limits gives two counts, each of a part of the day or hour.
-    const teller =
-      (isByTotal || facts.hasRestored) && limit > -Infinity ? `${source} from ${limit}` : source;
+    // A limit or a clock can make each reading give the total of another part of the day or hour.
+    const isInParts = (isByTotal || facts.hasRestored) && (isLimited || error > 0);
+    const parts = [isInParts && toldAt, isApart && `${error} out, ${install}`].filter(Boolean);
     return {
       minute,
-      source: isApart ? `${source}, ${error} out, ${install}` : teller,
+      source: [source, ...parts].join(),
       isSure: !allows[doubt],
       isTimed: !lump,
       hours: lump || isApart || isByTotal ? [] : place.hours,
       dates: allows.datedBeforeStart ? dates.concat(putRightOn) : dates,
-      isBoosted: isBoosted && !isGuessed && !isDrawn && !(isBoostCut && allows.boostCutByClock),
+      isBoosted: !!boost && !isGuessed && !isDrawn && !(isBoostCut && allows.boostCutByClock),
       mayBeBoosted: (isGuessed ? guesses : [{ from: minute, to: minute }]).some((time) =>
         mayBeBoosted(time, facts),
       ),

@@ -49,15 +49,15 @@ function travel({ date, facts }) {
       Math.abs(offsetAt(next.shown, first.zone) - offsetAt(next.shown, next.zone)) >= FAR &&
       datesSpanning(dateOf(first), dateOf(next)).includes(date),
   );
-  // A backup's zone is its log's, which in time that a wrong clock has shown need not be the phone's.
+  // A restore has only the logs' zones, which a wrong clock or a landing in the hour can have changed.
+  const mayMisname = ({ first, next }) =>
+    facts.isRelived({ from: first.shown, to: next.shown }) ||
+    facts.looks.some(({ at, zone }) => zone !== next.zone && next.at < at && at <= next.at + HOUR);
   const mayKeepAnOldZone =
     facts.hasRestored &&
     facts.zones.length > 1 &&
     facts.stretches.some(
-      ({ first, next }) =>
-        dateOf(first) - 1 <= date &&
-        date <= dateOf(next) + 1 &&
-        facts.isRelived({ from: first.shown, to: next.shown }),
+      (each) => dateOf(each.first) - 1 <= date && date <= dateOf(each.next) + 1 && mayMisname(each),
     );
   return {
     must: flights.some(
