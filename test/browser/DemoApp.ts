@@ -90,7 +90,8 @@ export class DemoApp {
   }
 
   async store(values) {
-    await this.close();
+    // Any page of the app's origin has its storage, and this one loads no code.
+    await this.page.goto('/metadata.json');
     await this.page.evaluate((entries) => {
       localStorage.clear();
       entries.forEach(([key, value]) => localStorage.setItem(key, value));

@@ -83,12 +83,12 @@ export async function oldPhonesBackup() {
 
 /**
  * Lives a month that uses every feature. On an iPhone it begins with a migration from format 1.
- * The storage call numbered `faultAt` either kills the app
- * or fails. The app is then relaunched at once, and an action that was not saved is done again.
+ * In each visit, the `call` to storage numbered `faultAt` either kills the app or fails. The app is
+ * then relaunched at once, and an action that was not saved is done again.
  */
-export async function liveAMonth(kind, backup, { faultAt = -1, fault = null } = {}) {
+export async function liveAMonth(kind, backup, { call, faultAt = -1, fault = null }) {
   jest.clearAllTimers();
-  const phone = Object.assign(new TestPhone(kind), { oldPhonesBackup: backup, calls: [] });
+  const phone = Object.assign(new TestPhone(kind), { oldPhonesBackup: backup, callsByVisit: [] });
   phone.newId = () => `0a1b2c3d-0000-4000-8000-0${Date.now().toString(16)}`;
   phone.sensors.pointGrid = { length: 15 * MINUTE, offset: 0 };
   for (let day = 1; day <= 30; day++) {
@@ -104,9 +104,11 @@ export async function liveAMonth(kind, backup, { faultAt = -1, fault = null } = 
 
   let struck;
   let hasStruck = false;
-  phone.storage.onCall = (call) => {
+  const beginVisit = () => phone.callsByVisit.unshift(0);
+  phone.storage.onCall = (kindOfCall) => {
     const isDead = hasStruck && fault === 'kill';
-    if (phone.calls.push(call) - 1 !== faultAt && !isDead) return;
+    const isDue = kindOfCall === call && phone.callsByVisit[0]++ === faultAt;
+    if (!isDue && !isDead) return;
     hasStruck = true;
     struck();
     return fault === 'kill' ? new Promise(() => {}) : Promise.reject(new Error('Disk full'));
@@ -125,9 +127,11 @@ export async function liveAMonth(kind, backup, { faultAt = -1, fault = null } = 
     if (time === on(30, '22:00')) {
       for (const day of [27, 29]) {
         phone.kill();
+        beginVisit();
         await survive(() => phone.wake(on(day, '12:00')));
       }
     }
+    beginVisit();
     await survive(() => phone.relaunch(time));
     for (const [act, isSaved] of actions) {
       for (let tries = 0; tries < 2 && !isSaved(phone); tries++) await survive(() => act(phone));

@@ -1,4 +1,5 @@
 import { outcomeOf } from '@/game/duels/duel';
+import { indices, sum } from '@/utils/numbers';
 
 import { liveAMonth, oldPhonesBackup } from './month';
 
@@ -21,7 +22,7 @@ export function testAMonth(kind, fault, calls) {
     `a month of every feature ends the same with a ${fault} at any %s`,
     async (call) => {
       const backup = await oldPhonesBackup();
-      const clean = await liveAMonth(kind, backup);
+      const clean = await liveAMonth(kind, backup, { call });
       const expected = endingOf(clean);
       expect(expected).toMatchObject({
         streak: 28,
@@ -29,10 +30,9 @@ export function testAMonth(kind, fault, calls) {
       });
       expect(expected.duels.map(outcomeOf)).toEqual(['won', 'lost']);
 
-      const places = clean.calls.flatMap((each, index) => (each === call ? [index] : []));
-      expect(places.length).toBeGreaterThan(70);
-      for (const faultAt of places) {
-        const phone = await liveAMonth(kind, backup, { faultAt, fault });
+      expect(sum(clean.callsByVisit)).toBeGreaterThan(70);
+      for (const faultAt of indices(Math.max(...clean.callsByVisit))) {
+        const phone = await liveAMonth(kind, backup, { call, faultAt, fault });
         expect({ faultAt, ...endingOf(phone) }).toEqual({ faultAt, ...expected });
       }
     },
