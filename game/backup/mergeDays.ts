@@ -4,17 +4,17 @@ import type { DayHour } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 import type { Walker } from '@/types/walker';
 
-import { countedTimeOf, ownTimeOf } from './mergeTimeline';
-import { asFiled, disputedIn, slotsOver, spliceZones, timeAround, timeOn } from '../clock/zoneLog';
+import { countedTimeOf, filedTimeOf, ownTimeOf } from './mergeTimeline';
+import { disputedIn, slotsOver, spliceZones, timeAround, timeOn } from '../clock/zoneLog';
 import { withTimeline } from '../counting/ledger';
 import { atLeast, hasExactHours, tallyOf, withMore, type HourCount } from '../counting/tally';
 import { latestCorrections } from '../days/corrections';
-import { plus } from '../days/count';
+import { fewer, plus } from '../days/count';
 import { blankDay, hourOf, revise, settingsOf, withoutHour } from '../days/day';
 import { firmest } from '../days/passOver';
 import { dayOn } from '../days/pastDays';
-import { hourOfDay } from '../time/calendar';
-import { holesIn, inBoth, joined, without } from '../time/ranges';
+import { HOUR, hourOfDay } from '../time/calendar';
+import { holesIn, inBoth, joined, lengthOf, rangeOf, without } from '../time/ranges';
 
 /** One phone's count of a day, and the hours in which it was counting. */
 type Side = { tally: Tally; hours: Set<number> };
@@ -42,7 +42,7 @@ export function inOneCalendar(walker: Walker, backup: Backup): [Walker, Backup] 
   const { zones: own, unzoned } = walker.timeline;
   const saved = backup.timeline;
   const logged = without(countedTimeOf(saved), [...unzoned, ...saved.unzoned]);
-  const filed = ownTimeOf(walker, walker.ledger.seenAt).map(asFiled);
+  const filed = filedTimeOf(walker);
   const disputed = inBoth(filed, logged).flatMap((time) => disputedIn(time, own, saved.zones));
   const heldIn = ({ date, hour }: DayHour) => hourOf(dayOn(walker, date), hour);
   const days = new Map(backup.days.map((day) => [day.date, day]));
@@ -57,7 +57,7 @@ export function inOneCalendar(walker: Walker, backup: Backup): [Walker, Backup] 
     (here ? given : kept).push(...times);
     if (!here) continue;
     // After a flight west an hour comes twice, and may hold another walk too.
-    const moved = times.length > 1 && heldIn(here).steps < count.steps ? heldIn(here) : count;
+    const moved = lengthOf(rangeOf(times)) > HOUR ? fewer(count, heldIn(here)) : count;
     days.set(day.date, withoutHour(day, there.hour, moved));
     const target = days.get(here.date) ?? blankDay(here.date, day);
     days.set(here.date, revise(target, { counted: plus(target.counted, moved) }));
@@ -85,7 +85,8 @@ export function mergeDays(walker: Walker, held: readonly Day[], backup: Backup):
     return atLeast(withUnseen(a, b, shared), withUnseen(b, a, shared));
   }
 
-  function mergeDay(own: Day, saved: Day): Day {
+  function mergeDay(own: Day | undefined, saved: Day): Day {
+    if (!own) return saved;
     const fuller = saved.counted.steps > own.counted.steps ? saved : own;
     return revise(own, {
       ...(own.isClosed && { ...settingsOf(fuller), startingGoal: fuller.startingGoal }),
@@ -101,9 +102,6 @@ export function mergeDays(walker: Walker, held: readonly Day[], backup: Backup):
   }
 
   const days = new Map(held.map((day) => [day.date, day]));
-  for (const saved of backup.days) {
-    const own = days.get(saved.date);
-    days.set(saved.date, own ? mergeDay(own, saved) : saved);
-  }
+  for (const saved of backup.days) days.set(saved.date, mergeDay(days.get(saved.date), saved));
   return [...days.values()];
 }

@@ -4,7 +4,7 @@ import type { SavedTimeline } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
 
 import { excuseTravel, logMove } from '../clock/travel';
-import { loggedDateAt, spliceZones, zoneAt } from '../clock/zoneLog';
+import { asFiled, loggedDateAt, spliceZones, zoneAt } from '../clock/zoneLog';
 import { askAfresh, startOf, withLedger, withTimeline } from '../counting/ledger';
 import { excuseDays, withCut, withReadTime } from '../counting/readTime';
 import { DAY } from '../time/calendar';
@@ -17,16 +17,18 @@ export const countedTimeOf = ({ read, installs }: SavedTimeline) => joined([...r
 export const ownTimeOf = ({ timeline, ledger }: Walker, until = Infinity) =>
   joined([...countedTimeOf(timeline), { from: ledger.countingSince, to: until }]);
 
+export const filedTimeOf = (walker: Walker) => ownTimeOf(walker, walker.ledger.seenAt).map(asFiled);
+
 /** The backup's zones hold wherever this phone has filed no steps, up to the time when it next did. */
 function mergeZones(walker: Walker, { timeline: saved, savedAt }: Backup): Walker {
   const { zones, installs } = walker.timeline;
   const nextIn = (time: TimeRange[]) => {
-    const now = Math.max(savedAt, time.find(({ to }) => to > savedAt)?.from ?? savedAt);
+    const now = Math.max(savedAt, time.find(({ to }) => to >= savedAt)?.from ?? savedAt);
     return { now, zone: zoneAt(zones, now) };
   };
   const resumed = nextIn(ownTimeOf(walker));
   const look = nextIn(joined([...installs, { from: walker.ledger.countingSince, to: Infinity }]));
-  const filed = ownTimeOf(walker, walker.ledger.seenAt);
+  const filed = without(filedTimeOf(walker), [{ from: savedAt, to: resumed.now }]);
   const taken = without([{ from: 0, to: resumed.now }, ...saved.read], filed);
   const merged = withTimeline(walker, { zones: spliceZones(saved.zones, taken, zones) });
   const last = { now: savedAt, zone: zoneAt(saved.zones, savedAt) };

@@ -69,7 +69,8 @@ export function timeLeftBehind(walker: Walker): TimeRange[] {
 }
 
 /** Of the time that history was asked about before it came, the steps are read and the rest let go. */
-export function noteStepsAhead(walker: Walker, ahead: TimeRange[], points: StepPoint[]): Walker {
+export function noteStepsAhead(walker: Walker, asked: TimeRange[], points: StepPoint[]): Walker {
+  const ahead = within([...asked, ...points], { from: walker.ledger.seenAt, to: Infinity });
   if (ahead.length === 0) return walker;
   const walked = points.filter(({ steps }) => steps > 0);
   const barred = without(walker.timeline.barred, without(ahead, walked));

@@ -11,7 +11,7 @@ import { noteStepsAhead, timeLeftBehind } from '../clock/falls';
 import { slotsIn, zoneAt } from '../clock/zoneLog';
 import { NO_COUNT } from '../days/count';
 import { DAY, clockHourAt } from '../time/calendar';
-import { inBoth, joined, within } from '../time/ranges';
+import { inBoth, inOrder, joined, within, without } from '../time/ranges';
 
 /** History lags, so this much of what it has answered for is asked again. */
 const ASKED_AGAIN = 2 * DAY;
@@ -43,7 +43,9 @@ export function planHours(walker: Walker) {
     { from: last - ASKED_AGAIN, to: Math.min(now, last + memoryOf(walker)) },
   ].map(({ from, to }) => ({ from: clockHourAt(from, zoneAt(zones, from)).from, to }));
   const expected = new Map(answers.filter(([from]) => isRoutine && oldest <= from && from < last));
-  const slots = joined([...inBoth(wanted, countableTime(walker)), ...timeLeftBehind(walker)])
+  // Time that may not count gets slots of its own, as an iPhone's totals cannot be cut afterwards.
+  const countable = inBoth([...wanted, ...timeLeftBehind(walker)], countableTime(walker));
+  const slots = inOrder([...countable, ...without(timeLeftBehind(walker), countable)])
     .flatMap((range) => slotsIn(walker, range))
     .map((slot) => ({ ...slot, steps: expected.get(slot.from) ?? 0 }));
 
@@ -60,7 +62,7 @@ const countsOf = (walker: Walker, points: readonly StepPoint[]) =>
 
 /** A new iPhone answers 0 for the time before it was unpacked, so only its first step proves more. */
 export function takeHours(before: Walker, { askedAt, slots }: Plan, points: StepPoint[]): Walker {
-  const walker = noteStepsAhead(before, within(slots, { from: askedAt, to: Infinity }), points);
+  const walker = noteStepsAhead(before, slots, points);
   const firstStepBy = points.find(({ steps }) => steps > 0)?.to ?? Infinity;
   const countingFrom = Math.min(walker.ledger.history?.answeredAt ?? Infinity, firstStepBy);
   const { startedAt = 0 } = walker.ledger.recorder ?? {};

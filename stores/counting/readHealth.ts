@@ -23,7 +23,6 @@ export async function readHealth(health: Health, { records, ask }: Inquiry) {
     // Each question takes in two days of the next, so that every day comes whole in one of them.
     for (let { from } = range; from < range.to; from += REACH - 2 * DAY) {
       const sources = await ask(health.readRecords({ from, to: Math.min(range.to, from + REACH) }));
-      if (sources.length > 0) records.updateInMemory((walker) => placeMove(walker, sources.flat()));
       tallies.push(...sources.flatMap((each) => talliesOfSource(records.walker(), plan, each)));
     }
   }

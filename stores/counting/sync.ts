@@ -34,9 +34,9 @@ export function createSync({ steps, health }: Phone, records: Records, hold: () 
     const builtIn = builtInHistoryOf(steps);
     if (builtIn) updateInMemory((walker) => withHistory(walker, { days: builtIn.days }));
     const { hasMotion, mayReadHealth } = await checkAccess(inquiry);
-    const hasHealth = mayReadHealth && !!records.walker().ledger.health;
+    const isHealthOn = mayReadHealth && !!records.walker().ledger.health;
 
-    if (hasHealth) await succeeds(placeMoveByHealth(health, inquiry));
+    const hasHealth = isHealthOn && (await succeeds(placeMoveByHealth(health, inquiry)));
     const readOwn = () => (builtIn ? readHistory(builtIn, inquiry) : readRecorder(steps, inquiry));
     const reading = hasMotion ? await readOwn().catch(() => undefined) : undefined;
     if (hasHealth) await succeeds(readHealth(health, inquiry));

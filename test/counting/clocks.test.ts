@@ -306,6 +306,18 @@ test.each([
   expect(phone.game.lifetime.steps).toBe(45_400);
 });
 
+test('a fall after a flight brings in no step from the hour of onboarding', async () => {
+  const phone = new TestPhone('ios', '2026-06-01 08:00');
+  await phone.walk(1200);
+  await phone.waitUntil('2026-06-01 08:30');
+  await phone.onboard();
+  phone.zone = 'Asia/Tokyo';
+  await phone.relaunch('2026-06-02 12:00');
+  await openAfterSetting(phone, -30 * DAY);
+  await phone.relaunch(Date.now() + HOUR);
+  expect(phone.stepsByDate).toEqual({});
+});
+
 test('a backup that knows of a fall brings in no step from before onboarding', async () => {
   const phone = new TestPhone('ios', '2026-06-01 07:00');
   await phone.walk(4000);

@@ -156,6 +156,16 @@ describe('a restore', () => {
     expect([passOverOf(phone.day('2026-06-04')), phone.game.streak]).toEqual(['newPhone', 3]);
   });
 
+  test('that is repeated after a flight passes over no day between the two phones for it', async () => {
+    const backup = await backUpAt(await walkerUntil(1));
+    const phone = await newIphone('2026-06-05 09:00', []);
+    await phone.restore(backup);
+    phone.zone = 'America/New_York';
+    await phone.relaunch(Date.now() + 30 * MINUTE);
+    await phone.restore(backup);
+    expect(june(2, 5).map((date) => phone.day(date).excuse)).toEqual([null, null, null, 'travel']);
+  });
+
   test('does not take the hour of a new iPhone’s first step for read', async () => {
     const backup = await backUpAt(await walkerUntil(2));
     const phone = new TestPhone('ios', '2026-06-03 06:45');

@@ -46,8 +46,8 @@ export class Witness {
     const from = this.facts.lastLook.at;
     this.looks({ ...look, margin: Math.min(look.at - from, LOOKS_APART) });
     this.phone.walksOnScreen({ from, to: look.at });
-    this.reads({ isOnScreen: true, doubt: 'lastMinutesOnScreen' });
     this.phone.noteRestart?.();
+    this.reads({ isOnScreen: true, doubt: 'lastMinutesOnScreen' });
   }
 
   looks(look) {

@@ -28,7 +28,7 @@ function repeatOf(minute, { fromAtLatest, to, looks }, dates, isRetold) {
 const mayBeBoosted = ({ from, to }, { boosts }) =>
   boosts.some(
     (boost) =>
-      (from.shown < boost.to && boost.from <= to.shown) ||
+      (Math.min(from.shown, to.shown - (to.at - from.at)) < boost.to && boost.from <= to.shown) ||
       (from.at + boost.error < boost.to && boost.from <= to.at + boost.error),
   );
 
@@ -61,7 +61,7 @@ function placeIfDrawn(point, minute, ownZones, lacked, facts) {
   const reach = (facts.zones.length === 1 ? 0 : DAY) + 3 * HOUR;
   const isNear = ({ shown }) => point.from - reach < shown && shown < point.to + reach;
   const isGuessedNear = ({ from, to }) =>
-    from.shown - reach < point.to && point.from < to.shown + reach;
+    from.shown - reach < point.to && point.from < to.shown + reach + DAY;
   const isDrawn =
     lacked.some(isNear) || facts.filedUnboosted.some(isNear) || facts.lumps.some(isGuessedNear);
   return isDrawn ? placeOf([point.from, point.to - 1], facts.zonesAround(minute, point)) : null;

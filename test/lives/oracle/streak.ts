@@ -103,7 +103,7 @@ function restOf(lump, byDate) {
   const others = datesOfLump(lump)
     .flatMap((date) => byDate.get(date)?.may ?? [])
     .filter(({ source }) => source !== lump.source);
-  return lump.doubt ? 0 : Math.max(0, lump.steps - mostOf(others));
+  return lump.doubt ? 0 : Math.max(0, sum(lump.news.map(({ steps }) => steps)) - mostOf(others));
 }
 
 function estimated({ date, goal, lumps, claims, waking }) {
