@@ -9,12 +9,12 @@ import { disputedIn, slotsOver, spliceZones, timeAround, timeOn } from '../clock
 import { withTimeline } from '../counting/ledger';
 import { atLeast, hasExactHours, tallyOf, withMore, type HourCount } from '../counting/tally';
 import { latestCorrections } from '../days/corrections';
-import { fewer, plus } from '../days/count';
+import { plus, totalOf } from '../days/count';
 import { blankDay, hourOf, revise, settingsOf, withoutHour } from '../days/day';
 import { firmest } from '../days/passOver';
 import { dayOn } from '../days/pastDays';
 import { HOUR, hourOfDay } from '../time/calendar';
-import { holesIn, inBoth, joined, lengthOf, rangeOf, without } from '../time/ranges';
+import { holesIn, inBoth, lengthOf, rangeOf, without } from '../time/ranges';
 
 /** One phone's count of a day, and the hours in which it was counting. */
 type Side = { tally: Tally; hours: Set<number> };
@@ -38,13 +38,13 @@ function withUnseen({ tally, hours }: Side, other: Side, shared: Set<number>): T
  * Two installs can put one flight at different times, and so one walk on different dates. A backup's
  * hour keeps its zone if this phone has no steps from then. If it has, only totals are compared.
  */
-export function inOneCalendar(walker: Walker, backup: Backup): [Walker, Backup] {
+export function inOneCalendar(walker: Walker, { timeline: saved, ...backup }: Backup) {
   const { zones: own, unzoned } = walker.timeline;
-  const saved = backup.timeline;
   const logged = without(countedTimeOf(saved), [...unzoned, ...saved.unzoned]);
   const filed = filedTimeOf(walker);
   const disputed = inBoth(filed, logged).flatMap((time) => disputedIn(time, own, saved.zones));
-  const heldIn = ({ date, hour }: DayHour) => hourOf(dayOn(walker, date), hour);
+  const isGuessed = ({ date }: DayHour) => dayOn(walker, date)?.isEstimated;
+  const heldIn = (at: DayHour) => hourOf(dayOn(walker, at.date), at.hour);
   const days = new Map(backup.days.map((day) => [day.date, day]));
   const kept = inBoth(without(unzoned, saved.unzoned), countedTimeOf(saved));
   const given = inBoth(saved.unzoned, filed);
@@ -53,18 +53,20 @@ export function inOneCalendar(walker: Walker, backup: Backup): [Walker, Backup] 
     const count = hourOf(day, there.hour);
     if (!day || count.steps === 0) continue;
     const times = inBoth(timeOn(saved.zones, day.date, hourOfDay(there.hour)), logged);
-    const here = slotsOver(walker, inBoth(times, disputed)).find((slot) => heldIn(slot).steps > 0);
+    const slots = slotsOver(walker, inBoth(times, filed));
+    const here = slots.find((slot) => isGuessed(slot) || heldIn(slot).steps > 0);
     (here ? given : kept).push(...times);
-    if (!here) continue;
-    // After a flight west an hour comes twice, and may hold another walk too.
-    const moved = lengthOf(rangeOf(times)) > HOUR ? fewer(count, heldIn(here)) : count;
-    days.set(day.date, withoutHour(day, there.hour, moved));
+    // After a flight west an hour comes twice. Then only the steps that are known here leave its day.
+    const isTwice = lengthOf(rangeOf(times)) > HOUR;
+    const known = totalOf([...new Set(slots.filter((slot) => !isGuessed(slot)).map(heldIn))]);
+    if (here) days.set(day.date, withoutHour(day, there.hour, isTwice ? known : count));
+    if (!here || isTwice) continue;
     const target = days.get(here.date) ?? blankDay(here.date, day);
-    days.set(here.date, revise(target, { counted: plus(target.counted, moved) }));
+    days.set(here.date, revise(target, { counted: plus(target.counted, count) }));
   }
-  const timeline = { ...saved, zones: spliceZones(own, joined(given), saved.zones) };
-  const zones = spliceZones(saved.zones, joined(kept), own);
-  return [withTimeline(walker, { zones }), { ...backup, days: [...days.values()], timeline }];
+  const timeline = { ...saved, zones: spliceZones(own, given, saved.zones) };
+  const agreed: Backup = { ...backup, days: [...days.values()], timeline };
+  return [withTimeline(walker, { zones: spliceZones(saved.zones, kept, own) }), agreed] as const;
 }
 
 /** `walker` is as before the restore, and `held` its days with the settings that they now take. */

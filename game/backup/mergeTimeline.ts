@@ -40,9 +40,8 @@ function mergeZones(walker: Walker, { timeline: saved, savedAt }: Backup): Walke
 /** While two installs count, a walk can be with the phone whose steps never reach the other. */
 function excuseChangeOfPhones(walker: Walker, backup: Backup): Walker {
   const { countingSince } = walker.ledger;
-  const { zones } = walker.timeline;
-  const first = loggedDateAt(zones, Math.max(countingSince, backup.countingSince));
-  const last = loggedDateAt(zones, backup.savedAt);
+  const first = loggedDateAt(walker.timeline.zones, Math.max(countingSince, backup.countingSince));
+  const last = loggedDateAt(walker.timeline.zones, backup.savedAt);
   if (countingSince === backup.countingSince || first > last) return walker;
   return excuseDays(excuseDays(walker, [first], 'newPhone'), [last], 'newPhone');
 }

@@ -38,9 +38,8 @@ function followZone(walker: Walker, { timeline: { zones, read }, ledger }: Walke
 }
 
 /** Brings the walker to what the clock shows, forward or back. It reads no steps, so it never waits. */
-export function followClock(before: Walker, time: LocalTime): Walker {
+export function followClock(before: Walker, { now, zone }: LocalTime): Walker {
   const last = { now: before.ledger.seenAt, zone: before.ledger.zone };
-  const { now, zone } = time;
   const date = dateAt(now, zone);
   if (now === last.now && zone === last.zone && date === before.today.date) return before;
 
@@ -50,6 +49,6 @@ export function followClock(before: Walker, time: LocalTime): Walker {
   if (date !== walker.today.date) walker = openDate(walker, date);
   if (now <= last.now - DISRUPTION) walker = noteFall(walker, last.now);
   else if (walker.timeline.falls.length > 0) walker = noteAdvance(walker, last.now);
-  if (zone !== last.zone) walker = excuseTravel(walker, last, time);
+  if (zone !== last.zone) walker = excuseTravel(walker, last, { now, zone });
   return followZone(walker, before);
 }

@@ -24,7 +24,7 @@ function staysIn(zones: ZoneLog, range: TimeRange) {
 /** One log in the time that is `taken`, and another in the rest. */
 export function spliceZones(one: ZoneLog, taken: readonly TimeRange[], other: ZoneLog) {
   const rest = without([{ from: 0, to: Infinity }], taken).flatMap((time) => staysIn(other, time));
-  return inOrder([...taken.flatMap((time) => staysIn(one, time)), ...rest])
+  return inOrder([...joined(taken).flatMap((time) => staysIn(one, time)), ...rest])
     .filter(({ zone }, index, all) => zone !== all[index - 1]?.zone)
     .map(({ from, zone }) => ({ from, zone }));
 }

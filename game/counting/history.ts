@@ -1,4 +1,4 @@
-import type { HistoryMemory, Slot, StepPoint } from '@/types/ledger';
+import type { HistoryMemory, StepPoint } from '@/types/ledger';
 import type { Walker } from '@/types/walker';
 import { groupBy } from '@/utils/groupBy';
 
@@ -50,9 +50,8 @@ export function planHours(walker: Walker) {
     .map((slot) => ({ ...slot, steps: expected.get(slot.from) ?? 0 }));
 
   // After days away, the hours take many questions and a day's total only one, so those come first.
-  const isWaiting = ({ date }: Slot) => date >= firstWaitingDate(walker);
-  const waitingDays = [...groupBy(slots.filter(isWaiting), ({ date }) => date)]
-    .filter(([date]) => date < walker.today.date)
+  const waitingDays = [...groupBy(slots, ({ date }) => date)]
+    .filter(([date]) => firstWaitingDate(walker) <= date && date < walker.today.date)
     .flatMap(([date, ofDate]) => joined(ofDate).map((time) => ({ ...time, date })));
   return { askedAt: now, revision, slots, waitingDays };
 }

@@ -12,8 +12,6 @@ export function minus(a: Count, b: Count): Count {
   return { steps, bonusXp: clamp(a.bonusXp - b.bonusXp, 0, steps), activeMinutes };
 }
 
-export const fewer = (a: Count, b: Count) => (b.steps < a.steps ? b : a);
-
 /** Figure by figure. It is `a` itself unless `b` has more of something. */
 export const larger = (a: Count, b: Count): Count =>
   a === b || (a.steps >= b.steps && a.bonusXp >= b.bonusXp && a.activeMinutes >= b.activeMinutes)

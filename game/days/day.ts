@@ -71,8 +71,9 @@ export const hasHours = (day: Tally) => totalOf(day.hours).steps === day.counted
 export const withSettings = (day: Day, settings: DaySettings) =>
   revise(day, { ...settingsOf(settings), goalMet: day.goalMet && day.steps >= day.startingGoal });
 
-/** Of the hour's steps, those that are not `gone` stay in the day's total. */
-export function withoutHour(day: Day, hour: number, gone: Count): Day {
+/** At `most` so many of the hour's steps leave the day, and the rest stay in its total. */
+export function withoutHour(day: Day, hour: number, most: Count): Day {
+  const gone = most.steps < hourOf(day, hour).steps ? most : hourOf(day, hour);
   const hours = day.hours.map((count, at) => (at === hour ? NO_COUNT : count));
   const counted = larger(minus(day.counted, gone), totalOf(hours));
   return withSettings(revise(day, { hours, counted }), day);

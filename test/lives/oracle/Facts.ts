@@ -15,6 +15,7 @@ export class Facts {
   firstLook;
   lastLook;
   hasRestored = false;
+  hasRestoredTwice = false;
   /** A recorder that had been running was started again. */
   hasLostPoints = false;
   /** For each source, the minutes that it told of, and how. */
@@ -138,6 +139,7 @@ export class Facts {
   add(other) {
     this.start = Math.min(this.start, other.start);
     this.hasRestored ||= other.hasRestored;
+    this.hasRestoredTwice ||= other.hasRestoredTwice;
     for (const [source, minutes] of other.told)
       for (const [minute, telling] of minutes) this.tell(source, minute, telling);
     for (const list of ['surelyRead', 'perhapsRead'])
@@ -157,6 +159,9 @@ export class Facts {
     const saved = backup.lastLook;
     const later = this.looks.filter(({ at }) => at > saved.at);
     if (saved.at < this.firstLook.at) this.addStretch(saved, later.reduce(earlier));
+    // A fall can put a later look first in the log.
+    for (const { to } of this.falls)
+      if (saved.shown < to.shown && to.shown < this.firstLook.shown) this.addStretch(saved, to);
     const isAnotherInstall = backup.firstLook !== this.firstLook;
     const didOverlap = saved.at > this.firstLook.at || dateOf(saved) >= dateOf(this.firstLook);
     if (isAnotherInstall && didOverlap)
@@ -166,6 +171,7 @@ export class Facts {
       ...backup.filedWithout(this.boosts),
     );
     this.add(backup);
+    this.hasRestoredTwice = this.hasRestored;
     this.hasRestored = true;
   }
 }

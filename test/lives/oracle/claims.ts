@@ -118,7 +118,13 @@ function claimOf(facts, { source, lacked, datesByLump, estimated, retold }, minu
     const isByTotal = place.dates.some((date) => estimated.has(date));
     // A limit or a clock can make each reading give the total of another part of the day or hour.
     const isInParts = (isByTotal || facts.hasRestored) && (isLimited || error > 0);
-    const parts = [isInParts && toldAt, isApart && `${error} out, ${install}`].filter(Boolean);
+    // A total that already holds one backup's steps cannot be told apart for a second backup.
+    const isOwnTotal = isByTotal && facts.hasRestoredTwice;
+    const parts = [
+      isInParts && toldAt,
+      isOwnTotal && install,
+      isApart && `${error} out, ${install}`,
+    ].filter(Boolean);
     return {
       minute,
       source: [source, ...parts].join(),

@@ -37,9 +37,10 @@ function unread({ shortfall, facts, waking: { narrowest, widest } }) {
 
 function changeOfPhones({ date, facts }) {
   const changes = facts.changes.filter((dates) => dates.includes(date));
+  const datesApart = facts.zonesOn(date).length > 1 ? 1 : 0;
   return {
     must: changes.some((dates) => dates.length === 1),
-    may: changes.length > 0 && 'dayOfChange',
+    may: facts.changes.flat().some((each) => Math.abs(each - date) <= datesApart) && 'dayOfChange',
   };
 }
 
