@@ -85,7 +85,7 @@ export interface Ledger {
   zone: string;
   /** The phone has nothing more to tell of the time before this, so those days can be judged. */
   readAt: Instant;
-  /** No source has given steps for any later time. */
+  /** The day of this instant holds no steps from after it. */
   filedUntil: Instant;
   /** Motion access was off at some time since the last good reading. */
   lostAccess: boolean;

@@ -54,13 +54,14 @@ export function inOneCalendar(walker: Walker, { timeline: saved, ...backup }: Ba
     if (!day || count.steps === 0) continue;
     const times = inBoth(timeOn(saved.zones, day.date, hourOfDay(there.hour)), logged);
     const slots = slotsOver(walker, inBoth(times, filed));
-    const here = slots.find((slot) => isGuessed(slot) || heldIn(slot).steps > 0);
+    // If the hour came twice, or lies on two dates here, only the steps known here leave its day.
+    const isSplit = lengthOf(rangeOf(times)) > HOUR || slots[0]?.date !== slots.at(-1)?.date;
+    const holding = slots.filter((slot) => (isGuessed(slot) ? !isSplit : heldIn(slot).steps > 0));
+    const [here] = holding;
     (here ? given : kept).push(...times);
-    // After a flight west an hour comes twice. Then only the steps that are known here leave its day.
-    const isTwice = lengthOf(rangeOf(times)) > HOUR;
-    const known = totalOf([...new Set(slots.filter((slot) => !isGuessed(slot)).map(heldIn))]);
-    if (here) days.set(day.date, withoutHour(day, there.hour, isTwice ? known : count));
-    if (!here || isTwice) continue;
+    const known = totalOf([...new Set(holding.filter((at) => at.date !== day.date).map(heldIn))]);
+    if (here) days.set(day.date, withoutHour(day, there.hour, isSplit ? known : count));
+    if (!here || isSplit) continue;
     const target = days.get(here.date) ?? blankDay(here.date, day);
     days.set(here.date, revise(target, { counted: plus(target.counted, count) }));
   }

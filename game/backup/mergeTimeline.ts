@@ -5,10 +5,9 @@ import type { Walker } from '@/types/walker';
 
 import { excuseTravel, logMove } from '../clock/travel';
 import { asFiled, loggedDateAt, spliceZones, zoneAt } from '../clock/zoneLog';
-import { askAfresh, startOf, withLedger, withTimeline } from '../counting/ledger';
+import { askAfresh, noteFiled, startOf, withTimeline } from '../counting/ledger';
 import { excuseDays, withCut, withReadTime } from '../counting/readTime';
-import { DAY } from '../time/calendar';
-import { holesIn, joined, within, without } from '../time/ranges';
+import { holesIn, joined, without } from '../time/ranges';
 
 /** The time that a backup's steps can be from. */
 export const countedTimeOf = ({ read, installs }: SavedTimeline) => joined([...read, ...installs]);
@@ -70,8 +69,6 @@ export function mergeTimeline(walker: Walker, backup: Backup): Walker {
 
   const lastDate = loggedDateAt(merged.timeline.zones, savedAt);
   const lastDay = backup.days.findLast(({ date }) => date === lastDate);
-  const filed = withLedger(merged, { filedUntil: Math.max(merged.ledger.filedUntil, savedAt) });
-  // Under a clock that has gone back, the day may hold steps from after the backup's instant.
-  const isCut = lastDay && within(saved.read, { from: savedAt, to: savedAt + DAY }).length === 0;
-  return excuseChangeOfPhones(isCut ? withCut(filed, { ...lastDay, at: savedAt }) : filed, backup);
+  const cut = lastDay ? withCut(merged, { ...lastDay, at: savedAt }, saved.read) : merged;
+  return excuseChangeOfPhones(noteFiled(cut, savedAt), backup);
 }

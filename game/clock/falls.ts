@@ -21,9 +21,8 @@ const FALLS_KEPT = 12;
 const UNDONE_WITHIN = 30 * DAY;
 
 /** The clock went back by hours or more, to what it shows now. No day is moved. */
-export function noteFall(walker: Walker, from: Instant): Walker {
+export function noteFall(walker: Walker, from: Instant, to: Instant): Walker {
   const { falls, barred } = walker.timeline;
-  const to = walker.ledger.seenAt;
   const start = startOf(walker);
   // Had the clock been ahead, these are the true dates on which it may have been so.
   const week = datesFrom(shiftDate(walker.today.date, -6), 7);

@@ -5,23 +5,26 @@ import type { Walker } from '@/types/walker';
 import { noteAdvance, noteFall } from './falls';
 import { DISRUPTION, excuseTravel, logMove } from './travel';
 import { asFiled, spliceZones, zoneAt } from './zoneLog';
-import { withLedger, withTimeline } from '../counting/ledger';
+import { memoryOf, withLedger, withTimeline } from '../counting/ledger';
 import { noteUnreadTime } from '../counting/readTime';
 import { withSettings } from '../days/day';
-import { daysOf, pastDaysOf, withOpenDate } from '../days/pastDays';
+import { dayOn, daysOf, pastDaysOf, withOpenDate } from '../days/pastDays';
 import { rewindBoosts } from '../rewards/boost';
-import { dateAt } from '../time/calendar';
+import { dateAt, endOfDate } from '../time/calendar';
 import { holdsInstant, joined } from '../time/ranges';
 
 /** Makes the date that the phone shows the open one, be it later or earlier. */
 function openDate(before: Walker, date: DateKey): Walker {
-  const walker = withOpenDate(before, date);
+  const { seenAt: now, filedUntil: last, zone } = before.ledger;
+  const wasShown = before.timeline.falls.some(({ from }) => now < from + memoryOf(before));
+  // A day that a wrong clock passes again keeps its settings, and may hold steps of any hour.
+  const isRelived = dayOn(before, date)?.steps && (wasShown || now < last);
+  const filedUntil = isRelived ? Math.max(last, endOfDate(date, zone) - 1) : Math.min(last, now);
+  const walker = withLedger(withOpenDate(before, date), { filedUntil });
   if (date < before.today.date) {
     const isInUse = (day: Day) => day.xpEarned > 0 || day.savedByStreakSaver || day.excuse;
     return { ...walker, laterDays: pastDaysOf(daysOf(walker.laterDays).filter(isInUse)) };
   }
-  // A day that a wrong clock passes again keeps the settings that it was lived with.
-  const isRelived = walker.today.steps > 0 && walker.ledger.seenAt < walker.ledger.filedUntil;
   const today = isRelived ? walker.today : withSettings(walker.today, walker.profile);
   return noteUnreadTime({ ...walker, today }, { first: before.today.date, last: date });
 }
@@ -47,7 +50,7 @@ export function followClock(before: Walker, { now, zone }: LocalTime): Walker {
   let walker = withLedger(before, { seenAt: now, zone, readAt });
   if (now < last.now) walker = rewindBoosts(walker, last.now - now);
   if (date !== walker.today.date) walker = openDate(walker, date);
-  if (now <= last.now - DISRUPTION) walker = noteFall(walker, last.now);
+  if (now <= last.now - DISRUPTION) walker = noteFall(walker, last.now, now);
   else if (walker.timeline.falls.length > 0) walker = noteAdvance(walker, last.now);
   if (zone !== last.zone) walker = excuseTravel(walker, last, { now, zone });
   return followZone(walker, before);

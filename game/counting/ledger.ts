@@ -46,6 +46,9 @@ export const withTimeline = (walker: Walker, changes: Partial<Timeline>): Walker
   timeline: { ...walker.timeline, ...changes },
 });
 
+export const noteFiled = (walker: Walker, until = walker.ledger.seenAt) =>
+  withLedger(walker, { filedUntil: Math.max(walker.ledger.filedUntil, until) });
+
 /** Has every source asked again for all that it holds. */
 export const askAfresh = (walker: Walker) =>
   withTimeline(walker, { revision: walker.timeline.revision + 1 });

@@ -4,13 +4,13 @@ import type { Cut, LapseCause, Timeline } from '@/types/timeline';
 import type { Walker } from '@/types/walker';
 import { sum } from '@/utils/numbers';
 
-import { startOf, withLedger, withTimeline } from './ledger';
+import { noteFiled, startOf, withTimeline } from './ledger';
 import { tallyOf } from './tally';
 import { loggedDateAt, loggedDatesOf, timeAround, timeOn } from '../clock/zoneLog';
 import { MOST_DAYS_PASSED_OVER, firmest } from '../days/passOver';
 import { changeDays, dayOn, firstDateOf, recordsIn } from '../days/pastDays';
-import { datesIn, earlierDate, laterDate, shiftDate, wakingHoursOf } from '../time/calendar';
-import { holesIn, joined, lengthOf, without } from '../time/ranges';
+import { DAY, datesIn, earlierDate, laterDate, shiftDate, wakingHoursOf } from '../time/calendar';
+import { holesIn, joined, lengthOf, rangeOf, within, without } from '../time/ranges';
 
 const CUTS_KEPT = 8;
 const REACH = MOST_DAYS_PASSED_OVER + 1;
@@ -69,8 +69,7 @@ export const reviseTime = (walker: Walker, changes: Partial<Timeline>, changed: 
 
 export function withReadTime(walker: Walker, more: TimeRange[], changed = more): Walker {
   const read = joined([...walker.timeline.read, ...more]);
-  const filedUntil = Math.max(walker.ledger.filedUntil, ...more.map(({ to }) => to));
-  return reviseTime(withLedger(walker, { filedUntil }), { read }, changed);
+  return reviseTime(noteFiled(walker, rangeOf(more).to), { read }, changed);
 }
 
 /** Notes time that a source is known to have covered. */
@@ -91,9 +90,11 @@ export function explainUnread(walker: Walker, until: Instant, reason: LapseCause
   return withTimeline(walker, { lapses: [...earlier, { until, cause }] });
 }
 
-export function withCut(walker: Walker, cut: Cut): Walker {
+/** A day whose `read` time goes on after the cut was lived by a clock that has gone back since. */
+export function withCut(walker: Walker, cut: Cut, read = walker.timeline.read): Walker {
   const { cuts } = walker.timeline;
-  if (cut.counted.steps === 0 || cuts.some(({ at }) => at === cut.at)) return walker;
+  const isRelived = within(read, { from: cut.at, to: cut.at + DAY }).length > 0;
+  if (isRelived || cut.counted.steps === 0 || cuts.some(({ at }) => at === cut.at)) return walker;
   const kept = [...cuts.slice(1 - CUTS_KEPT), { ...tallyOf(cut), at: cut.at }];
   return withTimeline(walker, { cuts: kept.sort((a, b) => a.at - b.at) });
 }

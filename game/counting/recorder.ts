@@ -16,10 +16,9 @@ const recorderOf = ({ recorder, readAt }: Ledger, startedAt = readAt): RecorderM
 
 export function noteFailure(walker: Walker): Walker {
   const recorder = recorderOf(walker.ledger);
-  const failedAt = walker.ledger.seenAt;
-  if (Math.abs(failedAt - recorder.failedAt) < HOUR) return walker;
-  const failedHours = recorder.failedHours + 1;
-  return withLedger(walker, { recorder: { ...recorder, failedHours, failedAt } });
+  const failure = { failedHours: recorder.failedHours + 1, failedAt: walker.ledger.seenAt };
+  if (Math.abs(failure.failedAt - recorder.failedAt) < HOUR) return walker;
+  return withLedger(walker, { recorder: { ...recorder, ...failure } });
 }
 
 export const isTrusted = ({ history, recorder }: Ledger) =>

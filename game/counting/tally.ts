@@ -4,7 +4,7 @@ import type { Walker } from '@/types/walker';
 import { groupBy } from '@/utils/groupBy';
 
 import { noteGain } from './counter';
-import { withLedger } from './ledger';
+import { noteFiled } from './ledger';
 import { noteUnreadTime } from './readTime';
 import { NO_COUNT, countOfSteps, larger, plus, totalOf } from '../days/count';
 import { NO_HOURS, hasHours, revise } from '../days/day';
@@ -63,11 +63,9 @@ export function raiseDay(walker: Walker, said: Tally): Walker {
   const held = dayOrBlank(walker, said.date);
   const tally = atLeast(held, said);
   if (tally === held) return walker;
-  const changed = changeDay(walker, said.date, (day) => revise(day, tally));
+  const raised = changeDay(noteFiled(walker), said.date, (day) => revise(day, tally));
   const isFirst = held.isClosed && held.steps === 0;
-  const raised = isFirst ? noteUnreadTime(changed, { first: said.date, last: said.date }) : changed;
-  const { filedUntil, seenAt } = walker.ledger;
-  return withLedger(raised, { filedUntil: Math.max(filedUntil, seenAt) });
+  return isFirst ? noteUnreadTime(raised, { first: said.date, last: said.date }) : raised;
 }
 
 export const raiseDays = (walker: Walker, tallies: readonly Tally[]) =>

@@ -306,6 +306,19 @@ test.each([
   expect(phone.game.lifetime.steps).toBe(45_400);
 });
 
+test('a clock that was once a year ahead costs no steps when the recorder later restarts', async () => {
+  const phone = await fiveDays('android');
+  await openAfterSetting(phone, 365 * DAY);
+  await openAfterSetting(phone, -365 * DAY);
+  await phone.relaunch('2026-06-06 10:00');
+  await phone.walk(1000);
+  phone.sensors.recordingSince = null;
+  await phone.relaunch('2026-06-06 10:20');
+  await walkAt(phone, '2026-06-06 10:30', 2000);
+  await phone.relaunch('2026-06-06 12:00');
+  expect(phone.today.steps).toBe(3000);
+});
+
 test('a fall after a flight brings in no step from the hour of onboarding', async () => {
   const phone = new TestPhone('ios', '2026-06-01 08:00');
   await phone.walk(1200);

@@ -14,7 +14,7 @@ export const ALLOWANCES = [
   'filedOutOfReach',
 
   // Steps that may count twice.
-  /** Those of a lump across midnight, if another source tells of them afterwards. */
+  /** Those of a lump across midnight or a change of the clock, if another source tells of them afterwards. */
   'toldAfterLump',
   /** Those of a lump that another source filed under a clock which the app never saw. */
   'lumpUnderUnseenClock',

@@ -20,7 +20,8 @@ export function datesOfLump({ from, to, zones }) {
 /** The allowance by which a lump's minute may count again when another source tells of it. */
 function repeatOf(minute, { fromAtLatest, to, looks }, dates, isRetold) {
   const isTakenForTimed = to.at - fromAtLatest.at <= LONGEST_TIMED_LUMP;
-  if (isRetold && (dates.length > 1 || isTakenForTimed)) return 'toldAfterLump';
+  if (isRetold && (dates.length > 1 || isTakenForTimed || minute.shown >= to.shown))
+    return 'toldAfterLump';
   const isItsClock = ({ at, shown }) => shown - at === minute.shown - minute.at;
   return !looks.some(isItsClock) && 'lumpUnderUnseenClock';
 }

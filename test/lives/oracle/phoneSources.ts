@@ -181,7 +181,8 @@ export class CounterSource extends PhoneSource {
     const bootedAt = boot.at - clockError;
     const hasRebooted = boot.count > 1 && bootedAt > latest.at;
     const { zone } = facts.looks.findLast(({ at }) => latest.at <= at && at <= bootedAt) ?? latest;
-    const booted = { at: bootedAt, shown: boot.at, zone };
+    const next = facts.looks.find(({ at }) => at >= Math.max(bootedAt, latest.at)) ?? now;
+    const booted = { at: bootedAt, shown: bootedAt + next.shown - next.at, zone };
     const [from, fromAtLatest] = hasRebooted
       ? [booted, { ...booted, shown: Math.max(booted.shown, latest.shown) }]
       : [earliest, latest];

@@ -77,6 +77,8 @@ function wrongClock({ date, facts }) {
       (!isUndone && dateOf(to) - 7 < date && date <= dateOf(to)) ||
       (back && datesSpanning(dateAt(from.shown, back.zone), dateOf(back)).includes(date)),
   );
+  const mayBeBackedUp =
+    facts.hasRestored && facts.falls.some(({ to }) => dateOf(to) - 7 < date && date <= dateOf(to));
   // A fall cannot mark the days from before the start, which a backup or a lump brings later.
   return {
     must: falls.some(
@@ -84,7 +86,7 @@ function wrongClock({ date, facts }) {
         !isUnclear &&
         (date === dateOf(to) || facts.zones.every((zone) => date >= dateAt(start, zone))),
     ),
-    may: falls.length > 0 && 'edgeOfWrongClock',
+    may: (falls.length > 0 || mayBeBackedUp) && 'edgeOfWrongClock',
   };
 }
 
