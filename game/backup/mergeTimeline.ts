@@ -27,13 +27,13 @@ function mergeZones(walker: Walker, { timeline: saved, savedAt }: Backup): Walke
   };
   const resumed = nextIn(ownTimeOf(walker));
   const look = nextIn(joined([...installs, { from: walker.ledger.countingSince, to: Infinity }]));
-  const filed = without(filedTimeOf(walker), [{ from: savedAt, to: resumed.now }]);
+  const gap = holesIn(saved.read, { from: savedAt, to: resumed.now }).at(-1);
+  const filed = without(filedTimeOf(walker), gap ? [asFiled(gap)] : []);
   const taken = without([{ from: 0, to: resumed.now }, ...saved.read], filed);
   const merged = withTimeline(walker, { zones: spliceZones(saved.zones, taken, zones) });
   const last = { now: savedAt, zone: zoneAt(saved.zones, savedAt) };
   const excused = look.now > savedAt ? excuseTravel(merged, last, look) : merged;
-  const between = holesIn(saved.read, { from: savedAt, to: resumed.now }).at(-1);
-  return between && last.zone !== resumed.zone ? logMove(excused, between, resumed.zone) : excused;
+  return gap && last.zone !== resumed.zone ? logMove(excused, gap, resumed.zone) : excused;
 }
 
 /** While two installs count, a walk can be with the phone whose steps never reach the other. */

@@ -78,6 +78,7 @@ export function countBySlot(walker: Walker, points: readonly StepPoint[]) {
     else splitByTime(point, shares.slice(first, end), edgeAfter);
   }
 
+  const { cuts } = walker.timeline;
   const byKind = groupBy(shares, kindOf);
   const lacking = (share: Share) => lackingIn(walker, share, byKind.get(kindOf(share)));
   // What a slot can take (1) or spare (−1), if the slots after it do the same.
@@ -89,7 +90,7 @@ export function countBySlot(walker: Walker, points: readonly StepPoint[]) {
   for (const [share, { next, before, after }] of edgeAfter) {
     const wanted = clamp(lacking(share), -Math.min(before, share.steps), after);
     // An estimated cut may hold all of a point, in hours that cannot show it.
-    const isHeld = walker.timeline.cuts.some((cut) => cut.isEstimated && cut.at === share.to);
+    const isHeld = next.hour === share.hour && cuts.find(({ at }) => at === share.to)?.isEstimated;
     const steps = isHeld ? after : wanted && clamp(wanted, -slackIn(next, 1), slackIn(next, -1));
     share.steps += steps;
     next.steps -= steps;

@@ -25,8 +25,7 @@ export function createCounting(phone: Phone, records: Records, { hold }: Celebra
   // Any change may be another source raising today, or a boost beginning.
   store.subscribe(live.follow);
 
-  function scheduleTick() {
-    const { now } = records.time();
+  function scheduleTick({ now } = records.time()) {
     const edge = slotFrom(records.walker(), now).to;
     clearTimeout(timer);
     timer = setTimeout(tick, Math.min(edge - now, MINUTE - (now % MINUTE)));
@@ -35,7 +34,7 @@ export function createCounting(phone: Phone, records: Records, { hold }: Celebra
   function tick() {
     const time = records.time();
     store.setState({ time });
-    scheduleTick();
+    scheduleTick(time);
     const { walker, reading, writeFailed, access } = store.getState();
     const { seenAt, readAt, zone } = walker.ledger;
     const lastLook = access === 'granted' ? readAt : seenAt;

@@ -100,7 +100,8 @@ function claimOf(facts, { source, lacked, datesByLump, estimated, retold }, minu
   // What is drawn into another walk's hour adds nothing, so a lump takes it for new.
   const isInALump = drawnPlace && facts.tellingsOf(minute).some((other) => other.lump);
   const isToldTwice = lump && facts.tellingsOf(minute).length > 1;
-  const repeat = isToldTwice && repeatOf(minute, lump, lumpDates, retold.includes(lump));
+  const repeat =
+    isToldTwice && repeatOf(minute, lump, [...lumpDates, ...putRightOn], retold.includes(lump));
   // A guess that another source's total takes the place of is spread again with the next lump.
   const guesses =
     lump &&
