@@ -45,7 +45,7 @@ export class HealthSource extends Source {
       [{ from: -Infinity, to: facts.start }],
     );
 
-    const hoursWithSteps = new Map();
+    const quarters = new Map();
     for (const minute of this.minutes) {
       if (minute.at >= now.at || minute.shown < health.readableFrom) continue;
       const holders = this.holdersOf(minute);
@@ -57,12 +57,13 @@ export class HealthSource extends Source {
           point,
           isLimited: health.readableFrom > -Infinity,
         });
-      hoursWithSteps.set(`${Math.floor(minute.shown / (HOUR / 4))} ${ownDoubt}`, [
-        minute,
-        ownDoubt,
-      ]);
+      const quarter = `${Math.floor(minute.shown / (HOUR / 4))} ${ownDoubt}`;
+      const first = quarters.get(quarter)?.first ?? minute;
+      quarters.set(quarter, { first, last: minute, isSure: !ownDoubt });
     }
-    for (const [minute, ownDoubt] of hoursWithSteps.values()) this.proveDateOf(minute, !ownDoubt);
+    // A look in a new zone can lie between the two.
+    for (const { first, last, isSure } of quarters.values())
+      for (const minute of new Set([first, last])) this.proveDateOf(minute, isSure);
     if (!doubt || this.answeredAt > -Infinity) this.answeredAt = now.shown;
   }
 

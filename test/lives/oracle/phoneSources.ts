@@ -147,7 +147,12 @@ export class HistorySource extends PhoneSource {
   doubtIfHeldBack(minute, lastForgotten) {
     const { facts, name, readAt } = this;
     if (!lastForgotten || minute.shown >= readAt || facts.isSurelyTold(minute, [name])) return null;
-    return isSameHour(minute, lastForgotten, facts.zonesAround(minute)) ? 'heldBackTooLong' : null;
+    // A recorder's point can be drawn back into the half-forgotten hour from the next.
+    const shifts = this.hardware.sensors.kind === 'ios' ? [0] : [0, HOUR];
+    const isNear = shifts.some((by) =>
+      isSameHour(minute, { shown: lastForgotten.shown + by }, facts.zonesAround(minute)),
+    );
+    return isNear ? 'heldBackTooLong' : null;
   }
 
   /** A recorder that was running is only restarted for its silence, which is then unread. */
