@@ -7,19 +7,19 @@ import { unreadIn } from './readTime';
 import { loggedDatesOf } from '../clock/zoneLog';
 import { passOverOf } from '../days/passOver';
 import { recordsIn } from '../days/pastDays';
-import { DAY, HOUR, utcDateAt } from '../time/calendar';
+import { DAY, HOUR, MINUTE, utcDateAt } from '../time/calendar';
 import { joined, lengthOf } from '../time/ranges';
 import { withProgress } from '../walker/walker';
 
-/** The unread time in a range that is worth telling of: an hour or more, or enough to save a streak. */
+/** The unread time in a range that is worth telling of: an hour, or a minute on a day passed over. */
 export function gapsIn(walker: Walker, range: TimeRange): Gap[] {
   const { zones, lapses } = walker.timeline;
   const waiting = walker.ledger.lostAccess ? 'accessOff' : 'late';
   return unreadIn(walker, range).flatMap((time) => {
     const cause = lapses.find(({ until }) => until > time.from)?.cause ?? waiting;
     const gap: Gap = { ...time, ...loggedDatesOf(zones, time), cause };
-    const isLong = lengthOf(gap) >= HOUR;
-    return isLong || recordsIn(walker, gap).some((day) => passOverOf(day) === 'unread') ? gap : [];
+    const savesAStreak = () => recordsIn(walker, gap).some((day) => passOverOf(day) === 'unread');
+    return lengthOf(gap) >= HOUR || (lengthOf(gap) >= MINUTE && savesAStreak()) ? gap : [];
   });
 }
 

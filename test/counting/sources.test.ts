@@ -558,6 +558,21 @@ describe('without a recorder', () => {
     expect(cards).toEqual(['unread', null, null]);
   });
 
+  test('the seconds before the first reading are not told of beside a restart', async () => {
+    const phone = new TestPhone('android-no-recorder');
+    const { readCounter } = phone.sensors.recorder;
+    phone.sensors.recorder.readCounter = () => {
+      jest.setSystemTime(Date.now() + 2000);
+      return readCounter();
+    };
+    await phone.onboard();
+    phone.kill();
+    await phone.waitUntil('2026-06-02 07:00');
+    phone.reboot();
+    await phone.relaunch('2026-06-02 08:00');
+    expect(phone.gaps.map(({ cause }) => cause)).toEqual(['restarted']);
+  });
+
   test('live steps from before a restart cover none of those after it', async () => {
     const phone = await turnHealthOn(await new TestPhone('android-no-recorder').onboard());
     await phone.walk(200);
