@@ -59,11 +59,11 @@ export function inOneCalendar(walker: Walker, { timeline: saved, ...backup }: Ba
     const holding = slots.filter((slot) => (isGuessed(slot) ? !isSplit : heldIn(slot).steps > 0));
     const [here] = holding;
     (here ? given : kept).push(...times);
+    if (!here) continue;
     const known = totalOf([...new Set(holding.filter((at) => at.date !== day.date).map(heldIn))]);
-    if (here) days.set(day.date, withoutHour(day, there.hour, isSplit ? known : count));
-    if (!here || isSplit) continue;
+    days.set(day.date, withoutHour(day, there.hour, isSplit ? known : count));
     const target = days.get(here.date) ?? blankDay(here.date, day);
-    days.set(here.date, revise(target, { counted: plus(target.counted, count) }));
+    if (!isSplit) days.set(here.date, revise(target, { counted: plus(target.counted, count) }));
   }
   const timeline = { ...saved, zones: spliceZones(own, given, saved.zones) };
   const agreed: Backup = { ...backup, days: [...days.values()], timeline };

@@ -60,11 +60,9 @@ export function counterAt(reading: CounterReading, at: Instant, liveSteps = 0): 
   return { ...reading, answeredAt: at, earliestAt: at, liveSteps, stepsAhead: 0 };
 }
 
-export function addToCounter(
-  walker: Walker,
-  name: 'liveSteps' | 'stepsAhead',
-  steps: number,
-): Walker {
+type SinceReading = 'liveSteps' | 'stepsAhead';
+
+export function addToCounter(walker: Walker, name: SinceReading, steps: number): Walker {
   const { counter } = walker.ledger;
   if (!counter) return walker;
   return withLedger(walker, { counter: { ...counter, [name]: counter[name] + steps } });

@@ -43,9 +43,10 @@ export function planHours(walker: Walker) {
     { from: last - ASKED_AGAIN, to: Math.min(now, last + memoryOf(walker)) },
   ].map(({ from, to }) => ({ from: clockHourAt(from, zoneAt(zones, from)).from, to }));
   const expected = new Map(answers.filter(([from]) => isRoutine && oldest <= from && from < last));
+  const leftBehind = timeLeftBehind(walker);
   // Time that may not count gets slots of its own, as an iPhone's totals cannot be cut afterwards.
-  const countable = inBoth([...wanted, ...timeLeftBehind(walker)], countableTime(walker));
-  const slots = inOrder([...countable, ...without(timeLeftBehind(walker), countable)])
+  const countable = inBoth([...wanted, ...leftBehind], countableTime(walker));
+  const slots = inOrder([...countable, ...without(leftBehind, countable)])
     .flatMap((range) => slotsIn(walker, range))
     .map((slot) => ({ ...slot, steps: expected.get(slot.from) ?? 0 }));
 

@@ -62,7 +62,8 @@ export function beginRecorder(walker: Walker, days: number): Walker {
 /** Android's transfer carries all that is stored to a new phone, where every source starts anew. */
 export function noteInstall(walker: Walker, installId: string): Walker {
   const { installId: known, countingSince, filedUntil, seenAt } = walker.ledger;
-  if (known === null || known === installId) return withLedger(walker, { installId });
+  if (known === installId) return walker;
+  if (known === null) return withLedger(walker, { installId });
   const installs = joined([...walker.timeline.installs, { from: countingSince, to: filedUntil }]);
   const moved = explainUnread(withTimeline(walker, { installs }), seenAt, 'betweenPhones');
   const fresh = { installId, countingSince: seenAt, counter: null, health: null };

@@ -1,6 +1,7 @@
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 import type { DateKey, DateRange, Instant } from '@/types/time';
+import { clockTime } from '@/utils/clockTime';
 import { memoize } from '@/utils/memoize';
 import { indices } from '@/utils/numbers';
 
@@ -106,7 +107,7 @@ export const wholeOf = (date: DateKey, zone: string) => ({
 });
 
 export const hourOfDay = (hour: number) => (date: DateKey, zone: string) => {
-  const from = instantOf(date, `${String(hour).padStart(2, '0')}:00`, zone);
+  const from = instantOf(date, clockTime(hour), zone);
   return { from, to: from + HOUR };
 };
 

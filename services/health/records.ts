@@ -1,5 +1,5 @@
 import { MOST_STEPS_IN_A_DAY } from '@/game/importing/countCells';
-import { overlap } from '@/game/time/ranges';
+import { lengthOf, overlap } from '@/game/time/ranges';
 import type { StepPoint } from '@/types/ledger';
 import type { TimeRange } from '@/types/time';
 import { groupBy } from '@/utils/groupBy';
@@ -18,7 +18,8 @@ function eachStepOnce(records: readonly StepPoint[]) {
   let total = 0;
   return records.map((record) => {
     const { from, to } = record;
-    const exact = record.steps * (from < taken.to ? 1 - overlap(record, taken) / (to - from) : 1);
+    const share = from < taken.to ? 1 - overlap(record, taken) / lengthOf(record) : 1;
+    const exact = record.steps * share;
     const steps = Math.round(total + exact) - Math.round(total);
     total += exact;
     taken.to = Math.max(taken.to, to);

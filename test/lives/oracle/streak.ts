@@ -71,14 +71,14 @@ function travel({ date, facts }) {
 }
 
 function wrongClock({ date, facts }) {
+  const isInWeekUpTo = (look) => dateOf(look) - 7 < date && date <= dateOf(look);
   const falls = facts.falls.filter(
     ({ from, to, back, isUndone, isUnclear }) =>
       (isUnclear && dateOf(to) - 7 < date) ||
-      (!isUndone && dateOf(to) - 7 < date && date <= dateOf(to)) ||
+      (!isUndone && isInWeekUpTo(to)) ||
       (back && datesSpanning(dateAt(from.shown, back.zone), dateOf(back)).includes(date)),
   );
-  const mayBeBackedUp =
-    facts.hasRestored && facts.falls.some(({ to }) => dateOf(to) - 7 < date && date <= dateOf(to));
+  const mayBeBackedUp = facts.hasRestored && facts.falls.some(({ to }) => isInWeekUpTo(to));
   // A fall cannot mark the days from before the start, which a backup or a lump brings later.
   return {
     must: falls.some(
